@@ -1,0 +1,55 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+const TEST_FILES = ['**/*.test.{ts,tsx}'];
+const NON_PRODUCTION_FILES = ['dev/**', 'test/**', '*.config.js', 'playwright.config.ts'];
+
+const productionZone = {
+  target: '.',
+  from: ['./dev', './test'],
+  message: 'Production code must not import dev/ or test/.',
+};
+const componentZone = {
+  target: './components',
+  from: ['./app', './api/generated.ts'],
+  message: 'components/ must not import a feature or an endpoint.',
+};
+
+module.exports = defineConfig([
+  globalIgnores(['android', 'ios', 'output', 'server', '**/dist', '**/.expo', 'api/generated*']),
+  expoConfig,
+  {
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
+    rules: {
+      // These parse every imported package, and tsc reports the same errors.
+      'import/export': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'max-lines': ['error', 350],
+      'no-warning-comments': ['error', { terms: ['todo', 'fixme'] }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  {
+    ignores: [...NON_PRODUCTION_FILES, ...TEST_FILES],
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: [productionZone, componentZone] }],
+      'no-console': 'error',
+    },
+  },
+  {
+    files: ['**/*.config.js', 'test/**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
+  },
+  {
+    // A jest.mock() factory is hoisted above the imports, so it has to use require().
+    files: ['test/**', ...TEST_FILES],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+]);
