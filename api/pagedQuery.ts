@@ -1,0 +1,128 @@
+import type { Draft, SerializedError } from '@reduxjs/toolkit';
+import type { SkipToken } from '@reduxjs/toolkit/query';
+import { useCallback, useMemo, useState } from 'react';
+
+import type { AppThunk } from '@/store/types';
+
+import { baseApi } from './baseApi';
+import type { RequestOptions } from './baseQuery';
+import type { Problem } from './problem';
+
+interface Page<Item = unknown> {
+  items: Item[];
+  nextCursor?: string;
+}
+
+export interface PagedResult<Item, FirstPage = Page<Item>> {
+  items: Item[];
+  /** The first response, for fields beside `items` such as a total. */
+  firstPage: FirstPage | undefined;
+  /** True while a request runs and the current arguments have no cached rows. */
+  isLoading: boolean;
+  /** True only during a `refresh` call, not during background refetches. */
+  isRefreshing: boolean;
+  isFetchingNextPage: boolean;
+  error: Problem | SerializedError | undefined;
+  /** Time of the last successful response, in milliseconds since the epoch. */
+  updatedAt: number | undefined;
+  refresh: () => void;
+  fetchNextPage: () => void;
+}
+
+interface ListEndpoint<Args, Response> {
+  name: string;
+  Types: { QueryArg: Args; ResultType: Response };
+}
+
+interface ListDefinition {
+  query: (args: object) => RequestOptions;
+  providesTags?: never[];
+}
+
+function getDefinition(endpointName: string): ListDefinition {
+  let definition: unknown;
+  baseApi.enhanceEndpoints({
+    endpoints: { [endpointName]: (current: unknown) => void (definition = current) },
+  });
+  return definition as ListDefinition;
+}
+
+/**
+ * Returns a hook that pages through a generated list endpoint, with the endpoint's URL, arguments
+ * and cache tags. Call it once per endpoint, at module level.
+ */
+export function createPagedQuery<Args extends { cursor?: string }, Response extends Page>(
+  listEndpoint: ListEndpoint<Args, Response>,
+) {
+  type Item = Response['items'][number];
+
+  const { query, providesTags } = getDefinition(listEndpoint.name);
+  const endpointName = `${listEndpoint.name}Pages` as 'pages';
+  const pagedApi = baseApi.injectEndpoints({
+    // Fast Refresh evaluates the calling module again.
+    overrideExisting: true,
+    endpoints: (build) => ({
+      [endpointName]: build.infiniteQuery<Page, object, string>({
+        infiniteQueryOptions: {
+          initialPageParam: '',
+          getNextPageParam: (lastPage) => lastPage.nextCursor,
+        },
+        query: ({ queryArg, pageParam }) => query({ ...queryArg, cursor: pageParam }),
+        providesTags,
+      }),
+    }),
+  });
+  const { useInfiniteQuery } = pagedApi.endpoints[endpointName];
+
+  function usePagedQuery(args: Omit<Args, 'cursor'> | SkipToken): PagedResult<Item, Response> {
+    const result = useInfiniteQuery(args);
+    const { isFetching, isUninitialized, hasNextPage, refetch, fetchNextPage } = result;
+    const [isRefreshing, setIsRefreshing] = useState(false);
+
+    // `data` would keep the previous arguments' rows while the new ones load.
+    const pages = result.currentData?.pages as Response[] | undefined;
+    const items = useMemo(() => pages?.flatMap((page): Item[] => page.items) ?? [], [pages]);
+
+    const refresh = useCallback(() => {
+      if (isUninitialized) return;
+      setIsRefreshing(true);
+      void refetch({ refetchCachedPages: false }).then(() => setIsRefreshing(false));
+    }, [isUninitialized, refetch]);
+
+    const fetchNextPageIfIdle = useCallback(() => {
+      if (hasNextPage && !isFetching) void fetchNextPage();
+    }, [fetchNextPage, hasNextPage, isFetching]);
+
+    return {
+      items,
+      firstPage: pages?.[0],
+      isLoading: isFetching && !pages,
+      isRefreshing,
+      isFetchingNextPage: result.isFetchingNextPage,
+      error: result.isError ? result.error : undefined,
+      updatedAt: result.fulfilledTimeStamp,
+      refresh,
+      fetchNextPage: fetchNextPageIfIdle,
+    };
+  }
+
+  /** Applies `update` to the matching item in every cached list. `undo` rolls the change back. */
+  function patchItem(
+    isMatch: (item: Item) => boolean,
+    update: (item: Draft<Item>) => void,
+  ): AppThunk<{ undo: () => void }> {
+    return (dispatch, getState) => {
+      const patches = pagedApi.util.selectCachedArgsForQuery(getState(), endpointName).map((args) =>
+        dispatch(
+          pagedApi.util.updateQueryData(endpointName, args, ({ pages }) => {
+            const item = pages.flatMap((page) => page.items).find(isMatch);
+            if (item) update(item as Draft<Item>);
+          }),
+        ),
+      );
+      return { undo: () => patches.forEach((patch) => patch.undo()) };
+    };
+  }
+
+  return Object.assign(usePagedQuery, { patchItem });
+}

@@ -1,0 +1,28 @@
+import type { ClipboardService } from './clipboard';
+import type { CrashReportService } from './crashReports';
+import type { DatePickerComponent } from './DatePicker';
+import type { FilePartService } from './fileParts';
+import type { ImageCacheService } from './imageCache';
+import type { ImagePickerService } from './imagePicker';
+import type { LocaleService } from './locale';
+import type { LocationService } from './location';
+import type { NetworkService } from './network';
+import type { PermissionService } from './permissions';
+import type { SecureStorageService } from './secureStorage';
+import type { SharingService } from './sharing';
+
+/** What only a phone can do. Each entry point passes its own implementations to `App`. */
+export interface DeviceServices {
+  clipboard: ClipboardService;
+  crashReports: CrashReportService;
+  DatePicker: DatePickerComponent;
+  fileParts: FilePartService;
+  imageCache: ImageCacheService;
+  imagePicker: ImagePickerService;
+  locale: LocaleService;
+  location: LocationService;
+  network: NetworkService;
+  permissions: PermissionService;
+  secureStorage: SecureStorageService;
+  sharing: SharingService;
+}

@@ -1,0 +1,33 @@
+const untranspiledPackages = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@gorhom',
+  'toastify-react-native',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+    modulePathIgnorePatterns: ['<rootDir>/(output|dist|server|games|test/e2e)/'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    transform: {
+      '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!(${untranspiledPackages.join('|')}))`],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mockNativeModules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/failOnConsoleOutput.ts'],
+    clearMocks: true,
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 30_000 };

@@ -1,0 +1,46 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export interface CurrentUser {
+  id: string;
+  role: 'driver' | 'employer';
+  displayName: string;
+  photoUrl?: string;
+  country?: string;
+  city?: { id: number; name: string; region: string; country: string; timeZone: string };
+  isOnboarded: boolean;
+  isVerified: boolean;
+  email?: string;
+  phone?: string;
+}
+
+export interface SessionState {
+  token: string | null;
+  user: CurrentUser | null;
+}
+
+const initialState: SessionState = { token: null, user: null };
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    signedIn: (_state, { payload }: PayloadAction<{ token: string; user: CurrentUser }>) => ({
+      token: payload.token,
+      user: payload.user,
+    }),
+    signedOut: () => initialState,
+    tokenRestored(state, { payload }: PayloadAction<string>) {
+      state.token = payload;
+    },
+    userUpdated(state, { payload }: PayloadAction<CurrentUser>) {
+      if (state.user?.id === payload.id) state.user = payload;
+    },
+  },
+  selectors: {
+    selectToken: (state) => state.token,
+    selectUser: (state) => state.user,
+  },
+});
+
+export const { signedIn, signedOut, tokenRestored, userUpdated } = sessionSlice.actions;
+export const { selectToken, selectUser } = sessionSlice.selectors;

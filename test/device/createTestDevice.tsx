@@ -1,0 +1,61 @@
+import { TextInput } from 'react-native';
+
+import type { DatePickerProps } from '@/device/DatePicker';
+import type { DeviceServices } from '@/device/DeviceServices';
+
+export type DeviceOverrides = {
+  [Name in keyof DeviceServices]?: Name extends Capitalize<Name>
+    ? DeviceServices[Name]
+    : Partial<DeviceServices[Name]>;
+};
+
+/** Confirms a date through `fireEvent.changeText(screen.getByLabelText('Date'), '2030-01-31')`. */
+function DatePicker({ value, onConfirm }: DatePickerProps) {
+  return <TextInput accessibilityLabel="Date" defaultValue={value} onChangeText={onConfirm} />;
+}
+
+function createDefaultServices(): DeviceServices {
+  const secrets = new Map<string, string>();
+  return {
+    clipboard: { copyText: jest.fn(async () => {}) },
+    crashReports: { captureError: jest.fn() },
+    DatePicker,
+    fileParts: { createImagePart: jest.fn(async (uri) => new Blob([uri])) },
+    imageCache: { clear: jest.fn(async () => {}) },
+    imagePicker: {
+      pickImage: jest.fn(async () => ({ uri: 'file:///image.jpg', width: 1600, height: 1200 })),
+    },
+    locale: { getLocale: () => ({ languageTag: 'en-GB', regionCode: 'GB' }) },
+    location: {
+      getCityHint: jest.fn(async () => ({
+        cityName: 'Leeds',
+        regionName: 'England',
+        countryCode: 'GB',
+      })),
+    },
+    network: { subscribe: jest.fn(() => () => {}) },
+    permissions: {
+      getStatus: jest.fn(async () => 'granted' as const),
+      request: jest.fn(async () => 'granted' as const),
+      openSettings: jest.fn(async () => {}),
+    },
+    secureStorage: {
+      getItem: async (key) => secrets.get(key) ?? null,
+      setItem: async (key, value) => void secrets.set(key, value),
+      removeItem: async (key) => void secrets.delete(key),
+    },
+    sharing: { shareLink: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+  };
+}
+
+/** Returns stand-ins that grant and succeed. `overrides` replaces single methods or components. */
+export function createTestDevice(overrides: DeviceOverrides = {}): DeviceServices {
+  const services = createDefaultServices();
+  for (const [name, override] of Object.entries(overrides)) {
+    const service = services[name as keyof DeviceServices];
+    Object.assign(services, {
+      [name]: typeof override === 'function' ? override : { ...service, ...override },
+    });
+  }
+  return services;
+}
