@@ -1,0 +1,58 @@
+package access
+
+import (
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"highbeam/server/internal/apperror"
+	"highbeam/server/internal/model"
+)
+
+// The conditions in this file are GORM expressions: pass one to Where, or as a ? argument of Raw.
+// userIDColumn is SQL and must be a table-qualified constant, such as "posts.author_id".
+
+// IsActiveUser is true if the user in userIDColumn is neither suspended nor deleted.
+func IsActiveUser(userIDColumn string) clause.Expr {
+	return gorm.Expr(`NOT EXISTS (SELECT FROM users inactive WHERE inactive.id = ` + userIDColumn +
+		` AND (inactive.suspended_at IS NOT NULL OR inactive.deleted_at IS NOT NULL))`)
+}
+
+// IsUnblockedUser is true if neither viewerID nor the user in userIDColumn blocks the other.
+func IsUnblockedUser(viewerID uuid.UUID, userIDColumn string) clause.Expr {
+	return gorm.Expr(userIDColumn+` NOT IN (
+		SELECT blocked_id FROM blocks WHERE blocker_id = ?
+		UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ?)`, viewerID, viewerID)
+}
+
+// IsVisibleUser is true if viewerID can see the user in userIDColumn, and so that user's content.
+func IsVisibleUser(viewerID uuid.UUID, userIDColumn string) clause.Expr {
+	return gorm.Expr("(? AND ?)", IsActiveUser(userIDColumn), IsUnblockedUser(viewerID, userIDColumn))
+}
+
+// GetVisibleUser returns the onboarded user userID, or ErrNotFound if viewerID cannot see that user.
+func GetVisibleUser(tx *gorm.DB, viewerID, userID uuid.UUID) (model.User, error) {
+	var user model.User
+	result := tx.Where("users.id = ? AND users.onboarded_at IS NOT NULL", userID).
+		Where(IsVisibleUser(viewerID, "users.id")).Find(&user)
+	if result.Error != nil {
+		return user, fmt.Errorf("find user %s: %w", userID, result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return user, apperror.ErrNotFound
+	}
+	return user, nil
+}
+
+// ListBlockedUserIDs returns the users that userID blocks or is blocked by.
+func ListBlockedUserIDs(tx *gorm.DB, userID uuid.UUID) ([]uuid.UUID, error) {
+	var userIDs []uuid.UUID
+	err := tx.Raw(`SELECT blocked_id FROM blocks WHERE blocker_id = ?
+		UNION SELECT blocker_id FROM blocks WHERE blocked_id = ?`, userID, userID).Scan(&userIDs).Error
+	if err != nil {
+		return nil, fmt.Errorf("list blocks of user %s: %w", userID, err)
+	}
+	return userIDs, nil
+}

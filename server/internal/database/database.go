@@ -1,0 +1,79 @@
+// Package database opens and migrates PostgreSQL, and runs transactions.
+package database
+
+import (
+	"context"
+	"database/sql"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"github.com/pressly/goose/v3"
+	"github.com/pressly/goose/v3/lock"
+	"gorm.io/driver/postgres"
+	"gorm.io/gorm"
+	gormlogger "gorm.io/gorm/logger"
+
+	"highbeam/server/internal/clock"
+	"highbeam/server/migrations"
+)
+
+// Config holds the database settings.
+type Config struct {
+	URL      string `env:"DATABASE_URL,notEmpty"`
+	PoolSize int    `env:"DATABASE_POOL_SIZE" envDefault:"20"`
+}
+
+// Open connects to PostgreSQL. GORM fills CreatedAt and UpdatedAt from timeSource.
+func Open(config Config, timeSource clock.Clock, logger *slog.Logger) (*gorm.DB, error) {
+	db, err := gorm.Open(postgres.Open(config.URL), &gorm.Config{
+		NowFunc:                timeSource.Now,
+		SkipDefaultTransaction: true,
+		Logger: gormlogger.NewSlogLogger(logger, gormlogger.Config{
+			LogLevel:                  gormlogger.Warn,
+			SlowThreshold:             time.Second,
+			ParameterizedQueries:      true,
+			IgnoreRecordNotFoundError: true,
+		}),
+	})
+	if err != nil {
+		return nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
+	}
+	pool, err := db.DB()
+	if err != nil {
+		return nil, fmt.Errorf("get connection pool: %w", err)
+	}
+	pool.SetMaxOpenConns(config.PoolSize)
+	pool.SetMaxIdleConns(config.PoolSize)
+	return db, nil
+}
+
+// Close closes the connection pool of db.
+func Close(db *gorm.DB) error {
+	pool, err := db.DB()
+	if err != nil {
+		return fmt.Errorf("get connection pool: %w", err)
+	}
+	return pool.Close()
+}
+
+// Migrate applies the pending migrations to the database at url. Concurrent callers run one at a time.
+func Migrate(ctx context.Context, url string) error {
+	pool, err := sql.Open("pgx", url)
+	if err != nil {
+		return fmt.Errorf("open DATABASE_URL: %w", err)
+	}
+	defer func() { _ = pool.Close() }()
+	locker, err := lock.NewPostgresSessionLocker()
+	if err != nil {
+		return fmt.Errorf("create migration lock: %w", err)
+	}
+	provider, err := goose.NewProvider(goose.DialectPostgres, pool, migrations.Files, goose.WithSessionLocker(locker))
+	if err != nil {
+		return fmt.Errorf("load migrations: %w", err)
+	}
+	if _, err := provider.Up(ctx); err != nil {
+		return fmt.Errorf("apply migrations: %w", err)
+	}
+	return nil
+}

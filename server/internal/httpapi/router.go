@@ -1,0 +1,96 @@
+package httpapi
+
+import (
+	"context"
+	"errors"
+	"log/slog"
+	"time"
+
+	"github.com/gofiber/fiber/v3"
+	"github.com/gofiber/fiber/v3/middleware/compress"
+	"github.com/gofiber/fiber/v3/middleware/recover"
+	"github.com/google/uuid"
+)
+
+const (
+	// maxRequestBytes is the limit of the largest request, an image upload.
+	maxRequestBytes = 12 << 20
+	handlerTimeout  = 20 * time.Second
+	// transferTimeout lets an image cross a weak mobile connection.
+	transferTimeout = 2 * time.Minute
+)
+
+// RouterConfig holds the HTTP settings.
+type RouterConfig struct {
+	// TrustedProxies lists the addresses or CIDR ranges whose X-Forwarded-For header is believed.
+	TrustedProxies []string `env:"TRUSTED_PROXIES"`
+}
+
+type requestInfoKey struct{}
+
+type requestInfo struct {
+	id       string
+	clientIP string
+}
+
+// NewRouter returns a Fiber app with request logging, panic recovery, compression and a deadline.
+func NewRouter(config RouterConfig, logger *slog.Logger) *fiber.App {
+	router := fiber.New(fiber.Config{
+		Immutable:          true,
+		BodyLimit:          maxRequestBytes,
+		ReadBufferSize:     8 << 10,
+		ReadTimeout:        transferTimeout,
+		WriteTimeout:       transferTimeout,
+		IdleTimeout:        transferTimeout,
+		TrustProxy:         true,
+		TrustProxyConfig:   fiber.TrustProxyConfig{Proxies: config.TrustedProxies},
+		ProxyHeader:        fiber.HeaderXForwardedFor,
+		EnableIPValidation: true,
+		ErrorHandler: func(c fiber.Ctx, err error) error {
+			if fiberError, isFiberError := errors.AsType[*fiber.Error](err); isFiberError {
+				return writeProblem(c, buildFrameworkProblem(fiberError.Code, fiberError.Message))
+			}
+			return writeProblem(c, BuildProblem(c.Context(), logger, err))
+		},
+	})
+	router.Use(buildRequestLogger(logger), recover.New(recover.Config{EnableStackTrace: true}))
+	router.Use(compress.New(compress.Config{Level: compress.LevelBestSpeed}))
+	return router
+}
+
+// buildRequestLogger logs the route pattern and not the URL, which can hold a token or a search.
+func buildRequestLogger(logger *slog.Logger) fiber.Handler {
+	return func(c fiber.Ctx) error {
+		startTime := time.Now()
+		info := requestInfo{id: uuid.NewString(), clientIP: c.IP()}
+		ctx, cancel := context.WithTimeout(context.WithValue(c.Context(), requestInfoKey{}, info), handlerTimeout)
+		defer cancel()
+		c.SetContext(ctx)
+		c.Set(fiber.HeaderXRequestID, info.id)
+		c.Set(fiber.HeaderXContentTypeOptions, "nosniff")
+
+		err := c.Next()
+		if err != nil {
+			err = c.App().ErrorHandler(c, err)
+		}
+		logger.LogAttrs(ctx, slog.LevelInfo, "request",
+			slog.String("requestId", info.id), slog.String("method", c.Method()), slog.String("route", c.Route().Path),
+			slog.Int("status", c.Response().StatusCode()), slog.Duration("duration", time.Since(startTime)))
+		return err
+	}
+}
+
+func writeProblem(c fiber.Ctx, problem interface{ GetStatus() int }) error {
+	return c.Status(problem.GetStatus()).JSON(problem, problemContentType)
+}
+
+// GetClientIP returns the client address of the request that ctx belongs to.
+func GetClientIP(ctx context.Context) string {
+	info, _ := ctx.Value(requestInfoKey{}).(requestInfo)
+	return info.clientIP
+}
+
+func getRequestID(ctx context.Context) string {
+	info, _ := ctx.Value(requestInfoKey{}).(requestInfo)
+	return info.id
+}
