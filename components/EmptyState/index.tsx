@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button, type ButtonAction } from '@/components/Button';
+import { Icon, type IconName } from '@/components/Icon';
+import { toneColors, type Tone } from '@/constants/colors';
+import { radii, spacing } from '@/constants/spacing';
+import { useTheme } from '@/hooks/useTheme';
+
+export type EmptyStateProps = {
+  icon: IconName;
+  title: string;
+  message?: string;
+  /** The next step. */
+  action?: ButtonAction;
+  tone?: Tone;
+};
+
+export function EmptyState({ icon, title, message, action, tone = 'primary' }: EmptyStateProps) {
+  const { colors } = useTheme();
+  const { foreground, background } = toneColors[tone];
+
+  return (
+    <View style={styles.container}>
+      <View style={[styles.iconCircle, { backgroundColor: colors[background] }]}>
+        <Icon name={icon} size={64} color={foreground} />
+      </View>
+      <AppText role="heading" variant="sheetTitle" align="center" style={styles.text}>
+        {title}
+      </AppText>
+      {message ? (
+        <AppText color="textSecondary" align="center" style={styles.text}>
+          {message}
+        </AppText>
+      ) : null}
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.page,
+    paddingTop: 36,
+    paddingBottom: spacing.lg,
+  },
+  iconCircle: {
+    width: 128,
+    height: 128,
+    marginBottom: spacing.xs,
+    borderRadius: radii.full,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  text: { width: '100%', maxWidth: 320 },
+  action: { minWidth: 180, marginTop: spacing.md },
+});

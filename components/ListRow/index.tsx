@@ -1,0 +1,124 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon, type IconName } from '@/components/Icon';
+import { PressableArea } from '@/components/PressableArea';
+import { sizes, spacing } from '@/constants/spacing';
+
+type ListRowProps = {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** Content before the text, such as an Avatar. A row with it has a bold title. */
+  leading?: ReactNode;
+  /** Shows the verified mark after the title. */
+  isVerified?: boolean;
+  /** The current value of a setting, shown at the end of the row. */
+  value?: string;
+  /** Content after the pressable area, such as a Button or Tag. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Defaults to true for a pressable row without `trailing`. */
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+  /** Makes the row one option of a choice, with a mark that shows `isChecked`. */
+  choice?: { role: 'radio' | 'checkbox'; isChecked: boolean };
+  style?: StyleProp<ViewStyle>;
+};
+
+const choiceIcons = {
+  radio: { checked: 'radiobox-marked', unchecked: 'radiobox-blank' },
+  checkbox: { checked: 'checkbox-marked', unchecked: 'checkbox-blank-outline' },
+} as const;
+
+/** A row of a list, menu or card. It has no horizontal padding of its own. */
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  isVerified,
+  value,
+  trailing,
+  onPress,
+  choice,
+  hasChevron = Boolean(onPress) && !trailing && !choice,
+  isDestructive,
+  isDisabled,
+  style,
+}: ListRowProps) {
+  const content = (
+    <>
+      {leading}
+      {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} />}
+      <View style={styles.text}>
+        <View style={styles.titleLine}>
+          <AppText
+            weight={leading ? 'semibold' : 'medium'}
+            color={isDestructive ? 'danger' : 'text'}
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          {isVerified && <Icon name="check-decagram" size={16} color="primary" label="Verified" />}
+        </View>
+        {subtitle ? (
+          <AppText variant="secondary" color="textSecondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {value ? (
+        <AppText variant="secondary" color="textSecondary" align="right" style={styles.value}>
+          {value}
+        </AppText>
+      ) : null}
+      {choice && (
+        <Icon
+          name={choiceIcons[choice.role][choice.isChecked ? 'checked' : 'unchecked']}
+          color={choice.isChecked ? 'primary' : 'inputBorder'}
+        />
+      )}
+      {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
+    </>
+  );
+
+  return (
+    <View style={[styles.row, isDisabled && styles.disabled, style]}>
+      {onPress ? (
+        <PressableArea
+          role={choice?.role ?? 'button'}
+          aria-checked={choice?.isChecked}
+          disabled={isDisabled}
+          onPress={onPress}
+          style={[styles.content, !leading && styles.menuContent]}
+        >
+          {content}
+        </PressableArea>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
+  menuContent: { minHeight: 52, paddingVertical: spacing.sm },
+  text: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: { flexShrink: 1 },
+  value: { maxWidth: '45%' },
+  disabled: { opacity: 0.5 },
+});

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button, type ButtonAction } from '@/components/Button';
+import { spacing } from '@/constants/spacing';
+
+type SectionProps = { title: string; action?: ButtonAction; children?: ReactNode };
+
+/** A heading, with an optional text action, over its content. */
+export function Section({ title, action, children }: SectionProps) {
+  return (
+    <View style={styles.section}>
+      <View style={styles.heading}>
+        <AppText role="heading" variant="heading" style={styles.title}>
+          {title}
+        </AppText>
+        {action && <Button variant="text" size="small" {...action} />}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  // The margin offsets the title's padding, which makes room for the action's touch target.
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginVertical: -7 },
+  title: { flex: 1, paddingVertical: 11 },
+});
