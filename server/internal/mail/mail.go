@@ -1,10 +1,7 @@
 // Package mail sends plain-text email.
 package mail
 
-import (
-	"context"
-	"time"
-)
+import "context"
 
 // Message is a plain-text email to one recipient.
 type Message struct {
@@ -26,6 +23,3 @@ type Config struct {
 	Password string `env:"SMTP_PASSWORD"`
 	From     string `env:"MAIL_FROM,notEmpty"`
 }
-
-// sendTimeout bounds one delivery, from the TCP dial to the final SMTP reply.
-const sendTimeout = 10 * time.Second

@@ -7,40 +7,57 @@ import (
 	"fmt"
 	"io"
 	"net"
+	netmail "net/mail"
 	"net/smtp"
 	"strconv"
+	"time"
 
 	"gopkg.in/gomail.v2"
 )
 
-const implicitTLSPort = 465
+const (
+	implicitTLSPort = 465
+	// sendTimeout bounds one delivery, from the TCP dial to the final SMTP reply.
+	sendTimeout = 10 * time.Second
+)
 
 // SMTPSender delivers each message over its own SMTP connection.
 type SMTPSender struct {
-	config    Config
-	tlsConfig *tls.Config
+	config        Config
+	tlsConfig     *tls.Config
+	isImplicitTLS bool
+	timeout       time.Duration
 }
 
 // NewSMTPSender returns a Sender for the server in config. It opens no connection.
 func NewSMTPSender(config Config) *SMTPSender {
-	return &SMTPSender{config: config, tlsConfig: &tls.Config{ServerName: config.Host}}
+	return &SMTPSender{
+		config:        config,
+		tlsConfig:     &tls.Config{ServerName: config.Host},
+		isImplicitTLS: config.Port == implicitTLSPort,
+		timeout:       sendTimeout,
+	}
 }
 
 // Send delivers message. It closes the connection and returns an error when
 // ctx is done or sendTimeout elapses.
 func (s *SMTPSender) Send(ctx context.Context, message Message) error {
-	ctx, cancel := context.WithTimeout(ctx, sendTimeout)
+	ctx, cancel := context.WithTimeout(ctx, s.timeout)
 	defer cancel()
 
+	from, err := netmail.ParseAddress(s.config.From)
+	if err != nil {
+		return fmt.Errorf("parse MAIL_FROM %q: %w", s.config.From, err)
+	}
 	email := gomail.NewMessage()
-	email.SetHeader("From", s.config.From)
+	email.SetAddressHeader("From", from.Address, from.Name)
 	email.SetAddressHeader("To", message.To, "")
 	email.SetHeader("Subject", message.Subject)
 	email.SetBody("text/plain", message.Text)
 
 	// gomail.Dialer sets no read deadline and hides its connection, so it cannot be cancelled.
-	transport := gomail.SendFunc(func(from string, recipients []string, content io.WriterTo) error {
-		return s.deliverMessage(ctx, from, recipients[0], content)
+	transport := gomail.SendFunc(func(_ string, recipients []string, content io.WriterTo) error {
+		return s.deliverMessage(ctx, from.Address, recipients[0], content)
 	})
 	if err := gomail.Send(transport, email); err != nil {
 		return fmt.Errorf("send email through %s: %w", s.config.Host, errors.Join(err, ctx.Err()))
@@ -72,7 +89,7 @@ func (s *SMTPSender) deliverMessage(ctx context.Context, from, recipient string,
 // startSession negotiates TLS and authenticates. smtp.PlainAuth refuses to send
 // credentials over an unencrypted connection to any host but localhost.
 func (s *SMTPSender) startSession(connection net.Conn) (*smtp.Client, error) {
-	if s.config.Port == implicitTLSPort {
+	if s.isImplicitTLS {
 		connection = tls.Client(connection, s.tlsConfig)
 	}
 	client, err := smtp.NewClient(connection, s.config.Host)
