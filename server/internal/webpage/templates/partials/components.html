@@ -1,0 +1,9 @@
+{{define "icon" -}}
+<svg class="icon" viewBox="0 0 24 24" aria-hidden="true"><path d="{{getIconPath .}}" /></svg>
+{{- end}}
+
+{{define "avatar" -}}
+<span class="avatar avatar-color-{{.ColorIndex}} {{.Classes}}" aria-hidden="true">
+  {{- if .ImageURL}}<img src="{{.ImageURL}}" alt="" />{{else}}{{.Initials}}{{end -}}
+</span>
+{{- end}}
