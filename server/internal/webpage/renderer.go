@@ -1,5 +1,3 @@
-// Package webpage renders server-side HTML pages in the shared layout.
-// docs/web-pages.md describes its templates and CSS classes.
 package webpage
 
 import (

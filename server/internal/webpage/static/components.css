@@ -195,8 +195,11 @@ a.card:hover {
 }
 
 .list {
-  padding: 0;
   list-style: none;
+}
+
+.list:not(.card) {
+  padding: 0;
 }
 
 .list > li + li {
