@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import { getErrorCode } from '@/api/problem';
+import { isProblem } from '@/api/problem';
 import { SkeletonGroup } from '@/components/CardSkeleton';
 import { EmptyState, type EmptyStateProps } from '@/components/EmptyState';
 import { LoadFailure, LoadFailureNotice } from '@/components/LoadFailure';
@@ -74,10 +74,8 @@ export function QueryView<Data>({
   );
 }
 
-/** Matches `forbidden`, `not_found` and specific codes such as `job_not_found`. */
 function isAccessError(error: unknown): boolean {
-  const code = getErrorCode(error) ?? '';
-  return code === 'forbidden' || code.endsWith('not_found');
+  return isProblem(error) && (error.status === 403 || error.status === 404);
 }
 
 function NotFoundState(props: Partial<EmptyStateProps>) {
