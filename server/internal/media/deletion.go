@@ -1,0 +1,78 @@
+package media
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"highbeam/server/internal/model"
+)
+
+const (
+	// unusedRetention is how long an upload can wait for its form to be saved.
+	unusedRetention   = 24 * time.Hour
+	deletionBatchSize = 100
+)
+
+// unreferencedConditionsQuery returns one SQL condition for each foreign key to
+// media. PostgreSQL quotes the identifiers.
+const unreferencedConditionsQuery = `
+	SELECT format('NOT EXISTS (SELECT FROM %s referrer WHERE referrer.%I = media.id)', conrelid::regclass, attname)
+	FROM pg_constraint JOIN pg_attribute ON attrelid = conrelid AND attnum = conkey[1]
+	WHERE contype = 'f' AND confrelid = 'media'::regclass`
+
+// DeleteUnused deletes the images older than a day that no foreign key references.
+func (s *Service) DeleteUnused(ctx context.Context) error {
+	db := s.db.WithContext(ctx)
+	var conditions []string
+	if err := db.Raw(unreferencedConditionsQuery).Scan(&conditions).Error; err != nil {
+		return fmt.Errorf("list foreign keys to media: %w", err)
+	}
+	cutoff := s.clock.Now().Add(-unusedRetention)
+	selectUnused := func(query *gorm.DB) *gorm.DB {
+		query = query.Model(&model.Media{}).Where("media.created_at < ?", cutoff)
+		for _, condition := range conditions {
+			query = query.Where(condition)
+		}
+		return query
+	}
+
+	for {
+		var candidateIDs []uuid.UUID
+		err := db.Transaction(func(tx *gorm.DB) error {
+			lock := clause.Locking{Strength: clause.LockingStrengthUpdate, Options: clause.LockingOptionsSkipLocked}
+			if err := selectUnused(tx).Clauses(lock).Limit(deletionBatchSize).Pluck("id", &candidateIDs).Error; err != nil {
+				return fmt.Errorf("lock unused media: %w", err)
+			}
+			// A second statement sees a reference that was committed while the first took its locks.
+			return s.deleteSelected(tx, selectUnused(tx).Where("media.id IN ?", candidateIDs))
+		})
+		if err != nil || len(candidateIDs) < deletionBatchSize {
+			return err
+		}
+	}
+}
+
+// DeleteUserData deletes every image that userID uploaded. The blobs stay deleted if tx rolls back.
+func (s *Service) DeleteUserData(tx *gorm.DB, userID uuid.UUID) error {
+	return s.deleteSelected(tx, tx.Model(&model.Media{}).Where("owner_id = ?", userID))
+}
+
+// deleteSelected deletes the rows of query and their blobs. A blob failure
+// fails tx, which keeps the rows for a retry.
+func (s *Service) deleteSelected(tx, query *gorm.DB) error {
+	var ids []uuid.UUID
+	if err := tx.Raw("DELETE FROM media WHERE id IN (?) RETURNING id", query.Select("id")).Scan(&ids).Error; err != nil {
+		return fmt.Errorf("delete media rows: %w", err)
+	}
+	for _, id := range ids {
+		if err := s.deleteBlobs(tx.Statement.Context, id); err != nil {
+			return err
+		}
+	}
+	return nil
+}
