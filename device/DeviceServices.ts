@@ -4,6 +4,7 @@ import type { DatePickerComponent } from './DatePicker';
 import type { FilePartService } from './fileParts';
 import type { ImageCacheService } from './imageCache';
 import type { ImagePickerService } from './imagePicker';
+import type { LinkService } from './links';
 import type { LocaleService } from './locale';
 import type { LocationService } from './location';
 import type { NetworkService } from './network';
@@ -19,6 +20,7 @@ export interface DeviceServices {
   fileParts: FilePartService;
   imageCache: ImageCacheService;
   imagePicker: ImagePickerService;
+  links: LinkService;
   locale: LocaleService;
   location: LocationService;
   network: NetworkService;

@@ -25,6 +25,7 @@ function createDefaultServices(): DeviceServices {
     imagePicker: {
       pickImage: jest.fn(async () => ({ uri: 'file:///image.jpg', width: 1600, height: 1200 })),
     },
+    links: { subscribe: jest.fn(() => () => {}), openUrl: jest.fn(async () => {}) },
     locale: { getLocale: () => ({ languageTag: 'en-GB', regionCode: 'GB' }) },
     location: {
       getCityHint: jest.fn(async () => ({

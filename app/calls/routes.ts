@@ -1,0 +1,5 @@
+import type { FeatureRoutes } from '@/app/navigation/types';
+
+export type CallParamList = Record<never, never>;
+
+export const callRoutes: FeatureRoutes<CallParamList> = { screens: {} };

@@ -1,0 +1,5 @@
+import type { FeatureRoutes } from '@/app/navigation/types';
+
+export type GroupParamList = Record<never, never>;
+
+export const groupRoutes: FeatureRoutes<GroupParamList> = { screens: {} };

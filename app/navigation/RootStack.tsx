@@ -1,0 +1,41 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+import { getDeniedMessage, isRoleAllowed } from './access';
+import { HomeTabs } from './HomeTabs';
+import { useRouteTable } from './routeTable';
+import { AccessDenied, AccessDeniedScreen } from './screens/AccessDeniedScreen';
+import { NotFoundScreen } from './screens/NotFoundScreen';
+import type { SessionStage } from './types';
+
+// Route names are data here. FeatureRoutes checks each component against its params.
+const Stack = createNativeStackNavigator();
+
+type RootStackProps = { stage: SessionStage; userRole: string | undefined };
+
+/** Mounts the screens of one session stage. Every screen passes the role guard here. */
+export function RootStack({ stage, userRole }: RootStackProps) {
+  const screens = useRouteTable().screens.filter(
+    (screen) => screen.stage === stage && (stage === 'signedIn' || isRoleAllowed(screen, userRole)),
+  );
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {stage === 'signedIn' && <Stack.Screen name="Home" component={HomeTabs} />}
+      {screens.map((screen) => {
+        const deniedMessage = getDeniedMessage(screen, userRole);
+        return (
+          <Stack.Screen
+            key={screen.name}
+            name={screen.name}
+            component={screen.component as ComponentType}
+            options={screen.options}
+            layout={deniedMessage ? () => <AccessDenied message={deniedMessage} /> : undefined}
+          />
+        );
+      })}
+      <Stack.Screen name="NotFound" component={NotFoundScreen} />
+      <Stack.Screen name="AccessDenied" component={AccessDeniedScreen as ComponentType} />
+    </Stack.Navigator>
+  );
+}

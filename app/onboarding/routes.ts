@@ -1,0 +1,5 @@
+import type { FeatureRoutes } from '@/app/navigation/types';
+
+export type OnboardingParamList = Record<never, never>;
+
+export const onboardingRoutes: FeatureRoutes<OnboardingParamList> = { screens: {} };

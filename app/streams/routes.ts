@@ -1,0 +1,5 @@
+import type { FeatureRoutes } from '@/app/navigation/types';
+
+export type StreamParamList = Record<never, never>;
+
+export const streamRoutes: FeatureRoutes<StreamParamList> = { screens: {} };

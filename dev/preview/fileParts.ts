@@ -1,0 +1,5 @@
+import type { FilePartService } from '@/device/fileParts';
+
+export const fileParts: FilePartService = {
+  createImagePart: async (uri) => (await fetch(uri)).blob(),
+};

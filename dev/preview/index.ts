@@ -1,0 +1,17 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { TextInput } from 'react-native';
+
+import { App } from '@/app/App';
+import { setApiUrl } from '@/config/apiUrl';
+import { configuredApiUrl } from '@/config/environment';
+
+import { previewServices } from './previewServices';
+import { getSetting } from './settings';
+
+// BottomSheetTextInput calls this on blur, and react-native-web does not define it.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+setApiUrl(getSetting('apiUrl') ?? configuredApiUrl ?? 'http://localhost:8080');
+
+registerRootComponent(() => createElement(App, { device: previewServices }));

@@ -1,0 +1,47 @@
+import { act, cleanup } from '@testing-library/react-native';
+
+import { baseApi } from '@/api/baseApi';
+import { networkChanged } from '@/store/connectivitySlice';
+import { type AppStore, createAppStore } from '@/store/createAppStore';
+import { type CurrentUser, signedIn } from '@/store/sessionSlice';
+
+import { buildDriver } from './builders/user';
+import { createTestDevice, type DeviceOverrides } from './device/createTestDevice';
+import { type Handlers, mockApi } from './mockApi';
+
+export interface TestOptions {
+  /** Defaults to an onboarded driver. Null is signed out. */
+  user?: CurrentUser | null;
+  handlers?: Handlers;
+  isOffline?: boolean;
+  device?: DeviceOverrides;
+}
+
+const stores: AppStore[] = [];
+
+afterEach(() => {
+  cleanup();
+  for (const store of stores.splice(0)) {
+    // These stop the health check and the cache's timers.
+    store.dispatch(networkChanged(false));
+    store.dispatch(baseApi.util.resetApiState());
+  }
+});
+
+/** Returns a real store, connected to an in-memory API and to device stand-ins. */
+export function createTestContext(options: TestOptions = {}) {
+  const { user = buildDriver(), handlers, isOffline = false } = options;
+  const api = mockApi({ 'GET /healthz': {}, 'POST /auth/signout': null, ...handlers });
+  const device = createTestDevice(options.device);
+  const store = createAppStore(device);
+  stores.push(store);
+
+  function setOffline(value: boolean) {
+    api.setOffline(value);
+    act(() => void store.dispatch(networkChanged(!value)));
+  }
+
+  if (user) store.dispatch(signedIn({ token: 'test-token', user }));
+  if (isOffline) setOffline(true);
+  return { api, device, store, setOffline };
+}
