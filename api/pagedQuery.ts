@@ -1,32 +1,16 @@
-import type { Draft, SerializedError } from '@reduxjs/toolkit';
+import type { Draft } from '@reduxjs/toolkit';
 import type { SkipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useMemo, useState } from 'react';
 
+import type { PagedResult } from '@/components/PagedList/types';
 import type { AppThunk } from '@/store/types';
 
 import { baseApi } from './baseApi';
 import type { RequestOptions } from './baseQuery';
-import type { Problem } from './problem';
 
-interface Page<Item = unknown> {
-  items: Item[];
+interface Page {
+  items: unknown[];
   nextCursor?: string;
-}
-
-export interface PagedResult<Item, FirstPage = Page<Item>> {
-  items: Item[];
-  /** The first response, for fields beside `items` such as a total. */
-  firstPage: FirstPage | undefined;
-  /** True while a request runs and the current arguments have no cached rows. */
-  isLoading: boolean;
-  /** True only during a `refresh` call, not during background refetches. */
-  isRefreshing: boolean;
-  isFetchingNextPage: boolean;
-  error: Problem | SerializedError | undefined;
-  /** Time of the last successful response, in milliseconds since the epoch. */
-  updatedAt: number | undefined;
-  refresh: () => void;
-  fetchNextPage: () => void;
 }
 
 interface ListEndpoint<Args, Response> {
@@ -99,6 +83,7 @@ export function createPagedQuery<Args extends { cursor?: string }, Response exte
       isLoading: isFetching && !pages,
       isRefreshing,
       isFetchingNextPage: result.isFetchingNextPage,
+      isNextPageError: result.isFetchNextPageError,
       error: result.isError ? result.error : undefined,
       updatedAt: result.fulfilledTimeStamp,
       refresh,

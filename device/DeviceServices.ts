@@ -5,7 +5,6 @@ import type { FilePartService } from './fileParts';
 import type { ImageCacheService } from './imageCache';
 import type { ImagePickerService } from './imagePicker';
 import type { LinkService } from './links';
-import type { LocaleService } from './locale';
 import type { LocationService } from './location';
 import type { NetworkService } from './network';
 import type { PermissionService } from './permissions';
@@ -21,7 +20,6 @@ export interface DeviceServices {
   imageCache: ImageCacheService;
   imagePicker: ImagePickerService;
   links: LinkService;
-  locale: LocaleService;
   location: LocationService;
   network: NetworkService;
   permissions: PermissionService;

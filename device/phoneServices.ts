@@ -6,11 +6,23 @@ import { fileParts } from './fileParts';
 import { imageCache } from './imageCache';
 import { imagePicker } from './imagePicker';
 import { links } from './links';
-import { locale } from './locale';
 import { location } from './location';
 import { network } from './network';
 import { permissions } from './permissions';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 
-export const phoneServices: DeviceServices = { clipboard, crashReports, DatePicker, fileParts, imageCache, imagePicker, links, locale, location, network, permissions, secureStorage, sharing };
+export const phoneServices: DeviceServices = {
+  clipboard,
+  crashReports,
+  DatePicker,
+  fileParts,
+  imageCache,
+  imagePicker,
+  links,
+  location,
+  network,
+  permissions,
+  secureStorage,
+  sharing,
+};

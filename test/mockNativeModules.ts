@@ -39,3 +39,7 @@ jest.mock('expo-crypto', () => ({
   getRandomValues: (array: Uint8Array) => jest.requireActual('node:crypto').getRandomValues(array),
   randomUUID: jest.requireActual('node:crypto').randomUUID,
 }));
+
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => [{ languageTag: 'en-GB', regionCode: 'GB' }]),
+}));

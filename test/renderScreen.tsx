@@ -32,7 +32,10 @@ export function renderScreen(
 
   const view = render(
     <AppProviders store={context.store} device={context.device} routeTable={routeTable}>
-      <NavigationContainer ref={navigation} initialState={{ routes: [{ name: 'Home' }, { name, params }] }}>
+      <NavigationContainer
+        ref={navigation}
+        initialState={{ routes: [{ name: 'Home' }, { name, params }] }}
+      >
         <BottomSheetModalProvider>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             {[...routeNames].map((routeName) => (

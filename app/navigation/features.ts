@@ -19,6 +19,41 @@ import { type SupportParamList, supportRoutes } from '@/app/support/routes';
 
 import type { RegisteredFeature } from './types';
 
-export type FeatureParamList = AuthParamList & OnboardingParamList & ProfileParamList & HireMeParamList & JobParamList & ApplicationParamList & BusinessParamList & FeedParamList & GroupParamList & ConnectionParamList & ChatParamList & CallParamList & StreamParamList & GameParamList & NotificationParamList & SupportParamList & SettingsParamList;
+export type FeatureParamList = AuthParamList &
+  OnboardingParamList &
+  ProfileParamList &
+  HireMeParamList &
+  JobParamList &
+  ApplicationParamList &
+  BusinessParamList &
+  FeedParamList &
+  GroupParamList &
+  ConnectionParamList &
+  ChatParamList &
+  CallParamList &
+  StreamParamList &
+  GameParamList &
+  NotificationParamList &
+  SupportParamList &
+  SettingsParamList;
 
-export const features: RegisteredFeature[] = [authRoutes, onboardingRoutes, profileRoutes, hireMeRoutes, jobRoutes, applicationRoutes, businessRoutes, feedRoutes, groupRoutes, connectionRoutes, chatRoutes, callRoutes, streamRoutes, gameRoutes, notificationRoutes, supportRoutes, settingsRoutes, moreRoutes];
+export const features: RegisteredFeature[] = [
+  authRoutes,
+  onboardingRoutes,
+  profileRoutes,
+  hireMeRoutes,
+  jobRoutes,
+  applicationRoutes,
+  businessRoutes,
+  feedRoutes,
+  groupRoutes,
+  connectionRoutes,
+  chatRoutes,
+  callRoutes,
+  streamRoutes,
+  gameRoutes,
+  notificationRoutes,
+  supportRoutes,
+  settingsRoutes,
+  moreRoutes,
+];

@@ -12,8 +12,8 @@ import type { StackParamList } from './types';
 
 /** Stores each incoming link, so that it waits through sign-in and onboarding. */
 export function useLinkSubscription(): void {
- const { links } = useDevice();
- const dispatch = useAppDispatch();
+  const { links } = useDevice();
+  const dispatch = useAppDispatch();
 
   useEffect(
     () =>
@@ -23,7 +23,6 @@ export function useLinkSubscription(): void {
       }),
     [dispatch, links],
   );
-
 }
 
 /** Opens the stored link once `isHomeMounted` is true. */

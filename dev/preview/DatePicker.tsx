@@ -6,7 +6,14 @@ import { radii, sizes, spacing } from '@/constants/spacing';
 import type { DatePickerProps } from '@/device/DatePicker';
 import { useTheme } from '@/hooks/useTheme';
 
-export function DatePicker({ title, value = '', minimumDate, maximumDate, onConfirm, onCancel }: DatePickerProps) {
+export function DatePicker({
+  title,
+  value = '',
+  minimumDate,
+  maximumDate,
+  onConfirm,
+  onCancel,
+}: DatePickerProps) {
   const { colors, isDark } = useTheme();
   const [date, setDate] = useState(value);
 

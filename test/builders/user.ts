@@ -1,6 +1,12 @@
 import type { CurrentUser } from '@/store/sessionSlice';
 
-const leeds = { id: 2644688, name: 'Leeds', region: 'England', country: 'GB', timeZone: 'Europe/London' };
+const leeds = {
+  id: 2644688,
+  name: 'Leeds',
+  region: 'England',
+  country: 'GB',
+  timeZone: 'Europe/London',
+};
 
 export function buildDriver(overrides: Partial<CurrentUser> = {}): CurrentUser {
   return {

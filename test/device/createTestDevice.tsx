@@ -26,7 +26,6 @@ function createDefaultServices(): DeviceServices {
       pickImage: jest.fn(async () => ({ uri: 'file:///image.jpg', width: 1600, height: 1200 })),
     },
     links: { subscribe: jest.fn(() => () => {}), openUrl: jest.fn(async () => {}) },
-    locale: { getLocale: () => ({ languageTag: 'en-GB', regionCode: 'GB' }) },
     location: {
       getCityHint: jest.fn(async () => ({
         cityName: 'Leeds',

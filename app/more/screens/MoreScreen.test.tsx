@@ -1,0 +1,36 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { renderScreen } from '@/test/renderScreen';
+
+import { MoreScreen } from './MoreScreen';
+
+it('opens the screen of a tile', async () => {
+  const { navigation } = renderScreen(MoreScreen);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Settings' }));
+
+  expect(navigation.getCurrentRoute().name).toBe('Settings');
+});
+
+it('stays signed in when sign-out is cancelled', async () => {
+  const { store } = renderScreen(MoreScreen);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+
+  expect(store.getState().session.token).toBe('test-token');
+});
+
+it.each([false, true])('signs out after confirmation when isOffline is %s', async (isOffline) => {
+  const { api, store } = renderScreen(MoreScreen, { isOffline });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Yes, sign out' }));
+
+  expect(store.getState().session).toEqual({ token: null, user: null });
+  await waitFor(() =>
+    expect(api.getRequests('POST /auth/signout')).toMatchObject([
+      { authorization: 'Bearer test-token' },
+    ]),
+  );
+});

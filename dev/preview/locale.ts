@@ -1,8 +1,0 @@
-import type { LocaleService } from '@/device/locale';
-
-export const locale: LocaleService = {
-  getLocale: () => ({
-    languageTag: navigator.language,
-    regionCode: new Intl.Locale(navigator.language).region ?? null,
-  }),
-};
