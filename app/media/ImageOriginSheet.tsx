@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+
+import type { useImagePicker } from '@/app/media/useImagePicker';
+import { Button } from '@/components/Button';
+import { ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
+import { Sheet } from '@/components/Sheet';
+import { useDevice } from '@/device/DeviceContext';
+
+const originOptions = [
+  { origin: 'camera', icon: 'camera-outline', label: 'Take a photo' },
+  { origin: 'photoLibrary', icon: 'image-outline', label: 'Choose from library' },
+] as const;
+
+const deniedMessages = {
+  camera: "Highbeam can't use your camera. Choose from your library, or skip the photo.",
+  photoLibrary: "Highbeam can't open your photos. Take one with the camera, or skip the photo.",
+};
+
+type ImageOriginSheetProps = { title: string; picker: ReturnType<typeof useImagePicker> };
+
+/** Offers the camera and the photo library. When one is denied, it offers the other, or skipping. */
+export function ImageOriginSheet({ title, picker }: ImageOriginSheetProps) {
+  const { permissions } = useDevice();
+  const { isOpen, deniedOrigin, closeSheet, pickImage } = picker;
+
+  function openSettings() {
+    closeSheet();
+    void permissions.openSettings();
+  }
+
+  return (
+    <Sheet isOpen={isOpen} title={title} onClose={closeSheet}>
+      {deniedOrigin && <Notice tone="warning" message={deniedMessages[deniedOrigin]} />}
+      <View>
+        {originOptions
+          .filter(({ origin }) => origin !== deniedOrigin)
+          .map(({ origin, icon, label }) => (
+            <ListRow key={origin} title={label} icon={icon} onPress={() => pickImage(origin)} />
+          ))}
+        {deniedOrigin && (
+          <ListRow title="Open Settings" icon="cog-outline" onPress={openSettings} />
+        )}
+      </View>
+      <Button label={deniedOrigin ? 'Skip' : 'Cancel'} variant="outline" onPress={closeSheet} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+
+/** Returns `value` once it has not changed for `delayMs`, for example as a search query. */
+export function useDebouncedValue<Value>(value: Value, delayMs = 250): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setDebouncedValue(value), delayMs);
+    return () => clearTimeout(timeoutId);
+  }, [value, delayMs]);
+
+  return debouncedValue;
+}

@@ -1,0 +1,108 @@
+import { useEffect, useRef, useState } from 'react';
+import { get, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
+
+import { getErrorMessage, getFieldErrors, isProblem } from '@/api/problem';
+import { useDevice } from '@/device/DeviceContext';
+import { notifySuccess } from '@/utils/toast';
+
+const genericMessagesByFieldCode: Partial<Record<string, string>> = {
+  required: 'Fill this in.',
+  too_short: 'This is too short.',
+  too_long: 'This is too long.',
+};
+
+type FormSubmitOptions<Values extends FieldValues, Output, Result> = {
+  /** Sends the validated values. A rejection shows on the form, and the input stays. */
+  onSubmit: (values: Output) => Promise<Result>;
+  /** Runs after the save. Leaving the screen from here does not ask about discarding changes. */
+  onSuccess?: (result: Result, values: Output) => void;
+  successMessage?: string;
+  /** The user's words for the server's error codes and field error codes. */
+  messagesByCode?: Partial<Record<string, string>>;
+  /**
+   * The form field for a request field that has another name (`cityId: 'city'`), or for an error
+   * code that concerns one field (`name_taken: 'name'`).
+   */
+  fieldNames?: Partial<Record<string, FieldPath<Values>>>;
+};
+
+export type FormSubmission = {
+  /** Validates and saves. It does nothing while a save is running. */
+  submit: () => void;
+  isSubmitting: boolean;
+  /** Why the last save failed, unless that shows under the fields. */
+  failure?: { message: string; isRetryable: boolean };
+  /** Whether the form's current values are the ones that were last saved. */
+  isSaved: () => boolean;
+};
+
+/** Whether the server refused the request itself, so that sending it again changes nothing. */
+function isRefusal(error: unknown): boolean {
+  const status = isProblem(error) ? error.status : undefined;
+  return status !== undefined && status < 500 && status !== 429;
+}
+
+/** Connects `form` to a request. Pass the result to FormScreen or SubmitButton. */
+export function useFormSubmit<Values extends FieldValues, Output, Result>(
+  form: UseFormReturn<Values, unknown, Output>,
+  options: FormSubmitOptions<Values, Output, Result>,
+): FormSubmission {
+  const { onSubmit, onSuccess, successMessage, messagesByCode = {}, fieldNames = {} } = options;
+  const { crashReports } = useDevice();
+  const [isSubmitting, setIsSubmitting] = useState(false);
+  const [failure, setFailure] = useState<FormSubmission['failure']>();
+  // Refs, because a second tap and a navigation can both happen before the next render.
+  const isRunningRef = useRef(false);
+  const isSavedRef = useRef(false);
+
+  useEffect(() => {
+    const callback = () => {
+      isSavedRef.current = false;
+    };
+    return form.subscribe({ formState: { values: true }, callback });
+  }, [form]);
+
+  /** Returns false if the form has no field for `key`. */
+  function setFieldError(key: string, code: string): boolean {
+    const requestField = key.replace(/\[\d+\]$/, '');
+    const name = fieldNames[requestField] ?? (requestField as FieldPath<Values>);
+    if (get(form.getValues(), name) === undefined) return false;
+
+    const message = messagesByCode[code] ?? genericMessagesByFieldCode[code] ?? 'Check this entry.';
+    form.setError(name, { type: code, message }, { shouldFocus: true });
+    return true;
+  }
+
+  function showError(error: unknown) {
+    if (isProblem(error)) {
+      const fieldErrors = getFieldErrors(error);
+      const entries = fieldErrors.length > 0 ? fieldErrors : [{ ...error, field: error.code }];
+      if (entries.map(({ field, code }) => setFieldError(field, code)).every(Boolean)) return;
+    } else {
+      crashReports.captureError(error);
+    }
+    setFailure({
+      message: getErrorMessage(error, messagesByCode),
+      isRetryable: !isRefusal(error),
+    });
+  }
+
+  async function saveValues(values: Output) {
+    setIsSubmitting(true);
+    const result = await onSubmit(values);
+    isSavedRef.current = true;
+    if (successMessage) notifySuccess(successMessage);
+    onSuccess?.(result, values);
+  }
+
+  async function submit() {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setFailure(undefined);
+    await form.handleSubmit(saveValues)().catch(showError);
+    isRunningRef.current = false;
+    setIsSubmitting(false);
+  }
+
+  return { submit, isSubmitting, failure, isSaved: () => isSavedRef.current };
+}
