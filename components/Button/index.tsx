@@ -106,7 +106,7 @@ function BaseButton({
         </AppText>
       </View>
       {hint && size === 'regular' && (
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" align="center">
           {hint}
         </AppText>
       )}

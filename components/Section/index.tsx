@@ -23,8 +23,14 @@ export function Section({ title, action, children }: SectionProps) {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.sm },
-  // The margin offsets the title's padding, which makes room for the action's touch target.
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginVertical: -7 },
+  section: { gap: spacing.md },
+  // The margins offset the title's padding, which makes room for the action's touch target.
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginTop: -7,
+    marginBottom: -11,
+  },
   title: { flex: 1, paddingVertical: 11 },
 });

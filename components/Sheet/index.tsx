@@ -4,14 +4,14 @@ import { useCallback, useContext, useEffect, useLayoutEffect, useRef } from 'rea
 import { BackHandler, Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '@/constants/spacing';
+import { sizes } from '@/constants/spacing';
 import { ThemeProvider, useTheme } from '@/hooks/useTheme';
 
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { SheetContext } from './SheetContext';
 
-const FULL_HEIGHT_SNAP_POINTS = ['92%'];
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 type OpenSheetProps = SheetContentProps & {
   /**
@@ -66,7 +66,7 @@ function OpenSheet({ canSwipeToClose = true, ...contentProps }: OpenSheetProps) 
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       enableDynamicSizing={!isFullHeight}
       enablePanDownToClose={canSwipeToClose}
-      topInset={insets.top + spacing.sm}
+      topInset={insets.top + sizes.header}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       accessible={false}

@@ -7,7 +7,7 @@ import { appendUnreadCount, CountBadge } from '@/components/CountBadge';
 import { Icon, type IconName } from '@/components/Icon';
 import { PressableArea } from '@/components/PressableArea';
 import type { ThemeColors } from '@/constants/colors';
-import { radii, sizes, spacing } from '@/constants/spacing';
+import { radii, spacing } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
@@ -86,7 +86,7 @@ const createStyles = (colors: ThemeColors) =>
       alignItems: 'center',
       justifyContent: 'center',
       gap: 2,
-      minWidth: sizes.touchTarget,
+      minWidth: '15%',
       height: 54,
       paddingHorizontal: 3,
       borderRadius: radii.tab,

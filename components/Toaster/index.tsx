@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastProvider from 'toastify-react-native';
 
 import { Notice } from '@/components/Notice';
-import { spacing } from '@/constants/spacing';
+import { sizes, spacing } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
 
 type ToastContent = { text1?: string };
@@ -18,7 +18,11 @@ export function Toaster() {
   const insets = useSafeAreaInsets();
 
   return (
-    <ToastProvider config={toastRenderers} useModal={false} topOffset={insets.top + spacing.sm} />
+    <ToastProvider
+      config={toastRenderers}
+      useModal={false}
+      topOffset={insets.top + sizes.header + spacing.sm}
+    />
   );
 }
 
