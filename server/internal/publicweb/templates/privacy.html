@@ -64,7 +64,7 @@
 
   <h2>4. Your phone's permissions</h2>
   <ul>
-    <li><strong>Location</strong> suggests your city. A position more exact than a city never leaves your phone.</li>
+    <li><strong>Location</strong> suggests your city, by asking your phone's own map service about a rounded position. A position more exact than a city never leaves your phone.</li>
     <li><strong>Camera and photos</strong> are used for the pictures you choose to add. We remove location and other hidden data from every image.</li>
     <li><strong>Camera and microphone</strong> are used in calls and streams, which pass through our servers. We don't record calls. A stream's video is held only briefly, to deliver it to viewers.</li>
     <li><strong>Notifications</strong> tell you about messages and other activity.</li>
