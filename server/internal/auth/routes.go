@@ -9,7 +9,7 @@ import (
 )
 
 // RegisterRoutes adds the sign-in and session operations to api.
-func (s *Service) RegisterRoutes(api *httpapi.API) {
+func RegisterRoutes(api *httpapi.API, s *Service) {
 	httpapi.Register(api, httpapi.Operation{
 		ID: "getSignInOptions", Method: http.MethodGet, Path: "/auth/options",
 		Summary: "List the available ways to sign in", Audience: access.Public,

@@ -1,0 +1,67 @@
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"os"
+
+	"github.com/caarlos0/env/v11"
+	"github.com/redis/go-redis/v9"
+
+	"highbeam/server/internal/app"
+	"highbeam/server/internal/clock"
+	"highbeam/server/internal/database"
+	"highbeam/server/internal/mail"
+	"highbeam/server/internal/media"
+	"highbeam/server/internal/sms"
+)
+
+// backendConfig holds the addresses of the outside systems, other than PostgreSQL.
+type backendConfig struct {
+	RedisURL string `env:"REDIS_URL,notEmpty"`
+	Media    media.Config
+	Mail     mail.Config
+	Sms      sms.Config
+}
+
+func runServe(ctx context.Context, _ []string) error {
+	config, configErr := app.ParseConfig(env.ToMap(os.Environ()))
+	backends, backendsErr := env.ParseAs[backendConfig]()
+	if err := errors.Join(configErr, backendsErr); err != nil {
+		return err
+	}
+	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: config.LogLevel}))
+	slog.SetDefault(logger)
+
+	db, err := database.Open(config.Database, clock.System{}, logger)
+	if err != nil {
+		return err
+	}
+	redisOptions, err := redis.ParseURL(backends.RedisURL)
+	if err != nil {
+		return fmt.Errorf("parse REDIS_URL: %w", err)
+	}
+	redisOptions.ContextTimeoutEnabled = true
+	redisClient := redis.NewClient(redisOptions)
+	bucket, err := media.OpenBucket(ctx, backends.Media)
+	if err != nil {
+		return err
+	}
+
+	dependencies := app.Dependencies{
+		Config:     config,
+		Logger:     logger,
+		Clock:      clock.System{},
+		DB:         db,
+		Redis:      redisClient,
+		Bucket:     bucket,
+		MailSender: mail.NewSMTPSender(backends.Mail),
+	}
+	if backends.Sms.GatewayURL != "" {
+		dependencies.SmsSender = sms.NewGatewaySender(backends.Sms)
+	}
+	err = app.New(dependencies).Run(ctx)
+	return errors.Join(err, bucket.Close(), redisClient.Close(), database.Close(db))
+}

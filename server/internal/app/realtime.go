@@ -1,0 +1,5 @@
+package app
+
+type realtimeServices struct{}
+
+func (a *App) mountRealtime() {}

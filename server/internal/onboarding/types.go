@@ -1,0 +1,30 @@
+package onboarding
+
+import (
+	"github.com/google/uuid"
+
+	"highbeam/server/internal/model"
+	"highbeam/server/internal/profile"
+)
+
+// AccountInput is the part of onboarding that both roles share.
+type AccountInput struct {
+	DisplayName      string     `json:"displayName" minGraphemes:"1" maxGraphemes:"60"`
+	PhotoID          *uuid.UUID `json:"photoId,omitempty"`
+	CityID           int32      `json:"cityId" doc:"The account's country is this city's"`
+	HasAcceptedTerms bool       `json:"hasAcceptedTerms"`
+}
+
+// DriverOnboardingRequest completes a driver's account.
+type DriverOnboardingRequest struct {
+	AccountInput
+	Licence profile.LicenceInput `json:"licence"`
+}
+
+// EmployerOnboardingRequest completes an employer's account and creates its first business page.
+type EmployerOnboardingRequest struct {
+	AccountInput
+	CompanyName string                 `json:"companyName" minGraphemes:"2" maxGraphemes:"80"`
+	Category    model.BusinessCategory `json:"category"`
+	LogoID      *uuid.UUID             `json:"logoId,omitempty"`
+}
