@@ -41,6 +41,15 @@ func Run(ctx context.Context, application *app.App) error {
 	steps := []func(context.Context) error{
 		s.seedDrivers,
 		s.seedEmployers,
+		s.seedProfiles,
+		s.seedDirectory,
+		s.seedJobs,
+		s.seedMessaging,
+		s.seedGroups,
+		s.seedCalls,
+		s.seedGames,
+		s.seedSupport,
+		s.seedNotifications,
 	}
 	for _, runStep := range steps {
 		if err := runStep(ctx); err != nil {

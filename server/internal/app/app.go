@@ -47,6 +47,18 @@ type App struct {
 
 	catalogServices
 	realtimeServices
+	notificationServices
+	messagingServices
+	profileServices
+	directoryServices
+	jobServices
+	groupServices
+	callServices
+	streamServices
+	gameServices
+	supportServices
+	accountServices
+	adminServices
 
 	components []component
 }
@@ -68,5 +80,17 @@ func New(dependencies Dependencies) *App {
 	a.mountCatalog()
 	a.mountRealtime()
 	a.mountWeb()
+	a.mountNotifications()
+	a.mountMessaging()
+	a.mountProfiles()
+	a.mountDirectory()
+	a.mountJobs()
+	a.mountGroups()
+	a.mountCalls()
+	a.mountStreams()
+	a.mountGames()
+	a.mountSupport()
+	a.mountAccount()
+	a.mountAdmin()
 	return a
 }

@@ -1,0 +1,5 @@
+package seed
+
+import "context"
+
+func (s *seeder) seedGroups(context.Context) error { return nil }

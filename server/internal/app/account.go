@@ -1,0 +1,5 @@
+package app
+
+type accountServices struct{}
+
+func (a *App) mountAccount() {}

@@ -1,0 +1,5 @@
+package app
+
+type adminServices struct{}
+
+func (a *App) mountAdmin() {}

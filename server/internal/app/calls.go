@@ -1,0 +1,5 @@
+package app
+
+type callServices struct{}
+
+func (a *App) mountCalls() {}

@@ -1,0 +1,5 @@
+package app
+
+type directoryServices struct{}
+
+func (a *App) mountDirectory() {}

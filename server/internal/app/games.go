@@ -1,0 +1,5 @@
+package app
+
+type gameServices struct{}
+
+func (a *App) mountGames() {}

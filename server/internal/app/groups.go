@@ -1,0 +1,5 @@
+package app
+
+type groupServices struct{}
+
+func (a *App) mountGroups() {}

@@ -1,0 +1,5 @@
+package app
+
+type jobServices struct{}
+
+func (a *App) mountJobs() {}

@@ -1,0 +1,5 @@
+package app
+
+type messagingServices struct{}
+
+func (a *App) mountMessaging() {}

@@ -1,0 +1,5 @@
+package app
+
+type notificationServices struct{}
+
+func (a *App) mountNotifications() {}

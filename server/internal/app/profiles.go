@@ -1,0 +1,5 @@
+package app
+
+type profileServices struct{}
+
+func (a *App) mountProfiles() {}

@@ -1,0 +1,5 @@
+package app
+
+type streamServices struct{}
+
+func (a *App) mountStreams() {}

@@ -1,0 +1,5 @@
+package app
+
+type supportServices struct{}
+
+func (a *App) mountSupport() {}
