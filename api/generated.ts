@@ -1,0 +1,317 @@
+// Generated from server/openapi.yaml by `npm run generate`. Do not edit.
+import { baseApi as api } from '@/api/baseApi';
+export const addTagTypes = ['City', 'LicenceCatalogue', 'CurrentUser', 'Media'] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/code`,
+          method: 'POST',
+          body: queryArg.requestCodeRequest,
+        }),
+        invalidatesTags: [],
+      }),
+      getSignInOptions: build.query<GetSignInOptionsApiResponse, GetSignInOptionsApiArg>({
+        query: () => ({ url: `/auth/options` }),
+        providesTags: [],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: () => ({ url: `/auth/signout`, method: 'POST' }),
+        invalidatesTags: [],
+      }),
+      verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/verify`,
+          method: 'POST',
+          body: queryArg.verifyCodeRequest,
+        }),
+        invalidatesTags: [],
+      }),
+      searchCities: build.query<SearchCitiesApiResponse, SearchCitiesApiArg>({
+        query: (queryArg) => ({
+          url: `/cities`,
+          params: {
+            query: queryArg.query,
+            country: queryArg.country,
+          },
+        }),
+        providesTags: ['City'],
+      }),
+      listCountries: build.query<ListCountriesApiResponse, ListCountriesApiArg>({
+        query: () => ({ url: `/countries` }),
+        providesTags: ['City'],
+      }),
+      getLicenceCatalogue: build.query<GetLicenceCatalogueApiResponse, GetLicenceCatalogueApiArg>({
+        query: (queryArg) => ({
+          url: `/licence-catalogue`,
+          params: {
+            cityId: queryArg.cityId,
+          },
+        }),
+        providesTags: ['LicenceCatalogue'],
+      }),
+      getCurrentUser: build.query<GetCurrentUserApiResponse, GetCurrentUserApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ['CurrentUser'],
+      }),
+      uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
+        query: (queryArg) => ({
+          url: `/media`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Media'],
+      }),
+      getMedia: build.query<GetMediaApiResponse, GetMediaApiArg>({
+        query: (queryArg) => ({
+          url: `/media/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['Media'],
+      }),
+      getMediaThumbnail: build.query<GetMediaThumbnailApiResponse, GetMediaThumbnailApiArg>({
+        query: (queryArg) => ({
+          url: `/media/${encodeURIComponent(String(queryArg.id))}/thumbnail`,
+        }),
+        providesTags: ['Media'],
+      }),
+      completeDriverOnboarding: build.mutation<
+        CompleteDriverOnboardingApiResponse,
+        CompleteDriverOnboardingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/onboarding/driver`,
+          method: 'POST',
+          body: queryArg.driverOnboardingRequest,
+        }),
+        invalidatesTags: ['CurrentUser'],
+      }),
+      completeEmployerOnboarding: build.mutation<
+        CompleteEmployerOnboardingApiResponse,
+        CompleteEmployerOnboardingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/onboarding/employer`,
+          method: 'POST',
+          body: queryArg.employerOnboardingRequest,
+        }),
+        invalidatesTags: ['CurrentUser'],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type RequestCodeApiResponse = /** status 200 OK */ RequestCodeResponse;
+export type RequestCodeApiArg = {
+  requestCodeRequest: RequestCodeRequest;
+};
+export type GetSignInOptionsApiResponse = /** status 200 OK */ SignInOptions;
+export type GetSignInOptionsApiArg = void;
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type VerifyCodeApiResponse = /** status 200 OK */ SignInResponse;
+export type VerifyCodeApiArg = {
+  verifyCodeRequest: VerifyCodeRequest;
+};
+export type SearchCitiesApiResponse = /** status 200 OK */ CityList;
+export type SearchCitiesApiArg = {
+  /** Start of a name, then optionally a region or country; empty for the biggest cities */
+  query?: string;
+  /** ISO 3166-1 alpha-2 code that restricts the results */
+  country?: string;
+};
+export type ListCountriesApiResponse = /** status 200 OK */ CountryList;
+export type ListCountriesApiArg = void;
+export type GetLicenceCatalogueApiResponse = /** status 200 OK */ LicenceCatalogue;
+export type GetLicenceCatalogueApiArg = {
+  cityId: number;
+};
+export type GetCurrentUserApiResponse = /** status 200 OK */ CurrentUser;
+export type GetCurrentUserApiArg = void;
+export type UploadMediaApiResponse = /** status 201 Created */ UploadedMedia;
+export type UploadMediaApiArg = {
+  body: {
+    /** JPEG, PNG or WebP of at most 10 MiB and 25 megapixels */
+    file: Blob;
+    purpose: 'avatar' | 'licence' | 'logo' | 'post' | 'message';
+  };
+};
+export type GetMediaApiResponse = /** status 200 OK */ string;
+export type GetMediaApiArg = {
+  id: string;
+};
+export type GetMediaThumbnailApiResponse = /** status 200 OK */ string;
+export type GetMediaThumbnailApiArg = {
+  id: string;
+};
+export type CompleteDriverOnboardingApiResponse = /** status 200 OK */ CurrentUser;
+export type CompleteDriverOnboardingApiArg = {
+  driverOnboardingRequest: DriverOnboardingRequest;
+};
+export type CompleteEmployerOnboardingApiResponse = /** status 200 OK */ CurrentUser;
+export type CompleteEmployerOnboardingApiArg = {
+  employerOnboardingRequest: EmployerOnboardingRequest;
+};
+export type RequestCodeResponse = {
+  retryAfterSeconds: number;
+};
+export type FieldError = {
+  code: string;
+  /** Dotted path of the field, such as licence.number */
+  field: string;
+  message: string;
+};
+export type Problem = {
+  /** Stable identifier of the error */
+  code: string;
+  detail: string;
+  errors?: FieldError[];
+  params?: {
+    [key: string]: string;
+  };
+  status: number;
+  title: string;
+};
+export type RequestCodeRequest = {
+  /** ISO 3166 region of a phone number without a + prefix */
+  country?: string;
+  email?: string;
+  phone?: string;
+  /** Role of a new account. An existing account keeps its own. */
+  role?: 'driver' | 'employer';
+};
+export type SignInOptions = {
+  isPhoneEnabled: boolean;
+};
+export type City = {
+  /** ISO 3166-1 alpha-2 code */
+  country: string;
+  /** GeoNames id */
+  id: number;
+  name: string;
+  /** First-level division; empty where the country has none */
+  region: string;
+  /** IANA time zone name */
+  timeZone: string;
+};
+export type Role = 'driver' | 'employer' | 'admin';
+export type CurrentUser = {
+  city?: City;
+  country?: string;
+  displayName: string;
+  email?: string;
+  id: string;
+  isOnboarded: boolean;
+  isVerified: boolean;
+  phone?: string;
+  photoUrl?: string;
+  role: Role;
+};
+export type SignInResponse = {
+  token: string;
+  user: CurrentUser;
+};
+export type VerifyCodeRequest = {
+  code: string;
+  /** ISO 3166 region of a phone number without a + prefix */
+  country?: string;
+  /** Shown in the list of signed-in devices */
+  deviceName?: string;
+  email?: string;
+  phone?: string;
+};
+export type CityList = {
+  items: City[];
+};
+export type Country = {
+  /** International calling code, without the plus sign */
+  callingCode: number;
+  /** ISO 3166-1 alpha-2 code */
+  code: string;
+  /** ISO 4217 code */
+  currency: string;
+  /** English name */
+  name: string;
+};
+export type CountryList = {
+  items: Country[];
+};
+export type LicenceClass = {
+  code: string;
+  description?: string;
+  label: string;
+};
+export type Credential = {
+  code: string;
+  description?: string;
+  label: string;
+};
+export type LicenceCatalogue = {
+  classes: LicenceClass[];
+  credentials: Credential[];
+  /** The lists are empty, and a code is jurisdiction:text */
+  isFreeText: boolean;
+  /** Prefix of every code */
+  jurisdiction: string;
+  /** In graphemes */
+  maxFreeTextLength: number;
+};
+export type UploadedMedia = {
+  height: number;
+  id: string;
+  thumbnailUrl: string;
+  url: string;
+  width: number;
+};
+export type LicenceInput = {
+  /** Codes of the licence catalogue, such as GB:CE */
+  classes: string[];
+  expiry: string;
+  number: string;
+  photoId?: string;
+};
+export type DriverOnboardingRequest = {
+  /** The account's country is this city's */
+  cityId: number;
+  displayName: string;
+  hasAcceptedTerms: boolean;
+  licence: LicenceInput;
+  photoId?: string;
+};
+export type BusinessCategory =
+  'fleet' | 'logistics' | 'ride_hailing' | 'bus' | 'school' | 'repair' | 'other';
+export type EmployerOnboardingRequest = {
+  category: BusinessCategory;
+  /** The account's country is this city's */
+  cityId: number;
+  companyName: string;
+  displayName: string;
+  hasAcceptedTerms: boolean;
+  logoId?: string;
+  photoId?: string;
+};
+export const {
+  useRequestCodeMutation,
+  useGetSignInOptionsQuery,
+  useLazyGetSignInOptionsQuery,
+  useSignOutMutation,
+  useVerifyCodeMutation,
+  useSearchCitiesQuery,
+  useLazySearchCitiesQuery,
+  useListCountriesQuery,
+  useLazyListCountriesQuery,
+  useGetLicenceCatalogueQuery,
+  useLazyGetLicenceCatalogueQuery,
+  useGetCurrentUserQuery,
+  useLazyGetCurrentUserQuery,
+  useUploadMediaMutation,
+  useGetMediaQuery,
+  useLazyGetMediaQuery,
+  useGetMediaThumbnailQuery,
+  useLazyGetMediaThumbnailQuery,
+  useCompleteDriverOnboardingMutation,
+  useCompleteEmployerOnboardingMutation,
+} = injectedRtkApi;

@@ -1,0 +1,784 @@
+components:
+  schemas:
+    BusinessCategory:
+      enum:
+        - fleet
+        - logistics
+        - ride_hailing
+        - bus
+        - school
+        - repair
+        - other
+      type: string
+    City:
+      additionalProperties: false
+      properties:
+        country:
+          description: ISO 3166-1 alpha-2 code
+          type: string
+        id:
+          description: GeoNames id
+          format: int32
+          type: integer
+        name:
+          type: string
+        region:
+          description: First-level division; empty where the country has none
+          type: string
+        timeZone:
+          description: IANA time zone name
+          type: string
+      required:
+        - id
+        - name
+        - region
+        - country
+        - timeZone
+      type: object
+    CityList:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/City"
+          type: array
+      required:
+        - items
+      type: object
+    Country:
+      additionalProperties: false
+      properties:
+        callingCode:
+          description: International calling code, without the plus sign
+          format: int64
+          type: integer
+        code:
+          description: ISO 3166-1 alpha-2 code
+          type: string
+        currency:
+          description: ISO 4217 code
+          type: string
+        name:
+          description: English name
+          type: string
+      required:
+        - code
+        - name
+        - callingCode
+        - currency
+      type: object
+    CountryList:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/Country"
+          type: array
+      required:
+        - items
+      type: object
+    Credential:
+      additionalProperties: false
+      properties:
+        code:
+          examples:
+            - GB:CE
+          type: string
+        description:
+          examples:
+            - "Class 1: articulated lorry"
+          type: string
+        label:
+          examples:
+            - C+E
+          type: string
+      required:
+        - code
+        - label
+      type: object
+    CurrentUser:
+      additionalProperties: false
+      properties:
+        city:
+          $ref: "#/components/schemas/City"
+        country:
+          type: string
+        displayName:
+          type: string
+        email:
+          type: string
+        id:
+          type: string
+        isOnboarded:
+          type: boolean
+        isVerified:
+          type: boolean
+        phone:
+          type: string
+        photoUrl:
+          type: string
+        role:
+          $ref: "#/components/schemas/Role"
+      required:
+        - id
+        - role
+        - displayName
+        - isOnboarded
+        - isVerified
+      type: object
+    DriverOnboardingRequest:
+      additionalProperties: false
+      properties:
+        cityId:
+          description: The account's country is this city's
+          format: int32
+          type: integer
+        displayName:
+          type: string
+          x-max-graphemes: 60
+          x-min-graphemes: 1
+        hasAcceptedTerms:
+          type: boolean
+        licence:
+          $ref: "#/components/schemas/LicenceInput"
+        photoId:
+          type: string
+      required:
+        - licence
+        - displayName
+        - cityId
+        - hasAcceptedTerms
+      type: object
+    EmployerOnboardingRequest:
+      additionalProperties: false
+      properties:
+        category:
+          $ref: "#/components/schemas/BusinessCategory"
+        cityId:
+          description: The account's country is this city's
+          format: int32
+          type: integer
+        companyName:
+          type: string
+          x-max-graphemes: 80
+          x-min-graphemes: 2
+        displayName:
+          type: string
+          x-max-graphemes: 60
+          x-min-graphemes: 1
+        hasAcceptedTerms:
+          type: boolean
+        logoId:
+          type: string
+        photoId:
+          type: string
+      required:
+        - companyName
+        - category
+        - displayName
+        - cityId
+        - hasAcceptedTerms
+      type: object
+    FieldError:
+      additionalProperties: false
+      properties:
+        code:
+          type: string
+        field:
+          description: Dotted path of the field, such as licence.number
+          type: string
+        message:
+          type: string
+      required:
+        - field
+        - code
+        - message
+      type: object
+    LicenceCatalogue:
+      additionalProperties: false
+      properties:
+        classes:
+          items:
+            $ref: "#/components/schemas/LicenceClass"
+          type: array
+        credentials:
+          items:
+            $ref: "#/components/schemas/Credential"
+          type: array
+        isFreeText:
+          description: The lists are empty, and a code is jurisdiction:text
+          type: boolean
+        jurisdiction:
+          description: Prefix of every code
+          examples:
+            - GB
+          type: string
+        maxFreeTextLength:
+          description: In graphemes
+          format: int64
+          type: integer
+      required:
+        - jurisdiction
+        - isFreeText
+        - maxFreeTextLength
+        - classes
+        - credentials
+      type: object
+    LicenceClass:
+      additionalProperties: false
+      properties:
+        code:
+          examples:
+            - GB:CE
+          type: string
+        description:
+          examples:
+            - "Class 1: articulated lorry"
+          type: string
+        label:
+          examples:
+            - C+E
+          type: string
+      required:
+        - code
+        - label
+      type: object
+    LicenceInput:
+      additionalProperties: false
+      properties:
+        classes:
+          description: Codes of the licence catalogue, such as GB:CE
+          items:
+            type: string
+          maxItems: 20
+          minItems: 1
+          type: array
+        expiry:
+          format: date
+          type: string
+        number:
+          type: string
+          x-max-graphemes: 40
+          x-min-graphemes: 3
+        photoId:
+          type: string
+      required:
+        - classes
+        - number
+        - expiry
+      type: object
+    Problem:
+      additionalProperties: false
+      properties:
+        code:
+          description: Stable identifier of the error
+          type: string
+        detail:
+          type: string
+        errors:
+          items:
+            $ref: "#/components/schemas/FieldError"
+          type: array
+        params:
+          additionalProperties:
+            type: string
+          type: object
+        status:
+          format: int64
+          type: integer
+        title:
+          type: string
+      required:
+        - status
+        - title
+        - code
+        - detail
+      type: object
+    RequestCodeRequest:
+      additionalProperties: false
+      properties:
+        country:
+          description: ISO 3166 region of a phone number without a + prefix
+          maxLength: 2
+          type: string
+        email:
+          maxLength: 320
+          type: string
+        phone:
+          maxLength: 64
+          type: string
+        role:
+          description: Role of a new account. An existing account keeps its own.
+          enum:
+            - driver
+            - employer
+          type: string
+      type: object
+    RequestCodeResponse:
+      additionalProperties: false
+      properties:
+        retryAfterSeconds:
+          format: int64
+          type: integer
+      required:
+        - retryAfterSeconds
+      type: object
+    Role:
+      enum:
+        - driver
+        - employer
+        - admin
+      type: string
+    SignInOptions:
+      additionalProperties: false
+      properties:
+        isPhoneEnabled:
+          type: boolean
+      required:
+        - isPhoneEnabled
+      type: object
+    SignInResponse:
+      additionalProperties: false
+      properties:
+        token:
+          type: string
+        user:
+          $ref: "#/components/schemas/CurrentUser"
+      required:
+        - token
+        - user
+      type: object
+    UploadedMedia:
+      additionalProperties: false
+      properties:
+        height:
+          format: int64
+          type: integer
+        id:
+          type: string
+        thumbnailUrl:
+          type: string
+        url:
+          type: string
+        width:
+          format: int64
+          type: integer
+      required:
+        - id
+        - url
+        - thumbnailUrl
+        - width
+        - height
+      type: object
+    VerifyCodeRequest:
+      additionalProperties: false
+      properties:
+        code:
+          maxLength: 64
+          type: string
+        country:
+          description: ISO 3166 region of a phone number without a + prefix
+          maxLength: 2
+          type: string
+        deviceName:
+          description: Shown in the list of signed-in devices
+          type: string
+          x-max-graphemes: 100
+          x-min-graphemes: 0
+        email:
+          maxLength: 320
+          type: string
+        phone:
+          maxLength: 64
+          type: string
+      required:
+        - code
+      type: object
+  securitySchemes:
+    bearer:
+      bearerFormat: JWT
+      scheme: bearer
+      type: http
+info:
+  title: Highbeam API
+  version: 1.0.0
+openapi: 3.1.0
+paths:
+  /auth/code:
+    post:
+      operationId: requestCode
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RequestCodeRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RequestCodeResponse"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      summary: Send a sign-in code
+      x-audience: public
+  /auth/options:
+    get:
+      operationId: getSignInOptions
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SignInOptions"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      summary: List the available ways to sign in
+      x-audience: public
+  /auth/signout:
+    post:
+      operationId: signOut
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Revoke the current session
+      x-audience: signed_in
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /auth/verify:
+    post:
+      operationId: verifyCode
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/VerifyCodeRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SignInResponse"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      summary: Exchange a code for a session token
+      x-audience: public
+  /cities:
+    get:
+      operationId: searchCities
+      parameters:
+        - description: Start of a name, then optionally a region or country; empty for the biggest cities
+          explode: false
+          in: query
+          name: query
+          schema:
+            description: Start of a name, then optionally a region or country; empty for the biggest cities
+            type: string
+        - description: ISO 3166-1 alpha-2 code that restricts the results
+          explode: false
+          in: query
+          name: country
+          schema:
+            description: ISO 3166-1 alpha-2 code that restricts the results
+            pattern: ^[A-Za-z]{2}$
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CityList"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Search cities by name
+      tags:
+        - City
+      x-audience: signed_in
+  /countries:
+    get:
+      operationId: listCountries
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CountryList"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      summary: List countries
+      tags:
+        - City
+      x-audience: public
+  /licence-catalogue:
+    get:
+      operationId: getLicenceCatalogue
+      parameters:
+        - explode: false
+          in: query
+          name: cityId
+          required: true
+          schema:
+            format: int32
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LicenceCatalogue"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List the licence classes and credentials issued in a city
+      tags:
+        - LicenceCatalogue
+      x-audience: signed_in
+  /me:
+    get:
+      operationId: getCurrentUser
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CurrentUser"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get the signed-in account
+      tags:
+        - CurrentUser
+      x-audience: signed_in
+  /media:
+    post:
+      operationId: uploadMedia
+      requestBody:
+        content:
+          multipart/form-data:
+            encoding:
+              file:
+                contentType: application/octet-stream
+              purpose:
+                contentType: text/plain
+            schema:
+              properties:
+                file:
+                  contentEncoding: binary
+                  contentMediaType: application/octet-stream
+                  description: JPEG, PNG or WebP of at most 10 MiB and 25 megapixels
+                  format: binary
+                  type: string
+                purpose:
+                  enum:
+                    - avatar
+                    - licence
+                    - logo
+                    - post
+                    - message
+                  type: string
+              required:
+                - file
+                - purpose
+              type: object
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UploadedMedia"
+          description: Created
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Upload an image
+      tags:
+        - Media
+      x-audience: signed_in
+      x-rate-limit:
+        count: 60
+        seconds: 600
+  /media/{id}:
+    get:
+      operationId: getMedia
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                contentEncoding: base64
+                type: string
+          description: OK
+          headers:
+            Cache-Control:
+              schema:
+                type: string
+            Content-Type:
+              schema:
+                type: string
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      summary: Get an image as JPEG; a licence or message image needs a token
+      tags:
+        - Media
+      x-audience: public
+  /media/{id}/thumbnail:
+    get:
+      operationId: getMediaThumbnail
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                contentEncoding: base64
+                type: string
+          description: OK
+          headers:
+            Cache-Control:
+              schema:
+                type: string
+            Content-Type:
+              schema:
+                type: string
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      summary: Get an image's thumbnail as JPEG, under the image's access rule
+      tags:
+        - Media
+      x-audience: public
+  /onboarding/driver:
+    post:
+      operationId: completeDriverOnboarding
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/DriverOnboardingRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CurrentUser"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Finish a driver's onboarding
+      tags:
+        - CurrentUser
+      x-audience: signed_in
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /onboarding/employer:
+    post:
+      operationId: completeEmployerOnboarding
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/EmployerOnboardingRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CurrentUser"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Finish an employer's onboarding
+      tags:
+        - CurrentUser
+      x-audience: signed_in
+      x-rate-limit:
+        count: 120
+        seconds: 60
