@@ -1,0 +1,8 @@
+export { expect } from '@playwright/test';
+
+export * from './accounts';
+export { runSql } from './database';
+export { test } from './fixtures';
+export * from './interceptors';
+export * from './requests';
+export { getStack } from './stack';
