@@ -1,0 +1,24 @@
+import NetInfo from '@react-native-community/netinfo';
+
+import { network } from './network';
+
+jest.mock('@react-native-community/netinfo', () => jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'));
+
+it.each([
+  [true, true],
+  [null, true],
+  [false, false],
+])('reports isConnected %p as %p', (isConnected, expected) => {
+  const listener = jest.fn();
+
+  network.subscribe(listener);
+  NetInfo.addEventListener.mock.calls[0][0]({ isConnected });
+
+  expect(listener).toHaveBeenCalledWith(expected);
+});
+
+it("disables NetInfo's reachability requests", () => {
+  network.subscribe(jest.fn());
+
+  expect(NetInfo.configure.mock.calls[0][0].reachabilityShouldRun()).toBe(false);
+});
