@@ -8,11 +8,15 @@ import type { RegisteredFeature } from '@/app/navigation/types';
 
 import { createTestContext, type TestOptions } from './createTestContext';
 
+afterEach(() => jest.useRealTimers());
+
 /** Renders the app's navigation with `features`, for a test that crosses screens. */
 export function renderApp({
   features = appFeatures,
   ...options
 }: TestOptions & { features?: RegisteredFeature[] } = {}) {
+  // The tab navigator sets state from a timer. `findBy` and `waitFor` advance fake timers in `act`.
+  jest.useFakeTimers();
   const context = createTestContext(options);
   const { store, device } = context;
 

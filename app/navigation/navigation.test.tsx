@@ -9,7 +9,9 @@ import { renderApp } from '@/test/renderApp';
 import { createLinkAction } from './deepLinks';
 import { createRouteTable } from './routeTable';
 
-const createTextScreen = (text) => () => <Text>{text}</Text>;
+function createTextScreen(text) { return function TextScreen() { return <Text>{text}</Text>; }; }
+
+function GroupScreen({ route }) { return <Text>group {route.params.groupId}</Text>; }
 
 const features = [
   {
@@ -26,7 +28,7 @@ const features = [
         role: 'employer',
       },
       Group: {
-        component: ({ route }) => <Text>group {route.params.groupId}</Text>,
+        component: GroupScreen,
         path: 'groups/:groupId',
         role: 'driver',
         deniedMessage: 'Groups are for drivers only',
