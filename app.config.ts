@@ -55,17 +55,38 @@ const config: ExpoConfig = {
     })),
   },
   plugins: [
-    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: lightColors.background, dark: { backgroundColor: darkColors.background } }],
-    ['expo-build-properties', { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: lightColors.background,
+        dark: { backgroundColor: darkColors.background },
+      },
+    ],
+    [
+      'expo-build-properties',
+      { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
+    ],
     ['expo-camera', { ...capturePermissions, barcodeScannerEnabled: false }],
     ['@config-plugins/react-native-webrtc', capturePermissions],
-    ['expo-image-picker', { ...capturePermissions, photosPermission: 'Highbeam uses the photos you choose for your profile, licence, posts and messages.' }],
-    ['expo-location', {
-      locationWhenInUsePermission: 'Highbeam uses your rough location to suggest your city.',
-      locationAlwaysPermission: false,
-      locationAlwaysAndWhenInUsePermission: false,
-      motionUsagePermission: false,
-    }],
+    [
+      'expo-image-picker',
+      {
+        ...capturePermissions,
+        photosPermission:
+          'Highbeam uses the photos you choose for your profile, licence, posts and messages.',
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Highbeam uses your rough location to suggest your city.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: lightColors.primary }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     'expo-localization',

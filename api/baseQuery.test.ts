@@ -9,12 +9,17 @@ import { buildProblem, networkFailure } from '@/test/mockApi';
 import { baseApi } from './baseApi';
 
 const { getItem } = baseApi.injectEndpoints({
-  endpoints: (build) => ({ getItem: build.query({ query: (params) => ({ url: '/item', params }) }) }),
+  endpoints: (build) => ({
+    getItem: build.query({ query: (params) => ({ url: '/item', params }) }),
+  }),
 }).endpoints;
 
 function createContext(handler, options = {}) {
   const context = createTestContext({ handlers: { 'GET /item': handler }, ...options });
-  return { ...context, fetchItem: (params = {}) => context.store.dispatch(getItem.initiate(params)) };
+  return {
+    ...context,
+    fetchItem: (params = {}) => context.store.dispatch(getItem.initiate(params)),
+  };
 }
 
 afterEach(() => jest.useRealTimers());
@@ -30,7 +35,13 @@ it('sends the bearer token', async () => {
 it('joins arrays, encodes text and omits empty parameters', async () => {
   const { api, fetchItem } = createContext({});
 
-  await fetchItem({ types: ['van', 'bus'], text: 'C+E & more', min: 0, none: [], unset: undefined });
+  await fetchItem({
+    types: ['van', 'bus'],
+    text: 'C+E & more',
+    min: 0,
+    none: [],
+    unset: undefined,
+  });
 
   expect(api.requests[0].query).toEqual({ types: 'van,bus', text: 'C+E & more', min: '0' });
 });
@@ -61,7 +72,9 @@ it.each([
   ['401', buildProblem(401, 'unauthenticated')],
 ])('ignores a %s that arrives after the next sign-in', async (_name, response) => {
   let resolveResponse;
-  const { store, fetchItem } = createContext(() => new Promise((resolve) => (resolveResponse = resolve)));
+  const { store, fetchItem } = createContext(
+    () => new Promise((resolve) => (resolveResponse = resolve)),
+  );
   fetchItem();
   await waitFor(() => expect(resolveResponse).toBeDefined());
   store.dispatch(signedOut());

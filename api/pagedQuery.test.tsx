@@ -9,7 +9,10 @@ import { createPagedQuery } from './pagedQuery';
 
 const itemApi = baseApi.enhanceEndpoints({ addTagTypes: ['Item'] }).injectEndpoints({
   endpoints: (build) => ({
-    listItems: build.query({ query: (params) => ({ url: '/items', params }), providesTags: ['Item'] }),
+    listItems: build.query({
+      query: (params) => ({ url: '/items', params }),
+      providesTags: ['Item'],
+    }),
   }),
 });
 const useItemList = createPagedQuery(itemApi.endpoints.listItems);

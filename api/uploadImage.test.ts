@@ -16,7 +16,11 @@ it('posts the file with its purpose', async () => {
 });
 
 it('rejects with the problem', async () => {
-  const { store } = createTestContext({ handlers: { 'POST /media': buildProblem(413, 'body_too_large') } });
+  const { store } = createTestContext({
+    handlers: { 'POST /media': buildProblem(413, 'body_too_large') },
+  });
 
-  await expect(store.dispatch(uploadImage(options))).rejects.toMatchObject({ code: 'body_too_large' });
+  await expect(store.dispatch(uploadImage(options))).rejects.toMatchObject({
+    code: 'body_too_large',
+  });
 });

@@ -2,15 +2,11 @@ import type { LocalImage } from '@/device/imagePicker';
 import type { AppThunk } from '@/store/types';
 
 import { sendRequest } from './baseQuery';
+import type { UploadedMedia, UploadMediaApiArg } from './generated';
 
 const uploadTimeoutMs = 120_000;
 
-export type ImagePurpose = 'avatar' | 'licence' | 'logo' | 'post' | 'message';
-
-export interface UploadedImage {
-  id: string;
-  url: string;
-}
+export type ImagePurpose = UploadMediaApiArg['body']['purpose'];
 
 interface UploadOptions {
   image: LocalImage;
@@ -26,13 +22,13 @@ export function uploadImage({
   purpose,
   onProgress,
   signal,
-}: UploadOptions): AppThunk<Promise<UploadedImage>> {
+}: UploadOptions): AppThunk<Promise<UploadedMedia>> {
   return async (dispatch, getState, device) => {
     const body = new FormData();
     body.append('purpose', purpose);
     body.append('file', await device.fileParts.createImagePart(image.uri));
 
-    const result = await sendRequest<UploadedImage>(
+    const result = await sendRequest<UploadedMedia>(
       {
         url: '/media',
         method: 'POST',

@@ -13,8 +13,11 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 function renderPicker(props) {
-  renderScreen(() => <DatePicker title="Expiry" onConfirm={jest.fn()} onCancel={jest.fn()} {...props} />);
-  return Platform.select({ ios: DateTimePicker, android: DateTimePickerAndroid.open }).mock.calls[0][0];
+  renderScreen(() => (
+    <DatePicker title="Expiry" onConfirm={jest.fn()} onCancel={jest.fn()} {...props} />
+  ));
+  return Platform.select({ ios: DateTimePicker, android: DateTimePickerAndroid.open }).mock
+    .calls[0][0];
 }
 
 it('starts within the allowed range', () => {

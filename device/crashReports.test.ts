@@ -35,7 +35,12 @@ it('removes request and user data from events', () => {
   startCrashReports();
   const [{ beforeSend }] = Sentry.init.mock.calls[0];
 
-  const event = beforeSend({ level: 'error', request: { data: 'x' }, user: {}, extra: { number: 'x' } });
+  const event = beforeSend({
+    level: 'error',
+    request: { data: 'x' },
+    user: {},
+    extra: { number: 'x' },
+  });
 
   expect(event).toEqual({ level: 'error' });
 });

@@ -3,8 +3,14 @@ import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 
 import { imagePicker } from './imagePicker';
 
-jest.mock('expo-image-picker', () => ({ launchCameraAsync: jest.fn(), launchImageLibraryAsync: jest.fn() }));
-jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() }, SaveFormat: { JPEG: 'jpeg' } }));
+jest.mock('expo-image-picker', () => ({
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
 
 it.each([
   [4000, 3000, [[{ width: 1600 }]]],
@@ -13,7 +19,10 @@ it.each([
 ])('saves a %i x %i photo as a JPEG within 1600 px', async (width, height, expectedResizeCalls) => {
   const resize = jest.fn();
   const saveAsync = async ({ format }) => ({ uri: `file:///output.${format}` });
-  ImageManipulator.manipulate.mockReturnValue({ resize, renderAsync: async () => ({ width, height, saveAsync }) });
+  ImageManipulator.manipulate.mockReturnValue({
+    resize,
+    renderAsync: async () => ({ width, height, saveAsync }),
+  });
   launchCameraAsync.mockResolvedValue({ assets: [{ uri: 'file:///photo.heic' }] });
 
   expect(await imagePicker.pickImage('camera')).toEqual({ uri: 'file:///output.jpeg' });

@@ -2,7 +2,11 @@ import * as Linking from 'expo-linking';
 
 import { links } from './links';
 
-jest.mock('expo-linking', () => ({ getLinkingURL: () => 'highbeam://jobs', addEventListener: jest.fn(), openURL: jest.fn() }));
+jest.mock('expo-linking', () => ({
+  getLinkingURL: () => 'highbeam://jobs',
+  addEventListener: jest.fn(),
+  openURL: jest.fn(),
+}));
 
 it('emits the launch URL and later URLs', () => {
   const listener = jest.fn();

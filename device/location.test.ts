@@ -5,11 +5,17 @@ import { location } from './location';
 jest.mock('expo-location', () => ({
   Accuracy: { Low: 2 },
   getCurrentPositionAsync: async () => ({ coords: { latitude: 53.79648, longitude: -1.54785 } }),
-  reverseGeocodeAsync: jest.fn(async () => [{ city: 'Leeds', region: 'England', isoCountryCode: 'GB', street: 'Park Row' }]),
+  reverseGeocodeAsync: jest.fn(async () => [
+    { city: 'Leeds', region: 'England', isoCountryCode: 'GB', street: 'Park Row' },
+  ]),
 }));
 
 it('returns only names at city level', async () => {
-  expect(await location.getCityHint()).toEqual({ cityName: 'Leeds', regionName: 'England', countryCode: 'GB' });
+  expect(await location.getCityHint()).toEqual({
+    cityName: 'Leeds',
+    regionName: 'England',
+    countryCode: 'GB',
+  });
 });
 
 it('rounds the position before geocoding', async () => {

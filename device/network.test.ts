@@ -2,7 +2,9 @@ import NetInfo from '@react-native-community/netinfo';
 
 import { network } from './network';
 
-jest.mock('@react-native-community/netinfo', () => jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
 
 it.each([
   [true, true],

@@ -46,7 +46,10 @@ describe.each([
 it("opens the app's page in Settings", async () => {
   await permissions.openSettings();
 
-  expect({ intents: startActivityAsync.mock.calls, links: Linking.openSettings.mock.calls }).toEqual(
+  expect({
+    intents: startActivityAsync.mock.calls,
+    links: Linking.openSettings.mock.calls,
+  }).toEqual(
     Platform.select({
       android: { intents: [['details', { data: 'package:app.highbeam' }]], links: [] },
       ios: { intents: [], links: [[]] },

@@ -16,5 +16,7 @@ it.each([
 ])('%s uses the device-only keychain', async (method, libraryMethod, args) => {
   await secureStorage[method](...args);
 
-  expect(SecureStore[libraryMethod]).toHaveBeenCalledWith(...args, { keychainAccessible: 'deviceOnly' });
+  expect(SecureStore[libraryMethod]).toHaveBeenCalledWith(...args, {
+    keychainAccessible: 'deviceOnly',
+  });
 });

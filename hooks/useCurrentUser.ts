@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
+import type { CurrentUser } from '@/api/generated';
 import { useAppSelector } from '@/store/hooks';
-import { type CurrentUser, selectUser } from '@/store/sessionSlice';
+import { selectUser } from '@/store/sessionSlice';
 
 /** Returns the signed-in user. Only screens behind sign-in may call it. */
 export function useCurrentUser(): CurrentUser {

@@ -124,14 +124,15 @@ it('restores only the first page of a list', async () => {
   expect(app.endpoints.listItems.select({})(app.getState()).data.pages).toEqual([{ items: [1] }]);
 });
 
-it.each([{ licence: { number: 'OKAFO123' } }, { licenceNumber: 'OKAFO123' }, { joinToken: 'OKAFO123' }])(
-  'does not store %j',
-  async (body) => {
-    await app.fetchItem(1, body);
+it.each([
+  { licence: { number: 'OKAFO123' } },
+  { licenceNumber: 'OKAFO123' },
+  { joinToken: 'OKAFO123' },
+])('does not store %j', async (body) => {
+  await app.fetchItem(1, body);
 
-    expect(JSON.stringify(await readStorage())).not.toContain('OKAFO123');
-  },
-);
+  expect(JSON.stringify(await readStorage())).not.toContain('OKAFO123');
+});
 
 it('keeps the newest responses within 1 MB', async () => {
   for (let id = 1; id <= 12; id++) {

@@ -1,9 +1,9 @@
-import { baseApi } from '@/api/baseApi';
+import { api } from '@/api/generated';
 
-import { selectUser, signedIn, signedOut, tokenRestored } from './sessionSlice';
+import { selectUser, signedIn, signedOut, tokenRestored, userUpdated } from './sessionSlice';
 import type { AppThunk, StartListening } from './types';
 
-export const tokenStorageKey = 'sessionToken';
+const tokenStorageKey = 'sessionToken';
 
 /**
  * Joins the stored token to the rehydrated user. Either one alone is discarded: the iOS keychain
@@ -23,9 +23,14 @@ export function addSessionListeners(startListening: StartListening): void {
   });
 
   startListening({
+    matcher: api.endpoints.getCurrentUser.matchFulfilled,
+    effect: ({ payload }, { dispatch }) => void dispatch(userUpdated(payload)),
+  });
+
+  startListening({
     actionCreator: signedOut,
     effect: async (_action, { dispatch, extra }) => {
-      dispatch(baseApi.util.resetApiState());
+      dispatch(api.util.resetApiState());
       await Promise.all([
         extra.secureStorage.removeItem(tokenStorageKey),
         extra.imageCache.clear(),

@@ -1,17 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export interface CurrentUser {
-  id: string;
-  role: 'driver' | 'employer';
-  displayName: string;
-  photoUrl?: string;
-  country?: string;
-  city?: { id: number; name: string; region: string; country: string; timeZone: string };
-  isOnboarded: boolean;
-  isVerified: boolean;
-  email?: string;
-  phone?: string;
-}
+import type { CurrentUser } from '@/api/generated';
 
 export interface SessionState {
   token: string | null;

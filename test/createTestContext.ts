@@ -1,9 +1,10 @@
 import { act, cleanup } from '@testing-library/react-native';
 
 import { baseApi } from '@/api/baseApi';
+import type { CurrentUser } from '@/api/generated';
 import { networkChanged } from '@/store/connectivitySlice';
 import { type AppStore, createAppStore } from '@/store/createAppStore';
-import { type CurrentUser, signedIn } from '@/store/sessionSlice';
+import { signedIn } from '@/store/sessionSlice';
 
 import { buildDriver } from './builders/user';
 import { createTestDevice, type DeviceOverrides } from './device/createTestDevice';
@@ -31,7 +32,12 @@ afterEach(() => {
 /** Returns a real store, connected to an in-memory API and to device stand-ins. */
 export function createTestContext(options: TestOptions = {}) {
   const { user = buildDriver(), handlers, isOffline = false } = options;
-  const api = mockApi({ 'GET /healthz': {}, 'POST /auth/signout': null, ...handlers });
+  const api = mockApi({
+    'GET /healthz': {},
+    'GET /me': () => store.getState().session.user,
+    'POST /auth/signout': null,
+    ...handlers,
+  });
   const device = createTestDevice(options.device);
   const store = createAppStore(device);
   stores.push(store);

@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { useGetCurrentUserQuery } from '@/api/generated';
 import { useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/sessionSlice';
 
@@ -39,6 +40,8 @@ export function AppNavigation() {
   const user = useAppSelector(selectUser);
   const stage = getSessionStage(user);
   useLinkSubscription();
+  // The subscription refetches the user, and a store listener copies each response to the session.
+  useGetCurrentUserQuery(undefined, { skip: !user, selectFromResult: () => ({}) });
 
   // The key discards the previous stage's history, open sheets and screen state.
   return <StageNavigation key={stage} stage={stage} userRole={user?.role} />;

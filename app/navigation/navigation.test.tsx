@@ -9,9 +9,15 @@ import { renderApp } from '@/test/renderApp';
 import { createLinkAction } from './deepLinks';
 import { createRouteTable } from './routeTable';
 
-function createTextScreen(text) { return function TextScreen() { return <Text>{text}</Text>; }; }
+function createTextScreen(text) {
+  return function TextScreen() {
+    return <Text>{text}</Text>;
+  };
+}
 
-function GroupScreen({ route }) { return <Text>group {route.params.groupId}</Text>; }
+function GroupScreen({ route }) {
+  return <Text>group {route.params.groupId}</Text>;
+}
 
 const features = [
   {
@@ -59,6 +65,13 @@ describe('stages', () => {
     renderApp({ features, user });
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('follows the user that the server returns', async () => {
+    const user = buildDriver({ isOnboarded: false });
+    renderApp({ features, user, handlers: { 'GET /me': buildDriver() } });
+
+    expect(await screen.findByText('feed screen')).toBeOnTheScreen();
   });
 
   it('unmounts signed-in components at sign-out', async () => {

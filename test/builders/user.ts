@@ -1,4 +1,4 @@
-import type { CurrentUser } from '@/store/sessionSlice';
+import type { CurrentUser } from '@/api/generated';
 
 const leeds = {
   id: 2644688,
