@@ -615,7 +615,7 @@ paths:
                 file:
                   contentEncoding: binary
                   contentMediaType: application/octet-stream
-                  description: JPEG, PNG or WebP of at most 10 MiB and 25 megapixels
+                  description: Required. JPEG, PNG or WebP of at most 10 MiB and 25 megapixels
                   format: binary
                   type: string
                 purpose:
@@ -627,7 +627,6 @@ paths:
                     - message
                   type: string
               required:
-                - file
                 - purpose
               type: object
       responses:

@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 
 	"highbeam/server/internal/access"
+	"highbeam/server/internal/apperror"
 	"highbeam/server/internal/httpapi"
 	"highbeam/server/internal/model"
 	"highbeam/server/internal/summary"
@@ -26,8 +27,9 @@ type UploadedMedia struct {
 	Height       int       `json:"height"`
 }
 
+// The handler requires File, because Huma's own error for a missing file has no field path.
 type uploadForm struct {
-	File    huma.FormFile      `form:"file" required:"true" doc:"JPEG, PNG or WebP of at most 10 MiB and 25 megapixels"`
+	File    huma.FormFile      `form:"file" required:"false" doc:"Required. JPEG, PNG or WebP of at most 10 MiB and 25 megapixels"`
 	Purpose model.MediaPurpose `form:"purpose" required:"true" enum:"avatar,licence,logo,post,message"`
 }
 
@@ -69,6 +71,9 @@ func RegisterRoutes(api *httpapi.API, service *Service) {
 
 func (s *Service) handleUpload(ctx context.Context, input *uploadInput) (*httpapi.Response[UploadedMedia], error) {
 	form := input.RawBody.Data()
+	if !form.File.IsSet {
+		return nil, apperror.NewField("file", "required", "the form has no file part")
+	}
 	defer func() { _ = form.File.Close() }()
 	stored, err := s.Store(ctx, access.GetViewer(ctx).UserID, form.Purpose, form.File)
 	return httpapi.Respond(UploadedMedia{

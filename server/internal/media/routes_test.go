@@ -72,7 +72,7 @@ func TestUploadMedia_RejectsBadFields(t *testing.T) {
 	}{
 		"not an image":    {"avatar", []byte("%PDF-1.7"), map[string]string{"file": "unsupported_image"}},
 		"empty file":      {"avatar", []byte{}, map[string]string{"file": "unsupported_image"}},
-		"no file":         {"avatar", nil, map[string]string{"file": "invalid"}},
+		"no file":         {"avatar", nil, map[string]string{"file": "required"}},
 		"unknown purpose": {"banner", buildImageFile(t), map[string]string{"purpose": "invalid"}},
 		"empty purpose":   {"", buildImageFile(t), map[string]string{"purpose": "invalid"}},
 	} {
