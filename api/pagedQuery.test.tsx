@@ -77,7 +77,7 @@ describe('patchItem', () => {
   it('updates the cached item', async () => {
     const { result, store } = await renderList();
 
-    act(() => void store.dispatch(saveItem));
+    await act(async () => store.dispatch(saveItem));
 
     expect(result.current.items).toEqual([{ id: 1, isSaved: true }]);
   });
@@ -85,7 +85,7 @@ describe('patchItem', () => {
   it('rolls back on undo', async () => {
     const { result, store } = await renderList();
 
-    act(() => store.dispatch(saveItem).undo());
+    await act(async () => store.dispatch(saveItem).undo());
 
     expect(result.current.items).toEqual([{ id: 1 }]);
   });
