@@ -7,6 +7,8 @@ import (
 	"sort"
 	"strings"
 	"sync"
+
+	"highbeam/server/internal/text"
 )
 
 // A match scores its city's population times one of these weights, so results
@@ -48,7 +50,7 @@ var loadSearchIndex = sync.OnceValue(func() []searchEntry {
 func Search(query, country string, limit int) []City {
 	country = strings.ToUpper(country)
 	isInCountry := func(candidate *City) bool { return country == "" || candidate.Country == country }
-	words := splitSearchWords(query)
+	words := text.SplitSearchWords(query)
 	if len(words) == 0 {
 		return listBiggestCities(isInCountry, limit)
 	}
@@ -120,7 +122,7 @@ func createAreaFilter(areaWords []string) func(*City) bool {
 		area := [2]string{candidate.Region, candidate.Country}
 		isMatch, isCached := resultsByArea[area]
 		if !isCached {
-			areaKey := " " + strings.Join(splitSearchWords(describeArea(candidate)), " ")
+			areaKey := " " + strings.Join(text.SplitSearchWords(describeArea(candidate)), " ")
 			isMatch = !slices.ContainsFunc(areaWords, func(word string) bool { return !strings.Contains(areaKey, " "+word) })
 			resultsByArea[area] = isMatch
 		}
