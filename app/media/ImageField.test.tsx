@@ -1,0 +1,90 @@
+import { act, screen } from '@testing-library/react-native';
+import { useForm } from 'react-hook-form';
+
+import { resolveMediaId } from '@/app/media/formImage';
+import { ImageField } from '@/app/media/ImageField';
+import { FormScreen } from '@/components/FormScreen';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { buildProblem } from '@/test/mockApi';
+import { renderScreen } from '@/test/renderScreen';
+import { pressControl } from '@/test/userActions';
+
+const uploadedImage = { id: 'media-1', url: '/media/media-1' };
+
+function renderImageForm(uploadHandler, device?) {
+  const saveMediaId = jest.fn();
+
+  function PhotoScreen() {
+    const form = useForm({ defaultValues: { photo: null } });
+    const submission = useFormSubmit(form, {
+      onSubmit: async ({ photo }) => saveMediaId(await resolveMediaId(photo)),
+    });
+    return (
+      <FormScreen title="Edit" control={form.control} submission={submission} submitLabel="Save">
+        <ImageField control={form.control} name="photo" label="Photo" purpose="avatar" />
+      </FormScreen>
+    );
+  }
+
+  const handlers = { 'POST /media': uploadHandler };
+  return { saveMediaId, ...renderScreen(PhotoScreen, { handlers, device }) };
+}
+
+async function choosePhoto() {
+  await pressControl('Add photo');
+  await pressControl('Choose from library');
+}
+
+it('waits for a running upload before it saves', async () => {
+  let finishUpload;
+  const { saveMediaId } = renderImageForm(() => new Promise((resolve) => (finishUpload = resolve)));
+  await choosePhoto();
+
+  await pressControl('Save');
+  expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+  await act(async () => finishUpload(uploadedImage));
+
+  expect(saveMediaId.mock.calls).toEqual([['media-1']]);
+});
+
+it.each(['Retry', 'Save'])('repeats a failed upload on %s', async (buttonName) => {
+  const { api } = renderImageForm(buildProblem(503, 'unavailable'));
+  await choosePhoto();
+  api.setHandlers({ 'POST /media': uploadedImage });
+
+  await pressControl(buttonName);
+
+  expect(api.getRequests('POST /media')).toHaveLength(2);
+  expect(screen.queryByText(/Not uploaded/)).toBeNull();
+});
+
+it('says why the server refused the file', async () => {
+  renderImageForm(
+    buildProblem(422, 'validation_failed', [{ field: 'file', code: 'unsupported_image' }]),
+  );
+
+  await choosePhoto();
+
+  expect(screen.getByText(/isn't a photo that we can read/)).toBeOnTheScreen();
+});
+
+it('saves without a photo that was removed', async () => {
+  const { saveMediaId } = renderImageForm(uploadedImage);
+  await choosePhoto();
+
+  await pressControl('Remove photo');
+  await pressControl('Save');
+
+  expect(saveMediaId).toHaveBeenCalledWith(undefined);
+});
+
+it('falls back to the camera when the photo library is denied', async () => {
+  const request = async (name) => (name === 'camera' ? 'granted' : 'denied');
+  const { device } = renderImageForm(uploadedImage, { permissions: { request } });
+  await choosePhoto();
+  expect(screen.getByRole('button', { name: 'Skip' })).toBeOnTheScreen();
+
+  await pressControl('Take a photo');
+
+  expect(device.imagePicker.pickImage.mock.calls).toEqual([['camera']]);
+});
