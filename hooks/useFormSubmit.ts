@@ -104,5 +104,5 @@ export function useFormSubmit<Values extends FieldValues, Output, Result>(
     setIsSubmitting(false);
   }
 
-  return { submit, isSubmitting, failure, isSaved: () => isSavedRef.current };
+  return { submit: () => void submit(), isSubmitting, failure, isSaved: () => isSavedRef.current };
 }
