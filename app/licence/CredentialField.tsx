@@ -1,0 +1,7 @@
+import type { FieldValues } from 'react-hook-form';
+
+import { CatalogueField, type LicenceFieldProps } from '@/app/licence/CatalogueField';
+
+export function CredentialField<Values extends FieldValues>(props: LicenceFieldProps<Values>) {
+  return <CatalogueField {...props} list="credentials" />;
+}
