@@ -1,0 +1,69 @@
+import { useController, type Control, type FieldValues } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import type { SignInValues } from '@/app/auth/signInForm';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { PressableArea } from '@/components/PressableArea';
+import type { ThemeColors } from '@/constants/colors';
+import { radii, spacing } from '@/constants/spacing';
+import { useThemedStyles } from '@/hooks/useThemedStyles';
+
+const roleOptions = [
+  { role: 'driver', icon: 'steering', label: 'A driver', hint: 'Find work and meet other drivers' },
+  {
+    role: 'employer',
+    icon: 'domain',
+    label: 'An employer',
+    hint: 'Post jobs and hire verified drivers',
+  },
+] as const;
+
+export function RoleField({ control }: { control: Control<SignInValues, unknown, FieldValues> }) {
+  const styles = useThemedStyles(createStyles);
+  const { field } = useController({ control, name: 'role' });
+
+  return (
+    <View role="radiogroup" aria-label="I am" style={styles.row}>
+      {roleOptions.map(({ role, icon, label, hint }) => {
+        const isSelected = field.value === role;
+        return (
+          <PressableArea
+            key={role}
+            role="radio"
+            aria-label={label}
+            aria-checked={isSelected}
+            accessibilityHint={hint}
+            onPress={() => field.onChange(role)}
+            style={[styles.option, isSelected && styles.selected]}
+          >
+            <Icon name={icon} size={28} color={isSelected ? 'primary' : 'textSecondary'} />
+            <AppText variant="heading">{label}</AppText>
+            <AppText variant="secondary" color="textSecondary">
+              {hint}
+            </AppText>
+          </PressableArea>
+        );
+      })}
+    </View>
+  );
+}
+
+const createStyles = (colors: ThemeColors) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', gap: spacing.md },
+    option: {
+      flex: 1,
+      gap: spacing.sm,
+      padding: spacing.card,
+      borderRadius: radii.card,
+      borderWidth: 1,
+      borderColor: colors.border,
+    },
+    selected: {
+      padding: spacing.card - 1,
+      borderWidth: 2,
+      borderColor: colors.primary,
+      backgroundColor: colors.primarySurface,
+    },
+  });

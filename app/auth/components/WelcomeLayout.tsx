@@ -1,0 +1,59 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/AppText';
+import { BrandMark } from '@/components/BrandMark';
+import { RoadScene } from '@/components/RoadScene';
+import type { ThemeColors } from '@/constants/colors';
+import { radii, sizes, spacing } from '@/constants/spacing';
+import { useThemedStyles } from '@/hooks/useThemedStyles';
+
+// Keeps the country field and the submit button, which follow the input, above the keyboard.
+const KEYBOARD_OFFSET = sizes.input + sizes.button + spacing.lg * 4;
+
+/** The road illustration and the slogan, above a panel that holds `children`. */
+export function WelcomeLayout({ children }: { children: ReactNode }) {
+  const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_OFFSET}
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.screen}
+      contentContainerStyle={styles.content}
+    >
+      {isFocused && <StatusBar style="light" />}
+      <View style={[styles.hero, { paddingTop: insets.top + spacing.xl }]}>
+        <RoadScene />
+        <BrandMark hasName isOnDark />
+        <AppText role="heading" variant="display" color="onFill" maxFontSizeMultiplier={1.3}>
+          {'Get seen. Get hired.\nNever drive alone.'}
+        </AppText>
+      </View>
+      <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.sm }]}>{children}</View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const createStyles = (colors: ThemeColors) =>
+  StyleSheet.create({
+    screen: { backgroundColor: colors.background },
+    content: { flexGrow: 1 },
+    hero: { flexGrow: 1, gap: spacing.xl, paddingHorizontal: spacing.xl, paddingBottom: 96 },
+    panel: {
+      gap: spacing.lg,
+      marginTop: -radii.sheet,
+      paddingTop: spacing.xl,
+      paddingHorizontal: spacing.page,
+      borderTopLeftRadius: radii.sheet,
+      borderTopRightRadius: radii.sheet,
+      backgroundColor: colors.background,
+    },
+  });
