@@ -179,6 +179,9 @@ components:
         - cityId
         - hasAcceptedTerms
       type: object
+    Empty:
+      additionalProperties: false
+      type: object
     FieldError:
       additionalProperties: false
       properties:
@@ -293,6 +296,38 @@ components:
         - title
         - code
         - detail
+      type: object
+    RealtimeProtocol:
+      additionalProperties: false
+      properties:
+        events:
+          additionalProperties: false
+          properties:
+            ready:
+              $ref: "#/components/schemas/Empty"
+          required:
+            - ready
+          type: object
+        requests:
+          additionalProperties: false
+          properties:
+            ping:
+              additionalProperties: false
+              properties:
+                ack:
+                  $ref: "#/components/schemas/Empty"
+                payload:
+                  $ref: "#/components/schemas/Empty"
+              required:
+                - ack
+                - payload
+              type: object
+          required:
+            - ping
+          type: object
+      required:
+        - events
+        - requests
       type: object
     RequestCodeRequest:
       additionalProperties: false
@@ -781,3 +816,15 @@ paths:
       x-rate-limit:
         count: 120
         seconds: 60
+  /ws:
+    get:
+      description: The token goes in the Authorization header or in a first frame of type auth.
+      operationId: connectRealtime
+      responses:
+        "101":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RealtimeProtocol"
+          description: The socket is open. The schema lists the payloads of its frames by type.
+      summary: Open a WebSocket
