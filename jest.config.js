@@ -25,7 +25,10 @@ function createProject(platform) {
     },
     transformIgnorePatterns: [`/node_modules/(?!(${untranspiledPackages.join('|')}))`],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mockNativeModules.ts'],
-    setupFilesAfterEnv: ['<rootDir>/test/failOnConsoleOutput.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/failOnConsoleOutput.ts',
+      '<rootDir>/test/resetWebSocket.ts',
+    ],
     clearMocks: true,
   };
 }

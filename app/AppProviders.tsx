@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { RealtimeProvider } from '@/api/realtime';
 import { DeviceContext } from '@/device/DeviceContext';
 import type { DeviceServices } from '@/device/DeviceServices';
 import { ThemeProvider } from '@/hooks/useTheme';
@@ -35,7 +36,9 @@ export function AppProviders({ store, device, routeTable, children }: AppProvide
           <RouteTableContext value={routeTable}>
             <SafeAreaProvider>
               <KeyboardProvider>
-                <PreferredThemeProvider>{children}</PreferredThemeProvider>
+                <PreferredThemeProvider>
+                  <RealtimeProvider>{children}</RealtimeProvider>
+                </PreferredThemeProvider>
               </KeyboardProvider>
             </SafeAreaProvider>
           </RouteTableContext>
