@@ -10,6 +10,29 @@ components:
         - repair
         - other
       type: string
+    BusinessSummary:
+      additionalProperties: false
+      properties:
+        category:
+          $ref: "#/components/schemas/BusinessCategory"
+        city:
+          $ref: "#/components/schemas/City"
+        id:
+          type: string
+        isVerified:
+          type: boolean
+        logoUrl:
+          description: Thumbnail
+          type: string
+        name:
+          type: string
+      required:
+        - id
+        - name
+        - category
+        - city
+        - isVerified
+      type: object
     City:
       additionalProperties: false
       properties:
@@ -197,6 +220,42 @@ components:
         - code
         - message
       type: object
+    InboxChange:
+      additionalProperties: false
+      properties:
+        notice:
+          $ref: "#/components/schemas/LocalNotice"
+          description: Present for a new notification whose category is switched on
+      type: object
+    InboxNotification:
+      additionalProperties: false
+      properties:
+        actor:
+          $ref: "#/components/schemas/UserSummary"
+        body:
+          type: string
+        category:
+          $ref: "#/components/schemas/NotificationCategory"
+        createdAt:
+          format: date-time
+          type: string
+        id:
+          type: string
+        isRead:
+          type: boolean
+        linkPath:
+          description: Deep-link path of the screen that a tap opens
+          type: string
+        title:
+          type: string
+      required:
+        - id
+        - category
+        - title
+        - linkPath
+        - isRead
+        - createdAt
+      type: object
     LicenceCatalogue:
       additionalProperties: false
       properties:
@@ -270,6 +329,64 @@ components:
         - number
         - expiry
       type: object
+    LocalNotice:
+      additionalProperties: false
+      properties:
+        body:
+          type: string
+        channelId:
+          type: string
+        id:
+          type: string
+        linkPath:
+          type: string
+        title:
+          type: string
+      required:
+        - id
+        - title
+        - body
+        - linkPath
+        - channelId
+      type: object
+    NotificationCategory:
+      enum:
+        - application_received
+        - application_status
+        - job_invitation
+        - job_alert
+        - hire_me_card
+        - licence_expiry
+        - verification
+        - message
+        - connection
+        - group_reply
+        - game_invitation
+        - support_reply
+      type: string
+    OwnPageList:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/BusinessSummary"
+          type: array
+      required:
+        - items
+      type: object
+    PageInboxNotification:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/InboxNotification"
+          type: array
+        nextCursor:
+          description: Absent on the last page
+          type: string
+      required:
+        - items
+      type: object
     Problem:
       additionalProperties: false
       properties:
@@ -297,15 +414,28 @@ components:
         - code
         - detail
       type: object
+    PushSettings:
+      additionalProperties: false
+      properties:
+        disabledCategories:
+          items:
+            $ref: "#/components/schemas/NotificationCategory"
+          type: array
+      required:
+        - disabledCategories
+      type: object
     RealtimeProtocol:
       additionalProperties: false
       properties:
         events:
           additionalProperties: false
           properties:
+            inbox:changed:
+              $ref: "#/components/schemas/InboxChange"
             ready:
               $ref: "#/components/schemas/Empty"
           required:
+            - inbox:changed
             - ready
           type: object
         requests:
@@ -328,6 +458,22 @@ components:
       required:
         - events
         - requests
+      type: object
+    RegisterPushTokenRequest:
+      additionalProperties: false
+      properties:
+        platform:
+          enum:
+            - ios
+            - android
+          type: string
+        token:
+          maxLength: 1024
+          pattern: ^[!-~]+$
+          type: string
+      required:
+        - platform
+        - token
       type: object
     RequestCodeRequest:
       additionalProperties: false
@@ -383,6 +529,27 @@ components:
         - token
         - user
       type: object
+    UnreadNotificationCount:
+      additionalProperties: false
+      properties:
+        unreadCount:
+          description: Stops at 100
+          format: int64
+          type: integer
+      required:
+        - unreadCount
+      type: object
+    UpdatePushSettingRequest:
+      additionalProperties: false
+      properties:
+        category:
+          $ref: "#/components/schemas/NotificationCategory"
+        isEnabled:
+          type: boolean
+      required:
+        - category
+        - isEnabled
+      type: object
     UploadedMedia:
       additionalProperties: false
       properties:
@@ -404,6 +571,28 @@ components:
         - thumbnailUrl
         - width
         - height
+      type: object
+    UserSummary:
+      additionalProperties: false
+      properties:
+        displayName:
+          type: string
+        id:
+          type: string
+        isDeleted:
+          type: boolean
+        isVerified:
+          type: boolean
+        photoUrl:
+          description: Thumbnail
+          type: string
+        role:
+          $ref: "#/components/schemas/Role"
+      required:
+        - id
+        - role
+        - displayName
+        - isVerified
       type: object
     VerifyCodeRequest:
       additionalProperties: false
@@ -634,6 +823,101 @@ paths:
       tags:
         - CurrentUser
       x-audience: signed_in
+  /me/pages:
+    get:
+      operationId: listOwnPages
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OwnPageList"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List the employer's business pages
+      tags:
+        - BusinessPage
+      x-audience: employers
+  /me/push-settings:
+    get:
+      operationId: getPushSettings
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PushSettings"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List the categories that are switched off
+      tags:
+        - PushSettings
+      x-audience: members
+    post:
+      operationId: updatePushSetting
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdatePushSettingRequest"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Switch a category on or off
+      tags:
+        - PushSettings
+      x-audience: members
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /me/push-token:
+    put:
+      operationId: registerPushToken
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RegisterPushTokenRequest"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Attach the phone's push token to the current session
+      x-audience: signed_in
+      x-rate-limit:
+        count: 120
+        seconds: 60
   /media:
     post:
       operationId: uploadMedia
@@ -754,6 +1038,116 @@ paths:
       tags:
         - Media
       x-audience: public
+  /notifications:
+    get:
+      operationId: listNotifications
+      parameters:
+        - description: nextCursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: nextCursor of the previous page
+            maxLength: 1024
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 20
+            format: int64
+            maximum: 100
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageInboxNotification"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List the inbox, newest first
+      tags:
+        - Notification
+      x-audience: members
+  /notifications/read:
+    post:
+      operationId: markAllNotificationsRead
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Mark every notification as read
+      tags:
+        - Notification
+      x-audience: members
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /notifications/unread-count:
+    get:
+      operationId: getUnreadNotificationCount
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UnreadNotificationCount"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Count the unread notifications
+      tags:
+        - Notification
+      x-audience: members
+  /notifications/{notificationId}/read:
+    post:
+      operationId: markNotificationRead
+      parameters:
+        - in: path
+          name: notificationId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Mark a notification as read
+      tags:
+        - Notification
+      x-audience: members
+      x-rate-limit:
+        count: 120
+        seconds: 60
   /onboarding/driver:
     post:
       operationId: completeDriverOnboarding

@@ -61,6 +61,7 @@ func runServer() error {
 		Bucket:     bucket,
 		MailSender: outbox.MailSender(),
 		SmsSender:  outbox.SmsSender(),
+		PushSender: fake.NewPushRecorder(logger),
 		Middleware: []fiber.Handler{buildPreviewCORS()},
 	})
 	registerDevRoutes(application, outbox)

@@ -15,6 +15,7 @@ import (
 	"highbeam/server/internal/database"
 	"highbeam/server/internal/mail"
 	"highbeam/server/internal/media"
+	"highbeam/server/internal/push"
 	"highbeam/server/internal/sms"
 )
 
@@ -24,6 +25,7 @@ type backendConfig struct {
 	Media    media.Config
 	Mail     mail.Config
 	Sms      sms.Config
+	Push     push.Config
 }
 
 func runServe(ctx context.Context, _ []string) error {
@@ -61,6 +63,9 @@ func runServe(ctx context.Context, _ []string) error {
 	}
 	if backends.Sms.GatewayURL != "" {
 		dependencies.SmsSender = sms.NewGatewaySender(backends.Sms)
+	}
+	if backends.Push.GatewayURL != "" {
+		dependencies.PushSender = push.NewGatewaySender(backends.Push)
 	}
 	err = app.New(dependencies).Run(ctx)
 	return errors.Join(err, bucket.Close(), redisClient.Close(), database.Close(db))

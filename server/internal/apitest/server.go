@@ -32,6 +32,7 @@ type Server struct {
 	URL       string
 	Clock     *Clock
 	Outbox    *fake.Outbox
+	Pushes    *fake.PushRecorder
 	Miniredis *miniredis.Miniredis
 
 	httpClient *http.Client
@@ -54,7 +55,7 @@ func NewServer(t testing.TB, options ...Option) *Server {
 	config.Database.PoolSize = testPoolSize
 
 	logger := slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn}))
-	server := &Server{Clock: &Clock{}, Outbox: fake.NewOutbox(logger), Miniredis: miniredis.RunT(t)}
+	server := &Server{Clock: &Clock{}, Outbox: fake.NewOutbox(logger), Pushes: fake.NewPushRecorder(logger), Miniredis: miniredis.RunT(t)}
 	db, err := database.Open(config.Database, server.Clock, logger)
 	require.NoError(t, err)
 	redisClient := redis.NewClient(&redis.Options{Addr: server.Miniredis.Addr(), ContextTimeoutEnabled: true})
@@ -72,6 +73,7 @@ func NewServer(t testing.TB, options ...Option) *Server {
 		Bucket:           memblob.OpenBucket(nil),
 		MailSender:       server.Outbox.MailSender(),
 		SmsSender:        server.Outbox.SmsSender(),
+		PushSender:       server.Pushes,
 		TaskPollInterval: taskPollInterval,
 	}
 	for _, applyOption := range options {

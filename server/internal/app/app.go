@@ -14,6 +14,7 @@ import (
 	"highbeam/server/internal/clock"
 	"highbeam/server/internal/httpapi"
 	"highbeam/server/internal/mail"
+	"highbeam/server/internal/push"
 	"highbeam/server/internal/ratelimit"
 	"highbeam/server/internal/sms"
 	"highbeam/server/internal/taskqueue"
@@ -30,6 +31,8 @@ type Dependencies struct {
 	MailSender mail.Sender
 	// SmsSender is nil without an SMS gateway.
 	SmsSender sms.Sender
+	// PushSender is nil without a push gateway.
+	PushSender push.Sender
 	// Middleware runs before every route.
 	Middleware []fiber.Handler
 	// TaskPollInterval is zero for the task queue's default.

@@ -1,5 +1,12 @@
 package app
 
-type directoryServices struct{}
+import "highbeam/server/internal/business"
 
-func (a *App) mountDirectory() {}
+type directoryServices struct {
+	Directory *business.Service
+}
+
+func (a *App) mountDirectory() {
+	a.Directory = business.NewService(a.DB, a.Clock)
+	business.RegisterRoutes(a.API, a.Directory)
+}

@@ -1,4 +1,3 @@
-// Package business keeps employers' business pages.
 package business
 
 import (

@@ -4,6 +4,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/lib/pq"
 )
 
 // BusinessPage is an employer's entry in the directory.
@@ -18,4 +19,27 @@ type BusinessPage struct {
 	Website     string
 	VerifiedAt  *time.Time
 	CreatedAt   time.Time
+
+	FollowerCount int
+	// business.SetSearchFields computes Country, SortName and SearchTerms.
+	Country     string
+	SortName    string
+	SearchTerms pq.StringArray `gorm:"type:text[]"`
+}
+
+// PageFollow adds a page's news to a driver's Feed.
+type PageFollow struct {
+	UserID    uuid.UUID `gorm:"primaryKey"`
+	PageID    uuid.UUID `gorm:"primaryKey"`
+	CreatedAt time.Time
+}
+
+// NewsPost is an update on a business page.
+type NewsPost struct {
+	ID        uuid.UUID
+	PageID    uuid.UUID
+	Body      string
+	ImageID   *uuid.UUID
+	CreatedAt time.Time
+	EditedAt  *time.Time
 }
