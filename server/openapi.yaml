@@ -68,6 +68,51 @@ components:
       required:
         - items
       type: object
+    ConnectionChange:
+      additionalProperties: false
+      properties:
+        state:
+          $ref: "#/components/schemas/ConnectionState"
+        userId:
+          type: string
+      required:
+        - userId
+        - state
+      type: object
+    ConnectionState:
+      enum:
+        - none
+        - outgoing
+        - incoming
+        - connected
+        - declined
+        - blocked
+        - unavailable
+      type: string
+    Contact:
+      additionalProperties: false
+      properties:
+        city:
+          $ref: "#/components/schemas/City"
+        description:
+          description: A driver's headline or an employer's business name
+          type: string
+        mutualCount:
+          description: Drivers that both are connected with; suggestions only
+          format: int64
+          type: integer
+        retryAt:
+          description: When a declined request can be sent again
+          format: date-time
+          type: string
+        state:
+          $ref: "#/components/schemas/ConnectionState"
+        user:
+          $ref: "#/components/schemas/UserSummary"
+      required:
+        - user
+        - state
+      type: object
     Country:
       additionalProperties: false
       properties:
@@ -374,6 +419,19 @@ components:
       required:
         - items
       type: object
+    PageContact:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/Contact"
+          type: array
+        nextCursor:
+          description: Absent on the last page
+          type: string
+      required:
+        - items
+      type: object
     PageInboxNotification:
       additionalProperties: false
       properties:
@@ -430,11 +488,14 @@ components:
         events:
           additionalProperties: false
           properties:
+            connection:changed:
+              $ref: "#/components/schemas/ConnectionChange"
             inbox:changed:
               $ref: "#/components/schemas/InboxChange"
             ready:
               $ref: "#/components/schemas/Empty"
           required:
+            - connection:changed
             - inbox:changed
             - ready
           type: object
@@ -528,6 +589,16 @@ components:
       required:
         - token
         - user
+      type: object
+    SuggestionList:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/Contact"
+          type: array
+      required:
+        - items
       type: object
     UnreadNotificationCount:
       additionalProperties: false
@@ -713,6 +784,99 @@ paths:
           description: Error
       summary: Exchange a code for a session token
       x-audience: public
+  /blocks:
+    get:
+      operationId: listBlockedUsers
+      parameters:
+        - description: nextCursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: nextCursor of the previous page
+            maxLength: 1024
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 20
+            format: int64
+            maximum: 100
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageContact"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List blocked users
+      tags:
+        - Connection
+      x-audience: members
+  /blocks/{userId}:
+    delete:
+      operationId: unblockUser
+      parameters:
+        - in: path
+          name: userId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Unblock a user
+      tags:
+        - Connection
+      x-audience: members
+      x-rate-limit:
+        count: 120
+        seconds: 60
+    put:
+      operationId: blockUser
+      parameters:
+        - in: path
+          name: userId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Block a user
+      tags:
+        - Connection
+      x-audience: members
+      x-rate-limit:
+        count: 120
+        seconds: 60
   /cities:
     get:
       operationId: searchCities
@@ -751,6 +915,222 @@ paths:
       tags:
         - City
       x-audience: signed_in
+  /connections:
+    get:
+      operationId: listConnections
+      parameters:
+        - description: nextCursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: nextCursor of the previous page
+            maxLength: 1024
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 20
+            format: int64
+            maximum: 100
+            minimum: 1
+            type: integer
+        - explode: false
+          in: query
+          name: state
+          required: true
+          schema:
+            enum:
+              - connected
+              - incoming
+              - outgoing
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageContact"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List connections or pending requests
+      tags:
+        - Connection
+      x-audience: members
+  /connections/{userId}:
+    delete:
+      operationId: removeConnection
+      parameters:
+        - in: path
+          name: userId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Remove a connection
+      tags:
+        - Connection
+        - Driver
+      x-audience: members
+      x-rate-limit:
+        count: 120
+        seconds: 60
+    get:
+      operationId: getContact
+      parameters:
+        - in: path
+          name: userId
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Contact"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get the relation to a user
+      tags:
+        - Connection
+      x-audience: members
+  /connections/{userId}/accept:
+    post:
+      operationId: acceptConnection
+      parameters:
+        - in: path
+          name: userId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Accept a request
+      tags:
+        - Connection
+        - Driver
+      x-audience: members
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /connections/{userId}/decline:
+    post:
+      operationId: declineConnection
+      parameters:
+        - in: path
+          name: userId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Decline a request
+      tags:
+        - Connection
+        - Driver
+      x-audience: members
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /connections/{userId}/request:
+    delete:
+      operationId: cancelConnectionRequest
+      parameters:
+        - in: path
+          name: userId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Cancel a sent request
+      tags:
+        - Connection
+        - Driver
+      x-audience: members
+      x-rate-limit:
+        count: 120
+        seconds: 60
+    put:
+      operationId: requestConnection
+      parameters:
+        - in: path
+          name: userId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Send a request, or accept a crossed one
+      tags:
+        - Connection
+        - Driver
+      x-audience: members
+      x-rate-limit:
+        count: 100
+        seconds: 86400
   /countries:
     get:
       operationId: listCountries
@@ -771,6 +1151,86 @@ paths:
       tags:
         - City
       x-audience: public
+  /driver-search:
+    get:
+      operationId: searchDrivers
+      parameters:
+        - description: nextCursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: nextCursor of the previous page
+            maxLength: 1024
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 20
+            format: int64
+            maximum: 100
+            minimum: 1
+            type: integer
+        - description: Each word must start a word of the name
+          explode: false
+          in: query
+          name: query
+          schema:
+            description: Each word must start a word of the name
+            maxLength: 200
+            type: string
+        - explode: false
+          in: query
+          name: cityId
+          schema:
+            format: int32
+            minimum: 0
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageContact"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Find drivers by name and city
+      tags:
+        - Connection
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /driver-suggestions:
+    get:
+      operationId: listDriverSuggestions
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SuggestionList"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List drivers that the viewer may know
+      tags:
+        - Connection
+      x-audience: drivers
   /licence-catalogue:
     get:
       operationId: getLicenceCatalogue

@@ -14,3 +14,20 @@ func IsConnectedUser(viewerID uuid.UUID, userIDColumn string) clause.Expr {
 		AND greatest(accepted.requester_id, accepted.addressee_id) = greatest(?::uuid, `+userIDColumn+`))`,
 		viewerID, viewerID)
 }
+
+// IsBlockedByViewer is true if viewerID blocks the user in userIDColumn.
+func IsBlockedByViewer(viewerID uuid.UUID, userIDColumn string) clause.Expr {
+	return gorm.Expr(`EXISTS (SELECT FROM blocks WHERE blocker_id = ? AND blocked_id = `+userIDColumn+`)`, viewerID)
+}
+
+// IsListedChatPeer is IsVisibleUser, except that it admits a deleted user, whose messages stay readable.
+func IsListedChatPeer(viewerID uuid.UUID, userIDColumn string) clause.Expr {
+	return gorm.Expr(`(NOT EXISTS (SELECT FROM users suspended WHERE suspended.id = `+userIDColumn+
+		` AND suspended.suspended_at IS NOT NULL AND suspended.deleted_at IS NULL) AND ?)`, IsUnblockedUser(viewerID, userIDColumn))
+}
+
+// CanOpenChat is true if viewerID can read the conversation with the user in userIDColumn.
+// A blocker keeps that access, in order to report a message or to unblock.
+func CanOpenChat(viewerID uuid.UUID, userIDColumn string) clause.Expr {
+	return gorm.Expr("(? OR ?)", IsListedChatPeer(viewerID, userIDColumn), IsBlockedByViewer(viewerID, userIDColumn))
+}

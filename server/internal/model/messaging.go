@@ -1,6 +1,7 @@
 package model
 
 import (
+	"bytes"
 	"time"
 
 	"github.com/google/uuid"
@@ -36,4 +37,12 @@ type Message struct {
 	Body           string
 	ImageID        *uuid.UUID
 	CreatedAt      time.Time
+}
+
+// SortUserPair returns two user ids in PostgreSQL's order, which is the key of a connection and of a conversation.
+func SortUserPair(firstID, secondID uuid.UUID) (lowID, highID uuid.UUID) {
+	if bytes.Compare(firstID[:], secondID[:]) > 0 {
+		return secondID, firstID
+	}
+	return firstID, secondID
 }
