@@ -18,7 +18,7 @@ import (
 	"highbeam/server/internal/database"
 )
 
-const databaseHelp = `Cannot use PostgreSQL: %w
+const databaseHelp = `cannot use PostgreSQL: %w
 
 Start PostgreSQL, or set DATABASE_URL to a running server. If it refuses your user, run:
   sudo -u postgres createuser -s "$USER"`
