@@ -12,6 +12,9 @@ import { SelectField } from '@/components/SelectField';
 import { Skeleton } from '@/components/Skeleton';
 import { sizes } from '@/constants/spacing';
 
+// A longer list gets a search bar, and its sheet then keeps Done in view.
+const MAX_UNSEARCHED_OPTION_COUNT = 8;
+
 /** The form's value is a list of codes such as "GB:CE", or one code or null for a single choice. */
 export type LicenceFieldProps<Values extends FieldValues> = FieldProps<
   Values,
@@ -60,6 +63,11 @@ export function CatalogueField<Values extends FieldValues>({
   );
 
   return (
-    <SelectField {...fieldProps} options={options} isClearable={!Array.isArray(field.value)} />
+    <SelectField
+      {...fieldProps}
+      options={options}
+      searchPlaceholder={options.length > MAX_UNSEARCHED_OPTION_COUNT ? 'Search' : undefined}
+      isClearable={!Array.isArray(field.value)}
+    />
   );
 }

@@ -58,7 +58,8 @@ test('an employer signs up with a national phone number', async ({ openApp }) =>
   await chooseCity(page, 'leeds', /^Leeds/);
   await finishOnboarding(page);
 
-  await expect(page.getByRole('tab', { name: 'My Jobs' })).toBeVisible();
+  await page.getByRole('tab', { name: 'More' }).click();
+  await expect(page.getByText('Employer · Leeds')).toBeVisible();
 });
 
 test('a driver outside the licence catalogue types the classes', async ({ openApp }) => {

@@ -77,3 +77,13 @@ it('keeps the form and offers Retry when the server is unreachable', async () =>
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   expect(screen.getByLabelText(CONTACT_LABEL)).toHaveDisplayValue('name@example.com');
 });
+
+it('continues to code entry when a code was sent moments ago', async () => {
+  const { navigation } = renderWelcome({
+    'POST /auth/code': buildProblem(429, 'code_requested_too_soon'),
+  });
+
+  await requestCode('name@example.com');
+
+  await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('VerifyCode'));
+});

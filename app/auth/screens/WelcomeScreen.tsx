@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { useGetSignInOptionsQuery, useRequestCodeMutation } from '@/api/generated';
+import { getErrorCode } from '@/api/problem';
 import { LegalLinks } from '@/app/auth/components/LegalLinks';
 import { PhoneCountryField } from '@/app/auth/components/PhoneCountryField';
 import { RoleField } from '@/app/auth/components/RoleField';
@@ -13,6 +14,14 @@ import { AppText } from '@/components/AppText';
 import { SubmitButton } from '@/components/SubmitButton';
 import { TextField } from '@/components/TextField';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+
+const RESEND_INTERVAL_SECONDS = 30;
+
+/** A code that was sent moments ago is still valid, so the user continues and enters that one. */
+function acceptRecentCode(error: unknown) {
+  if (getErrorCode(error) !== 'code_requested_too_soon') throw error;
+  return { retryAfterSeconds: RESEND_INTERVAL_SECONDS };
+}
 
 export function WelcomeScreen() {
   const navigation = useNavigation();
@@ -25,7 +34,9 @@ export function WelcomeScreen() {
   });
   const submission = useFormSubmit(form, {
     onSubmit: ({ role, destination }) =>
-      requestCode({ requestCodeRequest: { ...destination, role } }).unwrap(),
+      requestCode({ requestCodeRequest: { ...destination, role } })
+        .unwrap()
+        .catch(acceptRecentCode),
     onSuccess: ({ retryAfterSeconds }, values) =>
       navigation.navigate('VerifyCode', { ...values, retryAfterSeconds }),
     messagesByCode: requestCodeMessages,
