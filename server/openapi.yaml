@@ -10,6 +10,122 @@ components:
         - repair
         - other
       type: string
+    BusinessListing:
+      additionalProperties: false
+      properties:
+        category:
+          $ref: "#/components/schemas/BusinessCategory"
+        city:
+          $ref: "#/components/schemas/City"
+        excerpt:
+          description: The start of the description
+          type: string
+        followerCount:
+          format: int64
+          type: integer
+        id:
+          type: string
+        isFollowed:
+          type: boolean
+        isVerified:
+          type: boolean
+        logoUrl:
+          description: Thumbnail
+          type: string
+        name:
+          type: string
+        openJobCount:
+          description: Stops at 1,000
+          format: int64
+          type: integer
+      required:
+        - openJobCount
+        - followerCount
+        - isFollowed
+        - id
+        - name
+        - category
+        - city
+        - isVerified
+      type: object
+    BusinessPageDetail:
+      additionalProperties: false
+      properties:
+        category:
+          $ref: "#/components/schemas/BusinessCategory"
+        city:
+          $ref: "#/components/schemas/City"
+        description:
+          type: string
+        excerpt:
+          description: The start of the description
+          type: string
+        followerCount:
+          format: int64
+          type: integer
+        id:
+          type: string
+        isFollowed:
+          type: boolean
+        isVerified:
+          type: boolean
+        logoUrl:
+          description: Thumbnail
+          type: string
+        name:
+          type: string
+        openJobCount:
+          description: Stops at 1,000
+          format: int64
+          type: integer
+        owner:
+          $ref: "#/components/schemas/UserSummary"
+        shareUrl:
+          type: string
+        website:
+          description: An http or https URL
+          type: string
+      required:
+        - description
+        - owner
+        - shareUrl
+        - openJobCount
+        - followerCount
+        - isFollowed
+        - id
+        - name
+        - category
+        - city
+        - isVerified
+      type: object
+    BusinessPageInput:
+      additionalProperties: false
+      properties:
+        category:
+          $ref: "#/components/schemas/BusinessCategory"
+        cityId:
+          format: int32
+          type: integer
+        description:
+          type: string
+          x-max-graphemes: 2000
+          x-min-graphemes: 0
+        logoId:
+          type: string
+        name:
+          type: string
+          x-max-graphemes: 80
+          x-min-graphemes: 2
+        website:
+          description: The scheme defaults to https
+          type: string
+          x-max-graphemes: 200
+          x-min-graphemes: 0
+      required:
+        - name
+        - category
+        - cityId
+      type: object
     BusinessSummary:
       additionalProperties: false
       properties:
@@ -144,6 +260,50 @@ components:
           type: array
       required:
         - items
+      type: object
+    CreateBusinessPageRequest:
+      additionalProperties: false
+      properties:
+        category:
+          $ref: "#/components/schemas/BusinessCategory"
+        cityId:
+          format: int32
+          type: integer
+        description:
+          type: string
+          x-max-graphemes: 2000
+          x-min-graphemes: 0
+        id:
+          type: string
+        logoId:
+          type: string
+        name:
+          type: string
+          x-max-graphemes: 80
+          x-min-graphemes: 2
+        website:
+          description: The scheme defaults to https
+          type: string
+          x-max-graphemes: 200
+          x-min-graphemes: 0
+      required:
+        - name
+        - category
+        - cityId
+      type: object
+    CreateNewsPostRequest:
+      additionalProperties: false
+      properties:
+        body:
+          type: string
+          x-max-graphemes: 2000
+          x-min-graphemes: 1
+        id:
+          type: string
+        imageId:
+          type: string
+      required:
+        - body
       type: object
     Credential:
       additionalProperties: false
@@ -394,6 +554,40 @@ components:
         - linkPath
         - channelId
       type: object
+    NewsPostInput:
+      additionalProperties: false
+      properties:
+        body:
+          type: string
+          x-max-graphemes: 2000
+          x-min-graphemes: 1
+        imageId:
+          type: string
+      required:
+        - body
+      type: object
+    NewsPostSummary:
+      additionalProperties: false
+      properties:
+        body:
+          type: string
+        createdAt:
+          format: date-time
+          type: string
+        id:
+          type: string
+        imageUrl:
+          type: string
+        isEdited:
+          type: boolean
+        page:
+          $ref: "#/components/schemas/BusinessSummary"
+      required:
+        - id
+        - page
+        - body
+        - createdAt
+      type: object
     NotificationCategory:
       enum:
         - application_received
@@ -414,8 +608,25 @@ components:
       properties:
         items:
           items:
-            $ref: "#/components/schemas/BusinessSummary"
+            $ref: "#/components/schemas/BusinessListing"
           type: array
+        maxPageCount:
+          format: int64
+          type: integer
+      required:
+        - items
+        - maxPageCount
+      type: object
+    PageBusinessListing:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/BusinessListing"
+          type: array
+        nextCursor:
+          description: Absent on the last page
+          type: string
       required:
         - items
       type: object
@@ -438,6 +649,19 @@ components:
         items:
           items:
             $ref: "#/components/schemas/InboxNotification"
+          type: array
+        nextCursor:
+          description: Absent on the last page
+          type: string
+      required:
+        - items
+      type: object
+    PageNewsPostSummary:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/NewsPostSummary"
           type: array
         nextCursor:
           description: Absent on the last page
@@ -877,6 +1101,326 @@ paths:
       x-rate-limit:
         count: 120
         seconds: 60
+  /business-pages:
+    get:
+      operationId: listBusinessPages
+      parameters:
+        - description: nextCursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: nextCursor of the previous page
+            maxLength: 1024
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 20
+            format: int64
+            maximum: 100
+            minimum: 1
+            type: integer
+        - description: Words of the name, city or category
+          explode: false
+          in: query
+          name: query
+          schema:
+            description: Words of the name, city or category
+            maxLength: 2000
+            type: string
+        - explode: false
+          in: query
+          name: category
+          schema:
+            $ref: "#/components/schemas/BusinessCategory"
+        - description: Only the pages that the viewer follows
+          explode: false
+          in: query
+          name: isFollowed
+          schema:
+            description: Only the pages that the viewer follows
+            type: boolean
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageBusinessListing"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Search the directory
+      tags:
+        - BusinessPage
+      x-audience: members
+    post:
+      operationId: createBusinessPage
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateBusinessPageRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BusinessPageDetail"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Add a business page
+      tags:
+        - BusinessPage
+      x-audience: employers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /business-pages/{pageId}:
+    delete:
+      operationId: deleteBusinessPage
+      parameters:
+        - in: path
+          name: pageId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Delete a business page with its news and past jobs
+      tags:
+        - BusinessPage
+        - Job
+      x-audience: employers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+    get:
+      operationId: getBusinessPage
+      parameters:
+        - in: path
+          name: pageId
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BusinessPageDetail"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get a business page
+      tags:
+        - BusinessPage
+        - Job
+      x-audience: members
+    put:
+      operationId: updateBusinessPage
+      parameters:
+        - in: path
+          name: pageId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/BusinessPageInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BusinessPageDetail"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Edit a business page
+      tags:
+        - BusinessPage
+        - NewsPost
+        - Job
+      x-audience: employers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /business-pages/{pageId}/follow:
+    delete:
+      operationId: unfollowBusinessPage
+      parameters:
+        - in: path
+          name: pageId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Remove a page's news from the Feed
+      tags:
+        - BusinessPage
+        - Feed
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+    put:
+      operationId: followBusinessPage
+      parameters:
+        - in: path
+          name: pageId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Add a page's news to the Feed
+      tags:
+        - BusinessPage
+        - Feed
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /business-pages/{pageId}/news-posts:
+    get:
+      operationId: listNewsPosts
+      parameters:
+        - in: path
+          name: pageId
+          required: true
+          schema:
+            type: string
+        - description: nextCursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: nextCursor of the previous page
+            maxLength: 1024
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 20
+            format: int64
+            maximum: 100
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageNewsPostSummary"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List a page's news, newest first
+      tags:
+        - NewsPost
+      x-audience: members
+    post:
+      operationId: createNewsPost
+      parameters:
+        - in: path
+          name: pageId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateNewsPostRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/NewsPostSummary"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Post news on a page
+      tags:
+        - NewsPost
+      x-audience: employers
+      x-rate-limit:
+        count: 30
+        seconds: 3600
   /cities:
     get:
       operationId: searchCities
@@ -1304,6 +1848,7 @@ paths:
       summary: List the employer's business pages
       tags:
         - BusinessPage
+        - Job
       x-audience: employers
   /me/push-settings:
     get:
@@ -1498,6 +2043,65 @@ paths:
       tags:
         - Media
       x-audience: public
+  /news-posts/{postId}:
+    delete:
+      operationId: deleteNewsPost
+      parameters:
+        - in: path
+          name: postId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Delete a news post
+      tags:
+        - NewsPost
+      x-audience: employers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+    put:
+      operationId: updateNewsPost
+      parameters:
+        - in: path
+          name: postId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewsPostInput"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Edit a news post
+      tags:
+        - NewsPost
+      x-audience: employers
+      x-rate-limit:
+        count: 120
+        seconds: 60
   /notifications:
     get:
       operationId: listNotifications

@@ -7,6 +7,6 @@ type directoryServices struct {
 }
 
 func (a *App) mountDirectory() {
-	a.Directory = business.NewService(a.DB, a.Clock)
+	a.Directory = business.NewService(a.DB, a.Clock, a.Config.PublicURL)
 	business.RegisterRoutes(a.API, a.Directory)
 }
