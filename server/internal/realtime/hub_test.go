@@ -18,9 +18,10 @@ import (
 )
 
 func TestMain(m *testing.M) {
-	// fasthttp's date updater lasts for the process, and its worker pool's cleaner sleeps for 10 s after a stop.
+	// fasthttp's date updater and compression workers last for the process, and its worker pool's cleaner sleeps for 10 s after a stop.
 	goleak.VerifyTestMain(m,
 		goleak.IgnoreAnyFunction("github.com/valyala/fasthttp.updateServerDate.func1"),
+		goleak.IgnoreAnyFunction("github.com/valyala/fasthttp/stackless.funcWorker"),
 		goleak.IgnoreAnyFunction("github.com/valyala/fasthttp.(*workerPool).Start.func2"))
 }
 
