@@ -1,5 +1,113 @@
 components:
   schemas:
+    Applicant:
+      additionalProperties: false
+      properties:
+        createdAt:
+          format: date-time
+          type: string
+        driver:
+          $ref: "#/components/schemas/UserSummary"
+        id:
+          type: string
+        licenceClasses:
+          items:
+            $ref: "#/components/schemas/LicenceClass"
+          type: array
+        match:
+          $ref: "#/components/schemas/RequirementMatch"
+        note:
+          type: string
+        status:
+          $ref: "#/components/schemas/ApplicationStatus"
+        updatedAt:
+          format: date-time
+          type: string
+        yearsExperience:
+          format: int64
+          type: integer
+      required:
+        - driver
+        - licenceClasses
+        - yearsExperience
+        - match
+        - id
+        - status
+        - createdAt
+        - updatedAt
+      type: object
+    Application:
+      additionalProperties: false
+      properties:
+        createdAt:
+          format: date-time
+          type: string
+        id:
+          type: string
+        note:
+          type: string
+        status:
+          $ref: "#/components/schemas/ApplicationStatus"
+        updatedAt:
+          format: date-time
+          type: string
+      required:
+        - id
+        - status
+        - createdAt
+        - updatedAt
+      type: object
+    ApplicationCounts:
+      additionalProperties: false
+      properties:
+        hired:
+          format: int64
+          type: integer
+        rejected:
+          format: int64
+          type: integer
+        shortlisted:
+          format: int64
+          type: integer
+        submitted:
+          format: int64
+          type: integer
+        viewed:
+          format: int64
+          type: integer
+        withdrawn:
+          format: int64
+          type: integer
+      required:
+        - submitted
+        - viewed
+        - shortlisted
+        - rejected
+        - hired
+        - withdrawn
+      type: object
+    ApplicationStatus:
+      enum:
+        - submitted
+        - viewed
+        - shortlisted
+        - rejected
+        - hired
+        - withdrawn
+      type: string
+    ApplicationStatusRequest:
+      additionalProperties: false
+      properties:
+        status:
+          enum:
+            - viewed
+            - shortlisted
+            - rejected
+            - hired
+          type: string
+      required:
+        - status
+      type: object
     BusinessCategory:
       enum:
         - fleet
@@ -184,6 +292,15 @@ components:
       required:
         - items
       type: object
+    CloseJobRequest:
+      additionalProperties: false
+      properties:
+        shouldRejectRest:
+          description: Rejects and notifies each applicant without a decision
+          type: boolean
+      required:
+        - shouldRejectRest
+      type: object
     ConnectionChange:
       additionalProperties: false
       properties:
@@ -261,6 +378,16 @@ components:
       required:
         - items
       type: object
+    CreateApplicationRequest:
+      additionalProperties: false
+      properties:
+        id:
+          type: string
+        note:
+          type: string
+          x-max-graphemes: 500
+          x-min-graphemes: 0
+      type: object
     CreateBusinessPageRequest:
       additionalProperties: false
       properties:
@@ -290,6 +417,85 @@ components:
         - name
         - category
         - cityId
+      type: object
+    CreateJobRequest:
+      additionalProperties: false
+      properties:
+        cityId:
+          format: int32
+          type: integer
+        closingDate:
+          description: Last day for applications, in the job's city
+          format: date
+          type: string
+        currency:
+          description: ISO 4217 code
+          type: string
+        description:
+          description: Required unless the job is a draft
+          type: string
+          x-max-graphemes: 5000
+          x-min-graphemes: 0
+        homeTime:
+          $ref: "#/components/schemas/HomeTime"
+        id:
+          type: string
+        jobType:
+          $ref: "#/components/schemas/JobType"
+        openingCount:
+          description: 1 if absent
+          format: int64
+          maximum: 500
+          minimum: 1
+          type: integer
+        pageId:
+          type: string
+        payMax:
+          format: int64
+          maximum: 1000000000000
+          minimum: 1
+          type: integer
+        payMin:
+          format: int64
+          maximum: 1000000000000
+          minimum: 1
+          type: integer
+        payPeriod:
+          $ref: "#/components/schemas/PayPeriod"
+        requiredClass:
+          examples:
+            - GB:CE
+          type: string
+        requiredCredentials:
+          items:
+            type: string
+          type: array
+        requiredYears:
+          format: int64
+          maximum: 50
+          minimum: 0
+          type: integer
+        shift:
+          $ref: "#/components/schemas/Shift"
+        status:
+          $ref: "#/components/schemas/JobStatus"
+        title:
+          type: string
+          x-max-graphemes: 80
+          x-min-graphemes: 3
+        vehicleType:
+          $ref: "#/components/schemas/VehicleType"
+      required:
+        - pageId
+        - title
+        - cityId
+        - jobType
+        - vehicleType
+        - description
+        - closingDate
+        - status
+        - currency
+        - payPeriod
       type: object
     CreateNewsPostRequest:
       additionalProperties: false
@@ -425,6 +631,13 @@ components:
         - code
         - message
       type: object
+    HomeTime:
+      enum:
+        - daily
+        - weekly
+        - fortnightly
+        - monthly
+      type: string
     InboxChange:
       additionalProperties: false
       properties:
@@ -461,6 +674,350 @@ components:
         - isRead
         - createdAt
       type: object
+    JobAlert:
+      additionalProperties: false
+      properties:
+        city:
+          $ref: "#/components/schemas/City"
+          description: The city of filter.cityId
+        createdAt:
+          format: date-time
+          type: string
+        filter:
+          $ref: "#/components/schemas/JobFilter"
+        id:
+          type: string
+      required:
+        - id
+        - filter
+        - createdAt
+      type: object
+    JobAlertList:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/JobAlert"
+          type: array
+      required:
+        - items
+      type: object
+    JobDetail:
+      additionalProperties: false
+      properties:
+        applicationId:
+          description: The viewer's application
+          type: string
+        applicationStatus:
+          $ref: "#/components/schemas/ApplicationStatus"
+        business:
+          $ref: "#/components/schemas/BusinessSummary"
+        city:
+          $ref: "#/components/schemas/City"
+        closingDate:
+          format: date
+          type: string
+        currency:
+          description: ISO 4217 code
+          type: string
+        description:
+          type: string
+        distanceKm:
+          description: From the searched city, or else the viewer's
+          format: int64
+          type: integer
+        homeTime:
+          $ref: "#/components/schemas/HomeTime"
+        id:
+          type: string
+        isInvited:
+          type: boolean
+        isOwn:
+          type: boolean
+        isSaved:
+          type: boolean
+        jobType:
+          $ref: "#/components/schemas/JobType"
+        match:
+          $ref: "#/components/schemas/RequirementMatch"
+          description: For a driver
+        openingCount:
+          format: int64
+          type: integer
+        pageOpenJobCount:
+          description: At most 1,000
+          format: int64
+          type: integer
+        payMax:
+          format: int64
+          maximum: 1000000000000
+          minimum: 1
+          type: integer
+        payMin:
+          format: int64
+          maximum: 1000000000000
+          minimum: 1
+          type: integer
+        payPeriod:
+          $ref: "#/components/schemas/PayPeriod"
+        publishedAt:
+          format: date-time
+          type: string
+        requiredClass:
+          $ref: "#/components/schemas/LicenceClass"
+        requiredCredentials:
+          items:
+            $ref: "#/components/schemas/Credential"
+          type: array
+        requiredYears:
+          format: int64
+          type: integer
+        shareUrl:
+          type: string
+        shift:
+          $ref: "#/components/schemas/Shift"
+        status:
+          $ref: "#/components/schemas/JobStatus"
+        title:
+          type: string
+        vehicleType:
+          $ref: "#/components/schemas/VehicleType"
+      required:
+        - description
+        - requiredCredentials
+        - requiredYears
+        - pageOpenJobCount
+        - shareUrl
+        - isOwn
+        - isInvited
+        - id
+        - title
+        - business
+        - city
+        - jobType
+        - vehicleType
+        - openingCount
+        - closingDate
+        - status
+        - isSaved
+        - currency
+        - payPeriod
+      type: object
+    JobFilter:
+      additionalProperties: false
+      properties:
+        cityId:
+          format: int32
+          type: integer
+        currency:
+          type: string
+        fitsLicence:
+          type: boolean
+        jobTypes:
+          items:
+            $ref: "#/components/schemas/JobType"
+          maxItems: 20
+          type: array
+        minPay:
+          description: Needs currency and payPeriod
+          format: int64
+          maximum: 1000000000000
+          minimum: 0
+          type: integer
+        payPeriod:
+          $ref: "#/components/schemas/PayPeriod"
+        query:
+          type: string
+          x-max-graphemes: 100
+          x-min-graphemes: 0
+        radiusKm:
+          format: double
+          maximum: 250
+          minimum: 0
+          type: number
+        vehicleTypes:
+          items:
+            $ref: "#/components/schemas/VehicleType"
+          maxItems: 20
+          type: array
+      type: object
+    JobRequest:
+      additionalProperties: false
+      properties:
+        cityId:
+          format: int32
+          type: integer
+        closingDate:
+          description: Last day for applications, in the job's city
+          format: date
+          type: string
+        currency:
+          description: ISO 4217 code
+          type: string
+        description:
+          description: Required unless the job is a draft
+          type: string
+          x-max-graphemes: 5000
+          x-min-graphemes: 0
+        homeTime:
+          $ref: "#/components/schemas/HomeTime"
+        jobType:
+          $ref: "#/components/schemas/JobType"
+        openingCount:
+          description: 1 if absent
+          format: int64
+          maximum: 500
+          minimum: 1
+          type: integer
+        pageId:
+          type: string
+        payMax:
+          format: int64
+          maximum: 1000000000000
+          minimum: 1
+          type: integer
+        payMin:
+          format: int64
+          maximum: 1000000000000
+          minimum: 1
+          type: integer
+        payPeriod:
+          $ref: "#/components/schemas/PayPeriod"
+        requiredClass:
+          examples:
+            - GB:CE
+          type: string
+        requiredCredentials:
+          items:
+            type: string
+          type: array
+        requiredYears:
+          format: int64
+          maximum: 50
+          minimum: 0
+          type: integer
+        shift:
+          $ref: "#/components/schemas/Shift"
+        status:
+          $ref: "#/components/schemas/JobStatus"
+        title:
+          type: string
+          x-max-graphemes: 80
+          x-min-graphemes: 3
+        vehicleType:
+          $ref: "#/components/schemas/VehicleType"
+      required:
+        - pageId
+        - title
+        - cityId
+        - jobType
+        - vehicleType
+        - description
+        - closingDate
+        - status
+        - currency
+        - payPeriod
+      type: object
+    JobSearchPage:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/JobSummary"
+          type: array
+        nextCursor:
+          description: Absent on the last page
+          type: string
+        totalCount:
+          description: On the first page only; at most 1,000
+          format: int64
+          type: integer
+      required:
+        - items
+      type: object
+    JobStatus:
+      enum:
+        - draft
+        - open
+        - closed
+      type: string
+    JobSummary:
+      additionalProperties: false
+      properties:
+        applicationStatus:
+          $ref: "#/components/schemas/ApplicationStatus"
+        business:
+          $ref: "#/components/schemas/BusinessSummary"
+        city:
+          $ref: "#/components/schemas/City"
+        closingDate:
+          format: date
+          type: string
+        currency:
+          description: ISO 4217 code
+          type: string
+        distanceKm:
+          description: From the searched city, or else the viewer's
+          format: int64
+          type: integer
+        homeTime:
+          $ref: "#/components/schemas/HomeTime"
+        id:
+          type: string
+        isSaved:
+          type: boolean
+        jobType:
+          $ref: "#/components/schemas/JobType"
+        match:
+          $ref: "#/components/schemas/RequirementMatch"
+          description: For a driver
+        openingCount:
+          format: int64
+          type: integer
+        payMax:
+          format: int64
+          maximum: 1000000000000
+          minimum: 1
+          type: integer
+        payMin:
+          format: int64
+          maximum: 1000000000000
+          minimum: 1
+          type: integer
+        payPeriod:
+          $ref: "#/components/schemas/PayPeriod"
+        publishedAt:
+          format: date-time
+          type: string
+        shift:
+          $ref: "#/components/schemas/Shift"
+        status:
+          $ref: "#/components/schemas/JobStatus"
+        title:
+          type: string
+        vehicleType:
+          $ref: "#/components/schemas/VehicleType"
+      required:
+        - id
+        - title
+        - business
+        - city
+        - jobType
+        - vehicleType
+        - openingCount
+        - closingDate
+        - status
+        - isSaved
+        - currency
+        - payPeriod
+      type: object
+    JobType:
+      enum:
+        - full_time
+        - part_time
+        - contract
+        - gig
+      type: string
     LicenceCatalogue:
       additionalProperties: false
       properties:
@@ -603,6 +1160,140 @@ components:
         - game_invitation
         - support_reply
       type: string
+    OwnApplication:
+      additionalProperties: false
+      properties:
+        createdAt:
+          format: date-time
+          type: string
+        id:
+          type: string
+        job:
+          $ref: "#/components/schemas/JobSummary"
+        note:
+          type: string
+        status:
+          $ref: "#/components/schemas/ApplicationStatus"
+        updatedAt:
+          format: date-time
+          type: string
+      required:
+        - job
+        - id
+        - status
+        - createdAt
+        - updatedAt
+      type: object
+    OwnApplicationDetail:
+      additionalProperties: false
+      properties:
+        createdAt:
+          format: date-time
+          type: string
+        employerId:
+          type: string
+        id:
+          type: string
+        job:
+          $ref: "#/components/schemas/JobSummary"
+        note:
+          type: string
+        status:
+          $ref: "#/components/schemas/ApplicationStatus"
+        timeline:
+          items:
+            $ref: "#/components/schemas/TimelineEvent"
+          type: array
+        updatedAt:
+          format: date-time
+          type: string
+      required:
+        - employerId
+        - timeline
+        - job
+        - id
+        - status
+        - createdAt
+        - updatedAt
+      type: object
+    OwnJob:
+      additionalProperties: false
+      properties:
+        applicationCounts:
+          $ref: "#/components/schemas/ApplicationCounts"
+        applicationStatus:
+          $ref: "#/components/schemas/ApplicationStatus"
+        business:
+          $ref: "#/components/schemas/BusinessSummary"
+        city:
+          $ref: "#/components/schemas/City"
+        closingDate:
+          format: date
+          type: string
+        currency:
+          description: ISO 4217 code
+          type: string
+        distanceKm:
+          description: From the searched city, or else the viewer's
+          format: int64
+          type: integer
+        homeTime:
+          $ref: "#/components/schemas/HomeTime"
+        id:
+          type: string
+        isSaved:
+          type: boolean
+        jobType:
+          $ref: "#/components/schemas/JobType"
+        match:
+          $ref: "#/components/schemas/RequirementMatch"
+          description: For a driver
+        openingCount:
+          format: int64
+          type: integer
+        payMax:
+          format: int64
+          maximum: 1000000000000
+          minimum: 1
+          type: integer
+        payMin:
+          format: int64
+          maximum: 1000000000000
+          minimum: 1
+          type: integer
+        payPeriod:
+          $ref: "#/components/schemas/PayPeriod"
+        publishedAt:
+          format: date-time
+          type: string
+        shift:
+          $ref: "#/components/schemas/Shift"
+        status:
+          $ref: "#/components/schemas/JobStatus"
+        title:
+          type: string
+        vehicleType:
+          $ref: "#/components/schemas/VehicleType"
+        viewCount:
+          description: Distinct drivers
+          format: int64
+          type: integer
+      required:
+        - viewCount
+        - applicationCounts
+        - id
+        - title
+        - business
+        - city
+        - jobType
+        - vehicleType
+        - openingCount
+        - closingDate
+        - status
+        - isSaved
+        - currency
+        - payPeriod
+      type: object
     OwnPageList:
       additionalProperties: false
       properties:
@@ -616,6 +1307,19 @@ components:
       required:
         - items
         - maxPageCount
+      type: object
+    PageApplicant:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/Applicant"
+          type: array
+        nextCursor:
+          description: Absent on the last page
+          type: string
+      required:
+        - items
       type: object
     PageBusinessListing:
       additionalProperties: false
@@ -656,6 +1360,19 @@ components:
       required:
         - items
       type: object
+    PageJobSummary:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/JobSummary"
+          type: array
+        nextCursor:
+          description: Absent on the last page
+          type: string
+      required:
+        - items
+      type: object
     PageNewsPostSummary:
       additionalProperties: false
       properties:
@@ -669,6 +1386,43 @@ components:
       required:
         - items
       type: object
+    PageOwnApplication:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/OwnApplication"
+          type: array
+        nextCursor:
+          description: Absent on the last page
+          type: string
+      required:
+        - items
+      type: object
+    PageOwnJob:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/OwnJob"
+          type: array
+        nextCursor:
+          description: Absent on the last page
+          type: string
+      required:
+        - items
+      type: object
+    PayPeriod:
+      enum:
+        - hour
+        - day
+        - week
+        - month
+        - year
+        - mile
+        - km
+        - trip
+      type: string
     Problem:
       additionalProperties: false
       properties:
@@ -789,11 +1543,63 @@ components:
       required:
         - retryAfterSeconds
       type: object
+    RequirementItem:
+      additionalProperties: false
+      properties:
+        heldYears:
+          format: int64
+          type: integer
+        kind:
+          enum:
+            - class
+            - credential
+            - experience
+            - vehicle
+          type: string
+        label:
+          description: Name of the class or credential
+          type: string
+        requiredYears:
+          format: int64
+          type: integer
+        result:
+          enum:
+            - met
+            - not_met
+            - other_jurisdiction
+            - licence_expired
+          type: string
+      required:
+        - kind
+        - result
+      type: object
+    RequirementMatch:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/RequirementItem"
+          type: array
+        metCount:
+          format: int64
+          type: integer
+      required:
+        - items
+        - metCount
+      type: object
     Role:
       enum:
         - driver
         - employer
         - admin
+      type: string
+    Shift:
+      enum:
+        - days
+        - nights
+        - weekends
+        - rotating
+        - flexible
       type: string
     SignInOptions:
       additionalProperties: false
@@ -823,6 +1629,18 @@ components:
           type: array
       required:
         - items
+      type: object
+    TimelineEvent:
+      additionalProperties: false
+      properties:
+        createdAt:
+          format: date-time
+          type: string
+        status:
+          $ref: "#/components/schemas/ApplicationStatus"
+      required:
+        - status
+        - createdAt
       type: object
     UnreadNotificationCount:
       additionalProperties: false
@@ -889,6 +1707,22 @@ components:
         - displayName
         - isVerified
       type: object
+    VehicleType:
+      enum:
+        - car
+        - van
+        - rigid_truck
+        - articulated_truck
+        - tanker
+        - tipper
+        - bus
+        - coach
+        - minibus
+        - taxi
+        - motorcycle
+        - forklift
+        - other
+      type: string
     VerifyCodeRequest:
       additionalProperties: false
       properties:
@@ -923,6 +1757,96 @@ info:
   version: 1.0.0
 openapi: 3.1.0
 paths:
+  /applications/{applicationId}/status:
+    put:
+      operationId: setApplicationStatus
+      parameters:
+        - in: path
+          name: applicationId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ApplicationStatusRequest"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Shortlist, reject or hire an applicant
+      tags:
+        - Application
+        - OwnJob
+      x-audience: employers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /applications/{applicationId}/view:
+    post:
+      operationId: markApplicationViewed
+      parameters:
+        - in: path
+          name: applicationId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Record that the employer opened an application
+      tags:
+        - Application
+        - OwnJob
+      x-audience: employers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /applications/{applicationId}/withdraw:
+    post:
+      operationId: withdrawApplication
+      parameters:
+        - in: path
+          name: applicationId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Withdraw an application
+      tags:
+        - Application
+        - Job
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
   /auth/code:
     post:
       operationId: requestCode
@@ -1775,6 +2699,392 @@ paths:
       tags:
         - Connection
       x-audience: drivers
+  /jobs:
+    get:
+      operationId: listJobs
+      parameters:
+        - description: nextCursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: nextCursor of the previous page
+            maxLength: 1024
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 20
+            format: int64
+            maximum: 100
+            minimum: 1
+            type: integer
+        - explode: false
+          in: query
+          name: query
+          schema:
+            type: string
+        - explode: false
+          in: query
+          name: cityId
+          schema:
+            format: int32
+            type: integer
+        - explode: false
+          in: query
+          name: radiusKm
+          schema:
+            format: double
+            maximum: 250
+            minimum: 0
+            type: number
+        - explode: false
+          in: query
+          name: jobTypes
+          schema:
+            items:
+              $ref: "#/components/schemas/JobType"
+            maxItems: 20
+            type: array
+        - explode: false
+          in: query
+          name: vehicleTypes
+          schema:
+            items:
+              $ref: "#/components/schemas/VehicleType"
+            maxItems: 20
+            type: array
+        - description: Needs currency and payPeriod
+          explode: false
+          in: query
+          name: minPay
+          schema:
+            description: Needs currency and payPeriod
+            format: int64
+            maximum: 1000000000000
+            minimum: 0
+            type: integer
+        - explode: false
+          in: query
+          name: currency
+          schema:
+            type: string
+        - explode: false
+          in: query
+          name: payPeriod
+          schema:
+            $ref: "#/components/schemas/PayPeriod"
+        - explode: false
+          in: query
+          name: fitsLicence
+          schema:
+            type: boolean
+        - description: Only the jobs of this business page
+          explode: false
+          in: query
+          name: pageId
+          schema:
+            description: Only the jobs of this business page
+            type: string
+        - explode: false
+          in: query
+          name: sort
+          schema:
+            default: newest
+            enum:
+              - newest
+              - nearest
+              - pay
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/JobSearchPage"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Search the open jobs
+      tags:
+        - Job
+      x-audience: members
+    post:
+      operationId: createJob
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateJobRequest"
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/JobDetail"
+          description: Created
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Create a job
+      tags:
+        - Job
+      x-audience: employers
+      x-rate-limit:
+        count: 200
+        seconds: 3600
+  /jobs/{jobId}:
+    delete:
+      operationId: deleteDraftJob
+      parameters:
+        - in: path
+          name: jobId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Delete a draft
+      tags:
+        - OwnJob
+      x-audience: employers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+    get:
+      operationId: getJob
+      parameters:
+        - in: path
+          name: jobId
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/JobDetail"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get a job
+      tags:
+        - Job
+      x-audience: members
+    put:
+      operationId: updateJob
+      parameters:
+        - in: path
+          name: jobId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/JobRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/JobDetail"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Edit, publish or reopen a job
+      tags:
+        - Job
+      x-audience: employers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /jobs/{jobId}/applications:
+    get:
+      operationId: listApplicants
+      parameters:
+        - in: path
+          name: jobId
+          required: true
+          schema:
+            type: string
+        - description: nextCursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: nextCursor of the previous page
+            maxLength: 1024
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 20
+            format: int64
+            maximum: 100
+            minimum: 1
+            type: integer
+        - explode: false
+          in: query
+          name: status
+          schema:
+            $ref: "#/components/schemas/ApplicationStatus"
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageApplicant"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List a job's applicants
+      tags:
+        - Application
+      x-audience: employers
+    post:
+      operationId: createApplication
+      parameters:
+        - in: path
+          name: jobId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateApplicationRequest"
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Application"
+          description: Created
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Apply to a job
+      tags:
+        - Application
+        - Job
+        - Connection
+      x-audience: drivers
+      x-rate-limit:
+        count: 100
+        seconds: 3600
+  /jobs/{jobId}/close:
+    post:
+      operationId: closeJob
+      parameters:
+        - in: path
+          name: jobId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CloseJobRequest"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Close a job, and optionally tell the remaining applicants
+      tags:
+        - Application
+        - Job
+      x-audience: employers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /jobs/{jobId}/view:
+    put:
+      operationId: recordJobView
+      parameters:
+        - in: path
+          name: jobId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Count the driver among a job's viewers
+      tags:
+        - OwnJob
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
   /licence-catalogue:
     get:
       operationId: getLicenceCatalogue
@@ -1827,6 +3137,228 @@ paths:
       tags:
         - CurrentUser
       x-audience: signed_in
+  /me/applications:
+    get:
+      operationId: listOwnApplications
+      parameters:
+        - description: nextCursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: nextCursor of the previous page
+            maxLength: 1024
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 20
+            format: int64
+            maximum: 100
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageOwnApplication"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List the driver's applications
+      tags:
+        - Application
+      x-audience: drivers
+  /me/applications/{applicationId}:
+    get:
+      operationId: getOwnApplication
+      parameters:
+        - in: path
+          name: applicationId
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OwnApplicationDetail"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get one of the driver's applications with its timeline
+      tags:
+        - Application
+      x-audience: drivers
+  /me/job-alerts:
+    get:
+      operationId: listJobAlerts
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/JobAlertList"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List the driver's job alerts
+      tags:
+        - JobAlert
+      x-audience: drivers
+    post:
+      operationId: createJobAlert
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/JobFilter"
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/JobAlert"
+          description: Created
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Create an alert from search filters
+      tags:
+        - JobAlert
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /me/job-alerts/{alertId}:
+    delete:
+      operationId: deleteJobAlert
+      parameters:
+        - in: path
+          name: alertId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Delete an alert
+      tags:
+        - JobAlert
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /me/jobs:
+    get:
+      operationId: listOwnJobs
+      parameters:
+        - description: nextCursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: nextCursor of the previous page
+            maxLength: 1024
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 20
+            format: int64
+            maximum: 100
+            minimum: 1
+            type: integer
+        - explode: false
+          in: query
+          name: status
+          schema:
+            $ref: "#/components/schemas/JobStatus"
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageOwnJob"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List the employer's jobs
+      tags:
+        - OwnJob
+        - Job
+      x-audience: employers
+  /me/jobs/{jobId}:
+    get:
+      operationId: getOwnJob
+      parameters:
+        - in: path
+          name: jobId
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OwnJob"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get one of the employer's jobs with its counts
+      tags:
+        - OwnJob
+        - Job
+      x-audience: employers
   /me/pages:
     get:
       operationId: listOwnPages
@@ -1920,6 +3452,100 @@ paths:
         - bearer: []
       summary: Attach the phone's push token to the current session
       x-audience: signed_in
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /me/saved-jobs:
+    get:
+      operationId: listSavedJobs
+      parameters:
+        - description: nextCursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: nextCursor of the previous page
+            maxLength: 1024
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 20
+            format: int64
+            maximum: 100
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageJobSummary"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List the driver's saved jobs
+      tags:
+        - SavedJob
+        - Job
+      x-audience: drivers
+  /me/saved-jobs/{jobId}:
+    delete:
+      operationId: unsaveJob
+      parameters:
+        - in: path
+          name: jobId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Remove a saved job
+      tags:
+        - SavedJob
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+    put:
+      operationId: saveJob
+      parameters:
+        - in: path
+          name: jobId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Save a job
+      tags:
+        - SavedJob
+      x-audience: drivers
       x-rate-limit:
         count: 120
         seconds: 60
