@@ -1,0 +1,161 @@
+package hireme
+
+import (
+	"cmp"
+	"context"
+	"fmt"
+	"math"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/lib/pq"
+	"gorm.io/gorm"
+
+	"highbeam/server/internal/access"
+	"highbeam/server/internal/city"
+	"highbeam/server/internal/licence"
+	"highbeam/server/internal/model"
+	"highbeam/server/internal/pagination"
+	"highbeam/server/internal/summary"
+)
+
+// maxTotalCount is low because each counted card costs a join to its profile.
+const maxTotalCount = 100
+
+type listingRow struct {
+	model.HireMeCard
+	DisplayName     string
+	PhotoID         *uuid.UUID
+	VerifiedUntil   *model.Date
+	YearsExperience int
+	LicenceClasses  pq.StringArray `gorm:"type:text[]"`
+	Credentials     pq.StringArray `gorm:"type:text[]"`
+	IsShortlisted   bool
+}
+
+// ListCards returns the cards that employer can see and that match filter, newest first.
+func (s *Service) ListCards(ctx context.Context, employer access.Viewer, filter Filter, params pagination.Params) (HireMeCardListingPage, error) {
+	db, now := s.db.WithContext(ctx), s.clock.Now()
+	query, err := applyFilter(queryVisibleCards(db, employer.UserID, now), filter, now)
+	if err != nil {
+		return HireMeCardListingPage{}, err
+	}
+	query = query.Session(&gorm.Session{})
+	rows, err := pagination.FindNewest(selectListing(query, employer.UserID), params, "hire_me_cards.posted_at", "hire_me_cards.id",
+		func(row listingRow) pagination.TimeKey { return getCardKey(row.HireMeCard) })
+	if err != nil {
+		return HireMeCardListingPage{}, err
+	}
+	originID := cmp.Or(filter.CityID, employer.CityID)
+	page := HireMeCardListingPage{Page: pagination.MapPage(rows, func(row listingRow) HireMeCardListing { return row.build(originID, now) })}
+	if params.Cursor != "" {
+		return page, nil
+	}
+	matchCount := len(page.Items)
+	if page.NextCursor != "" {
+		matches := query.Select("1").Order("hire_me_cards.posted_at DESC").Limit(maxTotalCount + 1)
+		if err := db.Raw("SELECT count(*) FROM (?) matches", matches).Scan(&matchCount).Error; err != nil {
+			return page, fmt.Errorf("count cards: %w", err)
+		}
+	}
+	page.TotalCount, page.IsTotalCapped = min(matchCount, maxTotalCount), matchCount > maxTotalCount
+	return page, nil
+}
+
+// FindListings returns the cards of driverIDs that employer can see, by driver id.
+func FindListings(tx *gorm.DB, employer access.Viewer, driverIDs []uuid.UUID, now time.Time) (map[uuid.UUID]*HireMeCardListing, error) {
+	var rows []listingRow
+	err := selectListing(queryVisibleCards(tx, employer.UserID, now), employer.UserID).
+		Where("hire_me_cards.driver_id IN ?", driverIDs).Find(&rows).Error
+	if err != nil {
+		return nil, fmt.Errorf("find cards by driver: %w", err)
+	}
+	listings := map[uuid.UUID]*HireMeCardListing{}
+	for _, row := range rows {
+		listings[row.DriverID] = new(row.build(employer.CityID, now))
+	}
+	return listings, nil
+}
+
+// OpenCard returns the card of driverID that employerID can see, or nil, and counts that employer's first view.
+func OpenCard(tx *gorm.DB, employerID, driverID uuid.UUID, now time.Time) (*HireMeCardContent, error) {
+	var card model.HireMeCard
+	result := tx.Where(access.IsVisibleCard(employerID, now)).Find(&card, "driver_id = ?", driverID)
+	if result.Error != nil || result.RowsAffected == 0 {
+		return nil, result.Error
+	}
+	err := tx.Exec(`WITH first_view AS (INSERT INTO hire_me_card_views (card_id, employer_id)
+			SELECT id, ? FROM hire_me_cards WHERE id = ? FOR KEY SHARE ON CONFLICT DO NOTHING RETURNING card_id)
+		UPDATE hire_me_cards SET view_count = view_count + 1 WHERE id IN (SELECT card_id FROM first_view)`, employerID, card.ID).Error
+	if err != nil {
+		return nil, fmt.Errorf("count view of card %s: %w", card.ID, err)
+	}
+	return new(BuildContent(card)), nil
+}
+
+func queryVisibleCards(tx *gorm.DB, employerID uuid.UUID, now time.Time) *gorm.DB {
+	return tx.Table("hire_me_cards").
+		Joins("JOIN driver_profiles ON driver_profiles.user_id = hire_me_cards.driver_id").
+		Where(access.IsVisibleCard(employerID, now))
+}
+
+func selectListing(query *gorm.DB, employerID uuid.UUID) *gorm.DB {
+	return query.Joins("JOIN users ON users.id = hire_me_cards.driver_id").
+		Select(`hire_me_cards.*, users.display_name, users.photo_id, users.verified_until,
+			driver_profiles.years_experience, driver_profiles.licence_classes, driver_profiles.credentials,
+			EXISTS (SELECT FROM shortlist_entries WHERE employer_id = ? AND driver_id = users.id) AS is_shortlisted`, employerID)
+}
+
+func applyFilter(query *gorm.DB, filter Filter, now time.Time) (*gorm.DB, error) {
+	if filter.CityID != 0 {
+		if _, err := city.Validate("cityId", filter.CityID); err != nil {
+			return nil, err
+		}
+		query = query.Where("hire_me_cards.city_id = ANY (?)", pq.Int32Array(city.FindIDsWithin(filter.CityID, filter.RadiusKm)))
+	}
+	if filter.LicenceClass != "" {
+		codes, err := licence.NormalizeClasses("licenceClass", []string{filter.LicenceClass})
+		if err != nil {
+			return nil, err
+		}
+		query = query.Where("driver_profiles.expanded_classes @> ?", pq.StringArray(codes))
+	}
+	if filter.Credential != "" {
+		codes, err := licence.NormalizeCredentials("credential", []string{filter.Credential})
+		if err != nil {
+			return nil, err
+		}
+		query = query.Where("driver_profiles.credentials && ?", pq.StringArray(licence.ListCredentialsMeeting(codes[0])))
+	}
+	if filter.JobType != "" {
+		query = query.Where("hire_me_cards.job_type = ?", filter.JobType)
+	}
+	if filter.MinYearsExperience > 0 {
+		query = query.Where("driver_profiles.years_experience >= ?", filter.MinYearsExperience)
+	}
+	if filter.AvailableBy != "" {
+		query = query.Where("hire_me_cards.available_from <= ?", filter.AvailableBy)
+	}
+	if filter.IsVerified {
+		query = query.Where("driver_profiles.verification = 'verified' AND driver_profiles.licence_expiry >= ?", model.GetDate(now))
+	}
+	return query, nil
+}
+
+func (r listingRow) build(originID int32, now time.Time) HireMeCardListing {
+	driver := model.User{ID: r.DriverID, Role: model.RoleDriver, DisplayName: r.DisplayName, PhotoID: r.PhotoID, VerifiedUntil: r.VerifiedUntil}
+	listing := HireMeCardListing{
+		Driver:          summary.BuildUser(driver, now),
+		Card:            BuildContent(r.HireMeCard),
+		YearsExperience: r.YearsExperience,
+		DistanceKm:      int(math.Round(city.MeasureDistanceKm(originID, r.CityID))),
+		IsShortlisted:   r.IsShortlisted,
+	}
+	for _, class := range licence.DescribeClasses(r.LicenceClasses) {
+		listing.ClassLabels = append(listing.ClassLabels, class.Label)
+	}
+	for _, credential := range licence.DescribeCredentials(r.Credentials) {
+		listing.CredentialLabels = append(listing.CredentialLabels, credential.Label)
+	}
+	return listing
+}
