@@ -108,6 +108,14 @@ components:
       required:
         - status
       type: object
+    Availability:
+      enum:
+        - immediate
+        - one_week
+        - two_weeks
+        - one_month
+        - not_looking
+      type: string
     BusinessCategory:
       enum:
         - fleet
@@ -233,6 +241,17 @@ components:
         - name
         - category
         - cityId
+      type: object
+    BusinessReference:
+      additionalProperties: false
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+      required:
+        - id
+        - name
       type: object
     BusinessSummary:
       additionalProperties: false
@@ -418,6 +437,35 @@ components:
         - category
         - cityId
       type: object
+    CreateHireMeCardRequest:
+      additionalProperties: false
+      properties:
+        availableFrom:
+          format: date
+          type: string
+        cityId:
+          format: int32
+          type: integer
+        headline:
+          type: string
+          x-max-graphemes: 80
+          x-min-graphemes: 1
+        hiddenPageIds:
+          items:
+            type: string
+          maxItems: 20
+          type: array
+        id:
+          type: string
+        jobType:
+          $ref: "#/components/schemas/JobType"
+      required:
+        - headline
+        - cityId
+        - jobType
+        - availableFrom
+        - hiddenPageIds
+      type: object
     CreateJobRequest:
       additionalProperties: false
       properties:
@@ -560,6 +608,21 @@ components:
         - isOnboarded
         - isVerified
       type: object
+    CvDocument:
+      additionalProperties: false
+      properties:
+        html:
+          description: Refers to no other resource
+          type: string
+        paperSize:
+          enum:
+            - a4
+            - letter
+          type: string
+      required:
+        - html
+        - paperSize
+      type: object
     DriverOnboardingRequest:
       additionalProperties: false
       properties:
@@ -582,6 +645,68 @@ components:
         - displayName
         - cityId
         - hasAcceptedTerms
+      type: object
+    DriverProfile:
+      additionalProperties: false
+      properties:
+        availability:
+          $ref: "#/components/schemas/Availability"
+          description: Only with canShortlist
+        canShortlist:
+          description: The viewer is an employer who can open the profile without its link
+          type: boolean
+        card:
+          $ref: "#/components/schemas/HireMeCardContent"
+          description: Only for an employer who can see it
+        city:
+          $ref: "#/components/schemas/City"
+        credentials:
+          items:
+            $ref: "#/components/schemas/Credential"
+          type: array
+        driver:
+          $ref: "#/components/schemas/UserSummary"
+        headline:
+          type: string
+        isShortlisted:
+          type: boolean
+        languages:
+          items:
+            type: string
+          type: array
+        licenceClasses:
+          items:
+            $ref: "#/components/schemas/LicenceClass"
+          type: array
+        skills:
+          items:
+            type: string
+          type: array
+        vehicleTypes:
+          items:
+            $ref: "#/components/schemas/VehicleType"
+          type: array
+        workHistory:
+          description: Current jobs first, then the most recent
+          items:
+            $ref: "#/components/schemas/WorkEntry"
+          type: array
+        yearsExperience:
+          format: int64
+          type: integer
+      required:
+        - canShortlist
+        - isShortlisted
+        - driver
+        - city
+        - headline
+        - yearsExperience
+        - licenceClasses
+        - credentials
+        - vehicleTypes
+        - skills
+        - languages
+        - workHistory
       type: object
     EmployerOnboardingRequest:
       additionalProperties: false
@@ -631,6 +756,114 @@ components:
         - code
         - message
       type: object
+    HiddenBusinesses:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/BusinessReference"
+          type: array
+        suggestions:
+          description: Pages that are named like the driver's current employers
+          items:
+            $ref: "#/components/schemas/BusinessReference"
+          type: array
+      required:
+        - items
+        - suggestions
+      type: object
+    HiddenBusinessesRequest:
+      additionalProperties: false
+      properties:
+        hiddenPageIds:
+          items:
+            type: string
+          maxItems: 20
+          type: array
+      required:
+        - hiddenPageIds
+      type: object
+    HireMeCardContent:
+      additionalProperties: false
+      properties:
+        availableFrom:
+          format: date
+          type: string
+        city:
+          $ref: "#/components/schemas/City"
+          description: Preferred city
+        headline:
+          type: string
+        id:
+          type: string
+        jobType:
+          $ref: "#/components/schemas/JobType"
+      required:
+        - id
+        - headline
+        - city
+        - jobType
+        - availableFrom
+      type: object
+    HireMeCardListing:
+      additionalProperties: false
+      properties:
+        card:
+          $ref: "#/components/schemas/HireMeCardContent"
+        classLabels:
+          items:
+            type: string
+          type: array
+        credentialLabels:
+          items:
+            type: string
+          type: array
+        distanceKm:
+          description: From the filter's city, or else from the employer's
+          format: int64
+          type: integer
+        driver:
+          $ref: "#/components/schemas/UserSummary"
+        isShortlisted:
+          type: boolean
+        yearsExperience:
+          format: int64
+          type: integer
+      required:
+        - driver
+        - card
+        - yearsExperience
+        - classLabels
+        - credentialLabels
+        - distanceKm
+        - isShortlisted
+      type: object
+    HireMeCardListingPage:
+      additionalProperties: false
+      properties:
+        isTotalCapped:
+          description: More than totalCount cards match
+          type: boolean
+        items:
+          items:
+            $ref: "#/components/schemas/HireMeCardListing"
+          type: array
+        nextCursor:
+          description: Absent on the last page
+          type: string
+        totalCount:
+          description: First page only
+          format: int64
+          type: integer
+      required:
+        - items
+      type: object
+    HireMeCardStatus:
+      enum:
+        - active
+        - withdrawn
+        - expired
+      type: string
     HomeTime:
       enum:
         - daily
@@ -1091,6 +1324,14 @@ components:
         - number
         - expiry
       type: object
+    LicenceStatus:
+      enum:
+        - photo_required
+        - pending
+        - verified
+        - rejected
+        - expired
+      type: string
     LocalNotice:
       additionalProperties: false
       properties:
@@ -1216,6 +1457,44 @@ components:
         - createdAt
         - updatedAt
       type: object
+    OwnHireMeCard:
+      additionalProperties: false
+      properties:
+        availableFrom:
+          format: date
+          type: string
+        city:
+          $ref: "#/components/schemas/City"
+          description: Preferred city
+        expiresAt:
+          format: date-time
+          type: string
+        headline:
+          type: string
+        id:
+          type: string
+        jobType:
+          $ref: "#/components/schemas/JobType"
+        postedAt:
+          format: date-time
+          type: string
+        status:
+          $ref: "#/components/schemas/HireMeCardStatus"
+        viewCount:
+          description: Employers who opened the profile while the card was active
+          format: int64
+          type: integer
+      required:
+        - status
+        - viewCount
+        - postedAt
+        - expiresAt
+        - id
+        - headline
+        - city
+        - jobType
+        - availableFrom
+      type: object
     OwnJob:
       additionalProperties: false
       properties:
@@ -1294,6 +1573,34 @@ components:
         - currency
         - payPeriod
       type: object
+    OwnLicence:
+      additionalProperties: false
+      properties:
+        classes:
+          items:
+            $ref: "#/components/schemas/LicenceClass"
+          type: array
+        expiry:
+          format: date
+          type: string
+        number:
+          type: string
+        photoUrl:
+          type: string
+        rejectionReason:
+          type: string
+        status:
+          $ref: "#/components/schemas/LicenceStatus"
+        submittedAt:
+          format: date-time
+          type: string
+      required:
+        - classes
+        - number
+        - expiry
+        - status
+        - submittedAt
+      type: object
     OwnPageList:
       additionalProperties: false
       properties:
@@ -1307,6 +1614,69 @@ components:
       required:
         - items
         - maxPageCount
+      type: object
+    OwnProfile:
+      additionalProperties: false
+      properties:
+        availability:
+          $ref: "#/components/schemas/Availability"
+        card:
+          $ref: "#/components/schemas/OwnHireMeCard"
+          description: The active card
+        city:
+          $ref: "#/components/schemas/City"
+        completeness:
+          $ref: "#/components/schemas/ProfileCompleteness"
+        credentials:
+          items:
+            $ref: "#/components/schemas/Credential"
+          type: array
+        driver:
+          $ref: "#/components/schemas/UserSummary"
+        headline:
+          type: string
+        languages:
+          items:
+            type: string
+          type: array
+        licenceClasses:
+          items:
+            $ref: "#/components/schemas/LicenceClass"
+          type: array
+        licenceStatus:
+          $ref: "#/components/schemas/LicenceStatus"
+        publicUrl:
+          description: Absent while the link is off
+          type: string
+        skills:
+          items:
+            type: string
+          type: array
+        vehicleTypes:
+          items:
+            $ref: "#/components/schemas/VehicleType"
+          type: array
+        workHistory:
+          description: Current jobs first, then the most recent
+          items:
+            $ref: "#/components/schemas/WorkEntry"
+          type: array
+        yearsExperience:
+          format: int64
+          type: integer
+      required:
+        - licenceStatus
+        - completeness
+        - driver
+        - city
+        - headline
+        - yearsExperience
+        - licenceClasses
+        - credentials
+        - vehicleTypes
+        - skills
+        - languages
+        - workHistory
       type: object
     PageApplicant:
       additionalProperties: false
@@ -1399,6 +1769,19 @@ components:
       required:
         - items
       type: object
+    PageOwnHireMeCard:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/OwnHireMeCard"
+          type: array
+        nextCursor:
+          description: Absent on the last page
+          type: string
+      required:
+        - items
+      type: object
     PageOwnJob:
       additionalProperties: false
       properties:
@@ -1449,6 +1832,83 @@ components:
         - title
         - code
         - detail
+      type: object
+    ProfileCompleteness:
+      additionalProperties: false
+      properties:
+        nextStep:
+          enum:
+            - licence
+            - headline
+            - vehicle_types
+            - work_history
+            - skills
+            - languages
+            - availability
+            - photo
+          type: string
+        percent:
+          format: int64
+          type: integer
+      required:
+        - percent
+      type: object
+    ProfileDetails:
+      additionalProperties: false
+      properties:
+        city:
+          $ref: "#/components/schemas/City"
+        credentials:
+          items:
+            $ref: "#/components/schemas/Credential"
+          type: array
+        driver:
+          $ref: "#/components/schemas/UserSummary"
+        headline:
+          type: string
+        languages:
+          items:
+            type: string
+          type: array
+        licenceClasses:
+          items:
+            $ref: "#/components/schemas/LicenceClass"
+          type: array
+        skills:
+          items:
+            type: string
+          type: array
+        vehicleTypes:
+          items:
+            $ref: "#/components/schemas/VehicleType"
+          type: array
+        workHistory:
+          description: Current jobs first, then the most recent
+          items:
+            $ref: "#/components/schemas/WorkEntry"
+          type: array
+        yearsExperience:
+          format: int64
+          type: integer
+      required:
+        - driver
+        - city
+        - headline
+        - yearsExperience
+        - licenceClasses
+        - credentials
+        - vehicleTypes
+        - skills
+        - languages
+        - workHistory
+      type: object
+    PublicLink:
+      additionalProperties: false
+      properties:
+        url:
+          type: string
+      required:
+        - url
       type: object
     PushSettings:
       additionalProperties: false
@@ -1601,6 +2061,51 @@ components:
         - rotating
         - flexible
       type: string
+    ShortlistNoteRequest:
+      additionalProperties: false
+      properties:
+        note:
+          type: string
+          x-max-graphemes: 500
+          x-min-graphemes: 0
+      required:
+        - note
+      type: object
+    ShortlistPage:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/ShortlistedDriver"
+          type: array
+        nextCursor:
+          description: Absent on the last page
+          type: string
+        totalCount:
+          description: At most 1,000
+          format: int64
+          type: integer
+      required:
+        - totalCount
+        - items
+      type: object
+    ShortlistedDriver:
+      additionalProperties: false
+      properties:
+        canViewProfile:
+          type: boolean
+        driver:
+          $ref: "#/components/schemas/UserSummary"
+        listing:
+          $ref: "#/components/schemas/HireMeCardListing"
+          description: Absent without a card that the employer can see
+        note:
+          type: string
+      required:
+        - driver
+        - note
+        - canViewProfile
+      type: object
     SignInOptions:
       additionalProperties: false
       properties:
@@ -1651,6 +2156,72 @@ components:
           type: integer
       required:
         - unreadCount
+      type: object
+    UpdateLicenceRequest:
+      additionalProperties: false
+      properties:
+        licence:
+          $ref: "#/components/schemas/LicenceInput"
+      required:
+        - licence
+      type: object
+    UpdateProfileRequest:
+      additionalProperties: false
+      properties:
+        availability:
+          $ref: "#/components/schemas/Availability"
+        cityId:
+          format: int32
+          type: integer
+        credentials:
+          description: Codes of the licence catalogue, such as GB:ADR
+          items:
+            type: string
+          maxItems: 20
+          type: array
+        displayName:
+          type: string
+          x-max-graphemes: 60
+          x-min-graphemes: 1
+        headline:
+          type: string
+          x-max-graphemes: 80
+          x-min-graphemes: 0
+        languages:
+          items:
+            type: string
+          maxItems: 10
+          type: array
+          x-max-graphemes: 40
+          x-min-graphemes: 1
+        photoId:
+          type: string
+        skills:
+          items:
+            type: string
+          maxItems: 20
+          type: array
+          x-max-graphemes: 40
+          x-min-graphemes: 1
+        vehicleTypes:
+          items:
+            $ref: "#/components/schemas/VehicleType"
+          maxItems: 20
+          type: array
+        yearsExperience:
+          format: int64
+          maximum: 70
+          minimum: 0
+          type: integer
+      required:
+        - displayName
+        - cityId
+        - headline
+        - yearsExperience
+        - vehicleTypes
+        - credentials
+        - skills
+        - languages
       type: object
     UpdatePushSettingRequest:
       additionalProperties: false
@@ -1746,6 +2317,65 @@ components:
           type: string
       required:
         - code
+      type: object
+    WorkEntry:
+      additionalProperties: false
+      properties:
+        description:
+          type: string
+          x-max-graphemes: 400
+          x-min-graphemes: 0
+        employerName:
+          type: string
+          x-max-graphemes: 80
+          x-min-graphemes: 1
+        from:
+          format: date
+          type: string
+        id:
+          type: string
+        role:
+          type: string
+          x-max-graphemes: 60
+          x-min-graphemes: 1
+        to:
+          description: Absent for a current job
+          format: date
+          type: string
+      required:
+        - id
+        - employerName
+        - role
+        - from
+        - description
+      type: object
+    WorkEntryRequest:
+      additionalProperties: false
+      properties:
+        description:
+          type: string
+          x-max-graphemes: 400
+          x-min-graphemes: 0
+        employerName:
+          type: string
+          x-max-graphemes: 80
+          x-min-graphemes: 1
+        from:
+          format: date
+          type: string
+        role:
+          type: string
+          x-max-graphemes: 60
+          x-min-graphemes: 1
+        to:
+          description: Absent for a current job
+          format: date
+          type: string
+      required:
+        - employerName
+        - role
+        - from
+        - description
       type: object
   securitySchemes:
     bearer:
@@ -2699,6 +3329,126 @@ paths:
       tags:
         - Connection
       x-audience: drivers
+  /drivers/{userId}:
+    get:
+      operationId: getDriverProfile
+      parameters:
+        - in: path
+          name: userId
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DriverProfile"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get a driver's profile; an employer's first request counts as a view of the card
+      tags:
+        - Driver
+      x-audience: members
+  /hire-me-cards:
+    get:
+      operationId: listHireMeCards
+      parameters:
+        - description: nextCursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: nextCursor of the previous page
+            maxLength: 1024
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 20
+            format: int64
+            maximum: 100
+            minimum: 1
+            type: integer
+        - explode: false
+          in: query
+          name: cityId
+          schema:
+            format: int32
+            type: integer
+        - explode: false
+          in: query
+          name: radiusKm
+          schema:
+            format: double
+            maximum: 500
+            minimum: 0
+            type: number
+        - description: Also matches the classes that imply it
+          explode: false
+          in: query
+          name: licenceClass
+          schema:
+            description: Also matches the classes that imply it
+            maxLength: 200
+            type: string
+        - explode: false
+          in: query
+          name: credential
+          schema:
+            maxLength: 200
+            type: string
+        - explode: false
+          in: query
+          name: jobType
+          schema:
+            $ref: "#/components/schemas/JobType"
+        - explode: false
+          in: query
+          name: minYearsExperience
+          schema:
+            format: int64
+            maximum: 70
+            minimum: 0
+            type: integer
+        - explode: false
+          in: query
+          name: availableBy
+          schema:
+            format: date
+            type: string
+        - explode: false
+          in: query
+          name: isVerified
+          schema:
+            type: boolean
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HireMeCardListingPage"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List the active cards that the employer can see
+      tags:
+        - HireMeCard
+      x-audience: employers
   /jobs:
     get:
       operationId: listJobs
@@ -3205,6 +3955,211 @@ paths:
       tags:
         - Application
       x-audience: drivers
+  /me/cv:
+    post:
+      operationId: createCv
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CvDocument"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Render the driver's CV as self-contained HTML
+      tags:
+        - Cv
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /me/hidden-businesses:
+    get:
+      operationId: getHiddenBusinesses
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HiddenBusinesses"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List the businesses that cannot see the driver's cards
+      tags:
+        - HiddenBusiness
+      x-audience: drivers
+    put:
+      operationId: updateHiddenBusinesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/HiddenBusinessesRequest"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Replace the businesses that cannot see the driver's cards
+      tags:
+        - HiddenBusiness
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /me/hire-me-cards:
+    get:
+      operationId: listOwnHireMeCards
+      parameters:
+        - description: nextCursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: nextCursor of the previous page
+            maxLength: 1024
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 20
+            format: int64
+            maximum: 100
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageOwnHireMeCard"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List the driver's cards, newest first
+      tags:
+        - OwnHireMeCard
+      x-audience: drivers
+    post:
+      operationId: createHireMeCard
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateHireMeCardRequest"
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OwnHireMeCard"
+          description: Created
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Post a card and withdraw the previous one
+      tags:
+        - OwnHireMeCard
+        - OwnProfile
+        - HiddenBusiness
+      x-audience: drivers
+      x-rate-limit:
+        count: 30
+        seconds: 86400
+  /me/hire-me-cards/{cardId}/renew:
+    post:
+      operationId: renewHireMeCard
+      parameters:
+        - in: path
+          name: cardId
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OwnHireMeCard"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Make an active or expired card last 30 days from now
+      tags:
+        - OwnHireMeCard
+        - OwnProfile
+      x-audience: drivers
+      x-rate-limit:
+        count: 30
+        seconds: 86400
+  /me/hire-me-cards/{cardId}/withdraw:
+    post:
+      operationId: withdrawHireMeCard
+      parameters:
+        - in: path
+          name: cardId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Withdraw a card
+      tags:
+        - OwnHireMeCard
+        - OwnProfile
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
   /me/job-alerts:
     get:
       operationId: listJobAlerts
@@ -3359,6 +4314,57 @@ paths:
         - OwnJob
         - Job
       x-audience: employers
+  /me/licence:
+    get:
+      operationId: getOwnLicence
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OwnLicence"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get the driver's own licence
+      tags:
+        - OwnLicence
+      x-audience: drivers
+    put:
+      operationId: updateLicence
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateLicenceRequest"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Replace the licence and submit it for review
+      tags:
+        - OwnLicence
+        - OwnProfile
+        - CurrentUser
+        - Job
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
   /me/pages:
     get:
       operationId: listOwnPages
@@ -3382,6 +4388,101 @@ paths:
         - BusinessPage
         - Job
       x-audience: employers
+  /me/profile:
+    get:
+      operationId: getOwnProfile
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OwnProfile"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get the driver's own profile
+      tags:
+        - OwnProfile
+      x-audience: drivers
+    put:
+      operationId: updateProfile
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateProfileRequest"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Replace the driver's profile fields
+      tags:
+        - OwnProfile
+        - CurrentUser
+        - Job
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /me/public-link:
+    delete:
+      operationId: disablePublicLink
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Turn the public link off
+      tags:
+        - OwnProfile
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+    put:
+      operationId: enablePublicLink
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PublicLink"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Turn the public link on
+      tags:
+        - OwnProfile
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
   /me/push-settings:
     get:
       operationId: getPushSettings
@@ -3545,6 +4646,67 @@ paths:
       summary: Save a job
       tags:
         - SavedJob
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /me/work-entries/{entryId}:
+    delete:
+      operationId: deleteWorkEntry
+      parameters:
+        - in: path
+          name: entryId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Delete a work entry
+      tags:
+        - OwnProfile
+        - HiddenBusiness
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+    put:
+      operationId: saveWorkEntry
+      parameters:
+        - in: path
+          name: entryId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/WorkEntryRequest"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Create or replace a work entry
+      tags:
+        - OwnProfile
+        - HiddenBusiness
       x-audience: drivers
       x-rate-limit:
         count: 120
@@ -3897,6 +5059,158 @@ paths:
       tags:
         - CurrentUser
       x-audience: signed_in
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /profile-links/{slug}:
+    get:
+      operationId: getLinkedProfile
+      parameters:
+        - in: path
+          name: slug
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ProfileDetails"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      summary: Get the profile behind a public link
+      tags:
+        - Driver
+      x-audience: public
+  /shortlist:
+    get:
+      operationId: listShortlist
+      parameters:
+        - description: nextCursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: nextCursor of the previous page
+            maxLength: 1024
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 20
+            format: int64
+            maximum: 100
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ShortlistPage"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List the drivers that the employer has starred
+      tags:
+        - Shortlist
+      x-audience: employers
+  /shortlist/{driverId}:
+    delete:
+      operationId: removeFromShortlist
+      parameters:
+        - in: path
+          name: driverId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Remove a driver's star
+      tags:
+        - Shortlist
+      x-audience: employers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+    put:
+      operationId: addToShortlist
+      parameters:
+        - in: path
+          name: driverId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Star a driver
+      tags:
+        - Shortlist
+      x-audience: employers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /shortlist/{driverId}/note:
+    put:
+      operationId: updateShortlistNote
+      parameters:
+        - in: path
+          name: driverId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ShortlistNoteRequest"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Replace the private note on a starred driver
+      tags:
+        - Shortlist
+      x-audience: employers
       x-rate-limit:
         count: 120
         seconds: 60

@@ -43,7 +43,7 @@ func (s *Service) sendReminderBatch(ctx context.Context, now time.Time) (int, er
 		}
 		for _, card := range cards {
 			err := s.notifications.Create(tx, notification.Input{
-				UserID: card.DriverID, Category: CARDCATEGORY, LinkPath: "/hire-me",
+				UserID: card.DriverID, Category: model.NotificationHireMeCard, LinkPath: "/hire-me",
 				Title:     "Your hire-me card expires soon",
 				Body:      "Renew it to stay visible to employers for another 30 days.",
 				DedupeKey: fmt.Sprintf("card_expiry:%s:%d", card.ID, card.ExpiresAt.Unix()),

@@ -45,7 +45,6 @@ type OwnLicence struct {
 	Classes         []licence.LicenceClass `json:"classes"`
 	Number          string                 `json:"number"`
 	Expiry          model.Date             `json:"expiry" format:"date"`
-	PhotoID         *uuid.UUID             `json:"photoId,omitempty"`
 	PhotoURL        string                 `json:"photoUrl,omitempty"`
 	Status          LicenceStatus          `json:"status"`
 	RejectionReason string                 `json:"rejectionReason,omitempty"`
@@ -75,7 +74,6 @@ func (s *Service) GetLicence(ctx context.Context, driverID uuid.UUID) (OwnLicenc
 		Classes:         licence.DescribeClasses(profile.LicenceClasses),
 		Number:          profile.LicenceNumber,
 		Expiry:          profile.LicenceExpiry,
-		PhotoID:         profile.LicencePhotoID,
 		PhotoURL:        summary.BuildImageURL(profile.LicencePhotoID),
 		Status:          getLicenceStatus(profile, s.clock.Now()),
 		RejectionReason: profile.RejectionReason,

@@ -38,7 +38,6 @@ func (s *Service) GetOwnProfile(ctx context.Context, driverID uuid.UUID) (OwnPro
 	card, err := hireme.FindActiveCard(db, driverID, now)
 	return OwnProfile{
 		ProfileDetails: rows.buildDetails(now),
-		PhotoID:        rows.user.PhotoID,
 		Availability:   rows.profile.Availability,
 		LicenceStatus:  getLicenceStatus(rows.profile, now),
 		Card:           card,

@@ -46,7 +46,7 @@ func (s *Service) sendReminderBatch(ctx context.Context, thresholdDays int) (int
 		}
 		for _, profile := range profiles {
 			err := s.notifications.Create(tx, notification.Input{
-				UserID: profile.UserID, Category: LICENCECATEGORY, LinkPath: licenceLinkPath,
+				UserID: profile.UserID, Category: model.NotificationLicenceExpiry, LinkPath: licenceLinkPath,
 				Title:     "Your licence expires on " + profile.LicenceExpiry.GetStart(time.UTC).Format("2 January"),
 				Body:      "Renew it in good time, then add the new one to your profile.",
 				DedupeKey: fmt.Sprintf("licence_expiry:%s:%s:%d", profile.UserID, profile.LicenceExpiry, thresholdDays),

@@ -70,7 +70,7 @@ func lockPendingLicence(tx *gorm.DB, driverID uuid.UUID, licenceVersion int) (mo
 
 func (s *Service) notifyReview(tx *gorm.DB, profile model.DriverProfile, title, body string) error {
 	return s.notifications.Create(tx, notification.Input{
-		UserID: profile.UserID, Category: LICENCECATEGORY, Title: title, Body: body, LinkPath: licenceLinkPath,
+		UserID: profile.UserID, Category: model.NotificationVerification, Title: title, Body: body, LinkPath: licenceLinkPath,
 		DedupeKey: fmt.Sprintf("licence_review:%s:%d", profile.UserID, profile.LicenceVersion),
 	})
 }

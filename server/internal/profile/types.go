@@ -36,7 +36,6 @@ type DriverProfile struct {
 // OwnProfile is a profile as its driver sees it. It has no licence number, so the app can store it.
 type OwnProfile struct {
 	ProfileDetails
-	PhotoID       *uuid.UUID            `json:"photoId,omitempty"`
 	Availability  model.Availability    `json:"availability,omitempty"`
 	LicenceStatus LicenceStatus         `json:"licenceStatus"`
 	Card          *hireme.OwnHireMeCard `json:"card,omitempty" doc:"The active card"`
