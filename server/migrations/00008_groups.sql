@@ -9,15 +9,16 @@ CREATE TABLE groups (
     member_count integer NOT NULL CHECK (member_count >= 0),
     -- group.SetDerivedFields computes the next two columns.
     name_hash bytea NOT NULL,
-    search_text text NOT NULL,
+    search_terms text[] NOT NULL,
     created_at timestamptz NOT NULL,
     CONSTRAINT groups_local_city CHECK ((scope = 'local') = (city_id IS NOT NULL)),
     CONSTRAINT groups_name_key UNIQUE NULLS NOT DISTINCT (name_hash, city_id)
 );
 CREATE INDEX groups_owner_id_idx ON groups (owner_id);
+CREATE INDEX groups_member_count_idx ON groups (member_count DESC, id DESC);
 CREATE INDEX groups_scope_idx ON groups (scope, member_count DESC, id DESC);
 CREATE INDEX groups_city_id_idx ON groups (city_id, member_count DESC, id DESC) WHERE city_id IS NOT NULL;
-CREATE INDEX groups_search_text_idx ON groups USING gin (search_text gin_trgm_ops);
+CREATE INDEX groups_search_terms_idx ON groups USING gin (search_terms);
 
 CREATE TABLE group_members (
     group_id uuid NOT NULL REFERENCES groups ON DELETE CASCADE,

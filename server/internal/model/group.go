@@ -5,6 +5,7 @@ import (
 
 	"github.com/danielgtaylor/huma/v2"
 	"github.com/google/uuid"
+	"github.com/lib/pq"
 )
 
 // GroupScope says whether a group belongs to one city.
@@ -45,7 +46,7 @@ type Group struct {
 	OwnerID     uuid.UUID
 	MemberCount int
 	NameHash    []byte
-	SearchText  string
+	SearchTerms pq.StringArray `gorm:"type:text[]"`
 	CreatedAt   time.Time
 }
 
