@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { SkeletonGroup } from '@/components/CardSkeleton';
@@ -15,6 +15,7 @@ export type { PagedResult };
 const SKELETON_COUNT = 4;
 
 type PagedListProps<Item> = Pick<FlashListProps<Item>, 'getItemType' | 'extraData'> & {
+  ref?: Ref<FlashListRef<Item>>;
   result: PagedResult<Item>;
   renderItem: (item: Item, index: number) => ReactElement;
   keyExtractor: (item: Item) => string;

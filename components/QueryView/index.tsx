@@ -74,6 +74,11 @@ export function QueryView<Data>({
   );
 }
 
+/** The data that QueryView shows for `query`, for the header and footer around it. */
+export function getAccessibleData<Data>(query: QueryState<Data>): Data | undefined {
+  return isAccessError(query.error) ? undefined : query.currentData;
+}
+
 function isAccessError(error: unknown): boolean {
   return isProblem(error) && (error.status === 403 || error.status === 404);
 }
