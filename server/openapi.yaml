@@ -437,6 +437,56 @@ components:
         - category
         - cityId
       type: object
+    CreateGroupPostRequest:
+      additionalProperties: false
+      properties:
+        body:
+          type: string
+          x-max-graphemes: 2000
+          x-min-graphemes: 0
+        id:
+          type: string
+        imageId:
+          type: string
+        jobId:
+          description: A published job to show as a card
+          type: string
+      type: object
+    CreateGroupReplyRequest:
+      additionalProperties: false
+      properties:
+        body:
+          type: string
+          x-max-graphemes: 1000
+          x-min-graphemes: 1
+        id:
+          type: string
+      required:
+        - body
+      type: object
+    CreateGroupRequest:
+      additionalProperties: false
+      properties:
+        cityId:
+          description: Required for a local group; ignored for a global one
+          format: int32
+          type: integer
+        description:
+          type: string
+          x-max-graphemes: 500
+          x-min-graphemes: 0
+        id:
+          type: string
+        name:
+          type: string
+          x-max-graphemes: 60
+          x-min-graphemes: 3
+        scope:
+          $ref: "#/components/schemas/GroupScope"
+      required:
+        - name
+        - scope
+      type: object
     CreateHireMeCardRequest:
       additionalProperties: false
       properties:
@@ -741,6 +791,22 @@ components:
     Empty:
       additionalProperties: false
       type: object
+    FeedItem:
+      additionalProperties: false
+      properties:
+        createdAt:
+          format: date-time
+          type: string
+        groupPost:
+          $ref: "#/components/schemas/GroupPost"
+        id:
+          type: string
+        newsPost:
+          $ref: "#/components/schemas/NewsPostSummary"
+      required:
+        - id
+        - createdAt
+      type: object
     FieldError:
       additionalProperties: false
       properties:
@@ -755,6 +821,185 @@ components:
         - field
         - code
         - message
+      type: object
+    GroupDetail:
+      additionalProperties: false
+      properties:
+        city:
+          $ref: "#/components/schemas/City"
+        description:
+          type: string
+        id:
+          type: string
+        memberCount:
+          format: int64
+          type: integer
+        name:
+          type: string
+        scope:
+          $ref: "#/components/schemas/GroupScope"
+        viewerRole:
+          $ref: "#/components/schemas/GroupRole"
+          description: Absent unless the caller is a member
+      required:
+        - description
+        - id
+        - name
+        - scope
+        - memberCount
+      type: object
+    GroupInput:
+      additionalProperties: false
+      properties:
+        cityId:
+          description: Required for a local group; ignored for a global one
+          format: int32
+          type: integer
+        description:
+          type: string
+          x-max-graphemes: 500
+          x-min-graphemes: 0
+        name:
+          type: string
+          x-max-graphemes: 60
+          x-min-graphemes: 3
+        scope:
+          $ref: "#/components/schemas/GroupScope"
+      required:
+        - name
+        - scope
+      type: object
+    GroupMember:
+      additionalProperties: false
+      properties:
+        headline:
+          type: string
+        role:
+          $ref: "#/components/schemas/GroupRole"
+        user:
+          $ref: "#/components/schemas/UserSummary"
+      required:
+        - user
+        - role
+        - headline
+      type: object
+    GroupPost:
+      additionalProperties: false
+      properties:
+        author:
+          $ref: "#/components/schemas/UserSummary"
+        body:
+          type: string
+        createdAt:
+          format: date-time
+          type: string
+        groupId:
+          type: string
+        groupName:
+          type: string
+        id:
+          type: string
+        imageUrl:
+          type: string
+        isEdited:
+          type: boolean
+        isLiked:
+          type: boolean
+        job:
+          $ref: "#/components/schemas/JobSummary"
+          description: Absent if the job of jobId is no longer visible
+        jobId:
+          type: string
+        likeCount:
+          format: int64
+          type: integer
+        replyCount:
+          format: int64
+          type: integer
+        viewerRole:
+          $ref: "#/components/schemas/GroupRole"
+          description: The caller's role in the group
+      required:
+        - id
+        - groupId
+        - groupName
+        - author
+        - body
+        - likeCount
+        - isLiked
+        - replyCount
+        - createdAt
+      type: object
+    GroupPostInput:
+      additionalProperties: false
+      properties:
+        body:
+          type: string
+          x-max-graphemes: 2000
+          x-min-graphemes: 0
+        imageId:
+          type: string
+      type: object
+    GroupReply:
+      additionalProperties: false
+      properties:
+        author:
+          $ref: "#/components/schemas/UserSummary"
+        body:
+          type: string
+        createdAt:
+          format: date-time
+          type: string
+        id:
+          type: string
+      required:
+        - id
+        - author
+        - body
+        - createdAt
+      type: object
+    GroupRole:
+      enum:
+        - owner
+        - member
+      type: string
+    GroupScope:
+      enum:
+        - global
+        - local
+      type: string
+    GroupSuggestions:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/GroupSummary"
+          type: array
+      required:
+        - items
+      type: object
+    GroupSummary:
+      additionalProperties: false
+      properties:
+        city:
+          $ref: "#/components/schemas/City"
+        id:
+          type: string
+        memberCount:
+          format: int64
+          type: integer
+        name:
+          type: string
+        scope:
+          $ref: "#/components/schemas/GroupScope"
+        viewerRole:
+          $ref: "#/components/schemas/GroupRole"
+          description: Absent unless the caller is a member
+      required:
+        - id
+        - name
+        - scope
+        - memberCount
       type: object
     HiddenBusinesses:
       additionalProperties: false
@@ -1710,6 +1955,71 @@ components:
         items:
           items:
             $ref: "#/components/schemas/Contact"
+          type: array
+        nextCursor:
+          description: Absent on the last page
+          type: string
+      required:
+        - items
+      type: object
+    PageFeedItem:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/FeedItem"
+          type: array
+        nextCursor:
+          description: Absent on the last page
+          type: string
+      required:
+        - items
+      type: object
+    PageGroupMember:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/GroupMember"
+          type: array
+        nextCursor:
+          description: Absent on the last page
+          type: string
+      required:
+        - items
+      type: object
+    PageGroupPost:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/GroupPost"
+          type: array
+        nextCursor:
+          description: Absent on the last page
+          type: string
+      required:
+        - items
+      type: object
+    PageGroupReply:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/GroupReply"
+          type: array
+        nextCursor:
+          description: Absent on the last page
+          type: string
+      required:
+        - items
+      type: object
+    PageGroupSummary:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/GroupSummary"
           type: array
         nextCursor:
           description: Absent on the last page
@@ -3357,6 +3667,688 @@ paths:
       tags:
         - Driver
       x-audience: members
+  /feed:
+    get:
+      operationId: listFeed
+      parameters:
+        - description: nextCursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: nextCursor of the previous page
+            maxLength: 1024
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 20
+            format: int64
+            maximum: 100
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageFeedItem"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List the posts of joined groups and the news of followed pages, newest first
+      tags:
+        - Feed
+        - GroupPost
+      x-audience: drivers
+  /group-posts/{postId}:
+    delete:
+      operationId: deleteGroupPost
+      parameters:
+        - in: path
+          name: postId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Delete a post, as its author or the owner
+      tags:
+        - GroupPost
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+    get:
+      operationId: getGroupPost
+      parameters:
+        - in: path
+          name: postId
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GroupPost"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get a post
+      tags:
+        - GroupPost
+      x-audience: drivers
+    put:
+      operationId: updateGroupPost
+      parameters:
+        - in: path
+          name: postId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/GroupPostInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GroupPost"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Edit a post, as its author
+      tags:
+        - GroupPost
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /group-posts/{postId}/like:
+    delete:
+      operationId: unlikeGroupPost
+      parameters:
+        - in: path
+          name: postId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Remove a like
+      tags:
+        - GroupPostLike
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+    put:
+      operationId: likeGroupPost
+      parameters:
+        - in: path
+          name: postId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Like a post
+      tags:
+        - GroupPostLike
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /group-posts/{postId}/replies:
+    get:
+      operationId: listGroupReplies
+      parameters:
+        - in: path
+          name: postId
+          required: true
+          schema:
+            type: string
+        - description: nextCursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: nextCursor of the previous page
+            maxLength: 1024
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 20
+            format: int64
+            maximum: 100
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageGroupReply"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List a post's replies
+      tags:
+        - GroupPost
+      x-audience: drivers
+    post:
+      operationId: createGroupReply
+      parameters:
+        - in: path
+          name: postId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateGroupReplyRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GroupReply"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Reply to a post
+      tags:
+        - GroupPost
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /group-replies/{replyId}:
+    delete:
+      operationId: deleteGroupReply
+      parameters:
+        - in: path
+          name: replyId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Delete a reply, as its author or the owner
+      tags:
+        - GroupPost
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /group-suggestions:
+    get:
+      operationId: listGroupSuggestions
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GroupSuggestions"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List popular groups to join
+      tags:
+        - Group
+      x-audience: drivers
+  /groups:
+    get:
+      operationId: listGroups
+      parameters:
+        - description: nextCursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: nextCursor of the previous page
+            maxLength: 1024
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 20
+            format: int64
+            maximum: 100
+            minimum: 1
+            type: integer
+        - explode: false
+          in: query
+          name: filter
+          schema:
+            default: all
+            enum:
+              - all
+              - joined
+              - nearby
+              - global
+            type: string
+        - description: Words of the name or the city
+          explode: false
+          in: query
+          name: query
+          schema:
+            description: Words of the name or the city
+            maxLength: 1000
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageGroupSummary"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List or search groups
+      tags:
+        - Group
+      x-audience: drivers
+    post:
+      operationId: createGroup
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateGroupRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GroupDetail"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Create a group
+      tags:
+        - Group
+      x-audience: drivers
+      x-rate-limit:
+        count: 30
+        seconds: 3600
+  /groups/{groupId}:
+    get:
+      operationId: getGroup
+      parameters:
+        - in: path
+          name: groupId
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GroupDetail"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get a group
+      tags:
+        - Group
+      x-audience: drivers
+    put:
+      operationId: updateGroup
+      parameters:
+        - in: path
+          name: groupId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/GroupInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GroupDetail"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Edit a group, as its owner
+      tags:
+        - Group
+        - GroupPost
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /groups/{groupId}/members:
+    get:
+      operationId: listGroupMembers
+      parameters:
+        - in: path
+          name: groupId
+          required: true
+          schema:
+            type: string
+        - description: nextCursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: nextCursor of the previous page
+            maxLength: 1024
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 20
+            format: int64
+            maximum: 100
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageGroupMember"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List a group's members
+      tags:
+        - Group
+        - Driver
+      x-audience: drivers
+  /groups/{groupId}/members/{userId}:
+    delete:
+      operationId: removeGroupMember
+      parameters:
+        - in: path
+          name: groupId
+          required: true
+          schema:
+            type: string
+        - in: path
+          name: userId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Remove a member, as the owner
+      tags:
+        - Group
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /groups/{groupId}/membership:
+    delete:
+      operationId: leaveGroup
+      parameters:
+        - in: path
+          name: groupId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Leave a group
+      tags:
+        - Group
+        - GroupPost
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+    put:
+      operationId: joinGroup
+      parameters:
+        - in: path
+          name: groupId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Join a group
+      tags:
+        - Group
+        - GroupPost
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /groups/{groupId}/posts:
+    get:
+      operationId: listGroupPosts
+      parameters:
+        - in: path
+          name: groupId
+          required: true
+          schema:
+            type: string
+        - description: nextCursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: nextCursor of the previous page
+            maxLength: 1024
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 20
+            format: int64
+            maximum: 100
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageGroupPost"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List a group's posts
+      tags:
+        - GroupPost
+      x-audience: drivers
+    post:
+      operationId: createGroupPost
+      parameters:
+        - in: path
+          name: groupId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateGroupPostRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GroupPost"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Post in a group
+      tags:
+        - GroupPost
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
   /hire-me-cards:
     get:
       operationId: listHireMeCards

@@ -1,5 +1,16 @@
 package app
 
-type groupServices struct{}
+import (
+	"highbeam/server/internal/feed"
+	"highbeam/server/internal/group"
+)
 
-func (a *App) mountGroups() {}
+type groupServices struct {
+	Groups *group.Service
+}
+
+func (a *App) mountGroups() {
+	a.Groups = group.NewService(a.DB, a.Clock, a.Notifications)
+	group.RegisterRoutes(a.API, a.Groups)
+	feed.RegisterRoutes(a.API, feed.NewService(a.DB, a.Clock))
+}

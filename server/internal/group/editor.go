@@ -19,9 +19,12 @@ import (
 
 const minNameGraphemes = 3
 
+// inputColumns are the columns that applyInput sets.
+var inputColumns = []string{"name", "scope", "city_id", "description", "name_hash", "search_terms"}
+
 var errNameTaken = apperror.NewField("name", "name_taken", "a group with this name exists in this scope and city")
 
-// CreateGroup creates a group whose owner and only member is ownerID.
+// CreateGroup creates a group whose owner and only member is ownerID. A repeat with the same id edits it.
 func (s *Service) CreateGroup(ctx context.Context, ownerID uuid.UUID, request CreateGroupRequest) (GroupDetail, error) {
 	group := model.Group{ID: model.ResolveID(request.ID), OwnerID: ownerID, MemberCount: 1}
 	if err := applyInput(&group, request.GroupInput); err != nil {
@@ -31,9 +34,9 @@ func (s *Service) CreateGroup(ctx context.Context, ownerID uuid.UUID, request Cr
 		if err := checkMembershipLimit(tx, ownerID, group.ID); err != nil {
 			return err
 		}
-		retried := tx.Find(&model.Group{}, "id = ? AND owner_id = ?", group.ID, ownerID)
+		retried := tx.Where("owner_id = ?", ownerID).Select(inputColumns).Updates(&group)
 		if retried.Error != nil || retried.RowsAffected > 0 {
-			return retried.Error
+			return translateSaveError(retried.Error)
 		}
 		if err := tx.Create(&group).Error; err != nil {
 			return translateSaveError(err)
@@ -56,10 +59,7 @@ func (s *Service) UpdateGroup(ctx context.Context, ownerID, groupID uuid.UUID, i
 		if err := applyInput(&group, input); err != nil {
 			return err
 		}
-		if err := tx.Save(&group).Error; err != nil {
-			return translateSaveError(err)
-		}
-		return nil
+		return translateSaveError(tx.Select(inputColumns).Updates(&group).Error)
 	})
 	if err != nil {
 		return GroupDetail{}, err
@@ -111,6 +111,8 @@ func removeInvisible(value string) string {
 
 func translateSaveError(err error) error {
 	switch {
+	case err == nil:
+		return nil
 	case database.IsConstraintViolation(err, "groups_name_key"):
 		return errNameTaken
 	case database.IsConstraintViolation(err, "groups_pkey"):

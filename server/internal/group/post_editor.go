@@ -41,8 +41,7 @@ func (s *Service) CreatePost(ctx context.Context, viewer access.Viewer, groupID 
 		if err != nil || isInserted {
 			return err
 		}
-		err = tx.Take(&model.GroupPost{}, "id = ? AND author_id = ? AND group_id = ?", post.ID, viewer.UserID, groupID).Error
-		return database.ReplaceNotFound(err, errIDInUse)
+		return applyRetry(tx.Where("author_id = ? AND group_id = ?", viewer.UserID, groupID).Select("body", "image_id"), &post)
 	})
 	if err != nil {
 		return GroupPost{}, err

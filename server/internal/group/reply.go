@@ -53,9 +53,13 @@ func (s *Service) CreateReply(ctx context.Context, authorID, postID uuid.UUID, r
 		if err != nil {
 			return err
 		}
-		err = selectReplies(tx).Take(&row, "replies.id = ? AND replies.author_id = ? AND replies.post_id = ?", reply.ID, authorID, postID).Error
-		if err != nil || !isInserted {
-			return database.ReplaceNotFound(err, errIDInUse)
+		if !isInserted {
+			if err := applyRetry(tx.Where("author_id = ? AND post_id = ?", authorID, postID).Select("body"), &reply); err != nil {
+				return err
+			}
+		}
+		if err := selectReplies(tx).Take(&row, "replies.id = ?", reply.ID).Error; err != nil || !isInserted {
+			return err
 		}
 		if err := addToCounter(tx, &post, "reply_count", 1); err != nil {
 			return err
@@ -100,7 +104,7 @@ func (s *Service) notifyParticipants(tx *gorm.DB, post model.GroupPost, row repl
 			title = row.Author.DisplayName + " replied to your post"
 		}
 		inputs[index] = notification.Input{
-			UserID: recipient.UserID, ActorID: &row.Author.ID, Category: model.NotificationGroupReply,
+			UserID: recipient.UserID, ActorID: row.Author.ID, Category: model.NotificationGroupReply,
 			Title: title, Body: "In " + recipient.GroupName,
 			LinkPath: "/posts/" + post.ID.String(), DedupeKey: "group_reply:" + row.Reply.ID.String(),
 		}

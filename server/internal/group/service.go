@@ -62,6 +62,16 @@ func insertIfAbsent(tx *gorm.DB, row any) (bool, error) {
 	return result.RowsAffected > 0, result.Error
 }
 
+// applyRetry saves row over the stored row with its id, because the user can edit the text between a
+// create whose response was lost and its retry. It returns errIDInUse unless query matches that row.
+func applyRetry(query *gorm.DB, row any) error {
+	result := query.Updates(row)
+	if result.Error == nil && result.RowsAffected == 0 {
+		return errIDInUse
+	}
+	return result.Error
+}
+
 // addToCounter adds delta to a column of row, a model with its primary key set. column is constant SQL.
 func addToCounter(tx *gorm.DB, row any, column string, delta int64) error {
 	return tx.Model(row).UpdateColumn(column, gorm.Expr(column+" + ?", delta)).Error
