@@ -1,5 +1,21 @@
 import type { FeatureRoutes } from '@/app/navigation/types';
 
-export type SupportParamList = Record<never, never>;
+import type { ReportTarget } from './components/ReportForm';
+import { GeneralReportScreen } from './screens/GeneralReportScreen';
+import { ReportScreen } from './screens/ReportScreen';
 
-export const supportRoutes: FeatureRoutes<SupportParamList> = { screens: {} };
+export type SupportParamList = {
+  Report: ReportTarget;
+  GeneralReport: undefined;
+};
+
+export const supportRoutes: FeatureRoutes<SupportParamList> = {
+  screens: {
+    Report: { component: ReportScreen },
+    GeneralReport: {
+      component: GeneralReportScreen,
+      path: 'report',
+      moreTile: { label: 'Report content', icon: 'flag-outline', order: 90 },
+    },
+  },
+};

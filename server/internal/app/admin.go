@@ -1,5 +1,12 @@
 package app
 
-type adminServices struct{}
+import "highbeam/server/internal/websession"
 
-func (a *App) mountAdmin() {}
+type adminServices struct {
+	WebSessions *websession.Store
+}
+
+func (a *App) mountAdmin() {
+	a.WebSessions = websession.NewStore(a.DB, a.Clock, a.Auth, a.Config.PublicURL)
+	a.Tasks.Schedule("websession.delete_expired", "23 * * * *", a.WebSessions.DeleteExpired)
+}

@@ -1,0 +1,5 @@
+import { ReportForm } from '@/app/support/components/ReportForm';
+
+export function GeneralReportScreen() {
+  return <ReportForm />;
+}

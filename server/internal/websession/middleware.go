@@ -1,0 +1,62 @@
+package websession
+
+import (
+	"crypto/hmac"
+	"crypto/rand"
+	"encoding/hex"
+	"fmt"
+
+	"github.com/gofiber/fiber/v3"
+	"github.com/google/uuid"
+
+	"highbeam/server/internal/model"
+	"highbeam/server/internal/webpage"
+)
+
+const csrfFieldName = "csrf"
+
+var expiredFormMessage = webpage.Message{
+	Icon: "clock-outline", Title: "This form has expired", Text: "Nothing was changed. Go back, reload the page and try again.",
+}
+
+// Session is the state of one request.
+type Session struct {
+	IsSignedIn bool
+	SubjectID  uuid.UUID
+	// CSRFToken is the value of every form's csrf field. A signed-out browser has one too.
+	CSRFToken string
+	// Notice is the text of the last Redirect. Only one request receives it.
+	Notice string
+}
+
+// Load is middleware that reads the session, and refuses a write without the CSRF token of its cookie.
+func (m *Manager) Load(c fiber.Ctx) error {
+	token := c.Cookies(m.getCookieName())
+	isSafeMethod := c.Method() == fiber.MethodGet || c.Method() == fiber.MethodHead
+	if token == "" && isSafeMethod {
+		token = rand.Text()
+		m.setCookie(c, token)
+	}
+	csrfToken := hex.EncodeToString(m.store.auth.ComputeHMAC("csrf", m.scope, token))
+	if !isSafeMethod && !hmac.Equal([]byte(c.FormValue(csrfFieldName)), []byte(csrfToken)) {
+		return webpage.RenderMessage(c, fiber.StatusForbidden, expiredFormMessage)
+	}
+
+	var row model.WebSession
+	result := m.selectSession(c).Where("expires_at > ?", m.store.clock.Now()).Find(&row)
+	if result.Error != nil {
+		return fmt.Errorf("find %s session: %w", m.scope, result.Error)
+	}
+	if row.Notice != "" {
+		if err := m.saveNotice(c, ""); err != nil {
+			return err
+		}
+	}
+	c.Locals(m, Session{IsSignedIn: result.RowsAffected > 0, SubjectID: row.SubjectID, CSRFToken: csrfToken, Notice: row.Notice})
+	return c.Next()
+}
+
+// GetSession returns the session that Load read.
+func (m *Manager) GetSession(c fiber.Ctx) Session {
+	return fiber.Locals[Session](c, m)
+}
