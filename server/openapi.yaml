@@ -609,6 +609,61 @@ components:
       required:
         - body
       type: object
+    CreateReportRequest:
+      additionalProperties: false
+      properties:
+        details:
+          description: Required if targetType or reason is other
+          type: string
+          x-max-graphemes: 1000
+          x-min-graphemes: 0
+        id:
+          type: string
+        reason:
+          $ref: "#/components/schemas/ReportReason"
+        screenshotId:
+          description: An image with the purpose message; read only if targetType is other
+          type: string
+        targetId:
+          description: Required unless targetType is other
+          type: string
+        targetType:
+          $ref: "#/components/schemas/ReportTargetType"
+      required:
+        - targetType
+        - reason
+      type: object
+    CreateTicketReplyRequest:
+      additionalProperties: false
+      properties:
+        body:
+          type: string
+          x-max-graphemes: 2000
+          x-min-graphemes: 1
+        id:
+          type: string
+      required:
+        - body
+      type: object
+    CreateTicketRequest:
+      additionalProperties: false
+      properties:
+        category:
+          $ref: "#/components/schemas/TicketCategory"
+        deviceInfo:
+          description: App version, phone model and operating system
+          maxLength: 300
+          type: string
+        id:
+          type: string
+        message:
+          type: string
+          x-max-graphemes: 2000
+          x-min-graphemes: 1
+      required:
+        - category
+        - message
+      type: object
     Credential:
       additionalProperties: false
       properties:
@@ -2105,6 +2160,19 @@ components:
       required:
         - items
       type: object
+    PageTicketSummary:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/TicketSummary"
+          type: array
+        nextCursor:
+          description: Absent on the last page
+          type: string
+      required:
+        - items
+      type: object
     PayPeriod:
       enum:
         - hour
@@ -2284,6 +2352,32 @@ components:
         - platform
         - token
       type: object
+    ReportReason:
+      enum:
+        - scam
+        - spam
+        - harassment
+        - inappropriate
+        - dangerous
+        - impersonation
+        - other
+      type: string
+    ReportTargetType:
+      enum:
+        - user
+        - hire_me_card
+        - business_page
+        - news_post
+        - job
+        - group
+        - group_post
+        - group_reply
+        - message
+        - stream
+        - call_room
+        - game
+        - other
+      type: string
     RequestCodeRequest:
       additionalProperties: false
       properties:
@@ -2444,6 +2538,90 @@ components:
           type: array
       required:
         - items
+      type: object
+    TicketCategory:
+      enum:
+        - bug
+        - feedback
+        - account
+      type: string
+    TicketDetail:
+      additionalProperties: false
+      properties:
+        category:
+          $ref: "#/components/schemas/TicketCategory"
+        id:
+          type: string
+        isAnswered:
+          description: Support wrote the last message
+          type: boolean
+        messages:
+          items:
+            $ref: "#/components/schemas/TicketMessage"
+          type: array
+        preview:
+          type: string
+        status:
+          $ref: "#/components/schemas/TicketStatus"
+        updatedAt:
+          format: date-time
+          type: string
+      required:
+        - messages
+        - id
+        - category
+        - preview
+        - status
+        - isAnswered
+        - updatedAt
+      type: object
+    TicketMessage:
+      additionalProperties: false
+      properties:
+        body:
+          type: string
+        createdAt:
+          format: date-time
+          type: string
+        id:
+          type: string
+        isFromSupport:
+          type: boolean
+      required:
+        - id
+        - body
+        - isFromSupport
+        - createdAt
+      type: object
+    TicketStatus:
+      enum:
+        - open
+        - closed
+      type: string
+    TicketSummary:
+      additionalProperties: false
+      properties:
+        category:
+          $ref: "#/components/schemas/TicketCategory"
+        id:
+          type: string
+        isAnswered:
+          description: Support wrote the last message
+          type: boolean
+        preview:
+          type: string
+        status:
+          $ref: "#/components/schemas/TicketStatus"
+        updatedAt:
+          format: date-time
+          type: string
+      required:
+        - id
+        - category
+        - preview
+        - status
+        - isAnswered
+        - updatedAt
       type: object
     TimelineEvent:
       additionalProperties: false
@@ -6080,6 +6258,31 @@ paths:
       tags:
         - Driver
       x-audience: public
+  /reports:
+    post:
+      operationId: createReport
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateReportRequest"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Report content to the moderators
+      x-audience: members
+      x-rate-limit:
+        count: 30
+        seconds: 3600
   /shortlist:
     get:
       operationId: listShortlist
@@ -6206,6 +6409,137 @@ paths:
       x-rate-limit:
         count: 120
         seconds: 60
+  /support/tickets:
+    get:
+      operationId: listTickets
+      parameters:
+        - description: nextCursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: nextCursor of the previous page
+            maxLength: 1024
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 20
+            format: int64
+            maximum: 100
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageTicketSummary"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List the account's support tickets, last changed first
+      tags:
+        - Ticket
+      x-audience: members
+    post:
+      operationId: createTicket
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateTicketRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TicketDetail"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Open a support ticket
+      tags:
+        - Ticket
+      x-audience: members
+      x-rate-limit:
+        count: 10
+        seconds: 3600
+  /support/tickets/{ticketId}:
+    get:
+      operationId: getTicket
+      parameters:
+        - in: path
+          name: ticketId
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TicketDetail"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get a support ticket with its replies
+      tags:
+        - Ticket
+      x-audience: members
+  /support/tickets/{ticketId}/replies:
+    post:
+      operationId: createTicketReply
+      parameters:
+        - in: path
+          name: ticketId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateTicketReplyRequest"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Reply to a support ticket, which reopens it
+      tags:
+        - Ticket
+      x-audience: members
+      x-rate-limit:
+        count: 30
+        seconds: 3600
   /ws:
     get:
       description: The token goes in the Authorization header or in a first frame of type auth.

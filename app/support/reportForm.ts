@@ -28,7 +28,11 @@ export const reasonOptions: readonly { value: ReportReason; title: string; subti
   { value: 'harassment', title: 'Harassment or hate', subtitle: 'Threats, abuse or bullying' },
   { value: 'inappropriate', title: 'Sexual or violent content' },
   { value: 'dangerous', title: 'Dangerous or illegal', subtitle: 'Such as filming while driving' },
-  { value: 'impersonation', title: 'Fake account', subtitle: "Not a driver, or someone else's name" },
+  {
+    value: 'impersonation',
+    title: 'Fake account',
+    subtitle: "Not a driver, or someone else's name",
+  },
   { value: 'other', title: 'Something else' },
 ];
 

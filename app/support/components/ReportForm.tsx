@@ -72,9 +72,16 @@ export function ReportForm({ target }: { target?: ReportTarget }) {
   }
 
   return (
-    <FormScreen title={title} control={form.control} submission={submission} submitLabel="Send report">
+    <FormScreen
+      title={title}
+      control={form.control}
+      submission={submission}
+      submitLabel="Send report"
+    >
       <FormIntro
-        title={target ? `What's wrong with this ${contentNames[target.targetType]}?` : "What's wrong?"}
+        title={
+          target ? `What's wrong with this ${contentNames[target.targetType]}?` : "What's wrong?"
+        }
         message="Only our team sees your report. We don't tell anyone who sent it."
       />
       {!target && (

@@ -89,11 +89,11 @@ func New(dependencies Dependencies) *App {
 	a.mountDirectory()
 	a.mountJobs()
 	a.mountGroups()
+	a.mountSupport()
+	a.mountAdmin()
 	a.mountCalls()
 	a.mountStreams()
 	a.mountGames()
-	a.mountSupport()
 	a.mountAccount()
-	a.mountAdmin()
 	return a
 }
