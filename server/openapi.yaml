@@ -1652,6 +1652,93 @@ components:
         - linkPath
         - channelId
       type: object
+    MediaAnswer:
+      additionalProperties: false
+      properties:
+        connectionId:
+          type: string
+        layout:
+          $ref: "#/components/schemas/MediaLayout"
+        sdp:
+          type: string
+      required:
+        - sdp
+        - connectionId
+        - layout
+      type: object
+    MediaLayout:
+      additionalProperties: false
+      properties:
+        speakingUserIds:
+          items:
+            type: string
+          type: array
+        tiles:
+          items:
+            $ref: "#/components/schemas/MediaTile"
+          type: array
+        unmutedUserIds:
+          items:
+            type: string
+          type: array
+      required:
+        - tiles
+        - speakingUserIds
+        - unmutedUserIds
+      type: object
+    MediaOffer:
+      additionalProperties: false
+      properties:
+        connectionId:
+          description: Restarts ICE on this connection
+          type: string
+        preferences:
+          $ref: "#/components/schemas/MediaPreferences"
+        sdp:
+          type: string
+        token:
+          maxLength: 1024
+          type: string
+      required:
+        - token
+        - sdp
+        - preferences
+      type: object
+    MediaPreferences:
+      additionalProperties: false
+      properties:
+        isCameraOn:
+          type: boolean
+        isMuted:
+          type: boolean
+        pinnedUserId:
+          type: string
+        tileCount:
+          description: How many other participants the screen shows
+          format: int64
+          minimum: 0
+          type: integer
+      required:
+        - isMuted
+        - isCameraOn
+        - tileCount
+      type: object
+    MediaTile:
+      additionalProperties: false
+      properties:
+        hasVideo:
+          description: The slot carries this participant's picture
+          type: boolean
+        streamId:
+          description: Id of the slot's MediaStream
+          type: string
+        userId:
+          type: string
+      required:
+        - userId
+        - streamId
+        - hasVideo
+      type: object
     NewsPostInput:
       additionalProperties: false
       properties:
@@ -6283,6 +6370,35 @@ paths:
       x-rate-limit:
         count: 30
         seconds: 3600
+  /sfu/offers:
+    post:
+      operationId: negotiateMedia
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MediaOffer"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MediaAnswer"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Answer a WebRTC offer on the node of a media room
+      x-audience: drivers
+      x-rate-limit:
+        count: 30
+        seconds: 60
   /shortlist:
     get:
       operationId: listShortlist

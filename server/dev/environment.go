@@ -15,6 +15,7 @@ func buildEnvironment() map[string]string {
 		"PUBLIC_URL":                  "http://localhost:" + cmp.Or(os.Getenv("PORT"), "8080"),
 		"AUTH_SECRET":                 "highbeam-development-secret-not-for-production",
 		"OPERATOR_NAME":               "Highbeam Development",
+		"SFU_PORT":                    "0",
 		"OPERATOR_CONTACT":            "support@example.com",
 		"SIGN_IN_HOURLY_SENDS_PER_IP": "10000",
 	}
@@ -24,5 +25,6 @@ func buildEnvironment() map[string]string {
 	if *isLAN {
 		environment["HOST"] = "0.0.0.0"
 	}
+	environment["SFU_HOST"] = environment["HOST"]
 	return environment
 }

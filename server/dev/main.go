@@ -20,7 +20,10 @@ import (
 	"highbeam/server/internal/database"
 )
 
-var isLAN = flag.Bool("lan", false, "listen on every interface, for a physical phone")
+var (
+	isLAN       = flag.Bool("lan", false, "listen on every interface, for a physical phone")
+	isMediaFake = flag.Bool("fake-media", false, "play a static clip in calls and streams")
+)
 
 func main() {
 	flag.Parse()
@@ -62,6 +65,7 @@ func runServer() error {
 		MailSender: outbox.MailSender(),
 		SmsSender:  outbox.SmsSender(),
 		PushSender: fake.NewPushRecorder(logger),
+		MediaRoom:  buildMediaRoom(config.SFU, logger),
 		Middleware: []fiber.Handler{buildPreviewCORS()},
 	})
 	registerDevRoutes(application, outbox)

@@ -49,6 +49,7 @@ func NewServer(t testing.TB, options ...Option) *Server {
 		"PUBLIC_URL":       "https://highbeam.example",
 		"AUTH_SECRET":      "highbeam-test-secret-of-32-characters",
 		"OPERATOR_NAME":    "Example Operator",
+		"SFU_PORT":         "0",
 		"OPERATOR_CONTACT": "support@example.com",
 	})
 	require.NoError(t, err)
@@ -87,7 +88,9 @@ func NewServer(t testing.TB, options ...Option) *Server {
 func (s *Server) AddNode(t testing.TB) *Server {
 	t.Helper()
 	node := *s
-	node.startNode(t, s.Dependencies)
+	dependencies := s.Dependencies
+	dependencies.MediaRoom = nil
+	node.startNode(t, dependencies)
 	return &node
 }
 
@@ -101,7 +104,9 @@ func (s *Server) startNode(t testing.TB, dependencies app.Dependencies) {
 	t.Helper()
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)
-	s.App, s.URL = app.New(dependencies), "http://"+listener.Addr().String()
+	s.URL = "http://" + listener.Addr().String()
+	dependencies.Config.SFU.NodeURL = s.URL
+	s.App = app.New(dependencies)
 	// Without keep-alive no idle connection delays the shutdown.
 	s.httpClient = &http.Client{
 		Transport:     &http.Transport{DisableKeepAlives: true},

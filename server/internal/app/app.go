@@ -16,6 +16,7 @@ import (
 	"highbeam/server/internal/mail"
 	"highbeam/server/internal/push"
 	"highbeam/server/internal/ratelimit"
+	"highbeam/server/internal/sfu"
 	"highbeam/server/internal/sms"
 	"highbeam/server/internal/taskqueue"
 )
@@ -33,6 +34,8 @@ type Dependencies struct {
 	SmsSender sms.Sender
 	// PushSender is nil without a push gateway.
 	PushSender push.Sender
+	// MediaRoom is nil for the built-in SFU.
+	MediaRoom sfu.MediaRoom
 	// Middleware runs before every route.
 	Middleware []fiber.Handler
 	// TaskPollInterval is zero for the task queue's default.
@@ -91,6 +94,7 @@ func New(dependencies Dependencies) *App {
 	a.mountGroups()
 	a.mountSupport()
 	a.mountAdmin()
+	a.mountMediaRoom()
 	a.mountCalls()
 	a.mountStreams()
 	a.mountGames()

@@ -12,6 +12,7 @@ import (
 	"highbeam/server/internal/database"
 	"highbeam/server/internal/httpapi"
 	"highbeam/server/internal/publicweb"
+	"highbeam/server/internal/sfu"
 )
 
 const minSecretLength = 32
@@ -28,6 +29,7 @@ type Config struct {
 	Router   httpapi.RouterConfig
 	Auth     auth.Config
 	Web      publicweb.Config
+	SFU      sfu.Config
 }
 
 // ParseConfig reads and validates the settings in environment.
