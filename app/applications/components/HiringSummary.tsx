@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { OwnJob } from '@/api/generated';
+import { CloseJobSheet } from '@/app/jobs/components/CloseJobSheet';
+import { jobStatusTags } from '@/app/jobs/labels';
+import { countApplications, countUndecided, formatCityAndClosing, formatFilledCount } from '@/app/jobs/ownJobText';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { StatStrip } from '@/components/StatStrip';
+import { Tag } from '@/components/Tag';
+import { spacing } from '@/constants/spacing';
+
+/** A job's title and counts, and the offer to close it once every opening is filled. */
+export function HiringSummary({ job }: { job: OwnJob }) {
+  const [isClosing, setIsClosing] = useState(false);
+  const { hired, shortlisted } = job.applicationCounts;
+  const stats = Object.entries({
+    Views: job.viewCount,
+    Applied: countApplications(job),
+    Shortlisted: shortlisted,
+    Hired: hired,
+  }).map(([label, count]) => ({ label, value: count.toLocaleString('en') }));
+
+  return (
+    <>
+      <View style={styles.heading}>
+        <View style={styles.text}>
+          <AppText role="heading" variant="heading">
+            {job.title}
+          </AppText>
+          <AppText variant="secondary" color="textSecondary">
+            {formatCityAndClosing(job)} · {formatFilledCount(job)}
+          </AppText>
+        </View>
+        <View>
+          <Tag {...jobStatusTags[job.status]} />
+        </View>
+      </View>
+      <StatStrip stats={stats} />
+      {job.status === 'open' && hired >= job.openingCount && (
+        <Card variant="tinted">
+          <AppText weight="semibold">Every opening is filled</AppText>
+          <Button
+            label={countUndecided(job) > 0 ? 'Close and tell the rest' : 'Close this job'}
+            size="small"
+            requiresConnection
+            onPress={() => setIsClosing(true)}
+          />
+        </Card>
+      )}
+      {isClosing && <CloseJobSheet job={job} onClose={() => setIsClosing(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+});

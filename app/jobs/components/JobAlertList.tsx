@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { useDeleteJobAlertMutation, useListJobAlertsQuery, type JobAlert } from '@/api/generated';
+import { getErrorMessage } from '@/api/problem';
+import { describeCriteria, getAlertCriteria } from '@/app/jobs/search/criteria';
+import { criteriaReplaced } from '@/app/jobs/search/searchSlice';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { EmptyState } from '@/components/EmptyState';
+import { IconAction } from '@/components/IconAction';
+import { ListRow } from '@/components/ListRow';
+import { QueryView } from '@/components/QueryView';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useAppDispatch } from '@/store/hooks';
+
+export function JobAlertList() {
+  const navigation = useNavigation();
+  const query = useListJobAlertsQuery();
+  const showJobs = () => navigation.navigate('Home', { screen: 'Jobs' }, { pop: true });
+
+  return (
+    <QueryView query={query}>
+      {({ items }) =>
+        items.length > 0 ? (
+          items.map((alert) => <JobAlertRow key={alert.id} alert={alert} onOpen={showJobs} />)
+        ) : (
+          <EmptyState
+            icon="bell-plus-outline"
+            title="No alerts yet"
+            message="Search for the work you want, then tap Alert me to hear about new jobs."
+            action={{ label: 'Search jobs', onPress: showJobs }}
+          />
+        )
+      }
+    </QueryView>
+  );
+}
+
+function JobAlertRow({ alert, onOpen }: { alert: JobAlert; onOpen: () => void }) {
+  const dispatch = useAppDispatch();
+  const { country } = useCurrentUser();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [deleteJobAlert, { isLoading, error }] = useDeleteJobAlertMutation();
+  const criteria = getAlertCriteria(alert);
+  const { title, subtitle } = describeCriteria(criteria, country);
+
+  function openSearch() {
+    dispatch(criteriaReplaced(criteria));
+    onOpen();
+  }
+
+  async function deleteAlert() {
+    const result = await deleteJobAlert({ alertId: alert.id });
+    if (!result.error) setIsConfirming(false);
+  }
+
+  return (
+    <>
+      <ListRow
+        icon="bell-ring-outline"
+        title={title}
+        subtitle={subtitle}
+        onPress={openSearch}
+        trailing={
+          <IconAction
+            icon="trash-can-outline"
+            color="textSecondary"
+            label={`Delete alert ${title}`}
+            onPress={() => setIsConfirming(true)}
+          />
+        }
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        title="Delete this alert?"
+        message="You won't hear about new jobs for this search."
+        confirmLabel="Delete"
+        isDestructive
+        requiresConnection
+        isLoading={isLoading}
+        errorMessage={error && getErrorMessage(error)}
+        onConfirm={() => void deleteAlert()}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import type { JobSummary } from '@/api/generated';
+import { formatCity } from '@/app/city/formatCity';
+import { homeTimeLabels, shiftLabels } from '@/app/jobs/labels';
+import { AppText } from '@/components/AppText';
+import { Avatar } from '@/components/Avatar';
+import { Icon } from '@/components/Icon';
+import { PressableArea } from '@/components/PressableArea';
+import { StatStrip } from '@/components/StatStrip';
+import { Tag, TagGroup } from '@/components/Tag';
+import {
+  businessCategoryLabels,
+  jobTypeLabels,
+  vehicleTypeIcons,
+  vehicleTypeLabels,
+} from '@/constants/labels';
+import { spacing } from '@/constants/spacing';
+import { formatShortDate } from '@/utils/dates';
+import { formatCount } from '@/utils/text';
+
+import { PayText } from './PayText';
+
+type JobOverviewProps = { job: JobSummary; pageOpenJobCount: number | undefined };
+
+/** The top of the job screen: business, title, pay and key facts. */
+export function JobOverview({ job, pageOpenJobCount }: JobOverviewProps) {
+  const navigation = useNavigation();
+  const { business } = job;
+  const businessFacts = [
+    businessCategoryLabels[business.category],
+    business.city.name,
+    pageOpenJobCount && formatCount(pageOpenJobCount, 'open job'),
+  ];
+  const stats = [
+    { label: 'Job type', value: jobTypeLabels[job.jobType] },
+    ...(job.homeTime ? [{ label: 'Home time', value: homeTimeLabels[job.homeTime] }] : []),
+    {
+      label: job.status === 'closed' ? 'Closing date' : 'Closes',
+      value: formatShortDate(job.closingDate),
+    },
+  ];
+
+  return (
+    <View style={styles.overview}>
+      <PressableArea
+        role="link"
+        style={styles.business}
+        onPress={() => navigation.navigate('BusinessPage', { pageId: business.id })}
+      >
+        <Avatar id={business.id} name={business.name} imageUrl={business.logoUrl} shape="square" size={52} />
+        <View style={styles.businessText}>
+          <AppText weight="semibold" color="primary">
+            {business.name}{' '}
+            {business.isVerified && <Icon name="check-decagram" size={16} color="primary" label="Verified" />}
+          </AppText>
+          <AppText variant="secondary" color="textSecondary">
+            {businessFacts.filter(Boolean).join(' · ')}
+          </AppText>
+        </View>
+      </PressableArea>
+      <View>
+        <AppText role="heading" variant="title">
+          {job.title}
+        </AppText>
+        <PayText job={job} variant="sheetTitle" />
+      </View>
+      <TagGroup>
+        <Tag label={formatCity(job.city)} icon="map-marker-outline" />
+        <Tag label={vehicleTypeLabels[job.vehicleType]} icon={vehicleTypeIcons[job.vehicleType]} />
+        {job.shift && <Tag label={shiftLabels[job.shift]} icon="clock-outline" />}
+        {job.openingCount > 1 && (
+          <Tag label={formatCount(job.openingCount, 'opening')} icon="account-multiple-outline" />
+        )}
+      </TagGroup>
+      <StatStrip stats={stats} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { gap: spacing.md },
+  business: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  businessText: { flex: 1 },
+});

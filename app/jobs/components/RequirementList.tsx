@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { RequirementMatch, VehicleType } from '@/api/generated';
+import { describeRequirement, describeResult, type MatchSubject } from '@/app/jobs/requirementText';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { spacing } from '@/constants/spacing';
+
+type RequirementListProps = {
+  match: RequirementMatch;
+  vehicleType: VehicleType;
+  subject: MatchSubject;
+};
+
+/** Each requirement of a job, with its result for one driver. */
+export function RequirementList({ match, vehicleType, subject }: RequirementListProps) {
+  return (
+    <View style={styles.list}>
+      {match.items.map((item) => (
+        <View key={`${item.kind}:${item.label}`} accessible style={styles.row}>
+          {item.result === 'met' ? (
+            <Icon name="check-circle" size={20} color="success" label="Met" />
+          ) : (
+            <Icon name="alert-circle-outline" size={20} color="warning" label="Not met" />
+          )}
+          <AppText style={styles.requirement}>{describeRequirement(item, vehicleType)}</AppText>
+          <AppText variant="secondary" color="textSecondary" align="right" style={styles.result}>
+            {describeResult(item, subject)}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  requirement: { flex: 1 },
+  result: { maxWidth: '45%' },
+});

@@ -1,0 +1,103 @@
+import { useState } from 'react';
+
+import { CityRadiusSheet, formatCityRadius } from '@/app/city/CityRadiusSheet';
+import { Chip } from '@/components/Chip';
+import { ChipBar } from '@/components/ChipBar';
+import { OptionSheet, type Option } from '@/components/OptionSheet';
+import { jobTypeOptions, vehicleTypeOptions } from '@/constants/labels';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+
+import { formatMinimumPay, type JobCriteria } from './criteria';
+import { MinimumPaySheet } from './MinimumPaySheet';
+
+type FilterBarProps = { criteria: JobCriteria; onChange: (change: Partial<JobCriteria>) => void };
+
+export function FilterBar({ criteria, onChange }: FilterBarProps) {
+  const { country } = useCurrentUser();
+  const [openSheet, setOpenSheet] = useState<'location' | 'pay'>();
+  const { location, pay, fitsLicence } = criteria;
+  const closeSheet = () => setOpenSheet(undefined);
+
+  return (
+    <>
+      <ChipBar>
+        <Chip
+          hasMenu
+          label={location ? formatCityRadius(location, country) : 'Anywhere'}
+          isSelected={location !== undefined}
+          onPress={() => setOpenSheet('location')}
+        />
+        <Chip
+          label="Fits my licence"
+          isSelected={fitsLicence}
+          onPress={() => onChange({ fitsLicence: !fitsLicence })}
+        />
+        <MultipleChoiceChip
+          title="Job type"
+          options={jobTypeOptions}
+          values={criteria.jobTypes}
+          onChange={(jobTypes) => onChange({ jobTypes })}
+        />
+        <MultipleChoiceChip
+          title="Vehicle"
+          options={vehicleTypeOptions}
+          values={criteria.vehicleTypes}
+          onChange={(vehicleTypes) => onChange({ vehicleTypes })}
+        />
+        <Chip
+          hasMenu
+          label={pay ? formatMinimumPay(pay) : 'Pay'}
+          isSelected={pay !== undefined}
+          onPress={() => setOpenSheet('pay')}
+        />
+      </ChipBar>
+      <CityRadiusSheet
+        isOpen={openSheet === 'location'}
+        value={location}
+        onChange={(value) => onChange({ location: value })}
+        onClose={closeSheet}
+      />
+      {openSheet === 'pay' && (
+        <MinimumPaySheet
+          value={pay}
+          country={location?.city.country ?? country}
+          onChange={(value) => onChange({ pay: value })}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}
+
+type MultipleChoiceChipProps<Value> = {
+  title: string;
+  options: Option<Value>[];
+  values: Value[];
+  onChange: (values: Value[]) => void;
+};
+
+function MultipleChoiceChip<Value extends string>({ title, options, values, onChange }: MultipleChoiceChipProps<Value>) {
+  const [isOpen, setIsOpen] = useState(false);
+  const firstLabel = options.find((option) => values.includes(option.value))?.label ?? title;
+
+  return (
+    <>
+      <Chip
+        hasMenu
+        label={values.length > 1 ? `${firstLabel} +${values.length - 1}` : firstLabel}
+        isSelected={values.length > 0}
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        isMultiple
+        isOpen={isOpen}
+        title={title}
+        options={options}
+        value={values}
+        onChange={onChange}
+        onClear={() => onChange([])}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
