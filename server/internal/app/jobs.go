@@ -2,6 +2,7 @@ package app
 
 import (
 	"highbeam/server/internal/application"
+	"highbeam/server/internal/invitation"
 	"highbeam/server/internal/job"
 	"highbeam/server/internal/jobalert"
 	"highbeam/server/internal/jobpage"
@@ -24,4 +25,5 @@ func (a *App) mountJobs() {
 	a.Tasks.Schedule("job.close_expired", "*/15 * * * *", a.Jobs.CloseExpired)
 
 	application.RegisterRoutes(a.API, application.NewService(a.DB, a.Clock, a.Notifications, a.Connections))
+	invitation.RegisterRoutes(a.API, invitation.NewService(a.DB, a.Clock, a.Notifications))
 }
