@@ -3,7 +3,7 @@ import type { SkipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useMemo, useState } from 'react';
 
 import type { PagedResult } from '@/components/PagedList/types';
-import type { AppThunk } from '@/store/types';
+import type { AppThunk, RootState } from '@/store/types';
 
 import { baseApi } from './baseApi';
 import type { RequestOptions } from './baseQuery';
@@ -109,5 +109,15 @@ export function createPagedQuery<Args extends { cursor?: string }, Response exte
     };
   }
 
-  return Object.assign(usePagedQuery, { patchItem });
+  /** Returns the matching item of the most recently fetched list that has it. */
+  function selectItem(state: RootState, isMatch: (item: Item) => boolean): Item | undefined {
+    return pagedApi.util
+      .selectCachedArgsForQuery(state, endpointName)
+      .map((args) => pagedApi.endpoints[endpointName].select(args)(state))
+      .sort((first, second) => (second.fulfilledTimeStamp ?? 0) - (first.fulfilledTimeStamp ?? 0))
+      .flatMap(({ data }) => data?.pages.flatMap((page): Item[] => page.items) ?? [])
+      .find(isMatch);
+  }
+
+  return Object.assign(usePagedQuery, { patchItem, selectItem });
 }

@@ -1207,6 +1207,26 @@ components:
         - isRead
         - createdAt
       type: object
+    InvitationState:
+      additionalProperties: false
+      properties:
+        appliedJobIds:
+          items:
+            type: string
+          type: array
+        invitedJobIds:
+          items:
+            type: string
+          type: array
+        remainingCount:
+          description: Invitations that the employer can send now
+          format: int64
+          type: integer
+      required:
+        - invitedJobIds
+        - appliedJobIds
+        - remainingCount
+      type: object
     JobAlert:
       additionalProperties: false
       properties:
@@ -5065,6 +5085,38 @@ paths:
       x-rate-limit:
         count: 120
         seconds: 60
+  /jobs/{jobId}/invitations/{driverId}:
+    put:
+      operationId: inviteDriver
+      parameters:
+        - in: path
+          name: jobId
+          required: true
+          schema:
+            type: string
+        - in: path
+          name: driverId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Invite a driver to apply
+      tags:
+        - Invitation
+      x-audience: employers
+      x-rate-limit:
+        count: 120
+        seconds: 60
   /jobs/{jobId}/view:
     put:
       operationId: recordJobView
@@ -5417,6 +5469,34 @@ paths:
       x-rate-limit:
         count: 120
         seconds: 60
+  /me/invitations/{driverId}:
+    get:
+      operationId: getInvitationState
+      parameters:
+        - in: path
+          name: driverId
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/InvitationState"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get the employer's invitations to a driver
+      tags:
+        - Invitation
+      x-audience: employers
   /me/job-alerts:
     get:
       operationId: listJobAlerts

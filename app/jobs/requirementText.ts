@@ -65,6 +65,10 @@ export function getLicenceTag({ items }: RequirementMatch): TagProps | undefined
 export function getMatchTag({ items, metCount }: RequirementMatch): TagProps | undefined {
   if (items.length === 0) return undefined;
   return metCount === items.length
-    ? { label: metCount === 1 ? 'Meets it' : `Meets all ${metCount}`, tone: 'success', icon: 'check' }
+    ? {
+        label: metCount === 1 ? 'Meets it' : `Meets all ${metCount}`,
+        tone: 'success',
+        icon: 'check',
+      }
     : { label: `Meets ${metCount} of ${items.length}`, tone: 'warning' };
 }

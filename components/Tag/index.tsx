@@ -7,7 +7,7 @@ import { toneColors, type Tone } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
 
-type TagProps = { label: string; tone?: Tone; icon?: IconName };
+export type TagProps = { label: string; tone?: Tone; icon?: IconName };
 
 /** A read-only fact or status. For a control, use Chip. */
 export function Tag({ label, tone = 'neutral', icon }: TagProps) {

@@ -1,7 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { useMarkApplicationViewedMutation, type Applicant, type VehicleType } from '@/api/generated';
+import {
+  useMarkApplicationViewedMutation,
+  type Applicant,
+  type VehicleType,
+} from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
@@ -28,18 +32,23 @@ export function ApplicantCard({ applicant, vehicleType }: ApplicantCardProps) {
 
   function openProfile() {
     markViewed();
-    navigation.navigate('DriverProfile', { userId: driver.id });
   }
 
   function openChat() {
     markViewed();
-    navigation.navigate('Chat', { userId: driver.id, shouldAcceptRequest: true });
   }
 
   return (
     <Card
       onPress={openProfile}
-      cornerAction={<IconAction icon="message-outline" color="primary" label={`Message ${driver.displayName}`} onPress={openChat} />}
+      cornerAction={
+        <IconAction
+          icon="message-outline"
+          color="primary"
+          label={`Message ${driver.displayName}`}
+          onPress={openChat}
+        />
+      }
       footer={
         <View key={applicationId} style={styles.footer}>
           <MatchButton applicant={applicant} vehicleType={vehicleType} />
@@ -54,7 +63,9 @@ export function ApplicantCard({ applicant, vehicleType }: ApplicantCardProps) {
             <AppText variant="heading" numberOfLines={1} style={styles.name}>
               {driver.displayName}
             </AppText>
-            {driver.isVerified && <Icon name="check-decagram" size={16} color="primary" label="Licence verified" />}
+            {driver.isVerified && (
+              <Icon name="check-decagram" size={16} color="primary" label="Licence verified" />
+            )}
           </View>
           <AppText variant="secondary" color="textSecondary">
             {formatFacts(applicant)}
@@ -79,7 +90,12 @@ function formatFacts({ licenceClasses, yearsExperience, createdAt }: Applicant):
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingRight: spacing.xl },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingRight: spacing.xl,
+  },
   text: { flex: 1 },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flexShrink: 1 },

@@ -7,7 +7,6 @@ import { z } from 'zod';
 import { useCreateApplicationMutation, type JobSummary } from '@/api/generated';
 import { textLimits } from '@/api/generatedLimits';
 import { SaveJobButton } from '@/app/jobs/components/SaveJobButton';
-import { useNotificationPrompt } from '@/app/notifications/hooks/useNotificationPrompt';
 import { Button } from '@/components/Button';
 import { DiscardGuard } from '@/components/FormScreen/DiscardGuard';
 import { Sheet } from '@/components/Sheet';
@@ -31,15 +30,16 @@ export function ApplyBar({ job }: { job: JobSummary }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [applicationId] = useState(createId);
   const [createApplication, { isSuccess }] = useCreateApplicationMutation();
-  const promptForNotifications = useNotificationPrompt();
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { note: '' } });
 
   const submission = useFormSubmit(form, {
     onSubmit: ({ note }) =>
-      createApplication({ jobId: job.id, createApplicationRequest: { id: applicationId, note } }).unwrap(),
+      createApplication({
+        jobId: job.id,
+        createApplicationRequest: { id: applicationId, note },
+      }).unwrap(),
     onSuccess: () => {
       setIsSheetOpen(false);
-      promptForNotifications();
     },
     successMessage: 'Application sent',
     messagesByCode,

@@ -4,7 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import type { OwnJob } from '@/api/generated';
 import { CloseJobSheet } from '@/app/jobs/components/CloseJobSheet';
 import { jobStatusTags } from '@/app/jobs/labels';
-import { countApplications, countUndecided, formatCityAndClosing, formatFilledCount } from '@/app/jobs/ownJobText';
+import {
+  countApplications,
+  countUndecided,
+  formatCityAndClosing,
+  formatFilledCount,
+} from '@/app/jobs/ownJobText';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';

@@ -1,6 +1,10 @@
 import { useState } from 'react';
 
-import { useSetApplicationStatusMutation, type Applicant, type ApplicationStatusRequest } from '@/api/generated';
+import {
+  useSetApplicationStatusMutation,
+  type Applicant,
+  type ApplicationStatusRequest,
+} from '@/api/generated';
 import { getErrorMessage } from '@/api/problem';
 import { applicationStatusTags, getApplicantStatusLabel } from '@/app/applications/labels';
 import { Chip } from '@/components/Chip';
@@ -18,7 +22,10 @@ const decisionOptions = (['viewed', 'shortlisted', 'hired', 'rejected'] as const
 
 const confirmations = {
   hired: { message: 'They are told straight away that they got the job.', confirmLabel: 'Hire' },
-  rejected: { message: 'They are told straight away that they were not selected.', confirmLabel: 'Turn down' },
+  rejected: {
+    message: 'They are told straight away that they were not selected.',
+    confirmLabel: 'Turn down',
+  },
 };
 
 const messagesByCode = { application_withdrawn: 'This driver has withdrawn.' };
@@ -31,7 +38,10 @@ export function StatusControl({ applicant }: { applicant: Applicant }) {
   const closeSheet = () => setOpenSheet(undefined);
 
   async function saveDecision(decision: Decision) {
-    const { error } = await setApplicationStatus({ applicationId, applicationStatusRequest: { status: decision } });
+    const { error } = await setApplicationStatus({
+      applicationId,
+      applicationStatusRequest: { status: decision },
+    });
     closeSheet();
     if (error) notifyError(getErrorMessage(error, messagesByCode));
     else notifySuccess(`${driver.displayName}: ${getApplicantStatusLabel(decision).toLowerCase()}`);

@@ -63,7 +63,11 @@ const createStyles = (colors: ThemeColors) =>
       borderRadius: radii.full,
       backgroundColor: colors.surfaceMuted,
     },
-    currentMarker: { borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.primarySurface },
+    currentMarker: {
+      borderWidth: 2,
+      borderColor: colors.primary,
+      backgroundColor: colors.primarySurface,
+    },
     line: { flex: 1, width: 2, backgroundColor: colors.border },
     text: { flex: 1, paddingBottom: spacing.lg },
   });

@@ -21,7 +21,13 @@ export function WithdrawButton({ applicationId }: { applicationId: string }) {
 
   return (
     <>
-      <Button label="Withdraw application" variant="text" color="danger" requiresConnection onPress={() => setIsConfirming(true)} />
+      <Button
+        label="Withdraw application"
+        variant="text"
+        color="danger"
+        requiresConnection
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmSheet
         isOpen={isConfirming}
         title="Withdraw your application?"

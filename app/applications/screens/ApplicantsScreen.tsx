@@ -41,7 +41,10 @@ export function ApplicantsScreen({ navigation, route }: ScreenProps<'Applicants'
       icon="account-clock-outline"
       title="No applicants yet"
       message="Share the job, or invite drivers who are looking for work."
-      action={{ label: 'Find drivers', onPress: () => navigation.popTo('Home', { screen: 'Drivers' }) }}
+      action={{
+        label: 'Find drivers',
+        onPress: () => navigation.popTo('Home', { screen: 'Drivers' }),
+      }}
     />
   );
 
@@ -52,11 +55,17 @@ export function ApplicantsScreen({ navigation, route }: ScreenProps<'Applicants'
       dataLabel="applicants"
       dataUpdatedAt={result.updatedAt}
     >
-      <QueryView query={jobQuery} isScrollable={false} notFound={{ title: "This job isn't available" }}>
+      <QueryView
+        query={jobQuery}
+        isScrollable={false}
+        notFound={{ title: "This job isn't available" }}
+      >
         {(job) => (
           <PagedList
             result={{ ...result, refresh: refreshAll }}
-            renderItem={(applicant) => <ApplicantCard applicant={applicant} vehicleType={job.vehicleType} />}
+            renderItem={(applicant) => (
+              <ApplicantCard applicant={applicant} vehicleType={job.vehicleType} />
+            )}
             keyExtractor={(applicant) => applicant.id}
             header={
               <>
@@ -84,7 +93,12 @@ function StatusFilter({ job, value, onChange }: StatusFilterProps) {
 
   return (
     <ChipBar>
-      <Chip role="radio" label={`All ${totalCount}`} isSelected={!value} onPress={() => onChange(undefined)} />
+      <Chip
+        role="radio"
+        label={`All ${totalCount}`}
+        isSelected={!value}
+        onPress={() => onChange(undefined)}
+      />
       {statuses
         .filter((status) => status === value || job.applicationCounts[status] > 0)
         .map((status) => (

@@ -8,29 +8,30 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
-import { QueryView } from '@/components/QueryView';
+import { getAccessibleData, QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 
 export function ApplicationDetailScreen({ navigation, route }: ScreenProps<'ApplicationDetail'>) {
   const { applicationId } = route.params;
   const query = useGetOwnApplicationQuery({ applicationId }, { refetchOnMountOrArgChange: true });
-  const application = query.currentData;
-  const isActive = application && application.status !== 'rejected' && application.status !== 'withdrawn';
+  const application = getAccessibleData(query);
+  const isActive =
+    application && application.status !== 'rejected' && application.status !== 'withdrawn';
 
   const footer = isActive && (
     <>
-      <Button
-        label="Message employer"
-        icon="message-outline"
-        onPress={() => navigation.navigate('Chat', { userId: application.employerId })}
-      />
       <WithdrawButton applicationId={applicationId} />
     </>
   );
 
   return (
-    <Screen title="Application" footer={footer} dataLabel="this application" dataUpdatedAt={query.fulfilledTimeStamp}>
+    <Screen
+      title="Application"
+      footer={footer}
+      dataLabel="this application"
+      dataUpdatedAt={query.fulfilledTimeStamp}
+    >
       <QueryView query={query} notFound={{ title: "This application isn't available" }}>
         {({ job, note, status, timeline }) => (
           <>
@@ -39,7 +40,10 @@ export function ApplicationDetailScreen({ navigation, route }: ScreenProps<'Appl
               <PayText job={job} />
             </Card>
             {job.status === 'closed' && isActive && status !== 'hired' && (
-              <Notice tone="neutral" message="This job has closed. The employer can still answer your application." />
+              <Notice
+                tone="neutral"
+                message="This job has closed. The employer can still answer your application."
+              />
             )}
             <Section title="Progress">
               <Timeline events={timeline} />

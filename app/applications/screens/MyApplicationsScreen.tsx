@@ -21,7 +21,10 @@ export function MyApplicationsScreen({ navigation }: ScreenProps<'MyApplications
       <Card onPress={() => navigation.navigate('ApplicationDetail', { applicationId: id })}>
         <JobHeading job={job} />
         <PayText job={job} />
-        <CardStatusRow tag={applicationStatusTags[status]} caption={formatRelativeTime(updatedAt)} />
+        <CardStatusRow
+          tag={applicationStatusTags[status]}
+          caption={formatRelativeTime(updatedAt)}
+        />
       </Card>
     );
   }
@@ -37,7 +40,10 @@ export function MyApplicationsScreen({ navigation }: ScreenProps<'MyApplications
             icon="send-check-outline"
             title="No applications yet"
             message="Apply to a job, then follow each step here."
-            action={{ label: 'Browse jobs', onPress: () => navigation.popTo('Home', { screen: 'Jobs' }) }}
+            action={{
+              label: 'Browse jobs',
+              onPress: () => navigation.popTo('Home', { screen: 'Jobs' }),
+            }}
           />
         }
       />

@@ -15,7 +15,9 @@ type CloseJobSheetProps = { job: OwnJob; onClose: () => void };
 /** Closes a job. Telling the undecided applicants is preselected once every opening is filled. */
 export function CloseJobSheet({ job, onClose }: CloseJobSheetProps) {
   const [closeJob, { isLoading, error }] = useCloseJobMutation();
-  const [shouldRejectRest, setShouldRejectRest] = useState(job.applicationCounts.hired >= job.openingCount);
+  const [shouldRejectRest, setShouldRejectRest] = useState(
+    job.applicationCounts.hired >= job.openingCount,
+  );
   const undecidedCount = countUndecided(job);
 
   async function confirmClosing() {
@@ -41,7 +43,13 @@ export function CloseJobSheet({ job, onClose }: CloseJobSheetProps) {
         />
       )}
       {error && <Notice tone="danger" message={getErrorMessage(error)} />}
-      <Button label="Close job" variant="danger" isLoading={isLoading} requiresConnection onPress={() => void confirmClosing()} />
+      <Button
+        label="Close job"
+        variant="danger"
+        isLoading={isLoading}
+        requiresConnection
+        onPress={() => void confirmClosing()}
+      />
       <Button label="Cancel" variant="text" color="textSecondary" onPress={onClose} />
     </Sheet>
   );

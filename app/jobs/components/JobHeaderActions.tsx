@@ -16,11 +16,6 @@ export function JobHeaderActions({ job }: { job: JobDetail }) {
 
   if (job.status === 'draft') return null;
 
-  const shareToGroup: SheetAction = {
-    label: 'Share to a group',
-    icon: 'account-group-outline',
-    onPress: () => navigation.navigate('ShareJobToGroup', { jobId: job.id }),
-  };
   const report: SheetAction = {
     label: 'Report this job',
     icon: 'flag-outline',
@@ -37,12 +32,16 @@ export function JobHeaderActions({ job }: { job: JobDetail }) {
         onPress={() => void sharing.shareLink({ url: job.shareUrl, message })}
       />
       {!job.isOwn && (
-        <IconAction icon="dots-horizontal" label="More options" onPress={() => setIsMenuOpen(true)} />
+        <IconAction
+          icon="dots-horizontal"
+          label="More options"
+          onPress={() => setIsMenuOpen(true)}
+        />
       )}
       <ActionSheet
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
-        actions={role === 'driver' ? [shareToGroup, report] : [report]}
+        actions={[report]}
       />
     </>
   );

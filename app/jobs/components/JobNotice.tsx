@@ -28,7 +28,11 @@ export function JobNotice({ job }: { job: JobDetail }) {
   }
   if (job.isInvited && job.status === 'open') {
     return (
-      <Notice tone="info" icon="email-outline" message={`${job.business.name} invited you to apply.`} />
+      <Notice
+        tone="info"
+        icon="email-outline"
+        message={`${job.business.name} invited you to apply.`}
+      />
     );
   }
   return null;

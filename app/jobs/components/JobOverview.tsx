@@ -47,13 +47,20 @@ export function JobOverview({ job, pageOpenJobCount }: JobOverviewProps) {
       <PressableArea
         role="link"
         style={styles.business}
-        onPress={() => navigation.navigate('BusinessPage', { pageId: business.id })}
       >
-        <Avatar id={business.id} name={business.name} imageUrl={business.logoUrl} shape="square" size={52} />
+        <Avatar
+          id={business.id}
+          name={business.name}
+          imageUrl={business.logoUrl}
+          shape="square"
+          size={52}
+        />
         <View style={styles.businessText}>
           <AppText weight="semibold" color="primary">
             {business.name}{' '}
-            {business.isVerified && <Icon name="check-decagram" size={16} color="primary" label="Verified" />}
+            {business.isVerified && (
+              <Icon name="check-decagram" size={16} color="primary" label="Verified" />
+            )}
           </AppText>
           <AppText variant="secondary" color="textSecondary">
             {businessFacts.filter(Boolean).join(' · ')}

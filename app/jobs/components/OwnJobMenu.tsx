@@ -17,12 +17,27 @@ export function OwnJobMenu({ job }: { job: OwnJob }) {
   const [deleteDraftJob, deletion] = useDeleteDraftJobMutation();
   const jobId = job.id;
   const closeSheet = () => setOpenSheet(undefined);
-  const openEditor = (mode?: 'duplicate' | 'reopen') => navigation.navigate('JobEditor', { jobId, mode });
+  const openEditor = (mode?: 'duplicate' | 'reopen') =>
+    navigation.navigate('JobEditor', { jobId, mode });
 
   const statusActions: Record<JobStatus, SheetAction> = {
-    draft: { label: 'Delete draft', icon: 'trash-can-outline', isDestructive: true, onPress: () => setOpenSheet('delete') },
-    open: { label: 'Close job', icon: 'lock-outline', isDestructive: true, onPress: () => setOpenSheet('close') },
-    closed: { label: 'Reopen', icon: 'lock-open-variant-outline', onPress: () => openEditor('reopen') },
+    draft: {
+      label: 'Delete draft',
+      icon: 'trash-can-outline',
+      isDestructive: true,
+      onPress: () => setOpenSheet('delete'),
+    },
+    open: {
+      label: 'Close job',
+      icon: 'lock-outline',
+      isDestructive: true,
+      onPress: () => setOpenSheet('close'),
+    },
+    closed: {
+      label: 'Reopen',
+      icon: 'lock-open-variant-outline',
+      onPress: () => openEditor('reopen'),
+    },
   };
   const actions: SheetAction[] = [
     {
@@ -44,8 +59,17 @@ export function OwnJobMenu({ job }: { job: OwnJob }) {
 
   return (
     <>
-      <IconAction icon="dots-horizontal" label={`Options for ${job.title}`} onPress={() => setOpenSheet('menu')} />
-      <ActionSheet isOpen={openSheet === 'menu'} title={job.title} actions={actions} onClose={closeSheet} />
+      <IconAction
+        icon="dots-horizontal"
+        label={`Options for ${job.title}`}
+        onPress={() => setOpenSheet('menu')}
+      />
+      <ActionSheet
+        isOpen={openSheet === 'menu'}
+        title={job.title}
+        actions={actions}
+        onClose={closeSheet}
+      />
       {openSheet === 'close' && <CloseJobSheet job={job} onClose={closeSheet} />}
       <ConfirmSheet
         isOpen={openSheet === 'delete'}

@@ -3,7 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { useCreateJobMutation, useUpdateJobMutation, type BusinessSummary, type Country, type JobStatus } from '@/api/generated';
+import {
+  useCreateJobMutation,
+  useUpdateJobMutation,
+  type BusinessSummary,
+  type Country,
+  type JobStatus,
+} from '@/api/generated';
 import { textLimits } from '@/api/generatedLimits';
 import { CityField } from '@/app/city/CityField';
 import { ChipField } from '@/components/ChipField';
@@ -82,7 +88,12 @@ export function JobForm({ title, jobId, action, defaultValues, pages, countries 
       title={title}
       actions={
         action === 'publish' && (
-          <HeaderButton label="Save draft" requiresConnection isDisabled={submission.isSubmitting} onPress={() => submitWithStatus('draft')} />
+          <HeaderButton
+            label="Save draft"
+            requiresConnection
+            isDisabled={submission.isSubmitting}
+            onPress={() => submitWithStatus('draft')}
+          />
         )
       }
       control={control}
@@ -90,9 +101,20 @@ export function JobForm({ title, jobId, action, defaultValues, pages, countries 
       submitLabel={mainAction.label}
     >
       {pages.length > 1 && (
-        <SelectField control={control} name="pageId" label="Business" options={pages.map(({ id, name }) => ({ value: id, label: name }))} />
+        <SelectField
+          control={control}
+          name="pageId"
+          label="Business"
+          options={pages.map(({ id, name }) => ({ value: id, label: name }))}
+        />
       )}
-      <TextField control={control} name="title" label="Job title" autoComplete="off" returnKeyType="next" />
+      <TextField
+        control={control}
+        name="title"
+        label="Job title"
+        autoComplete="off"
+        returnKeyType="next"
+      />
       <CityField
         control={control}
         name="city"
@@ -100,9 +122,21 @@ export function JobForm({ title, jobId, action, defaultValues, pages, countries 
         onChange={(city) => form.setValue('currency', getLocalCurrency(city, countries))}
       />
       <ChipField control={control} name="jobType" label="Job type" options={jobTypeOptions} />
-      <SelectField control={control} name="vehicleType" label="Vehicle" placeholder="Choose a vehicle" options={vehicleTypeOptions} />
+      <SelectField
+        control={control}
+        name="vehicleType"
+        label="Vehicle"
+        placeholder="Choose a vehicle"
+        options={vehicleTypeOptions}
+      />
       <PayFields control={control} countries={countries} />
-      <TextField control={control} name="description" label="Description" multiline maxGraphemes={textLimits.JobRequest.description.max} />
+      <TextField
+        control={control}
+        name="description"
+        label="Description"
+        multiline
+        maxGraphemes={textLimits.JobRequest.description.max}
+      />
       <DateField
         control={control}
         name="closingDate"
@@ -110,7 +144,13 @@ export function JobForm({ title, jobId, action, defaultValues, pages, countries 
         minimumDate={getToday()}
         hint="Drivers can apply until midnight in the job's city."
       />
-      <TextField control={control} name="openingCount" label="Drivers needed" keyboardType="number-pad" returnKeyType="done" />
+      <TextField
+        control={control}
+        name="openingCount"
+        label="Drivers needed"
+        keyboardType="number-pad"
+        returnKeyType="done"
+      />
       <OptionalFields control={control} />
     </FormScreen>
   );

@@ -14,7 +14,11 @@ const homeTimeOptions = createOptions(homeTimeLabels);
 const shiftOptions = createOptions(shiftLabels);
 
 /** The requirements and the working pattern, none of which a job needs. */
-export function OptionalFields({ control }: { control: Control<JobFormValues, unknown, FieldValues> }) {
+export function OptionalFields({
+  control,
+}: {
+  control: Control<JobFormValues, unknown, FieldValues>;
+}) {
   const cityId = useWatch({ control, name: 'city' })?.id;
 
   return (
@@ -27,11 +31,34 @@ export function OptionalFields({ control }: { control: Control<JobFormValues, un
         cityId={cityId}
         hint="You and each driver see how they match. Nobody is stopped from applying."
       />
-      <CredentialField control={control} name="requiredCredentials" label="Credentials" cityId={cityId} />
-      <TextField control={control} name="requiredYears" label="Years of experience" keyboardType="number-pad" returnKeyType="done" />
+      <CredentialField
+        control={control}
+        name="requiredCredentials"
+        label="Credentials"
+        cityId={cityId}
+      />
+      <TextField
+        control={control}
+        name="requiredYears"
+        label="Years of experience"
+        keyboardType="number-pad"
+        returnKeyType="done"
+      />
       <Section title="Working pattern (optional)" />
-      <SelectField control={control} name="homeTime" label="Home time" options={homeTimeOptions} isClearable />
-      <SelectField control={control} name="shift" label="Shift" options={shiftOptions} isClearable />
+      <SelectField
+        control={control}
+        name="homeTime"
+        label="Home time"
+        options={homeTimeOptions}
+        isClearable
+      />
+      <SelectField
+        control={control}
+        name="shift"
+        label="Shift"
+        options={shiftOptions}
+        isClearable
+      />
     </>
   );
 }

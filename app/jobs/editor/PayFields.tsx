@@ -13,7 +13,10 @@ import { getCurrencySymbol } from '@/utils/currency';
 
 import type { JobFormValues } from './jobSchema';
 
-type PayFieldsProps = { control: Control<JobFormValues, unknown, FieldValues>; countries: Country[] };
+type PayFieldsProps = {
+  control: Control<JobFormValues, unknown, FieldValues>;
+  countries: Country[];
+};
 
 export function PayFields({ control, countries }: PayFieldsProps) {
   const currency = useWatch({ control, name: 'currency' });
@@ -42,8 +45,20 @@ export function PayFields({ control, countries }: PayFieldsProps) {
           hint="For a fixed rate, enter the same amount twice."
         />
       </FieldGroup>
-      <ChipField control={control} name="payPeriod" label="Pay period" options={payPeriodOptions} isLabelHidden />
-      <SelectField control={control} name="currency" label="Currency" options={currencyOptions} searchPlaceholder="Currency code" />
+      <ChipField
+        control={control}
+        name="payPeriod"
+        label="Pay period"
+        options={payPeriodOptions}
+        isLabelHidden
+      />
+      <SelectField
+        control={control}
+        name="currency"
+        label="Currency"
+        options={currencyOptions}
+        searchPlaceholder="Currency code"
+      />
     </>
   );
 }

@@ -1,11 +1,24 @@
 import { z } from 'zod';
 
-import type { City, HomeTime, JobRequest, JobStatus, JobType, PayPeriod, Shift, VehicleType } from '@/api/generated';
+import type {
+  City,
+  HomeTime,
+  JobRequest,
+  JobStatus,
+  JobType,
+  PayPeriod,
+  Shift,
+  VehicleType,
+} from '@/api/generated';
 import { textLimits } from '@/api/generatedLimits';
 import { parseAmount } from '@/utils/amountParser';
 import type { CalendarDate } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
-import { createOptionalIntegerSchema, createSelectionSchema, createTextSchema } from '@/utils/validation';
+import {
+  createOptionalIntegerSchema,
+  createSelectionSchema,
+  createTextSchema,
+} from '@/utils/validation';
 
 const limits = textLimits.JobRequest;
 
@@ -25,13 +38,20 @@ const roleSchema = z.object({
 });
 
 const paySchema = z
-  .object({ payMin: z.string(), payMax: z.string(), currency: z.string(), payPeriod: z.custom<PayPeriod>() })
+  .object({
+    payMin: z.string(),
+    payMax: z.string(),
+    currency: z.string(),
+    payPeriod: z.custom<PayPeriod>(),
+  })
   .transform((pay, context) => {
-    const addIssue = (name: string, message: string) => context.addIssue({ code: 'custom', path: [name], message });
+    const addIssue = (name: string, message: string) =>
+      context.addIssue({ code: 'custom', path: [name], message });
     const [payMin, payMax] = (['payMin', 'payMax'] as const).map((name) => {
       if (pay[name].trim() === '') return undefined;
       const { minorUnits, errorMessage } = parseAmount(pay[name], pay.currency);
-      if (!minorUnits) addIssue(name, errorMessage ?? 'Enter an amount above zero, or leave it empty.');
+      if (!minorUnits)
+        addIssue(name, errorMessage ?? 'Enter an amount above zero, or leave it empty.');
       return minorUnits;
     });
     if (payMin && payMax && payMax < payMin) {

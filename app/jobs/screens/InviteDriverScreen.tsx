@@ -1,4 +1,9 @@
-import { useGetInvitationStateQuery, useInviteDriverMutation, type InvitationState, type OwnJob } from '@/api/generated';
+import {
+  useGetInvitationStateQuery,
+  useInviteDriverMutation,
+  type InvitationState,
+  type OwnJob,
+} from '@/api/generated';
 import { getErrorMessage } from '@/api/problem';
 import { JobHeading } from '@/app/jobs/components/JobHeading';
 import { useOwnJobList } from '@/app/jobs/jobLists';
@@ -26,12 +31,18 @@ export function InviteDriverScreen({ navigation, route }: ScreenProps<'InviteDri
 
   return (
     <Screen title="Invite to apply" subtitle={driverName}>
-      <QueryView query={stateQuery} isScrollable={false} notFound={{ title: "This driver isn't available" }}>
+      <QueryView
+        query={stateQuery}
+        isScrollable={false}
+        notFound={{ title: "This driver isn't available" }}
+      >
         {(state) => (
           <PagedList
             result={jobs}
             extraData={state}
-            renderItem={(job) => <InvitationCard key={job.id} job={job} driverId={driverId} state={state} />}
+            renderItem={(job) => (
+              <InvitationCard key={job.id} job={job} driverId={driverId} state={state} />
+            )}
             keyExtractor={(job) => job.id}
             header={<AllowanceNotice remainingCount={state.remainingCount} />}
             empty={
@@ -51,7 +62,10 @@ export function InviteDriverScreen({ navigation, route }: ScreenProps<'InviteDri
 
 function AllowanceNotice({ remainingCount }: { remainingCount: number }) {
   return remainingCount > 0 ? (
-    <Notice tone="neutral" message={`You can send ${formatCount(remainingCount, 'more invitation')} today.`} />
+    <Notice
+      tone="neutral"
+      message={`You can send ${formatCount(remainingCount, 'more invitation')} today.`}
+    />
   ) : (
     <Notice tone="warning" message={messagesByCode.invitation_limit} />
   );

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 
 import { useGetJobQuery, useRecordJobViewMutation } from '@/api/generated';
-import { getErrorCode } from '@/api/problem';
 import { ApplyBar } from '@/app/applications/components/ApplyBar';
 import { JobHeaderActions } from '@/app/jobs/components/JobHeaderActions';
 import { JobNotice } from '@/app/jobs/components/JobNotice';
@@ -11,7 +10,7 @@ import { selectCachedJob } from '@/app/jobs/jobLists';
 import type { ScreenProps } from '@/app/navigation/types';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { QueryView } from '@/components/QueryView';
+import { getAccessibleData, QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Skeleton } from '@/components/Skeleton';
@@ -25,10 +24,10 @@ export function JobDetailScreen({ navigation, route }: ScreenProps<'JobDetail'>)
   const cachedSummary = useAppSelector((state) => selectCachedJob(state, jobId));
   const [recordJobView] = useRecordJobViewMutation();
 
-  const isAvailable = getErrorCode(query.error) !== 'not_found';
-  const detail = isAvailable ? query.currentData : undefined;
+  const detail = getAccessibleData(query);
   // The list's summary shows at once, and stays if the detail cannot load.
-  const job = isAvailable ? (detail ?? cachedSummary) : undefined;
+  const summaryQuery = { ...query, currentData: detail ?? cachedSummary };
+  const job = getAccessibleData(summaryQuery);
   const shouldRecordView = isDriver && detail !== undefined;
 
   useEffect(() => {
@@ -55,7 +54,7 @@ export function JobDetailScreen({ navigation, route }: ScreenProps<'JobDetail'>)
       dataLabel="this job"
       dataUpdatedAt={query.fulfilledTimeStamp}
     >
-      <QueryView query={{ ...query, currentData: job }} notFound={{ title: "This job isn't available" }}>
+      <QueryView query={summaryQuery} notFound={{ title: "This job isn't available" }}>
         {(shownJob) => (
           <>
             {detail && <JobNotice job={detail} />}

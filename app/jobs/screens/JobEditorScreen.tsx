@@ -35,13 +35,20 @@ export function JobEditorScreen({ navigation, route }: ScreenProps<'JobEditor'>)
     return mode === 'duplicate' ? (
       <JobForm {...formProps} action="publish" defaultValues={defaultValues} />
     ) : (
-      <JobForm {...formProps} jobId={job.id} action={mode ?? actionsByStatus[job.status]} defaultValues={defaultValues} />
+      <JobForm
+        {...formProps}
+        jobId={job.id}
+        action={mode ?? actionsByStatus[job.status]}
+        defaultValues={defaultValues}
+      />
     );
   }
 
   const page = pages.find(({ id }) => id === pageId) ?? pages[0];
   if (page) {
-    return <JobForm {...formProps} action="publish" defaultValues={createBlankValues(page, countries)} />;
+    return (
+      <JobForm {...formProps} action="publish" defaultValues={createBlankValues(page, countries)} />
+    );
   }
   return (
     <Screen title={title} backIcon="close" isScrollable>
@@ -49,7 +56,10 @@ export function JobEditorScreen({ navigation, route }: ScreenProps<'JobEditor'>)
         icon="domain"
         title="Create a business page first"
         message="Every job is posted by one of your pages."
-        action={{ label: 'Go to Pages', onPress: () => navigation.popTo('Home', { screen: 'Pages' }) }}
+        action={{
+          label: 'Go to Pages',
+          onPress: () => navigation.popTo('Home', { screen: 'Pages' }),
+        }}
       />
     </Screen>
   );

@@ -7,9 +7,13 @@ import { useJobList } from '@/app/jobs/jobLists';
 import { createJobFilter, emptyCriteria } from '@/app/jobs/search/criteria';
 import { FilterBar } from '@/app/jobs/search/FilterBar';
 import { ResultBar } from '@/app/jobs/search/ResultBar';
-import { criteriaChanged, criteriaReplaced, selectJobSearch, sortChanged } from '@/app/jobs/search/searchSlice';
+import {
+  criteriaChanged,
+  criteriaReplaced,
+  selectJobSearch,
+  sortChanged,
+} from '@/app/jobs/search/searchSlice';
 import { AccountButton } from '@/app/navigation/AccountButton';
-import { NotificationBell } from '@/app/notifications/components/NotificationBell';
 import { EmptyState } from '@/components/EmptyState';
 import { FieldError } from '@/components/FieldError';
 import { IconAction } from '@/components/IconAction';
@@ -55,7 +59,10 @@ export function JobListScreen() {
         icon="briefcase-search-outline"
         title="No jobs match these filters."
         message="Try a wider search, or set an alert to hear when one is posted."
-        action={{ label: 'Clear filters', onPress: () => dispatch(criteriaReplaced(emptyCriteria)) }}
+        action={{
+          label: 'Clear filters',
+          onPress: () => dispatch(criteriaReplaced(emptyCriteria)),
+        }}
       />
     ) : (
       <EmptyState
@@ -71,8 +78,11 @@ export function JobListScreen() {
       leading={<AccountButton />}
       actions={
         <>
-          <IconAction icon="bookmark-outline" label="Saved jobs" onPress={() => navigation.navigate('SavedJobs')} />
-          <NotificationBell />
+          <IconAction
+            icon="bookmark-outline"
+            label="Saved jobs"
+            onPress={() => navigation.navigate('SavedJobs')}
+          />
         </>
       }
       dataLabel="jobs"

@@ -5,7 +5,6 @@ import type { JobStatus } from '@/api/generated';
 import { OwnJobCard } from '@/app/jobs/components/OwnJobCard';
 import { useOwnJobList } from '@/app/jobs/jobLists';
 import { AccountButton } from '@/app/navigation/AccountButton';
-import { NotificationBell } from '@/app/notifications/components/NotificationBell';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
@@ -15,7 +14,12 @@ import { createOptions } from '@/constants/labels';
 
 type StatusFilter = JobStatus | 'all';
 
-const filterOptions = createOptions<StatusFilter>({ all: 'All', open: 'Open', draft: 'Drafts', closed: 'Closed' });
+const filterOptions = createOptions<StatusFilter>({
+  all: 'All',
+  open: 'Open',
+  draft: 'Drafts',
+  closed: 'Closed',
+});
 
 const emptyTitles: Record<StatusFilter, string> = {
   all: 'No jobs yet',
@@ -33,8 +37,14 @@ export function MyJobsScreen() {
     <Screen
       title="My Jobs"
       leading={<AccountButton />}
-      actions={<NotificationBell />}
-      footer={<Button label="Post a job" icon="plus" requiresConnection onPress={() => navigation.navigate('JobEditor')} />}
+      footer={
+        <Button
+          label="Post a job"
+          icon="plus"
+          requiresConnection
+          onPress={() => navigation.navigate('JobEditor')}
+        />
+      }
       dataLabel="jobs"
       dataUpdatedAt={result.updatedAt}
     >

@@ -35,7 +35,10 @@ export function SavedJobsScreen({ navigation }: ScreenProps<'SavedJobs'>) {
               icon="bookmark-outline"
               title="No saved jobs yet"
               message="Tap the bookmark on a job to keep it here for later."
-              action={{ label: 'Browse jobs', onPress: () => navigation.popTo('Home', { screen: 'Jobs' }) }}
+              action={{
+                label: 'Browse jobs',
+                onPress: () => navigation.popTo('Home', { screen: 'Jobs' }),
+              }}
             />
           }
         />

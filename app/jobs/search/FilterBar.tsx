@@ -76,7 +76,12 @@ type MultipleChoiceChipProps<Value> = {
   onChange: (values: Value[]) => void;
 };
 
-function MultipleChoiceChip<Value extends string>({ title, options, values, onChange }: MultipleChoiceChipProps<Value>) {
+function MultipleChoiceChip<Value extends string>({
+  title,
+  options,
+  values,
+  onChange,
+}: MultipleChoiceChipProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
   const firstLabel = options.find((option) => values.includes(option.value))?.label ?? title;
 

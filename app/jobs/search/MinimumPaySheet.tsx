@@ -35,7 +35,11 @@ export function MinimumPaySheet({ value, country, onChange, onClose }: MinimumPa
 
   function renderForm() {
     if (currency) return <MinimumPayForm value={value} currency={currency} onChange={applyValue} />;
-    return error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton height={sizes.input} />;
+    return error ? (
+      <LoadFailure error={error} onRetry={refetch} />
+    ) : (
+      <Skeleton height={sizes.input} />
+    );
   }
 
   return (

@@ -1,4 +1,11 @@
-import type { JobAlert, JobFilter, JobType, ListJobsApiArg, PayPeriod, VehicleType } from '@/api/generated';
+import type {
+  JobAlert,
+  JobFilter,
+  JobType,
+  ListJobsApiArg,
+  PayPeriod,
+  VehicleType,
+} from '@/api/generated';
 import { formatCityRadius, type CityRadius } from '@/app/city/CityRadiusSheet';
 import { jobTypeLabels, payPeriodSuffixes, vehicleTypeLabels } from '@/constants/labels';
 import { formatMoney } from '@/utils/money';
@@ -69,5 +76,8 @@ export function describeCriteria(criteria: JobCriteria, country: string | undefi
     ...(pay ? [formatMinimumPay(pay)] : []),
     ...(fitsLicence ? ['Fits my licence'] : []),
   ];
-  return { title: query ? `“${query}” · ${area}` : area, subtitle: details.join(' · ') || 'All jobs' };
+  return {
+    title: query ? `“${query}” · ${area}` : area,
+    subtitle: details.join(' · ') || 'All jobs',
+  };
 }
