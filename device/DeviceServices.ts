@@ -8,6 +8,7 @@ import type { LinkService } from './links';
 import type { LocationService } from './location';
 import type { NetworkService } from './network';
 import type { PermissionService } from './permissions';
+import type { PrintingService } from './printing';
 import type { SecureStorageService } from './secureStorage';
 import type { SharingService } from './sharing';
 
@@ -23,6 +24,7 @@ export interface DeviceServices {
   location: LocationService;
   network: NetworkService;
   permissions: PermissionService;
+  printing: PrintingService;
   secureStorage: SecureStorageService;
   sharing: SharingService;
 }

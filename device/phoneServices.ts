@@ -9,6 +9,7 @@ import { links } from './links';
 import { location } from './location';
 import { network } from './network';
 import { permissions } from './permissions';
+import { printing } from './printing';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 
@@ -23,6 +24,7 @@ export const phoneServices: DeviceServices = {
   location,
   network,
   permissions,
+  printing,
   secureStorage,
   sharing,
 };

@@ -6,6 +6,7 @@ import { networkChanged } from '@/store/connectivitySlice';
 import { type AppStore, createAppStore } from '@/store/createAppStore';
 import { signedIn } from '@/store/sessionSlice';
 
+import { buildOwnProfile } from './builders/profile';
 import { buildDriver } from './builders/user';
 import { createTestDevice, type DeviceOverrides } from './device/createTestDevice';
 import { type Handlers, mockApi } from './mockApi';
@@ -35,6 +36,7 @@ export function createTestContext(options: TestOptions = {}) {
   const api = mockApi({
     'GET /healthz': {},
     'GET /me': () => store.getState().session.user,
+    'GET /me/profile': buildOwnProfile(),
     'POST /auth/signout': null,
     ...handlers,
   });

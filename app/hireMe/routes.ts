@@ -1,5 +1,30 @@
+import type { OwnHireMeCard } from '@/api/generated';
 import type { FeatureRoutes } from '@/app/navigation/types';
 
-export type HireMeParamList = Record<never, never>;
+import { DriverListScreen } from './screens/DriverListScreen';
+import { HiddenBusinessesScreen } from './screens/HiddenBusinessesScreen';
+import { HireMeEditorScreen } from './screens/HireMeEditorScreen';
+import { HireMeScreen } from './screens/HireMeScreen';
 
-export const hireMeRoutes: FeatureRoutes<HireMeParamList> = { screens: {} };
+export type HireMeParamList = {
+  HireMe: undefined;
+  /** `sourceCard` supplies the initial values. */
+  HireMeEditor: { sourceCard?: OwnHireMeCard } | undefined;
+  HiddenBusinesses: undefined;
+};
+
+const driverOnly = { role: 'driver', deniedMessage: 'Hire-me cards are for drivers only' } as const;
+
+export const hireMeRoutes: FeatureRoutes<HireMeParamList> = {
+  screens: {
+    HireMe: {
+      component: HireMeScreen,
+      path: 'hire-me',
+      moreTile: { label: 'Hire-me card', icon: 'card-account-details-outline', order: 10 },
+      ...driverOnly,
+    },
+    HireMeEditor: { component: HireMeEditorScreen, ...driverOnly },
+    HiddenBusinesses: { component: HiddenBusinessesScreen, ...driverOnly },
+  },
+  tabs: { Drivers: { component: DriverListScreen } },
+};

@@ -10,6 +10,7 @@ import { links } from './links';
 import { location } from './location';
 import { network } from './network';
 import { permissions } from './permissions';
+import { printing } from './printing';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 
@@ -24,6 +25,7 @@ export const previewServices: DeviceServices = {
   location,
   network,
   permissions,
+  printing,
   secureStorage,
   sharing,
 };

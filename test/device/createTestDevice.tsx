@@ -39,6 +39,7 @@ function createDefaultServices(): DeviceServices {
       request: jest.fn(async () => 'granted' as const),
       openSettings: jest.fn(async () => {}),
     },
+    printing: { createPdf: jest.fn(async ({ fileName }) => `file:///${fileName}`) },
     secureStorage: {
       getItem: async (key) => secrets.get(key) ?? null,
       setItem: async (key, value) => void secrets.set(key, value),

@@ -1,20 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useGetOwnProfileQuery } from '@/api/generated';
+import { formatCompleteness } from '@/app/profile/formatProfile';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
+import { ProgressBar } from '@/components/ProgressBar';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
+/** The signed-in user. A driver's card shows the profile's completeness and opens the profile. */
 export function AccountCard() {
+  const navigation = useNavigation();
   const user = useCurrentUser();
-  const roleLabel = user.role === 'driver' ? 'Driver' : 'Employer';
+  const isDriver = user.role === 'driver';
+  const completeness = useGetOwnProfileQuery(undefined, { skip: !isDriver }).data?.completeness;
+  const roleAndCity = [isDriver ? 'Driver' : 'Employer', user.city?.name].filter(Boolean);
 
   return (
-    <Card>
+    <Card onPress={isDriver ? () => navigation.navigate('MyProfile') : undefined}>
       <ListRow
         leading={<Avatar id={user.id} name={user.displayName} imageUrl={user.photoUrl} size={52} />}
         title={user.displayName}
-        subtitle={user.city ? `${roleLabel} · ${user.city.name}` : roleLabel}
+        subtitle={completeness ? formatCompleteness(completeness) : roleAndCity.join(' · ')}
         isVerified={user.isVerified}
+        hasChevron={isDriver}
       />
+      {completeness?.nextStep && (
+        <ProgressBar progress={completeness.percent / 100} label="Profile completeness" />
+      )}
     </Card>
   );
 }

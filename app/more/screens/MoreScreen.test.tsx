@@ -34,3 +34,11 @@ it.each([false, true])('signs out after confirmation when isOffline is %s', asyn
     ]),
   );
 });
+
+it("opens a driver's profile from the completeness meter", async () => {
+  const { navigation } = renderScreen(MoreScreen);
+
+  fireEvent.press(await screen.findByText('Profile 80% done · add your languages'));
+
+  expect(navigation.getCurrentRoute().name).toBe('MyProfile');
+});

@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"slices"
+	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -29,19 +30,26 @@ func (s *Service) GetHiddenBusinesses(ctx context.Context, driverID uuid.UUID) (
 	return hidden, err
 }
 
-// listCurrentEmployerPages returns the pages whose name starts with the name of a current employer.
+// listCurrentEmployerPages returns the pages whose name equals the name of a current employer,
+// apart from trailing words on either side, such as "Ltd".
 func listCurrentEmployerPages(db *gorm.DB, driverID uuid.UUID) ([]BusinessReference, error) {
 	var employerNames []string
 	err := db.Model(&model.WorkEntry{}).Where("user_id = ? AND end_date IS NULL", driverID).Pluck("employer_name", &employerNames).Error
-	if err != nil || len(employerNames) == 0 {
-		return nil, err
+	if err != nil {
+		return nil, fmt.Errorf("list current employers of driver %s: %w", driverID, err)
 	}
-	query := db.Model(&model.BusinessPage{}).Select("id, name")
-	for _, name := range employerNames {
-		query = query.Or("lower(name) LIKE lower(?)", text.EscapeLike(name)+"%")
+	query := db.Model(&model.BusinessPage{}).Select("id, name").Where("false")
+	for _, employerName := range employerNames {
+		words := text.SplitSearchWords(employerName)
+		for wordCount := 1; wordCount <= len(words); wordCount++ {
+			query = query.Or("sort_name = ?", strings.Join(words[:wordCount], " "))
+		}
+		// "!" follows the space in the column's byte order, so this range is an indexed prefix match.
+		sortName := strings.Join(words, " ")
+		query = query.Or("sort_name BETWEEN ? AND ?", sortName+" ", sortName+"!")
 	}
 	var pages []BusinessReference
-	if err := query.Order("length(name), id").Limit(maxSuggestionCount).Scan(&pages).Error; err != nil {
+	if err := query.Order("length(sort_name), id").Limit(maxSuggestionCount).Scan(&pages).Error; err != nil {
 		return nil, fmt.Errorf("find employer pages of driver %s: %w", driverID, err)
 	}
 	return pages, nil

@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+
+import type { BusinessReference } from '@/api/generated';
+import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
+import { FieldError } from '@/components/FieldError';
+import type { FieldProps } from '@/components/FieldFrame/types';
+import { FieldGroup } from '@/components/FieldGroup';
+import { IconAction } from '@/components/IconAction';
+import { ListRow } from '@/components/ListRow';
+
+import { BusinessPickerSheet } from './BusinessPickerSheet';
+
+const MAX_PAGE_COUNT = 20;
+
+export const hiddenPageMessages = { invalid: 'One of these is no longer listed. Remove it.' };
+
+type HiddenBusinessesFieldProps<Values extends FieldValues> = FieldProps<
+  Values,
+  BusinessReference[]
+> & { suggestions: BusinessReference[] };
+
+/** The businesses that a card is hidden from, with the driver's current employers as suggestions. */
+export function HiddenBusinessesField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  suggestions,
+}: HiddenBusinessesFieldProps<Values>) {
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { field, fieldState } = useController({ control, name });
+  const pages: BusinessReference[] = field.value;
+  const isFull = pages.length >= MAX_PAGE_COUNT;
+  const omitPage = (pageId: string) => pages.filter(({ id }) => id !== pageId);
+  const addPage = ({ id, name }: BusinessReference) =>
+    field.onChange([...omitPage(id), { id, name }]);
+  const openSuggestions = suggestions.filter((page) => !pages.some(({ id }) => id === page.id));
+
+  return (
+    <FieldGroup label={label}>
+      {pages.map((page) => (
+        <ListRow
+          key={page.id}
+          leading={<Avatar id={page.id} name={page.name} shape="square" size={40} />}
+          title={page.name}
+          subtitle="Can't see your card"
+          trailing={
+            <IconAction
+              icon="close"
+              label={`Stop hiding from ${page.name}`}
+              onPress={() => field.onChange(omitPage(page.id))}
+            />
+          }
+        />
+      ))}
+      {openSuggestions.map((page) => (
+        <ListRow
+          key={page.id}
+          leading={<Avatar id={page.id} name={page.name} shape="square" size={40} />}
+          title={page.name}
+          subtitle="Your current employer?"
+          trailing={
+            <Button
+              label="Hide"
+              accessibilityLabel={`Hide from ${page.name}`}
+              variant="outline"
+              size="small"
+              isDisabled={isFull}
+              onPress={() => addPage(page)}
+            />
+          }
+        />
+      ))}
+      <View>
+        <Button
+          label={isFull ? `You can hide from up to ${MAX_PAGE_COUNT}` : 'Add a business'}
+          icon="plus"
+          variant="outline"
+          isDisabled={isFull}
+          onPress={() => setIsPickerOpen(true)}
+        />
+        <FieldError
+          message={fieldState.error?.message}
+          hint="Hiding can't stop someone who uses another account."
+        />
+      </View>
+      <BusinessPickerSheet
+        isOpen={isPickerOpen}
+        onSelect={addPage}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </FieldGroup>
+  );
+}

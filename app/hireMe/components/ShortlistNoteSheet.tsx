@@ -1,0 +1,56 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { useUpdateShortlistNoteMutation, type ShortlistedDriver } from '@/api/generated';
+import { textLimits } from '@/api/generatedLimits';
+import { Button } from '@/components/Button';
+import { Sheet } from '@/components/Sheet';
+import { SubmitButton } from '@/components/SubmitButton';
+import { TextField } from '@/components/TextField';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { createTextSchema } from '@/utils/validation';
+
+const noteLimit = textLimits.ShortlistNoteRequest.note;
+const noteSchema = z.object({ note: createTextSchema(noteLimit) });
+
+type ShortlistNoteSheetProps = { entry: ShortlistedDriver; onClose: () => void };
+
+/** Edits the employer's private note. Mount it to open it. */
+export function ShortlistNoteSheet({ entry: { driver, note }, onClose }: ShortlistNoteSheetProps) {
+  const [updateNote] = useUpdateShortlistNoteMutation();
+  const [isDiscardOffered, setIsDiscardOffered] = useState(false);
+  const form = useForm({ resolver: zodResolver(noteSchema), defaultValues: { note } });
+  const { isDirty } = form.formState;
+
+  const submission = useFormSubmit(form, {
+    onSubmit: (shortlistNoteRequest) =>
+      updateNote({ driverId: driver.id, shortlistNoteRequest }).unwrap(),
+    onSuccess: onClose,
+    successMessage: 'Note saved',
+  });
+
+  return (
+    <Sheet
+      isOpen
+      title={`Note on ${driver.displayName}`}
+      message="Only you can see it."
+      canSwipeToClose={!isDirty}
+      onClose={isDirty ? () => setIsDiscardOffered(true) : onClose}
+    >
+      <TextField
+        control={form.control}
+        name="note"
+        label="Note"
+        maxGraphemes={noteLimit.max}
+        autoComplete="off"
+        multiline
+      />
+      <SubmitButton label="Save note" submission={submission} />
+      {isDiscardOffered && (
+        <Button label="Discard changes" variant="text" color="danger" onPress={onClose} />
+      )}
+    </Sheet>
+  );
+}

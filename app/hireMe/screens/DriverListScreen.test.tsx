@@ -1,0 +1,83 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { catalogueHandlers, saoPaulo } from '@/test/builders/catalogue';
+import { buildListing } from '@/test/builders/profile';
+import { buildEmployer } from '@/test/builders/user';
+import { renderScreen } from '@/test/renderScreen';
+import { enterText, pressControl } from '@/test/userActions';
+
+import { DriverListScreen } from './DriverListScreen';
+
+const listing = buildListing();
+const unavailableEntry = { driver: listing.driver, note: '', canViewProfile: false };
+
+function renderDrivers(handlers = {}, user = buildEmployer()) {
+  const context = renderScreen(DriverListScreen, {
+    user,
+    handlers: {
+      ...catalogueHandlers,
+      'GET /hire-me-cards': { items: [listing], totalCount: 1 },
+      'GET /shortlist': { items: [unavailableEntry], totalCount: 1 },
+      ...handlers,
+    },
+  });
+  const getLastQuery = () => context.api.getRequests('GET /hire-me-cards').at(-1).query;
+  return { ...context, getLastQuery };
+}
+
+it("shows the distance in the employer's unit", async () => {
+  renderDrivers();
+
+  expect(await screen.findByText('11 yrs · Leeds, 9 mi')).toBeOnTheScreen();
+});
+
+it('filters by licence class around the home city', async () => {
+  const { getLastQuery } = renderDrivers();
+
+  await pressControl('Licence');
+  await pressControl(/Class C\+E/, 'radio');
+
+  await waitFor(() =>
+    expect(getLastQuery()).toEqual({ cityId: '2644688', radiusKm: '40', licenceClass: 'GB:CE' }),
+  );
+});
+
+it('takes a typed class outside the catalogue', async () => {
+  const { getLastQuery } = renderDrivers({}, buildEmployer({ city: saoPaulo, country: 'BR' }));
+
+  await pressControl('Licence');
+  await enterText('Name or code', 'e');
+  await pressControl('Show results');
+
+  await waitFor(() => expect(getLastQuery().licenceClass).toBe('BR:e'));
+});
+
+it('clears the filters from the empty state', async () => {
+  renderDrivers({
+    'GET /hire-me-cards': ({ query }) => ({ items: query.cityId ? [] : [listing] }),
+  });
+
+  await pressControl('Clear filters');
+
+  expect(await screen.findByText('Night trunking wanted')).toBeOnTheScreen();
+});
+
+it('marks a shortlisted driver without a card', async () => {
+  renderDrivers();
+
+  await pressControl('Shortlist (1)', 'tab');
+
+  expect(await screen.findByText('No longer looking')).toBeOnTheScreen();
+});
+
+it('saves a private note', async () => {
+  const { api } = renderDrivers({ 'PUT /shortlist/:id/note': null });
+  await pressControl('Shortlist (1)', 'tab');
+  await pressControl('Add note on Amara Okafor');
+  await enterText('Note', ' Call after 2 pm ');
+
+  await pressControl('Save note');
+
+  await waitFor(() => expect(screen.queryByText('Only you can see it.')).toBeNull());
+  expect(api.getRequests('PUT /shortlist/:id/note')[0].body).toEqual({ note: 'Call after 2 pm' });
+});

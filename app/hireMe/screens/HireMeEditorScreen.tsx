@@ -1,0 +1,152 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+
+import {
+  useCreateHireMeCardMutation,
+  useGetHiddenBusinessesQuery,
+  useGetOwnProfileQuery,
+  type BusinessReference,
+  type City,
+  type HiddenBusinesses,
+  type JobType,
+  type OwnHireMeCard,
+  type OwnProfile,
+} from '@/api/generated';
+import { textLimits } from '@/api/generatedLimits';
+import { CityField } from '@/app/city/CityField';
+import type { ScreenProps } from '@/app/navigation/types';
+import { EditorLoader } from '@/app/profile/components/EditorLoader';
+import { ChipField } from '@/components/ChipField';
+import { DateField } from '@/components/DateField';
+import { FieldGroup } from '@/components/FieldGroup';
+import { FormScreen } from '@/components/FormScreen';
+import { Notice } from '@/components/Notice';
+import { TextField } from '@/components/TextField';
+import { jobTypeOptions } from '@/constants/labels';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { getToday, type CalendarDate } from '@/utils/dates';
+import { createId } from '@/utils/ids';
+import { createTextSchema } from '@/utils/validation';
+
+import { cardMessages } from '../cardMessages';
+import { DriverCard } from '../components/DriverCard';
+import { HiddenBusinessesField, hiddenPageMessages } from '../components/HiddenBusinessesField';
+
+const TITLE = 'New hire-me card';
+
+const headlineLimit = textLimits.CreateHireMeCardRequest.headline;
+
+const cardSchema = z.object({
+  headline: createTextSchema(headlineLimit, "Say what work you're looking for."),
+  city: z.custom<City>(),
+  jobType: z.custom<JobType>(),
+  availableFrom: z.custom<CalendarDate>(),
+  hiddenPages: z.array(z.custom<BusinessReference>()),
+});
+
+export function HireMeEditorScreen({ route }: ScreenProps<'HireMeEditor'>) {
+  const profileQuery = useGetOwnProfileQuery();
+  const hiddenQuery = useGetHiddenBusinessesQuery();
+
+  return (
+    <EditorLoader title={TITLE} query={profileQuery}>
+      {(profile) => (
+        <EditorLoader title={TITLE} query={hiddenQuery}>
+          {(hidden) => (
+            <CardForm profile={profile} hidden={hidden} sourceCard={route.params?.sourceCard} />
+          )}
+        </EditorLoader>
+      )}
+    </EditorLoader>
+  );
+}
+
+type CardFormProps = { profile: OwnProfile; hidden: HiddenBusinesses; sourceCard?: OwnHireMeCard };
+
+function CardForm({ profile, hidden, sourceCard }: CardFormProps) {
+  const navigation = useNavigation();
+  const [createCard] = useCreateHireMeCardMutation();
+  // A retry of the same values keeps its id. Edited values are a new card.
+  const [idsByValues] = useState(() => new Map<string, string>());
+  const today = getToday();
+  const form = useForm({
+    resolver: zodResolver(cardSchema),
+    defaultValues: {
+      headline: sourceCard?.headline ?? '',
+      city: sourceCard?.city ?? profile.city,
+      jobType: sourceCard?.jobType ?? 'full_time',
+      availableFrom:
+        sourceCard && sourceCard.availableFrom > today ? sourceCard.availableFrom : today,
+      hiddenPages: hidden.items,
+    },
+  });
+  const { control } = form;
+  const [headline, city, jobType, availableFrom] = useWatch({
+    control,
+    name: ['headline', 'city', 'jobType', 'availableFrom'],
+  });
+
+  const submission = useFormSubmit(form, {
+    onSubmit: (values) => {
+      const key = JSON.stringify(values);
+      idsByValues.set(key, idsByValues.get(key) ?? createId());
+      const createHireMeCardRequest = {
+        id: idsByValues.get(key),
+        headline: values.headline,
+        cityId: values.city.id,
+        jobType: values.jobType,
+        availableFrom: values.availableFrom,
+        hiddenPageIds: values.hiddenPages.map(({ id }) => id),
+      };
+      return createCard({ createHireMeCardRequest }).unwrap();
+    },
+    onSuccess: () => navigation.goBack(),
+    successMessage: 'Your card is live for 30 days',
+    messagesByCode: { ...cardMessages, ...hiddenPageMessages },
+    fieldNames: { cityId: 'city', hiddenPageIds: 'hiddenPages' },
+  });
+
+  const previewHeadline = headline.trim() || 'Your headline goes here';
+  const preview = {
+    card: { id: '', headline: previewHeadline, city, jobType, availableFrom },
+    yearsExperience: profile.yearsExperience,
+    classLabels: profile.licenceClasses.map(({ label }) => label),
+    credentialLabels: profile.credentials.map(({ label }) => label),
+    distanceKm: 0,
+  };
+
+  return (
+    <FormScreen title={TITLE} control={control} submission={submission} submitLabel="Post card">
+      <FieldGroup label="What employers see">
+        <DriverCard driver={profile.driver} listing={preview} />
+      </FieldGroup>
+      <TextField
+        control={control}
+        name="headline"
+        label="Headline"
+        placeholder="The work you want, and why you"
+        maxGraphemes={headlineLimit.max}
+        autoComplete="off"
+        returnKeyType="done"
+      />
+      <CityField control={control} name="city" label="Preferred city" />
+      <ChipField control={control} name="jobType" label="Job type" options={jobTypeOptions} />
+      <DateField
+        control={control}
+        name="availableFrom"
+        label="Available from"
+        minimumDate={today}
+      />
+      <HiddenBusinessesField
+        control={control}
+        name="hiddenPages"
+        label="Hide from"
+        suggestions={hidden.suggestions}
+      />
+      {profile.card && <Notice tone="info" message="Posting this withdraws your current card." />}
+    </FormScreen>
+  );
+}

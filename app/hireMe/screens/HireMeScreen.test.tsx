@@ -1,0 +1,91 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildOwnCard, buildOwnProfile } from '@/test/builders/profile';
+import { buildProblem } from '@/test/mockApi';
+import { renderScreen } from '@/test/renderScreen';
+import { enterText, pressControl } from '@/test/userActions';
+
+import { HireMeEditorScreen } from './HireMeEditorScreen';
+import { HireMeScreen } from './HireMeScreen';
+
+const employerPage = { id: 'page-1', name: 'Calder Chilled' };
+
+function renderWithCards(component, handlers = {}) {
+  return renderScreen(component, {
+    handlers: {
+      'GET /me/profile': buildOwnProfile(),
+      'GET /me/hire-me-cards': { items: [buildOwnCard()] },
+      'GET /me/hidden-businesses': { items: [], suggestions: [employerPage] },
+      'POST /me/hire-me-cards': buildOwnCard(),
+      ...handlers,
+    },
+  });
+}
+
+it('moves a withdrawn card to the history', async () => {
+  const { api } = renderWithCards(HireMeScreen, { 'POST /me/hire-me-cards/:id/withdraw': null });
+  await pressControl('Withdraw');
+  api.setHandlers({ 'GET /me/hire-me-cards': { items: [buildOwnCard({ status: 'withdrawn' })] } });
+
+  await pressControl('Withdraw card');
+
+  expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
+});
+
+it('renews an expired card', async () => {
+  const { api } = renderWithCards(HireMeScreen, {
+    'GET /me/hire-me-cards': { items: [buildOwnCard({ status: 'expired' })] },
+    'POST /me/hire-me-cards/card-1/renew': buildOwnCard(),
+  });
+  await screen.findByText('Expired');
+  api.setHandlers({ 'GET /me/hire-me-cards': { items: [buildOwnCard()] } });
+
+  await pressControl('Renew');
+
+  expect(await screen.findByText('HIRE ME')).toBeOnTheScreen();
+});
+
+it('disables posting while the licence is rejected', async () => {
+  renderWithCards(HireMeScreen, {
+    'GET /me/profile': buildOwnProfile({ licenceStatus: 'rejected' }),
+    'GET /me/hire-me-cards': { items: [] },
+  });
+
+  await screen.findByRole('button', { name: 'See why' });
+
+  expect(screen.getByRole('button', { name: 'Create a card' })).toBeDisabled();
+});
+
+it('previews the headline while it is typed', async () => {
+  renderWithCards(HireMeEditorScreen);
+
+  await enterText('Headline', 'Tanker shifts wanted');
+
+  expect(screen.getByText('Tanker shifts wanted')).toBeOnTheScreen();
+});
+
+it('posts the card together with the suggested hidden employer', async () => {
+  const { api, navigation } = renderWithCards(HireMeEditorScreen);
+  await enterText('Headline', 'Tanker shifts wanted');
+  await pressControl('Hide from Calder Chilled');
+
+  await pressControl('Post card');
+
+  await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Home'));
+  expect(api.getRequests('POST /me/hire-me-cards')[0].body.hiddenPageIds).toEqual(['page-1']);
+});
+
+it('keeps the id of a retried card until its values change', async () => {
+  const { api } = renderWithCards(HireMeEditorScreen, {
+    'POST /me/hire-me-cards': buildProblem(503, 'unavailable'),
+  });
+
+  for (const headline of ['Nights', 'Nights', 'Days']) {
+    await enterText('Headline', headline);
+    await pressControl('Post card');
+    await screen.findByText(/unavailable right now/);
+  }
+
+  const ids = api.getRequests('POST /me/hire-me-cards').map(({ body }) => body.id);
+  expect(ids.map((id) => id === ids[0])).toEqual([true, true, false]);
+});

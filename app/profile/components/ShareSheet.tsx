@@ -1,0 +1,162 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import {
+  api,
+  useDisablePublicLinkMutation,
+  useEnablePublicLinkMutation,
+  type OwnProfile,
+} from '@/api/generated';
+import { getErrorMessage } from '@/api/problem';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { IconAction } from '@/components/IconAction';
+import { LoadFailure } from '@/components/LoadFailure';
+import { Sheet } from '@/components/Sheet';
+import { Skeleton } from '@/components/Skeleton';
+import { qrCodeColors, type ThemeColors } from '@/constants/colors';
+import { radii, sizes, spacing } from '@/constants/spacing';
+import { useDevice } from '@/device/DeviceContext';
+import { useThemedStyles } from '@/hooks/useThemedStyles';
+import { useAppDispatch } from '@/store/hooks';
+import { notifySuccess } from '@/utils/toast';
+
+const QR_CODE_SIZE = 180;
+const QR_CODE_MARGIN = 20;
+
+type ShareSheetProps = { profile: OwnProfile; onClose: () => void };
+
+/** Updates the cached profile before its refetch, so that a link that is off never shows. */
+function setPublicUrl(publicUrl: string | undefined) {
+  return api.util.updateQueryData('getOwnProfile', undefined, (profile) => {
+    profile.publicUrl = publicUrl;
+  });
+}
+
+/** Shows the public link, and turns it on if it is off. Mount it to open it. */
+export function ShareSheet({ profile, onClose }: ShareSheetProps) {
+  const dispatch = useAppDispatch();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [isInitiallyOff] = useState(!profile.publicUrl);
+  const [enableLink, enabling] = useEnablePublicLinkMutation();
+  const [disableLink, disabling] = useDisablePublicLinkMutation();
+  const url = profile.publicUrl ?? enabling.data?.url;
+
+  useEffect(() => {
+    if (isInitiallyOff) void enableLink();
+  }, [enableLink, isInitiallyOff]);
+
+  async function turnLinkOff() {
+    if ((await disableLink()).error) return;
+    onClose();
+    dispatch(setPublicUrl(undefined));
+    notifySuccess('Your link is off');
+  }
+
+  function renderContent() {
+    if (url) {
+      const name = profile.driver.displayName;
+      return <LinkDetails url={url} name={name} onTurnOff={() => setIsConfirming(true)} />;
+    }
+    if (enabling.error) return <LoadFailure error={enabling.error} onRetry={() => enableLink()} />;
+    return <LinkSkeleton />;
+  }
+
+  return (
+    <>
+      <Sheet
+        isOpen={!isConfirming}
+        title="Share your profile"
+        message="Anyone with the link can see it. Your licence number and contact details stay private."
+        onClose={onClose}
+      >
+        {renderContent()}
+      </Sheet>
+      <ConfirmSheet
+        isOpen={isConfirming}
+        title="Turn this link off?"
+        message="The link and its QR code stop working for everyone. If you share again, you get a new link."
+        confirmLabel="Turn off"
+        isDestructive
+        requiresConnection
+        isLoading={disabling.isLoading}
+        errorMessage={disabling.error && getErrorMessage(disabling.error)}
+        onConfirm={turnLinkOff}
+        onClose={onClose}
+      />
+    </>
+  );
+}
+
+type LinkDetailsProps = { url: string; name: string; onTurnOff: () => void };
+
+function LinkDetails({ url, name, onTurnOff }: LinkDetailsProps) {
+  const styles = useThemedStyles(createStyles);
+  const { clipboard, sharing } = useDevice();
+
+  async function copyLink() {
+    await clipboard.copyText(url);
+    notifySuccess('Link copied');
+  }
+
+  return (
+    <>
+      <View accessible role="img" aria-label="QR code of your link" style={styles.qrCode}>
+        <QRCode
+          value={url}
+          size={QR_CODE_SIZE}
+          color={qrCodeColors.foreground}
+          backgroundColor={qrCodeColors.background}
+        />
+      </View>
+      <View style={styles.link}>
+        <AppText variant="secondary" selectable style={styles.linkText}>
+          {url.replace(/^https?:\/\//, '')}
+        </AppText>
+        <IconAction icon="content-copy" label="Copy link" color="primary" onPress={copyLink} />
+      </View>
+      <Button
+        label="Share link"
+        icon="share-variant-outline"
+        onPress={() => sharing.shareLink({ url, message: `${name}'s driver profile on Highbeam` })}
+      />
+      <Button label="Turn this link off" variant="text" color="textSecondary" onPress={onTurnOff} />
+    </>
+  );
+}
+
+function LinkSkeleton() {
+  const styles = useThemedStyles(createStyles);
+  const size = QR_CODE_SIZE + 2 * QR_CODE_MARGIN;
+
+  return (
+    <View role="progressbar" aria-label="Creating your link" style={styles.skeleton}>
+      <Skeleton width={size} height={size} radius={radii.card} />
+      <Skeleton width="100%" height={sizes.touchTarget} radius={radii.card} />
+      <Skeleton width="100%" height={sizes.button} radius={radii.button} />
+    </View>
+  );
+}
+
+const createStyles = (colors: ThemeColors) =>
+  StyleSheet.create({
+    qrCode: {
+      alignSelf: 'center',
+      padding: QR_CODE_MARGIN,
+      borderWidth: 1,
+      borderRadius: radii.card,
+      borderColor: colors.border,
+      backgroundColor: qrCodeColors.background,
+    },
+    link: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingLeft: spacing.md,
+      borderRadius: radii.card,
+      backgroundColor: colors.surfaceMuted,
+    },
+    linkText: { flex: 1, paddingVertical: spacing.sm },
+    skeleton: { alignItems: 'center', gap: spacing.md },
+  });

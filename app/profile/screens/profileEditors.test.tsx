@@ -1,0 +1,97 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { catalogueHandlers } from '@/test/builders/catalogue';
+import { buildOwnLicence, buildOwnProfile } from '@/test/builders/profile';
+import { renderScreen } from '@/test/renderScreen';
+import { enterText, pressControl } from '@/test/userActions';
+
+import { LicenceEditorScreen } from './LicenceEditorScreen';
+import { LicenceScreen } from './LicenceScreen';
+import { ProfileEditorScreen } from './ProfileEditorScreen';
+import { WorkEntryEditorScreen } from './WorkEntryEditorScreen';
+
+const rejectedLicence = buildOwnLicence({
+  status: 'rejected',
+  rejectionReason: 'The photo is blurred.',
+});
+
+function renderEditor(component, params?) {
+  const handlers = {
+    ...catalogueHandlers,
+    'GET /me/profile': buildOwnProfile(),
+    'GET /me/licence': rejectedLicence,
+    'PUT /me/profile': null,
+    'PUT /me/licence': null,
+    'PUT /me/work-entries/:id': null,
+    'DELETE /me/work-entries/:id': null,
+  };
+  return renderScreen(component, { params, handlers });
+}
+
+async function waitForHome(navigation) {
+  await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Home'));
+}
+
+it('saves typed and suggested languages', async () => {
+  const { api, navigation } = renderEditor(ProfileEditorScreen);
+  await enterText('Languages', 'Igbo');
+  await pressControl('English');
+
+  await pressControl('Save profile');
+
+  await waitForHome(navigation);
+  expect(api.getRequests('PUT /me/profile')[0].body).toMatchObject({
+    languages: ['Igbo', 'English'],
+    yearsExperience: 11,
+  });
+});
+
+it('refuses an end before the start', async () => {
+  renderEditor(WorkEntryEditorScreen, { entryId: 'entry-1' });
+  await pressControl(/^Ended/);
+  await pressControl('2020', 'radio');
+  await pressControl('June', 'radio');
+
+  await pressControl('Save job');
+
+  expect(await screen.findByText("The end can't be before the start.")).toBeOnTheScreen();
+});
+
+it('sends no end for a current job', async () => {
+  const { api, navigation } = renderEditor(WorkEntryEditorScreen, { entryId: 'entry-1' });
+  await pressControl('I work here now', 'checkbox');
+
+  await pressControl('Save job');
+
+  await waitForHome(navigation);
+  expect(api.getRequests('PUT /me/work-entries/entry-1')[0].body).not.toHaveProperty('to');
+});
+
+it('deletes an edited job after one confirmation', async () => {
+  const { api, navigation } = renderEditor(WorkEntryEditorScreen, { entryId: 'entry-1' });
+  await enterText('Job title', 'Shunter');
+  await pressControl('Delete this job');
+
+  await pressControl('Delete');
+
+  await waitForHome(navigation);
+  expect(api.getRequests('DELETE /me/work-entries/entry-1')).toHaveLength(1);
+});
+
+it('shows why the licence was rejected', async () => {
+  renderEditor(LicenceScreen);
+
+  expect(await screen.findByText('The photo is blurred.')).toBeOnTheScreen();
+});
+
+it('resubmits a rejected licence', async () => {
+  const { api, navigation } = renderEditor(LicenceEditorScreen);
+  await enterText('Licence number', 'OKAFO000000AM9XZ');
+
+  await pressControl('Resubmit licence');
+
+  await waitForHome(navigation);
+  expect(api.getRequests('PUT /me/licence')[0].body).toEqual({
+    licence: { classes: ['GB:CE'], number: 'OKAFO000000AM9XZ', expiry: '2100-06-30' },
+  });
+});
