@@ -276,6 +276,34 @@ components:
         - city
         - isVerified
       type: object
+    ChatMessage:
+      additionalProperties: false
+      properties:
+        body:
+          type: string
+        createdAt:
+          format: date-time
+          type: string
+        id:
+          type: string
+        image:
+          $ref: "#/components/schemas/MessageImage"
+        recipientId:
+          type: string
+        senderId:
+          type: string
+        sequence:
+          description: Counts from 1 in the conversation, without gaps
+          format: int64
+          type: integer
+      required:
+        - id
+        - sequence
+        - senderId
+        - recipientId
+        - body
+        - createdAt
+      type: object
     City:
       additionalProperties: false
       properties:
@@ -364,6 +392,38 @@ components:
       required:
         - user
         - state
+      type: object
+    ConversationContext:
+      additionalProperties: false
+      properties:
+        application:
+          $ref: "#/components/schemas/RelatedApplication"
+      type: object
+    ConversationSummary:
+      additionalProperties: false
+      properties:
+        businessName:
+          type: string
+        hasImage:
+          type: boolean
+        isOwnMessage:
+          type: boolean
+        lastMessageAt:
+          format: date-time
+          type: string
+        peer:
+          $ref: "#/components/schemas/UserSummary"
+        preview:
+          description: The start of the last message
+          type: string
+        unreadCount:
+          format: int64
+          type: integer
+      required:
+        - peer
+        - preview
+        - lastMessageAt
+        - unreadCount
       type: object
     Country:
       additionalProperties: false
@@ -1178,6 +1238,19 @@ components:
           $ref: "#/components/schemas/LocalNotice"
           description: Present for a new notification whose category is switched on
       type: object
+    InboxCounts:
+      additionalProperties: false
+      properties:
+        requestCount:
+          format: int64
+          type: integer
+        unreadCount:
+          format: int64
+          type: integer
+      required:
+        - unreadCount
+        - requestCount
+      type: object
     InboxNotification:
       additionalProperties: false
       properties:
@@ -1672,6 +1745,20 @@ components:
         - linkPath
         - channelId
       type: object
+    MarkConversationReadRequest:
+      additionalProperties: false
+      properties:
+        sequence:
+          format: int64
+          minimum: 1
+          type: integer
+        userId:
+          description: The other user
+          type: string
+      required:
+        - userId
+        - sequence
+      type: object
     MediaAnswer:
       additionalProperties: false
       properties:
@@ -1758,6 +1845,38 @@ components:
         - userId
         - streamId
         - hasVideo
+      type: object
+    MessageHistory:
+      additionalProperties: false
+      properties:
+        messages:
+          description: Oldest first
+          items:
+            $ref: "#/components/schemas/ChatMessage"
+          type: array
+        peerReadSequence:
+          description: The other user has seen the messages up to this one
+          format: int64
+          type: integer
+      required:
+        - messages
+        - peerReadSequence
+      type: object
+    MessageImage:
+      additionalProperties: false
+      properties:
+        height:
+          format: int64
+          type: integer
+        url:
+          type: string
+        width:
+          format: int64
+          type: integer
+      required:
+        - url
+        - width
+        - height
       type: object
     NewsPostInput:
       additionalProperties: false
@@ -2124,6 +2243,19 @@ components:
       required:
         - items
       type: object
+    PageConversationSummary:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/ConversationSummary"
+          type: array
+        nextCursor:
+          description: Absent on the last page
+          type: string
+      required:
+        - items
+      type: object
     PageFeedItem:
       additionalProperties: false
       properties:
@@ -2405,6 +2537,18 @@ components:
       required:
         - disabledCategories
       type: object
+    ReadReceipt:
+      additionalProperties: false
+      properties:
+        readerId:
+          type: string
+        sequence:
+          format: int64
+          type: integer
+      required:
+        - readerId
+        - sequence
+      type: object
     RealtimeProtocol:
       additionalProperties: false
       properties:
@@ -2415,16 +2559,58 @@ components:
               $ref: "#/components/schemas/ConnectionChange"
             inbox:changed:
               $ref: "#/components/schemas/InboxChange"
+            message:new:
+              $ref: "#/components/schemas/ChatMessage"
+            message:seen:
+              $ref: "#/components/schemas/ReadReceipt"
+            message:typing:
+              $ref: "#/components/schemas/TypingSignal"
             ready:
               $ref: "#/components/schemas/Empty"
           required:
             - connection:changed
             - inbox:changed
+            - message:new
+            - message:seen
+            - message:typing
             - ready
           type: object
         requests:
           additionalProperties: false
           properties:
+            message:read:
+              additionalProperties: false
+              properties:
+                ack:
+                  $ref: "#/components/schemas/Empty"
+                payload:
+                  $ref: "#/components/schemas/MarkConversationReadRequest"
+              required:
+                - ack
+                - payload
+              type: object
+            message:send:
+              additionalProperties: false
+              properties:
+                ack:
+                  $ref: "#/components/schemas/ChatMessage"
+                payload:
+                  $ref: "#/components/schemas/SendMessageRequest"
+              required:
+                - ack
+                - payload
+              type: object
+            message:typing:
+              additionalProperties: false
+              properties:
+                ack:
+                  $ref: "#/components/schemas/Empty"
+                payload:
+                  $ref: "#/components/schemas/TypingSignal"
+              required:
+                - ack
+                - payload
+              type: object
             ping:
               additionalProperties: false
               properties:
@@ -2437,6 +2623,9 @@ components:
                 - payload
               type: object
           required:
+            - message:read
+            - message:send
+            - message:typing
             - ping
           type: object
       required:
@@ -2458,6 +2647,30 @@ components:
       required:
         - platform
         - token
+      type: object
+    RelatedApplication:
+      additionalProperties: false
+      properties:
+        business:
+          $ref: "#/components/schemas/BusinessSummary"
+        createdAt:
+          format: date-time
+          type: string
+        id:
+          type: string
+        jobId:
+          type: string
+        jobTitle:
+          type: string
+        status:
+          $ref: "#/components/schemas/ApplicationStatus"
+      required:
+        - id
+        - jobId
+        - jobTitle
+        - business
+        - status
+        - createdAt
       type: object
     ReportReason:
       enum:
@@ -2564,6 +2777,24 @@ components:
         - employer
         - admin
       type: string
+    SendMessageRequest:
+      additionalProperties: false
+      properties:
+        body:
+          type: string
+          x-max-graphemes: 2000
+          x-min-graphemes: 0
+        id:
+          description: Client-generated; a retry with the same id returns the stored message
+          type: string
+        imageId:
+          type: string
+        recipientId:
+          type: string
+      required:
+        - id
+        - recipientId
+      type: object
     Shift:
       enum:
         - days
@@ -2741,6 +2972,15 @@ components:
       required:
         - status
         - createdAt
+      type: object
+    TypingSignal:
+      additionalProperties: false
+      properties:
+        userId:
+          description: The other user
+          type: string
+      required:
+        - userId
       type: object
     UnreadNotificationCount:
       additionalProperties: false
@@ -3824,6 +4064,118 @@ paths:
       x-rate-limit:
         count: 100
         seconds: 86400
+  /conversations:
+    get:
+      operationId: listConversations
+      parameters:
+        - description: nextCursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: nextCursor of the previous page
+            maxLength: 1024
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 20
+            format: int64
+            maximum: 100
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageConversationSummary"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List conversations
+      tags:
+        - Conversation
+      x-audience: members
+  /conversations/{userId}/context:
+    get:
+      operationId: getConversationContext
+      parameters:
+        - in: path
+          name: userId
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ConversationContext"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get the application that a conversation is about
+      tags:
+        - Application
+      x-audience: members
+  /conversations/{userId}/messages:
+    get:
+      operationId: listMessages
+      parameters:
+        - in: path
+          name: userId
+          required: true
+          schema:
+            type: string
+        - description: Return the messages before this sequence number; absent for the latest
+          explode: false
+          in: query
+          name: before
+          schema:
+            description: Return the messages before this sequence number; absent for the latest
+            format: int64
+            minimum: 0
+            type: integer
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 30
+            format: int64
+            maximum: 100
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MessageHistory"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List the messages exchanged with a user
+      x-audience: members
   /countries:
     get:
       operationId: listCountries
@@ -5469,6 +5821,29 @@ paths:
       x-rate-limit:
         count: 120
         seconds: 60
+  /me/inbox:
+    get:
+      operationId: getInboxCounts
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/InboxCounts"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Count unread messages and connection requests
+      tags:
+        - Conversation
+        - Connection
+      x-audience: members
   /me/invitations/{driverId}:
     get:
       operationId: getInvitationState

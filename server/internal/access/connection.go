@@ -31,3 +31,11 @@ func IsListedChatPeer(viewerID uuid.UUID, userIDColumn string) clause.Expr {
 func CanOpenChat(viewerID uuid.UUID, userIDColumn string) clause.Expr {
 	return gorm.Expr("(? OR ?)", IsListedChatPeer(viewerID, userIDColumn), IsBlockedByViewer(viewerID, userIDColumn))
 }
+
+// CanMessage is true if senderID and the user in userIDColumn are connected, active and unblocked.
+// It checks the sender too, because a socket can outlive a suspension on a node that missed the revocation.
+func CanMessage(senderID uuid.UUID, userIDColumn string) clause.Expr {
+	isActiveSender := IsActiveUser("?")
+	isActiveSender.Vars = []any{senderID}
+	return gorm.Expr("(? AND ? AND ?)", IsConnectedUser(senderID, userIDColumn), IsVisibleUser(senderID, userIDColumn), isActiveSender)
+}

@@ -16,12 +16,15 @@ import (
 	"highbeam/server/internal/summary"
 )
 
+// BusinessNameSQL is the name of the first business page of the users row, or NULL.
+const BusinessNameSQL = `(SELECT name FROM business_pages WHERE owner_id = users.id ORDER BY created_at, id LIMIT 1)`
+
 // contactColumns reads a contactRow from the tables users and connections.
 const contactColumns = `users.*, connections.id AS connection_id, connections.status, connections.updated_at AS changed_at,
 	connections.addressee_id = users.id AS is_outgoing,
 	CASE users.role
 		WHEN 'driver' THEN (SELECT headline FROM driver_profiles WHERE user_id = users.id)
-		ELSE (SELECT name FROM business_pages WHERE owner_id = users.id ORDER BY created_at, id LIMIT 1)
+		ELSE ` + BusinessNameSQL + `
 	END AS description`
 
 // joinViewerConnection takes the viewer's id twice.

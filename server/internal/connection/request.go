@@ -37,8 +37,11 @@ func (s *Service) CreateRequest(tx *gorm.DB, requesterID, addresseeID uuid.UUID)
 // RequestConnection sends peerID a request, or accepts the request that peerID has sent.
 func (s *Service) RequestConnection(ctx context.Context, viewerID, peerID uuid.UUID) error {
 	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
-		_, err := s.saveRequest(tx, viewerID, peerID)
-		return err
+		status, err := s.saveRequest(tx, viewerID, peerID)
+		if err != nil {
+			return err
+		}
+		return s.notifyPeer(tx, viewerID, peerID, status)
 	})
 }
 
@@ -113,7 +116,10 @@ func (s *Service) AnswerRequest(ctx context.Context, viewerID, requesterID uuid.
 		if connection.Status != model.ConnectionPending || connection.AddresseeID != viewerID {
 			return errNoRequest
 		}
-		return s.saveAnswer(tx, connection, answer)
+		if err := s.saveAnswer(tx, connection, answer); err != nil {
+			return err
+		}
+		return s.notifyPeer(tx, viewerID, requesterID, answer)
 	})
 }
 

@@ -11,6 +11,7 @@ import (
 	"highbeam/server/internal/clock"
 	"highbeam/server/internal/database"
 	"highbeam/server/internal/model"
+	"highbeam/server/internal/notification"
 	"highbeam/server/internal/realtime"
 )
 
@@ -21,16 +22,18 @@ type BlockHandler func(ctx context.Context, blockerID, blockedID uuid.UUID)
 type Service struct {
 	db            *gorm.DB
 	clock         clock.Clock
+	notifications *notification.Service
 	changedEvent  realtime.Event[ConnectionChange]
 	blockHandlers []BlockHandler
 }
 
 // NewService returns a Service, and declares its event on hub.
-func NewService(db *gorm.DB, timeSource clock.Clock, hub *realtime.Hub) *Service {
+func NewService(db *gorm.DB, timeSource clock.Clock, hub *realtime.Hub, notifications *notification.Service) *Service {
 	return &Service{
-		db:           db,
-		clock:        timeSource,
-		changedEvent: realtime.NewEvent[ConnectionChange](hub, "connection:changed"),
+		db:            db,
+		clock:         timeSource,
+		notifications: notifications,
+		changedEvent:  realtime.NewEvent[ConnectionChange](hub, "connection:changed"),
 	}
 }
 
