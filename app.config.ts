@@ -2,6 +2,7 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
+import { withMicrophoneService } from './config/withMicrophoneService';
 import { darkColors, lightColors } from './constants/colors';
 import { version } from './package.json';
 
@@ -42,7 +43,12 @@ const config: ExpoConfig = {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundColor: lightColors.primaryFill,
     },
-    permissions: ['android.permission.POST_NOTIFICATIONS'],
+    permissions: [
+      'android.permission.BLUETOOTH_CONNECT',
+      'android.permission.FOREGROUND_SERVICE',
+      'android.permission.FOREGROUND_SERVICE_MICROPHONE',
+      'android.permission.POST_NOTIFICATIONS',
+    ],
     blockedPermissions: [
       'android.permission.ACCESS_FINE_LOCATION',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -96,4 +102,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withMicrophoneService(config);

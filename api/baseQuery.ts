@@ -11,7 +11,7 @@ import { isProblem, type Problem } from './problem';
 
 export interface RequestOptions extends Pick<
   AxiosRequestConfig,
-  'method' | 'params' | 'timeout' | 'onUploadProgress'
+  'baseURL' | 'method' | 'params' | 'timeout' | 'onUploadProgress'
 > {
   url: string;
   body?: unknown;
@@ -54,7 +54,7 @@ export async function sendRequest<Data>(
   const outcome = await httpClient
     .request<Data>({
       ...options,
-      baseURL: getApiUrl(),
+      baseURL: options.baseURL ?? getApiUrl(),
       data: body,
       headers: { ...headers, ...createAuthorizationHeaders(token) },
       signal,

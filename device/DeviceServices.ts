@@ -1,9 +1,12 @@
+import type { AudioRoutingService } from './audioRouting';
+import type { BackgroundAudioService } from './backgroundAudio';
 import type { ClipboardService } from './clipboard';
 import type { CrashReportService } from './crashReports';
 import type { DatePickerComponent } from './DatePicker';
 import type { FilePartService } from './fileParts';
 import type { ImageCacheService } from './imageCache';
 import type { ImagePickerService } from './imagePicker';
+import type { KeepAwakeService } from './keepAwake';
 import type { LinkService } from './links';
 import type { LocationService } from './location';
 import type { NetworkService } from './network';
@@ -11,15 +14,19 @@ import type { PermissionService } from './permissions';
 import type { PrintingService } from './printing';
 import type { SecureStorageService } from './secureStorage';
 import type { SharingService } from './sharing';
+import type { VideoSurfaceComponent, WebRtcService } from './webRtc';
 
 /** What only a phone can do. Each entry point passes its own implementations to `App`. */
 export interface DeviceServices {
+  audioRouting: AudioRoutingService;
+  backgroundAudio: BackgroundAudioService;
   clipboard: ClipboardService;
   crashReports: CrashReportService;
   DatePicker: DatePickerComponent;
   fileParts: FilePartService;
   imageCache: ImageCacheService;
   imagePicker: ImagePickerService;
+  keepAwake: KeepAwakeService;
   links: LinkService;
   location: LocationService;
   network: NetworkService;
@@ -27,4 +34,6 @@ export interface DeviceServices {
   printing: PrintingService;
   secureStorage: SecureStorageService;
   sharing: SharingService;
+  VideoSurface: VideoSurfaceComponent;
+  webRtc: WebRtcService;
 }

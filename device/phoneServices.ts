@@ -1,10 +1,13 @@
 import type { DeviceServices } from './DeviceServices';
+import { audioRouting } from './audioRouting';
+import { backgroundAudio } from './backgroundAudio';
 import { clipboard } from './clipboard';
 import { crashReports } from './crashReports';
 import { DatePicker } from './DatePicker';
 import { fileParts } from './fileParts';
 import { imageCache } from './imageCache';
 import { imagePicker } from './imagePicker';
+import { keepAwake } from './keepAwake';
 import { links } from './links';
 import { location } from './location';
 import { network } from './network';
@@ -12,14 +15,18 @@ import { permissions } from './permissions';
 import { printing } from './printing';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
+import { VideoSurface, webRtc } from './webRtc';
 
 export const phoneServices: DeviceServices = {
+  audioRouting,
+  backgroundAudio,
   clipboard,
   crashReports,
   DatePicker,
   fileParts,
   imageCache,
   imagePicker,
+  keepAwake,
   links,
   location,
   network,
@@ -27,4 +34,6 @@ export const phoneServices: DeviceServices = {
   printing,
   secureStorage,
   sharing,
+  VideoSurface,
+  webRtc,
 };

@@ -1,5 +1,6 @@
 import type { DeviceServices } from '@/device/DeviceServices';
 
+import { audioRouting, backgroundAudio, keepAwake } from './callServices';
 import { clipboard } from './clipboard';
 import { crashReports } from './crashReports';
 import { DatePicker } from './DatePicker';
@@ -13,14 +14,18 @@ import { permissions } from './permissions';
 import { printing } from './printing';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
+import { VideoSurface, webRtc } from './webRtc';
 
 export const previewServices: DeviceServices = {
+  audioRouting,
+  backgroundAudio,
   clipboard,
   crashReports,
   DatePicker,
   fileParts,
   imageCache,
   imagePicker,
+  keepAwake,
   links,
   location,
   network,
@@ -28,4 +33,6 @@ export const previewServices: DeviceServices = {
   printing,
   secureStorage,
   sharing,
+  VideoSurface,
+  webRtc,
 };

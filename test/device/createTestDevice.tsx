@@ -3,6 +3,8 @@ import { TextInput } from 'react-native';
 import type { DatePickerProps } from '@/device/DatePicker';
 import type { DeviceServices } from '@/device/DeviceServices';
 
+import { createTestWebRtc, VideoSurface } from './webRtc';
+
 export type DeviceOverrides = {
   [Name in keyof DeviceServices]?: Name extends Capitalize<Name>
     ? DeviceServices[Name]
@@ -17,6 +19,8 @@ function DatePicker({ value, onConfirm }: DatePickerProps) {
 function createDefaultServices(): DeviceServices {
   const secrets = new Map<string, string>();
   return {
+    audioRouting: { start: jest.fn(async () => {}), selectRoute: jest.fn(), stop: jest.fn() },
+    backgroundAudio: { start: jest.fn(async () => {}), stop: jest.fn(async () => {}) },
     clipboard: { copyText: jest.fn(async () => {}) },
     crashReports: { captureError: jest.fn() },
     DatePicker,
@@ -25,6 +29,7 @@ function createDefaultServices(): DeviceServices {
     imagePicker: {
       pickImage: jest.fn(async () => ({ uri: 'file:///image.jpg', width: 1600, height: 1200 })),
     },
+    keepAwake: { activate: jest.fn(async () => {}), deactivate: jest.fn(async () => {}) },
     links: { subscribe: jest.fn(() => () => {}), openUrl: jest.fn(async () => {}) },
     location: {
       getCityHint: jest.fn(async () => ({
@@ -46,6 +51,8 @@ function createDefaultServices(): DeviceServices {
       removeItem: async (key) => void secrets.delete(key),
     },
     sharing: { shareLink: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+    VideoSurface,
+    webRtc: createTestWebRtc(),
   };
 }
 
