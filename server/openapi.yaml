@@ -655,6 +655,12 @@ components:
         - currency
         - payPeriod
       type: object
+    CreateMatchRequest:
+      additionalProperties: false
+      properties:
+        id:
+          type: string
+      type: object
     CreateNewsPostRequest:
       additionalProperties: false
       properties:
@@ -936,6 +942,271 @@ components:
         - field
         - code
         - message
+      type: object
+    GameCategory:
+      enum:
+        - racing
+        - arcade
+        - puzzle
+        - quiz
+        - cards
+        - strategy
+      type: string
+    GameClock:
+      additionalProperties: false
+      properties:
+        serverTime:
+          format: date-time
+          type: string
+      required:
+        - serverTime
+      type: object
+    GameLaunch:
+      additionalProperties: false
+      properties:
+        launchUrl:
+          description: The game's URL, with the match token in its fragment
+          type: string
+        origin:
+          description: The only origin that the WebView may load
+          type: string
+      required:
+        - launchUrl
+        - origin
+      type: object
+    GameLobby:
+      additionalProperties: false
+      properties:
+        game:
+          $ref: "#/components/schemas/GameSummary"
+        leaderboard:
+          items:
+            $ref: "#/components/schemas/LeaderboardEntry"
+          type: array
+        openMatches:
+          items:
+            $ref: "#/components/schemas/OpenMatch"
+          type: array
+        serverTime:
+          format: date-time
+          type: string
+      required:
+        - game
+        - openMatches
+        - leaderboard
+        - serverTime
+      type: object
+    GameMessage:
+      additionalProperties: false
+      properties:
+        data:
+          type: string
+        senderId:
+          type: string
+      required:
+        - senderId
+        - data
+      type: object
+    GamePage:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/GameSummary"
+          type: array
+        nextCursor:
+          description: Absent on the last page
+          type: string
+      required:
+        - items
+      type: object
+    GamePlayer:
+      additionalProperties: false
+      properties:
+        hasLeft:
+          type: boolean
+        id:
+          description: Stable within one game, and different in every other game
+          type: string
+        name:
+          description: The display name with the driver's consent, and Driver <number> without it
+          type: string
+        rank:
+          description: Starts at 1, among the scores reported so far. Equal scores share a rank
+          format: int64
+          type: integer
+        score:
+          format: int64
+          type: integer
+      required:
+        - id
+        - name
+        - hasLeft
+      type: object
+    GameProtocol:
+      additionalProperties: false
+      properties:
+        events:
+          additionalProperties: false
+          properties:
+            game:message:
+              $ref: "#/components/schemas/GameMessage"
+            game:state:
+              $ref: "#/components/schemas/GameState"
+            ready:
+              $ref: "#/components/schemas/Empty"
+          required:
+            - game:message
+            - game:state
+            - ready
+          type: object
+        requests:
+          additionalProperties: false
+          properties:
+            game:clock:
+              additionalProperties: false
+              properties:
+                ack:
+                  $ref: "#/components/schemas/GameClock"
+                payload:
+                  $ref: "#/components/schemas/Empty"
+              required:
+                - ack
+                - payload
+              type: object
+            game:exit:
+              additionalProperties: false
+              properties:
+                ack:
+                  $ref: "#/components/schemas/Empty"
+                payload:
+                  $ref: "#/components/schemas/Empty"
+              required:
+                - ack
+                - payload
+              type: object
+            game:join:
+              additionalProperties: false
+              properties:
+                ack:
+                  $ref: "#/components/schemas/GameSession"
+                payload:
+                  $ref: "#/components/schemas/MatchReference"
+              required:
+                - ack
+                - payload
+              type: object
+            game:result:
+              additionalProperties: false
+              properties:
+                ack:
+                  $ref: "#/components/schemas/Empty"
+                payload:
+                  $ref: "#/components/schemas/ReportScoreRequest"
+              required:
+                - ack
+                - payload
+              type: object
+            game:send:
+              additionalProperties: false
+              properties:
+                ack:
+                  $ref: "#/components/schemas/Empty"
+                payload:
+                  $ref: "#/components/schemas/SendGameMessageRequest"
+              required:
+                - ack
+                - payload
+              type: object
+            ping:
+              additionalProperties: false
+              properties:
+                ack:
+                  $ref: "#/components/schemas/Empty"
+                payload:
+                  $ref: "#/components/schemas/Empty"
+              required:
+                - ack
+                - payload
+              type: object
+          required:
+            - game:clock
+            - game:exit
+            - game:join
+            - game:result
+            - game:send
+            - ping
+          type: object
+      required:
+        - events
+        - requests
+      type: object
+    GameSession:
+      additionalProperties: false
+      properties:
+        playerId:
+          type: string
+        state:
+          $ref: "#/components/schemas/GameState"
+      required:
+        - playerId
+        - state
+      type: object
+    GameState:
+      additionalProperties: false
+      properties:
+        players:
+          description: In join order
+          items:
+            $ref: "#/components/schemas/GamePlayer"
+          type: array
+        startsAt:
+          format: date-time
+          type: string
+        status:
+          $ref: "#/components/schemas/MatchStatus"
+        version:
+          format: int64
+          type: integer
+      required:
+        - version
+        - status
+        - players
+      type: object
+    GameSummary:
+      additionalProperties: false
+      properties:
+        category:
+          $ref: "#/components/schemas/GameCategory"
+        coverUrl:
+          type: string
+        description:
+          type: string
+        durationMinutes:
+          format: int64
+          type: integer
+        id:
+          type: string
+        maxPlayers:
+          format: int64
+          type: integer
+        minPlayers:
+          format: int64
+          type: integer
+        scoreType:
+          $ref: "#/components/schemas/ScoreType"
+        title:
+          type: string
+      required:
+        - id
+        - title
+        - description
+        - coverUrl
+        - category
+        - scoreType
+        - minPlayers
+        - maxPlayers
+        - durationMinutes
       type: object
     GroupDetail:
       additionalProperties: false
@@ -1644,6 +1915,27 @@ components:
         - contract
         - gig
       type: string
+    LaunchGameRequest:
+      additionalProperties: false
+      properties:
+        isNameShared:
+          description: The driver's consent to show the game their display name
+          type: boolean
+      required:
+        - isNameShared
+      type: object
+    LeaderboardEntry:
+      additionalProperties: false
+      properties:
+        score:
+          format: int64
+          type: integer
+        user:
+          $ref: "#/components/schemas/UserSummary"
+      required:
+        - user
+        - score
+      type: object
     LicenceCatalogue:
       additionalProperties: false
       properties:
@@ -1725,6 +2017,14 @@ components:
         - rejected
         - expired
       type: string
+    LobbyReference:
+      additionalProperties: false
+      properties:
+        gameId:
+          type: string
+      required:
+        - gameId
+      type: object
     LocalNotice:
       additionalProperties: false
       properties:
@@ -1759,6 +2059,99 @@ components:
         - userId
         - sequence
       type: object
+    MatchDetail:
+      additionalProperties: false
+      properties:
+        gameId:
+          type: string
+        gameTitle:
+          type: string
+        id:
+          type: string
+        isCancelled:
+          description: The game was taken out of the hub during the match
+          type: boolean
+        maxPlayers:
+          format: int64
+          type: integer
+        minPlayers:
+          format: int64
+          type: integer
+        players:
+          description: In join order
+          items:
+            $ref: "#/components/schemas/MatchMember"
+          type: array
+        rematchId:
+          type: string
+        scoreType:
+          $ref: "#/components/schemas/ScoreType"
+        serverTime:
+          description: Count down from this, because a phone's clock can be wrong
+          format: date-time
+          type: string
+        startsAt:
+          format: date-time
+          type: string
+        status:
+          $ref: "#/components/schemas/MatchStatus"
+        version:
+          description: Increases with each change
+          format: int64
+          type: integer
+      required:
+        - id
+        - gameId
+        - gameTitle
+        - version
+        - status
+        - isCancelled
+        - minPlayers
+        - maxPlayers
+        - scoreType
+        - serverTime
+        - players
+      type: object
+    MatchInvitationRequest:
+      additionalProperties: false
+      properties:
+        driverId:
+          type: string
+      required:
+        - driverId
+      type: object
+    MatchMember:
+      additionalProperties: false
+      properties:
+        hasLeft:
+          type: boolean
+        rank:
+          description: Starts at 1, among the scores reported so far. Equal scores share a rank
+          format: int64
+          type: integer
+        score:
+          format: int64
+          type: integer
+        user:
+          $ref: "#/components/schemas/UserSummary"
+      required:
+        - user
+        - hasLeft
+      type: object
+    MatchReference:
+      additionalProperties: false
+      properties:
+        matchId:
+          type: string
+      required:
+        - matchId
+      type: object
+    MatchStatus:
+      enum:
+        - waiting
+        - playing
+        - finished
+      type: string
     MediaAnswer:
       additionalProperties: false
       properties:
@@ -1927,6 +2320,33 @@ components:
         - game_invitation
         - support_reply
       type: string
+    OpenMatch:
+      additionalProperties: false
+      properties:
+        host:
+          $ref: "#/components/schemas/UserSummary"
+          description: The player who has waited longest
+        id:
+          type: string
+        maxPlayers:
+          format: int64
+          type: integer
+        minPlayers:
+          format: int64
+          type: integer
+        playerCount:
+          format: int64
+          type: integer
+        startsAt:
+          format: date-time
+          type: string
+      required:
+        - id
+        - host
+        - playerCount
+        - minPlayers
+        - maxPlayers
+      type: object
     OwnApplication:
       additionalProperties: false
       properties:
@@ -2559,6 +2979,14 @@ components:
               $ref: "#/components/schemas/ConnectionChange"
             inbox:changed:
               $ref: "#/components/schemas/InboxChange"
+            lobby:update:
+              $ref: "#/components/schemas/LobbyReference"
+            match:exit:
+              $ref: "#/components/schemas/MatchReference"
+            match:start:
+              $ref: "#/components/schemas/MatchDetail"
+            match:update:
+              $ref: "#/components/schemas/MatchDetail"
             message:new:
               $ref: "#/components/schemas/ChatMessage"
             message:seen:
@@ -2570,6 +2998,10 @@ components:
           required:
             - connection:changed
             - inbox:changed
+            - lobby:update
+            - match:exit
+            - match:start
+            - match:update
             - message:new
             - message:seen
             - message:typing
@@ -2578,6 +3010,50 @@ components:
         requests:
           additionalProperties: false
           properties:
+            lobby:subscribe:
+              additionalProperties: false
+              properties:
+                ack:
+                  $ref: "#/components/schemas/Empty"
+                payload:
+                  $ref: "#/components/schemas/LobbyReference"
+              required:
+                - ack
+                - payload
+              type: object
+            lobby:unsubscribe:
+              additionalProperties: false
+              properties:
+                ack:
+                  $ref: "#/components/schemas/Empty"
+                payload:
+                  $ref: "#/components/schemas/LobbyReference"
+              required:
+                - ack
+                - payload
+              type: object
+            match:join:
+              additionalProperties: false
+              properties:
+                ack:
+                  $ref: "#/components/schemas/MatchDetail"
+                payload:
+                  $ref: "#/components/schemas/MatchReference"
+              required:
+                - ack
+                - payload
+              type: object
+            match:leave:
+              additionalProperties: false
+              properties:
+                ack:
+                  $ref: "#/components/schemas/Empty"
+                payload:
+                  $ref: "#/components/schemas/MatchReference"
+              required:
+                - ack
+                - payload
+              type: object
             message:read:
               additionalProperties: false
               properties:
@@ -2623,6 +3099,10 @@ components:
                 - payload
               type: object
           required:
+            - lobby:subscribe
+            - lobby:unsubscribe
+            - match:join
+            - match:leave
             - message:read
             - message:send
             - message:typing
@@ -2682,6 +3162,17 @@ components:
         - impersonation
         - other
       type: string
+    ReportScoreRequest:
+      additionalProperties: false
+      properties:
+        score:
+          format: int64
+          maximum: 1000000000
+          minimum: 0
+          type: integer
+      required:
+        - score
+      type: object
     ReportTargetType:
       enum:
         - user
@@ -2777,6 +3268,20 @@ components:
         - employer
         - admin
       type: string
+    ScoreType:
+      enum:
+        - time
+        - points
+      type: string
+    SendGameMessageRequest:
+      additionalProperties: false
+      properties:
+        data:
+          description: At most 1,024 bytes of UTF-8
+          type: string
+      required:
+        - data
+      type: object
     SendMessageRequest:
       additionalProperties: false
       properties:
@@ -4345,6 +4850,123 @@ paths:
         - Feed
         - GroupPost
       x-audience: drivers
+  /games:
+    get:
+      operationId: listGames
+      parameters:
+        - description: nextCursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: nextCursor of the previous page
+            maxLength: 1024
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 20
+            format: int64
+            maximum: 100
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GamePage"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List the approved games, newest first
+      tags:
+        - Game
+      x-audience: drivers
+  /games/ws:
+    get:
+      description: The token goes in the Authorization header or in a first frame of type auth.
+      operationId: connectGame
+      responses:
+        "101":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GameProtocol"
+          description: The socket is open. The schema lists the payloads of its frames by type.
+      summary: Open a WebSocket
+  /games/{gameId}/lobby:
+    get:
+      operationId: getGameLobby
+      parameters:
+        - in: path
+          name: gameId
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GameLobby"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get a game with its open matches and leaderboard
+      tags:
+        - GameLobby
+      x-audience: drivers
+  /games/{gameId}/matches:
+    post:
+      operationId: createMatch
+      parameters:
+        - in: path
+          name: gameId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateMatchRequest"
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MatchReference"
+          description: Created
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Open a match, to be joined with match:join
+      tags:
+        - MatchAction
+      x-audience: drivers
+      x-rate-limit:
+        count: 30
+        seconds: 600
   /group-posts/{postId}:
     delete:
       operationId: deleteGroupPost
@@ -5526,6 +6148,135 @@ paths:
       tags:
         - LicenceCatalogue
       x-audience: signed_in
+  /matches/{matchId}:
+    get:
+      operationId: getMatch
+      parameters:
+        - in: path
+          name: matchId
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MatchDetail"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get a match with its players and results
+      tags:
+        - Match
+      x-audience: drivers
+  /matches/{matchId}/invitations:
+    post:
+      operationId: inviteToMatch
+      parameters:
+        - in: path
+          name: matchId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MatchInvitationRequest"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Invite a connected driver
+      tags:
+        - MatchAction
+      x-audience: drivers
+      x-rate-limit:
+        count: 30
+        seconds: 600
+  /matches/{matchId}/launch:
+    post:
+      operationId: launchGame
+      parameters:
+        - in: path
+          name: matchId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/LaunchGameRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GameLaunch"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get the game's address with a match token
+      tags:
+        - MatchAction
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /matches/{matchId}/rematch:
+    post:
+      operationId: createRematch
+      parameters:
+        - in: path
+          name: matchId
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MatchReference"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get the match that follows this one
+      tags:
+        - MatchAction
+      x-audience: drivers
+      x-rate-limit:
+        count: 30
+        seconds: 600
   /me:
     get:
       operationId: getCurrentUser

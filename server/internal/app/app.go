@@ -36,6 +36,8 @@ type Dependencies struct {
 	PushSender push.Sender
 	// MediaRoom is nil for the built-in SFU.
 	MediaRoom sfu.MediaRoom
+	// InsecureGameOrigin is the one origin whose games may be listed without HTTPS. Production leaves it empty.
+	InsecureGameOrigin string
 	// Middleware runs before every route.
 	Middleware []fiber.Handler
 	// TaskPollInterval is zero for the task queue's default.

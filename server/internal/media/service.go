@@ -63,7 +63,7 @@ func (s *Service) AuthorizePurpose(purpose model.MediaPurpose, authorize Authori
 	s.authorizers[purpose] = authorize
 }
 
-// Store validates and re-encodes the image in source, and saves it for ownerID.
+// Store validates and re-encodes the image in source, and saves it for ownerID, which is uuid.Nil for a game cover.
 func (s *Service) Store(ctx context.Context, ownerID uuid.UUID, purpose model.MediaPurpose, source io.Reader) (model.Media, error) {
 	encoded, err := transcodeImage(ctx, s.pixelSemaphore, source)
 	if err != nil {
@@ -106,7 +106,8 @@ func (s *Service) Open(ctx context.Context, id uuid.UUID, variant Variant) (File
 }
 
 func isPublicPurpose(purpose model.MediaPurpose) bool {
-	return purpose == model.MediaAvatar || purpose == model.MediaLogo || purpose == model.MediaPost
+	return purpose == model.MediaAvatar || purpose == model.MediaLogo || purpose == model.MediaPost ||
+		purpose == model.MediaGameCover
 }
 
 func (s *Service) authorizePrivateRead(ctx context.Context, stored model.Media) error {

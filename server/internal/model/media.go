@@ -16,12 +16,14 @@ const (
 	MediaLogo    MediaPurpose = "logo"
 	MediaPost    MediaPurpose = "post"
 	MediaMessage MediaPurpose = "message"
+	// MediaGameCover is the one purpose whose images have no owner.
+	MediaGameCover MediaPurpose = "game_cover"
 )
 
 // Media is an uploaded image. Its bytes are in the blob store.
 type Media struct {
 	ID        uuid.UUID
-	OwnerID   uuid.UUID
+	OwnerID   uuid.UUID `gorm:"default:null"`
 	Purpose   MediaPurpose
 	Width     int
 	Height    int

@@ -19,6 +19,8 @@ type Identity struct {
 	// ScopeID is the one resource that the token is limited to, such as a match.
 	// It is uuid.Nil for an account token.
 	ScopeID uuid.UUID
+	// Alias stands for the user within that scope, where clients must not learn UserID.
+	Alias string
 }
 
 // Config describes one hub. Every field is required.
