@@ -38,11 +38,7 @@ export function JobHeaderActions({ job }: { job: JobDetail }) {
           onPress={() => setIsMenuOpen(true)}
         />
       )}
-      <ActionSheet
-        isOpen={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-        actions={[report]}
-      />
+      <ActionSheet isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} actions={[report]} />
     </>
   );
 }

@@ -44,10 +44,7 @@ export function JobOverview({ job, pageOpenJobCount }: JobOverviewProps) {
 
   return (
     <View style={styles.overview}>
-      <PressableArea
-        role="link"
-        style={styles.business}
-      >
+      <PressableArea role="link" style={styles.business}>
         <Avatar
           id={business.id}
           name={business.name}

@@ -1,0 +1,92 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { catalogueHandlers } from '@/test/builders/catalogue';
+import { buildJob } from '@/test/builders/job';
+import { buildProblem, type Handlers } from '@/test/mockApi';
+import { renderScreen } from '@/test/renderScreen';
+import { enterText, pressControl } from '@/test/userActions';
+
+import { JobListScreen } from './JobListScreen';
+
+function renderJobList(handlers: Handlers = {}) {
+  const rendered = renderScreen(JobListScreen, {
+    handlers: {
+      ...catalogueHandlers,
+      'GET /jobs': { items: [buildJob()], totalCount: 38 },
+      'GET /me/job-alerts': { items: [] },
+      ...handlers,
+    },
+  });
+  return { ...rendered, getLastQuery: () => rendered.api.getRequests('GET /jobs').at(-1)?.query };
+}
+
+it('lists every job by default, with its pay and licence result', async () => {
+  const { getLastQuery } = renderJobList();
+
+  expect(await screen.findByText('£46,000–£52,000 a year')).toBeVisible();
+  expect(screen.getByText('Your licence qualifies')).toBeVisible();
+  expect(screen.getByText('38 jobs · newest first')).toBeVisible();
+  expect(Object.keys(getLastQuery() ?? {}).filter((name) => name !== 'cursor')).toEqual(['sort']);
+});
+
+it('offers to clear filters that match nothing', async () => {
+  renderJobList({ 'GET /jobs': ({ query }) => ({ items: query.fitsLicence ? [] : [buildJob()] }) });
+
+  await pressControl('Fits my licence', 'checkbox');
+  expect(await screen.findByText('No jobs match these filters.')).toBeVisible();
+  await pressControl('Clear filters');
+
+  expect(await screen.findByText('Class 1 night trunker')).toBeVisible();
+});
+
+it('sends the minimum pay in minor units of the local currency', async () => {
+  const { getLastQuery } = renderJobList();
+
+  await pressControl('Pay');
+  await enterText('At least', '17.50');
+  await pressControl('Show results');
+
+  await waitFor(() =>
+    expect(getLastQuery()).toMatchObject({ minPay: '1750', currency: 'GBP', payPeriod: 'hour' }),
+  );
+});
+
+it('refuses a keyword over the limit and keeps it', async () => {
+  renderJobList();
+
+  await enterText('Job title or company', 'a'.repeat(101));
+
+  expect(await screen.findByText('Use at most 100 characters. Remove 1.')).toBeVisible();
+  expect(screen.getByDisplayValue('a'.repeat(101))).toBeVisible();
+});
+
+it('creates an alert from the current filters', async () => {
+  const alerts: object[] = [];
+  renderJobList({
+    'GET /me/job-alerts': () => ({ items: [...alerts] }),
+    'POST /me/job-alerts': ({ body }) => (alerts[0] = { id: 'alert-1', filter: body }),
+  });
+
+  await pressControl('Fits my licence', 'checkbox');
+  await pressControl('Alert me');
+
+  expect(await screen.findByRole('button', { name: 'Alert on' })).toBeVisible();
+  expect(alerts).toEqual([{ id: 'alert-1', filter: { fitsLicence: true } }]);
+});
+
+it('shows a bookmark at once, and rolls it back when the save fails', async () => {
+  const { promise, resolve } = createDeferred();
+  renderJobList({ 'PUT /me/saved-jobs/:id': () => promise });
+
+  await pressControl('Save Class 1 night trunker');
+  expect(await screen.findByRole('button', { name: 'Unsave Class 1 night trunker' })).toBeVisible();
+  resolve(buildProblem(500, 'internal'));
+
+  expect(await screen.findByRole('button', { name: 'Save Class 1 night trunker' })).toBeVisible();
+});
+
+function createDeferred() {
+  let resolve!: (value: unknown) => void;
+  const promise = new Promise((resolvePromise) => (resolve = resolvePromise));
+  return { promise, resolve };
+}

@@ -1,0 +1,159 @@
+import type { Page } from '@playwright/test';
+
+import { getStack } from '@/test/e2e/support/stack';
+
+import {
+  expect,
+  failRequests,
+  runSql,
+  scene,
+  SEEDED_DRIVER_EMAIL,
+  SEEDED_EMPLOYER_EMAIL,
+  setOffline,
+  signInAs,
+  stallRequests,
+  stubEmptyList,
+} from './support';
+
+function getJobId(title: string): string {
+  return runSql(`SELECT id FROM jobs WHERE title = :'title'`, { title });
+}
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+function waitForText(page: Page, text: string | RegExp) {
+  return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+}
+
+scene('job search', async ({ openApp, capture }) => {
+  const page = await openApp({ account: await signInAs(SEEDED_DRIVER_EMAIL), path: '/jobs' });
+  await waitForText(page, 'Class 1 night trunker');
+  await capture(page, 'list');
+
+  await setOffline(page);
+  await waitForText(page, "You're offline");
+  await capture(page, 'list-offline');
+  await page.getByText('Class 1 night trunker').click();
+  await waitForText(page, 'The description loads');
+  await capture(page, 'detail-offline');
+  await setOffline(page, false);
+
+  await page.goto('/jobs');
+  await pressButton(page, 'Pay');
+  await page.getByLabel('At least').fill('95');
+  await capture(page, 'filter-pay');
+  await pressButton(page, 'Show results');
+  await waitForText(page, 'No jobs match these filters.');
+  await capture(page, 'list-no-match');
+});
+
+scene('job list while loading and after a failure', async ({ openApp, capture }) => {
+  const account = await signInAs(SEEDED_DRIVER_EMAIL);
+  const loadingPage = await openApp({
+    account,
+    path: '/jobs',
+    beforeLoad: (page) => stallRequests(page, '/jobs'),
+  });
+  await waitForText(loadingPage, 'Newest first');
+  await capture(loadingPage, 'list-loading');
+
+  const failedPage = await openApp({
+    account,
+    path: '/jobs',
+    beforeLoad: (page) => failRequests(page, '/jobs'),
+  });
+  await waitForText(failedPage, 'Retry');
+  await capture(failedPage, 'list-error');
+});
+
+scene('job detail and applying', async ({ openApp, capture }) => {
+  const account = await signInAs(SEEDED_DRIVER_EMAIL);
+  const page = await openApp({ account, path: `/j/${getJobId('Class 2 day driver')}` });
+  await waitForText(page, 'Building supplies');
+  await capture(page, 'detail');
+  await pressButton(page, 'Apply with my profile');
+  await waitForText(page, 'Send application');
+  await capture(page, 'apply');
+
+  await page.goto(`/j/${getJobId('ADR tanker driver')}`);
+  await waitForText(page, 'Already applied');
+  await capture(page, 'detail-applied');
+
+  await page.goto(`/j/${getJobId('Christmas relief driver')}`);
+  await waitForText(page, 'Extra shifts');
+  await capture(page, 'detail-closed');
+
+  await page.goto(`${getStack().apiUrl}/j/${getJobId('Class 1 night trunker')}`);
+  await capture(page, 'public-page');
+});
+
+scene('saved jobs, alerts and applications', async ({ openApp, capture }) => {
+  const page = await openApp({ account: await signInAs(SEEDED_DRIVER_EMAIL), path: '/saved-jobs' });
+  await waitForText(page, 'Christmas relief driver');
+  await capture(page, 'saved');
+  await page.getByText('Alerts', { exact: true }).click();
+  await waitForText(page, 'Fits my licence');
+  await capture(page, 'alerts');
+
+  await page.goto('/applications');
+  await waitForText(page, 'ADR tanker driver');
+  await capture(page, 'applications');
+  await page.getByText('ADR tanker driver').click();
+  await waitForText(page, 'Progress');
+  await capture(page, 'application');
+});
+
+scene('My Jobs and the editor', async ({ openApp, capture }) => {
+  const page = await openApp({ account: await signInAs(SEEDED_EMPLOYER_EMAIL), path: '/my-jobs' });
+  await waitForText(page, 'Class 1 night trunker');
+  await capture(page, 'my-jobs');
+
+  await pressButton(page, 'Post a job');
+  await page.getByLabel('Job title').fill('Class 2 day driver');
+  await pressButton(page, /^Vehicle/);
+  await page.getByRole('radio', { name: 'Rigid lorry' }).click();
+  await page.getByLabel('From', { exact: true }).fill('500');
+  await page.getByLabel('To', { exact: true }).fill('400');
+  await pressButton(page, 'Save draft');
+  await waitForText(page, 'Maximum pay must be at least £500.');
+  await capture(page, 'editor-error');
+  await page.getByRole('button', { name: /^Shift/ }).scrollIntoViewIfNeeded();
+  await capture(page, 'editor-requirements');
+});
+
+scene('My Jobs without jobs', async ({ openApp, capture }) => {
+  const account = await signInAs(SEEDED_EMPLOYER_EMAIL);
+  const page = await openApp({
+    account,
+    path: '/my-jobs',
+    beforeLoad: (page) => stubEmptyList(page, '/me/jobs'),
+  });
+  await waitForText(page, 'No jobs yet');
+  await capture(page, 'my-jobs-empty');
+});
+
+scene('applicants and invitations', async ({ openApp, capture }) => {
+  const account = await signInAs(SEEDED_EMPLOYER_EMAIL);
+  const page = await openApp({
+    account,
+    path: `/my-jobs/${getJobId('Class 1 night trunker')}/applicants`,
+  });
+  await waitForText(page, 'Sam Moyo');
+  await capture(page, 'applicants');
+  await pressButton(page, 'New');
+  await waitForText(page, 'The driver sees each change.');
+  await capture(page, 'applicant-status');
+
+  await page.goto(`/my-jobs/${getJobId('Class 2 day driver')}/applicants`);
+  await waitForText(page, 'Callum Reid');
+  await capture(page, 'applicants-filled');
+  await pressButton(page, 'Close and tell the rest');
+  await waitForText(page, 'Close this job?');
+  await capture(page, 'close-job');
+
+  await page.goto(`/invite/${(await signInAs('tomasz@example.com')).user.id}`);
+  await waitForText(page, 'Has applied');
+  await capture(page, 'invite');
+});
