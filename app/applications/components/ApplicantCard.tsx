@@ -32,6 +32,7 @@ export function ApplicantCard({ applicant, vehicleType }: ApplicantCardProps) {
 
   function openProfile() {
     markViewed();
+    navigation.navigate('DriverProfile', { userId: driver.id });
   }
 
   function openChat() {
