@@ -10,6 +10,7 @@ import type { KeepAwakeService } from './keepAwake';
 import type { LinkService } from './links';
 import type { LocationService } from './location';
 import type { NetworkService } from './network';
+import type { NotificationService } from './notifications';
 import type { PermissionService } from './permissions';
 import type { PrintingService } from './printing';
 import type { SecureStorageService } from './secureStorage';
@@ -30,6 +31,7 @@ export interface DeviceServices {
   links: LinkService;
   location: LocationService;
   network: NetworkService;
+  notifications: NotificationService;
   permissions: PermissionService;
   printing: PrintingService;
   secureStorage: SecureStorageService;

@@ -11,6 +11,7 @@ import { keepAwake } from './keepAwake';
 import { links } from './links';
 import { location } from './location';
 import { network } from './network';
+import { notifications } from './notifications';
 import { permissions } from './permissions';
 import { printing } from './printing';
 import { secureStorage } from './secureStorage';
@@ -30,6 +31,7 @@ export const phoneServices: DeviceServices = {
   links,
   location,
   network,
+  notifications,
   permissions,
   printing,
   secureStorage,

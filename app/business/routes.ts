@@ -1,5 +1,26 @@
+import type { NewsPostSummary } from '@/api/generated';
 import type { FeatureRoutes } from '@/app/navigation/types';
 
-export type BusinessParamList = Record<never, never>;
+import { BusinessPageScreen } from './screens/BusinessPageScreen';
+import { DirectoryScreen } from './screens/DirectoryScreen';
+import { NewsEditorScreen } from './screens/NewsEditorScreen';
+import { OwnPageListScreen } from './screens/OwnPageListScreen';
+import { PageEditorScreen } from './screens/PageEditorScreen';
 
-export const businessRoutes: FeatureRoutes<BusinessParamList> = { screens: {} };
+export type BusinessParamList = {
+  BusinessPage: { pageId: string };
+  PageEditor: { pageId?: string } | undefined;
+  NewsEditor: { pageId: string; post?: NewsPostSummary };
+};
+
+export const businessRoutes: FeatureRoutes<BusinessParamList> = {
+  screens: {
+    BusinessPage: { component: BusinessPageScreen, path: 'b/:pageId' },
+    PageEditor: { component: PageEditorScreen, role: 'employer' },
+    NewsEditor: { component: NewsEditorScreen, role: 'employer' },
+  },
+  tabs: {
+    Directory: { component: DirectoryScreen },
+    Pages: { component: OwnPageListScreen },
+  },
+};

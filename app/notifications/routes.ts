@@ -1,5 +1,15 @@
 import type { FeatureRoutes } from '@/app/navigation/types';
 
-export type NotificationParamList = Record<never, never>;
+import { NotificationListener } from './components/NotificationListener';
+import { NotificationListScreen } from './screens/NotificationListScreen';
+import { NotificationSettingsScreen } from './screens/NotificationSettingsScreen';
 
-export const notificationRoutes: FeatureRoutes<NotificationParamList> = { screens: {} };
+export type NotificationParamList = { Notifications: undefined; NotificationSettings: undefined };
+
+export const notificationRoutes: FeatureRoutes<NotificationParamList> = {
+  screens: {
+    Notifications: { component: NotificationListScreen, path: 'notifications' },
+    NotificationSettings: { component: NotificationSettingsScreen, path: 'settings/notifications' },
+  },
+  SignedInComponent: NotificationListener,
+};

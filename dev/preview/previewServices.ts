@@ -10,6 +10,7 @@ import { imagePicker } from './imagePicker';
 import { links } from './links';
 import { location } from './location';
 import { network } from './network';
+import { notifications } from './notifications';
 import { permissions } from './permissions';
 import { printing } from './printing';
 import { secureStorage } from './secureStorage';
@@ -29,6 +30,7 @@ export const previewServices: DeviceServices = {
   links,
   location,
   network,
+  notifications,
   permissions,
   printing,
   secureStorage,

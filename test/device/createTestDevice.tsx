@@ -39,6 +39,14 @@ function createDefaultServices(): DeviceServices {
       })),
     },
     network: { subscribe: jest.fn(() => () => {}) },
+    notifications: {
+      createChannels: jest.fn(async () => {}),
+      showNotice: jest.fn(async () => {}),
+      getPushToken: jest.fn(async () => ({ platform: 'android' as const, token: 'push-token' })),
+      deletePushToken: jest.fn(async () => {}),
+      dismissAll: jest.fn(async () => {}),
+      subscribeToTaps: jest.fn(() => () => {}),
+    },
     permissions: {
       getStatus: jest.fn(async () => 'granted' as const),
       request: jest.fn(async () => 'granted' as const),

@@ -12,7 +12,7 @@ import (
 
 // GetSettings returns the categories that userID has switched off.
 func (s *Service) GetSettings(ctx context.Context, userID uuid.UUID) (PushSettings, error) {
-	var settings PushSettings
+	settings := PushSettings{IsPushAvailable: s.pushSender != nil}
 	err := s.db.WithContext(ctx).Model(&model.NotificationOptOut{}).Where("user_id = ?", userID).
 		Order("category").Pluck("category", &settings.DisabledCategories).Error
 	if err != nil {

@@ -29,6 +29,7 @@ type UnreadNotificationCount struct {
 // PushSettings lists the categories without pushes and local notices.
 type PushSettings struct {
 	DisabledCategories []model.NotificationCategory `json:"disabledCategories"`
+	IsPushAvailable    bool                         `json:"isPushAvailable" doc:"False without a push gateway"`
 }
 
 // UpdatePushSettingRequest switches one category on or off.

@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { BusinessSummary } from '@/api/generated';
+import { AppText } from '@/components/AppText';
+import { Avatar } from '@/components/Avatar';
+import { Icon } from '@/components/Icon';
+import { businessCategoryLabels } from '@/constants/labels';
+import { spacing } from '@/constants/spacing';
+
+type BusinessHeadingProps = {
+  page: BusinessSummary;
+  /** Defaults to the category and city. */
+  caption?: string;
+  /** For the top of the business page. */
+  isLarge?: boolean;
+};
+
+/** A business's logo, name and verified badge. */
+export function BusinessHeading({ page, caption, isLarge }: BusinessHeadingProps) {
+  return (
+    <View style={styles.row}>
+      <Avatar
+        id={page.id}
+        name={page.name}
+        imageUrl={page.logoUrl}
+        shape="square"
+        size={isLarge ? 72 : 44}
+      />
+      <View style={styles.text}>
+        <View style={styles.nameLine}>
+          <AppText
+            variant={isLarge ? 'sheetTitle' : 'heading'}
+            numberOfLines={isLarge ? undefined : 2}
+            style={styles.name}
+          >
+            {page.name}
+          </AppText>
+          {page.isVerified && (
+            <Icon
+              name="check-decagram"
+              size={isLarge ? 20 : 16}
+              color="primary"
+              label="Verified business"
+            />
+          )}
+        </View>
+        <AppText variant="secondary" color="textSecondary">
+          {caption ?? `${businessCategoryLabels[page.category]} · ${page.city.name}`}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+  nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { NewsPostSummary } from '@/api/generated';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { IconAction } from '@/components/IconAction';
+import { RemoteImage } from '@/components/RemoteImage';
+import { radii, spacing } from '@/constants/spacing';
+import { formatRelativeTime } from '@/utils/dates';
+
+import { BusinessHeading } from './BusinessHeading';
+import { NewsPostMenu } from './NewsPostMenu';
+
+type NewsPostCardProps = {
+  post: NewsPostSummary;
+  /** In the Feed, the default, a tap opens the page. On the page, its owner can edit the post. */
+  context?: 'feed' | 'page' | 'ownPage';
+};
+
+export function NewsPostCard({ post, context = 'feed' }: NewsPostCardProps) {
+  const navigation = useNavigation();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const isInFeed = context === 'feed';
+  const captionParts = [
+    isInFeed && 'You follow this page',
+    formatRelativeTime(post.createdAt),
+    post.isEdited && 'Edited',
+  ];
+  const openPage = () => navigation.navigate('BusinessPage', { pageId: post.page.id });
+
+  return (
+    <>
+      <Card
+        onPress={isInFeed ? openPage : undefined}
+        cornerAction={
+          <IconAction
+            icon="dots-horizontal"
+            color="textSecondary"
+            label="Post options"
+            onPress={() => setIsMenuOpen(true)}
+          />
+        }
+      >
+        <View style={styles.heading}>
+          <BusinessHeading page={post.page} caption={captionParts.filter(Boolean).join(' · ')} />
+        </View>
+        <AppText numberOfLines={isInFeed ? 8 : undefined}>{post.body}</AppText>
+        {post.imageUrl ? (
+          <RemoteImage url={post.imageUrl} label="Photo in this post" style={styles.image} />
+        ) : null}
+      </Card>
+      <NewsPostMenu
+        post={post}
+        isOwn={context === 'ownPage'}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingRight: spacing.xxl },
+  image: { aspectRatio: 16 / 10, borderRadius: radii.input },
+});

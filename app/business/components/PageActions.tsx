@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { type BusinessPageDetail, useDeleteBusinessPageMutation } from '@/api/generated';
+import { getErrorMessage } from '@/api/problem';
+import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { IconAction } from '@/components/IconAction';
+import { useDevice } from '@/device/DeviceContext';
+import { notifyError, notifySuccess } from '@/utils/toast';
+
+const deletionMessages = {
+  last_page: 'This is your only page, so it has to stay. You can edit it instead.',
+  page_has_open_jobs: 'Close the open jobs on this page first.',
+};
+
+/** The header actions of a business page. */
+export function PageActions({ page, isOwn }: { page: BusinessPageDetail; isOwn: boolean }) {
+  const navigation = useNavigation();
+  const { sharing } = useDevice();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'delete'>();
+  const [deletePage, deletion] = useDeleteBusinessPageMutation();
+
+  function closeSheet() {
+    setOpenSheet(undefined);
+    deletion.reset();
+  }
+
+  function sharePage() {
+    sharing
+      .shareLink({ url: page.shareUrl, message: `${page.name} on Highbeam` })
+      .catch(() => notifyError("We couldn't open sharing."));
+  }
+
+  async function handleDelete() {
+    if ((await deletePage({ pageId: page.id })).error) return;
+    notifySuccess('Page deleted');
+    navigation.goBack();
+  }
+
+  const ownerActions: SheetAction[] = [
+    {
+      label: 'Edit page',
+      icon: 'pencil-outline',
+      onPress: () => navigation.navigate('PageEditor', { pageId: page.id }),
+    },
+    {
+      label: 'Delete page',
+      icon: 'trash-can-outline',
+      isDestructive: true,
+      onPress: () => setOpenSheet('delete'),
+    },
+  ];
+  const visitorActions: SheetAction[] = [
+    { label: 'Share page', icon: 'share-variant-outline', onPress: sharePage },
+  ];
+
+  return (
+    <>
+      <IconAction icon="share-variant-outline" label="Share page" onPress={sharePage} />
+      <IconAction
+        icon="dots-horizontal"
+        label="Page options"
+        onPress={() => setOpenSheet('menu')}
+      />
+      <ActionSheet
+        isOpen={openSheet === 'menu'}
+        onClose={closeSheet}
+        actions={isOwn ? ownerActions : visitorActions}
+      />
+      <ConfirmSheet
+        isOpen={openSheet === 'delete'}
+        onClose={closeSheet}
+        title={`Delete ${page.name}?`}
+        message="Its news, followers, past jobs and their applications go with it. You can't undo this."
+        confirmLabel="Delete"
+        onConfirm={handleDelete}
+        isDestructive
+        isLoading={deletion.isLoading}
+        requiresConnection
+        errorMessage={deletion.error && getErrorMessage(deletion.error, deletionMessages)}
+      />
+    </>
+  );
+}
