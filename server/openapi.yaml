@@ -2954,8 +2954,12 @@ components:
           items:
             $ref: "#/components/schemas/NotificationCategory"
           type: array
+        isPushAvailable:
+          description: False without a push gateway
+          type: boolean
       required:
         - disabledCategories
+        - isPushAvailable
       type: object
     ReadReceipt:
       additionalProperties: false

@@ -1,6 +1,7 @@
 import type { NewsPostSummary } from '@/api/generated';
 import type { FeatureRoutes } from '@/app/navigation/types';
 
+import { BusinessJobsScreen } from './screens/BusinessJobsScreen';
 import { BusinessPageScreen } from './screens/BusinessPageScreen';
 import { DirectoryScreen } from './screens/DirectoryScreen';
 import { NewsEditorScreen } from './screens/NewsEditorScreen';
@@ -9,6 +10,7 @@ import { PageEditorScreen } from './screens/PageEditorScreen';
 
 export type BusinessParamList = {
   BusinessPage: { pageId: string };
+  BusinessJobs: { pageId: string; name: string };
   PageEditor: { pageId?: string } | undefined;
   NewsEditor: { pageId: string; post?: NewsPostSummary };
 };
@@ -16,6 +18,7 @@ export type BusinessParamList = {
 export const businessRoutes: FeatureRoutes<BusinessParamList> = {
   screens: {
     BusinessPage: { component: BusinessPageScreen, path: 'b/:pageId' },
+    BusinessJobs: { component: BusinessJobsScreen },
     PageEditor: { component: PageEditorScreen, role: 'employer' },
     NewsEditor: { component: NewsEditorScreen, role: 'employer' },
   },

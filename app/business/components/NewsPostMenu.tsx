@@ -34,9 +34,9 @@ export function NewsPostMenu({ post, isOwn, isOpen, onClose }: NewsPostMenuProps
   ];
   const visitorActions: SheetAction[] = [
     {
-      label: `See ${post.page.name}`,
-      icon: 'domain',
-      onPress: () => navigation.navigate('BusinessPage', { pageId: post.page.id }),
+      label: 'Report this post',
+      icon: 'flag-outline',
+      onPress: () => navigation.navigate('Report', { targetType: 'news_post', targetId: post.id }),
     },
   ];
 

@@ -52,7 +52,12 @@ export function PageActions({ page, isOwn }: { page: BusinessPageDetail; isOwn: 
     },
   ];
   const visitorActions: SheetAction[] = [
-    { label: 'Share page', icon: 'share-variant-outline', onPress: sharePage },
+    {
+      label: 'Report this page',
+      icon: 'flag-outline',
+      onPress: () =>
+        navigation.navigate('Report', { targetType: 'business_page', targetId: page.id }),
+    },
   ];
 
   return (

@@ -4,7 +4,7 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { PagedList } from '@/components/PagedList';
-import { isAccessError, QueryView } from '@/components/QueryView';
+import { getAccessibleData, QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
@@ -12,6 +12,7 @@ import { useAppDispatch } from '@/store/hooks';
 
 import { FollowButton } from '../components/FollowButton';
 import { NewsPostCard } from '../components/NewsPostCard';
+import { OpenJobsSection } from '../components/OpenJobsSection';
 import { PageActions } from '../components/PageActions';
 import { PageOverview } from '../components/PageOverview';
 
@@ -23,7 +24,7 @@ export function BusinessPageScreen({ route, navigation }: ScreenProps<'BusinessP
   const user = useCurrentUser();
   const query = useGetBusinessPageQuery({ pageId });
   const news = useNewsList({ pageId });
-  const page = isAccessError(query.error) ? undefined : query.currentData;
+  const page = getAccessibleData(query);
   const isOwn = page?.owner.id === user.id;
 
   function refreshPage() {
@@ -53,7 +54,11 @@ export function BusinessPageScreen({ route, navigation }: ScreenProps<'BusinessP
       actions={page && <PageActions page={page} isOwn={isOwn} />}
       footer={renderFooter()}
     >
-      <QueryView query={query} isScrollable={false} notFound={{ title: "This page isn't available" }}>
+      <QueryView
+        query={query}
+        isScrollable={false}
+        notFound={{ title: "This page isn't available" }}
+      >
         {(loadedPage) => (
           <PagedList
             result={{ ...news, refresh: refreshPage }}
@@ -62,6 +67,7 @@ export function BusinessPageScreen({ route, navigation }: ScreenProps<'BusinessP
             header={
               <>
                 <PageOverview page={loadedPage} />
+                <OpenJobsSection page={loadedPage} isOwn={isOwn} />
                 <Section title="News" />
               </>
             }

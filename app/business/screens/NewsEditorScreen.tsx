@@ -66,7 +66,13 @@ export function NewsEditorScreen({ route, navigation }: ScreenProps<'NewsEditor'
         maxGraphemes={bodyLimit.max}
         multiline
       />
-      <ImageField control={form.control} name="image" label="Photo" purpose="post" hint="Optional" />
+      <ImageField
+        control={form.control}
+        name="image"
+        label="Photo"
+        purpose="post"
+        hint="Optional"
+      />
     </FormScreen>
   );
 }

@@ -2,8 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 
 import { useGetBusinessPageQuery } from '@/api/generated';
 import type { ScreenProps } from '@/app/navigation/types';
-import { QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
+import { EditorLoader } from '@/app/profile/components/EditorLoader';
 
 import { PageForm } from '../components/PageForm';
 
@@ -11,11 +10,11 @@ export function PageEditorScreen({ route }: ScreenProps<'PageEditor'>) {
   const pageId = route.params?.pageId;
   const query = useGetBusinessPageQuery(pageId ? { pageId } : skipToken);
 
-  if (!pageId || query.currentData) return <PageForm page={query.currentData} />;
+  if (!pageId) return <PageForm />;
 
   return (
-    <Screen title="Edit page" backIcon="close">
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <EditorLoader title="Edit page" query={query}>
+      {(page) => <PageForm page={page} />}
+    </EditorLoader>
   );
 }

@@ -12,6 +12,7 @@ import (
 	"highbeam/server/internal/access"
 	"highbeam/server/internal/apperror"
 	"highbeam/server/internal/database"
+	"highbeam/server/internal/job"
 	"highbeam/server/internal/model"
 	"highbeam/server/internal/summary"
 	"highbeam/server/internal/text"
@@ -29,7 +30,7 @@ type pageRow struct {
 // CountOpenJobs is the number of open jobs of the row business_pages.id at now, up to 1,000.
 func CountOpenJobs(now time.Time) clause.Expr {
 	return gorm.Expr(`(SELECT count(*) FROM (SELECT FROM jobs
-		WHERE jobs.page_id = business_pages.id AND jobs.status = 'open' AND jobs.closes_at > ? LIMIT 1000) open_jobs)`, now)
+		WHERE jobs.page_id = business_pages.id AND ? LIMIT 1000) open_jobs)`, job.IsOpen(now))
 }
 
 func isFollowedPage(viewerID uuid.UUID) clause.Expr {

@@ -13,6 +13,7 @@ import (
 	"highbeam/server/internal/apperror"
 	"highbeam/server/internal/city"
 	"highbeam/server/internal/database"
+	"highbeam/server/internal/job"
 	"highbeam/server/internal/media"
 	"highbeam/server/internal/model"
 	"highbeam/server/internal/text"
@@ -127,7 +128,10 @@ func updatePage(tx *gorm.DB, ownerID, pageID uuid.UUID, input BusinessPageInput)
 	if err := tx.Save(&page).Error; err != nil {
 		return fmt.Errorf("save business page %s: %w", pageID, err)
 	}
-	return nil
+	if page.Name == previousName {
+		return nil
+	}
+	return job.RefreshSearchTerms(tx, page)
 }
 
 func preparePage(tx *gorm.DB, page *model.BusinessPage) (err error) {
