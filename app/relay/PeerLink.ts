@@ -57,6 +57,7 @@ export class PeerLink {
       grant.nodeUrl,
     );
     if (this.isClosed) throw new Error('the peer connection closed before the answer');
+    if (connectionId === undefined) this.options.onLayout(answer.layout);
     this.connectionId = answer.connectionId;
     await connection.setRemoteDescription({ type: 'answer', sdp: answer.sdp });
 

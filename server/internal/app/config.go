@@ -9,6 +9,7 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"highbeam/server/internal/auth"
+	"highbeam/server/internal/call"
 	"highbeam/server/internal/database"
 	"highbeam/server/internal/httpapi"
 	"highbeam/server/internal/publicweb"
@@ -30,6 +31,7 @@ type Config struct {
 	Auth     auth.Config
 	Web      publicweb.Config
 	SFU      sfu.Config
+	Calls    call.Config
 }
 
 // ParseConfig reads and validates the settings in environment.

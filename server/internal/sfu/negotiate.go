@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"slices"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -12,6 +13,8 @@ import (
 
 	"highbeam/server/internal/apperror"
 )
+
+var codecNamesByKind = map[string]string{"audio": "opus", "video": "vp8"}
 
 func newSDPError(cause error) error {
 	return apperror.NewField("sdp", "invalid_sdp", cause.Error())
@@ -86,6 +89,9 @@ func validateOffer(offerSDP string, slots SlotCounts) error {
 	counts := map[string]int{}
 	for _, media := range description.MediaDescriptions {
 		name := media.MediaName.Media
+		if codec, isMedia := codecNamesByKind[name]; isMedia && !hasCodec(media, codec) {
+			return fmt.Errorf("a %s section of sdp does not offer %s", name, codec)
+		}
 		for _, direction := range []string{sdp.AttrKeySendOnly, sdp.AttrKeyRecvOnly} {
 			if _, isPresent := media.Attribute(direction); isPresent {
 				name += " " + direction
@@ -107,6 +113,12 @@ func validateOffer(offerSDP string, slots SlotCounts) error {
 		return fmt.Errorf("sdp has %d media sections; expected %d", len(description.MediaDescriptions), expectedTotal)
 	}
 	return nil
+}
+
+func hasCodec(media *sdp.MediaDescription, codecName string) bool {
+	return slices.ContainsFunc(media.Attributes, func(attribute sdp.Attribute) bool {
+		return attribute.Key == "rtpmap" && strings.Contains(strings.ToLower(attribute.Value), " "+codecName+"/")
+	})
 }
 
 // answerOffer adds addedSlots, and returns an answer with every candidate.
