@@ -1,0 +1,4 @@
+/** What is live now. It scrolls with the Feed, above the posts and above the empty state. */
+export function FeedHeader() {
+  return null;
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { UserSummary } from '@/api/generated';
+import { AppText } from '@/components/AppText';
+import { Avatar } from '@/components/Avatar';
+import { Icon } from '@/components/Icon';
+import { PressableArea } from '@/components/PressableArea';
+import { sizes, spacing } from '@/constants/spacing';
+
+type AuthorRowProps = { author: UserSummary; caption: string; menu: ReactNode };
+
+/** The top of a post or reply. It opens the author's profile. */
+export function AuthorRow({ author, caption, menu }: AuthorRowProps) {
+  const navigation = useNavigation();
+
+  return (
+    <View style={styles.row}>
+      <PressableArea
+        accessibilityHint="Opens the profile"
+        onPress={() => navigation.navigate('DriverProfile', { userId: author.id })}
+        style={styles.author}
+      >
+        <Avatar id={author.id} name={author.displayName} imageUrl={author.photoUrl} size={40} />
+        <View style={styles.text}>
+          <View style={styles.nameLine}>
+            <AppText weight="semibold" numberOfLines={1} style={styles.name}>
+              {author.displayName}
+            </AppText>
+            {author.isVerified && (
+              <Icon name="check-decagram" size={16} color="primary" label="Verified" />
+            )}
+          </View>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+            {caption}
+          </AppText>
+        </View>
+      </PressableArea>
+      {menu}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
+  author: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
+  text: { flex: 1 },
+  nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useLeaveGroupMutation, type GroupDetail } from '@/api/generated';
+
+import { describeLeaving } from '../groupText';
+import { OptionsMenu } from './OptionsMenu';
+
+export function GroupMenu({ group }: { group: GroupDetail }) {
+  const navigation = useNavigation();
+  const [leaveGroup] = useLeaveGroupMutation();
+  const groupId = group.id;
+
+  return (
+    <OptionsMenu
+      label="Group options"
+      color="text"
+      actions={[
+        group.viewerRole === 'owner'
+          ? {
+              label: 'Edit group',
+              icon: 'pencil-outline',
+              onPress: () => navigation.navigate('GroupEditor', { groupId }),
+            }
+          : {
+              label: 'Report group',
+              icon: 'flag-outline',
+              onPress: () =>
+                navigation.navigate('Report', { targetType: 'group', targetId: groupId }),
+            },
+      ]}
+      removal={
+        group.viewerRole !== undefined && {
+          icon: 'logout',
+          title: `Leave ${group.name}?`,
+          message: describeLeaving(group),
+          confirmLabel: 'Leave group',
+          successMessage: `You left ${group.name}`,
+          sendRequest: () => leaveGroup({ groupId }).unwrap(),
+          onSuccess: () => navigation.goBack(),
+        }
+      }
+    />
+  );
+}

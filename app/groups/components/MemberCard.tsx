@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useRemoveGroupMemberMutation, type GroupDetail, type GroupMember } from '@/api/generated';
+import { ConnectButton } from '@/app/connections/components/ConnectButton';
+import { Avatar } from '@/components/Avatar';
+import { Card } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+
+import { OptionsMenu } from './OptionsMenu';
+
+type MemberCardProps = { group: GroupDetail; member: GroupMember };
+
+export function MemberCard({ group, member }: MemberCardProps) {
+  const navigation = useNavigation();
+  const [removeMember] = useRemoveGroupMemberMutation();
+  const { id: userId, displayName, photoUrl, isVerified } = member.user;
+  const isSelf = useCurrentUser().id === userId;
+  const details = [isSelf && 'You', member.role === 'owner' && 'Owner', member.headline];
+
+  const actions = (
+    <>
+      <ConnectButton userId={userId} />
+      {group.viewerRole === 'owner' && (
+        <OptionsMenu
+          label={`Options for ${displayName}`}
+          actions={[]}
+          removal={{
+            icon: 'account-remove-outline',
+            title: `Remove ${displayName}?`,
+            message: "They can't post here or rejoin for 30 days. Their posts stay in the group.",
+            confirmLabel: 'Remove from group',
+            successMessage: `${displayName} was removed`,
+            sendRequest: () => removeMember({ groupId: group.id, userId }).unwrap(),
+          }}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Card key={userId}>
+      <ListRow
+        title={displayName}
+        subtitle={details.filter(Boolean).join(' · ')}
+        isVerified={isVerified}
+        leading={<Avatar id={userId} name={displayName} imageUrl={photoUrl} />}
+        trailing={isSelf ? undefined : actions}
+        onPress={() => navigation.navigate('DriverProfile', { userId })}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+
+import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
+import type { IconName } from '@/components/Icon';
+import { IconAction } from '@/components/IconAction';
+import type { ColorName } from '@/constants/colors';
+
+import { RemovalSheet, type Removal } from './RemovalSheet';
+
+type OptionsMenuProps = {
+  /** What a screen reader announces for the button. */
+  label: string;
+  color?: ColorName;
+  /** A false entry is left out. */
+  actions: (SheetAction | false)[];
+  /** The last action, which asks for confirmation. */
+  removal: (Removal & { icon: IconName }) | false;
+};
+
+/** A "…" button with its menu. */
+export function OptionsMenu({ label, color = 'textSecondary', actions, removal }: OptionsMenuProps) {
+  const [openSheet, setOpenSheet] = useState<'menu' | 'removal'>();
+  const closeSheet = () => setOpenSheet(undefined);
+  const removalAction = removal && {
+    label: removal.confirmLabel,
+    icon: removal.icon,
+    isDestructive: true,
+    onPress: () => setOpenSheet('removal'),
+  };
+
+  return (
+    <>
+      <IconAction
+        icon="dots-horizontal"
+        label={label}
+        color={color}
+        onPress={() => setOpenSheet('menu')}
+      />
+      <ActionSheet
+        isOpen={openSheet === 'menu'}
+        actions={[...actions, removalAction].filter((action) => action !== false)}
+        onClose={closeSheet}
+      />
+      {removal && openSheet === 'removal' && <RemovalSheet {...removal} onClose={closeSheet} />}
+    </>
+  );
+}

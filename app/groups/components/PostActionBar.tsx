@@ -1,0 +1,66 @@
+import { selectionAsync } from 'expo-haptics';
+import { StyleSheet, View } from 'react-native';
+
+import type { GroupPost } from '@/api/generated';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { PressableArea } from '@/components/PressableArea';
+import { sizes, spacing } from '@/constants/spacing';
+import { useAppDispatch } from '@/store/hooks';
+import { formatCount } from '@/utils/text';
+
+import { setPostLike } from '../setPostLike';
+
+type PostActionBarProps = { post: GroupPost; onOpenReplies?: () => void };
+
+export function PostActionBar({ post, onOpenReplies }: PostActionBarProps) {
+  const dispatch = useAppDispatch();
+  const { isLiked, likeCount, replyCount } = post;
+  const likeColor = isLiked ? 'primary' : 'textSecondary';
+
+  function toggleLike() {
+    void selectionAsync();
+    void dispatch(setPostLike(post.id, !isLiked));
+  }
+
+  return (
+    <View style={styles.bar}>
+      <PressableArea
+        aria-label={`${isLiked ? 'Unlike' : 'Like'}, ${formatCount(likeCount, 'like')}`}
+        onPress={toggleLike}
+        style={styles.action}
+      >
+        <Icon name={isLiked ? 'thumb-up' : 'thumb-up-outline'} size={20} color={likeColor} />
+        <AppText variant="secondary" weight={isLiked ? 'semibold' : 'regular'} color={likeColor}>
+          {likeCount === 0 ? 'Like' : likeCount.toLocaleString('en')}
+        </AppText>
+      </PressableArea>
+      {onOpenReplies && (
+        <PressableArea onPress={onOpenReplies} style={styles.action}>
+          <Icon name="comment-outline" size={20} color="textSecondary" />
+          <AppText variant="secondary" color="textSecondary">
+            {replyCount === 0 ? 'Reply' : formatCount(replyCount, 'reply', 'replies')}
+          </AppText>
+        </PressableArea>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margins offset the padding that makes each action a full touch target.
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.md,
+  },
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minWidth: 56,
+    minHeight: sizes.touchTarget,
+  },
+});
