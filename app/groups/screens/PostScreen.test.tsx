@@ -1,0 +1,64 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildGroupPost, buildGroupReply } from '@/test/builders/group';
+import { buildDriver } from '@/test/builders/user';
+import { buildProblem, type Handlers } from '@/test/mockApi';
+import { renderScreen } from '@/test/renderScreen';
+import { enterText, pressControl } from '@/test/userActions';
+
+import { PostScreen } from './PostScreen';
+
+const createReplyRoute = 'POST /group-posts/:id/replies';
+
+function renderPost(handlers: Handlers = {}) {
+  return renderScreen(PostScreen, {
+    user: buildDriver(),
+    params: { postId: 'post-1' },
+    handlers: {
+      'GET /group-posts/:id': buildGroupPost(),
+      'GET /group-posts/:id/replies': { items: [] },
+      [createReplyRoute]: buildGroupReply(),
+      ...handlers,
+    },
+  });
+}
+
+it('lists a sent reply and clears the field', async () => {
+  const { api } = renderPost();
+  await enterText('Write a reply', 'Try the next exit.');
+  api.setHandlers({ 'GET /group-posts/:id/replies': { items: [buildGroupReply()] } });
+
+  await pressControl('Send reply');
+
+  expect(await screen.findByText('Try the next exit.')).toBeVisible();
+  expect(screen.getByLabelText('Write a reply')).toHaveDisplayValue('');
+});
+
+it('keeps a failed reply, and retries it with the same id', async () => {
+  const { api } = renderPost({ [createReplyRoute]: buildProblem(500, 'internal') });
+  await enterText('Write a reply', 'Try the next exit.');
+
+  await pressControl('Send reply');
+  await screen.findByText('Something went wrong. Please try again.');
+  await pressControl('Send reply');
+
+  const [firstRequest, secondRequest] = api.getRequests(createReplyRoute);
+  expect(secondRequest?.body).toEqual(firstRequest?.body);
+  expect(screen.getByLabelText('Write a reply')).toHaveDisplayValue('Try the next exit.');
+});
+
+it('disables sending while offline', async () => {
+  const { setOffline } = renderPost();
+  await enterText('Write a reply', 'Try the next exit.');
+
+  await act(async () => setOffline(true));
+
+  expect(screen.getByRole('button', { name: 'Send reply' })).toBeDisabled();
+});
+
+it('asks a driver outside the group to join before replying', async () => {
+  renderPost({ 'GET /group-posts/:id': buildGroupPost({ viewerRole: undefined }) });
+
+  expect(await screen.findByRole('button', { name: 'Join the group to reply' })).toBeVisible();
+  expect(screen.queryByLabelText('Write a reply')).toBeNull();
+});
