@@ -154,8 +154,10 @@ func deleteMember(tx *gorm.DB, userID, groupID uuid.UUID) (bool, error) {
 // transferOwnership promotes the longest-standing member, and prefers one who is neither suspended nor deleted.
 func transferOwnership(tx *gorm.DB, group *model.Group) error {
 	var successor model.GroupMember
-	err := tx.Raw(`SELECT * FROM group_members WHERE group_id = ? ORDER BY ? DESC, created_at, user_id LIMIT 1`,
-		group.ID, access.IsActiveUser("group_members.user_id")).Scan(&successor).Error
+	err := tx.Raw(`SELECT * FROM group_members WHERE group_id = @groupID AND user_id = coalesce(
+		(SELECT user_id FROM group_members candidates WHERE group_id = @groupID AND @isActive ORDER BY created_at, user_id LIMIT 1),
+		(SELECT user_id FROM group_members WHERE group_id = @groupID ORDER BY created_at, user_id LIMIT 1))`,
+		map[string]any{"groupID": group.ID, "isActive": access.IsActiveUser("candidates.user_id")}).Scan(&successor).Error
 	if err != nil {
 		return fmt.Errorf("find successor in group %s: %w", group.ID, err)
 	}

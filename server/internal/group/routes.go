@@ -71,7 +71,7 @@ func RegisterRoutes(api *httpapi.API, s *Service) {
 	}, s.handleLeaveGroup)
 	httpapi.Register(api, httpapi.Operation{
 		ID: "listGroupMembers", Method: http.MethodGet, Path: "/groups/{groupId}/members",
-		Summary: "List a group's members", Tags: []string{"Group", "Driver"}, Audience: access.Drivers,
+		Summary: "List a group's members", Tags: groupTags, Audience: access.Drivers,
 	}, s.handleListGroupMembers)
 	httpapi.Register(api, httpapi.Operation{
 		ID: "removeGroupMember", Method: http.MethodDelete, Path: "/groups/{groupId}/members/{userId}",
