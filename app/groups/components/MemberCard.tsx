@@ -20,7 +20,7 @@ export function MemberCard({ group, member }: MemberCardProps) {
 
   const actions = (
     <>
-      <ConnectButton userId={userId} />
+      <ConnectButton userId={userId} size="small" variant="outline" />
       {group.viewerRole === 'owner' && (
         <OptionsMenu
           label={`Options for ${displayName}`}

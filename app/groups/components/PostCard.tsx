@@ -3,7 +3,6 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { GroupPost } from '@/api/generated';
-import { JobCard } from '@/app/jobs/components/JobCard';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
@@ -16,6 +15,7 @@ import { groupMessagesByCode } from '../groupText';
 import { AuthorRow } from './AuthorRow';
 import { PostActionBar } from './PostActionBar';
 import { PostMenu } from './PostMenu';
+import { SharedJobCard } from './SharedJobCard';
 
 const PREVIEW_LINE_COUNT = 8;
 
@@ -28,6 +28,7 @@ type PostCardProps = {
 /** Memoized, so that a like re-renders only the post that it changes. */
 export const PostCard = memo(function PostCard({ post, placement }: PostCardProps) {
   const navigation = useNavigation();
+  const { job } = post;
   const isDetail = placement === 'detail';
   const openPost = () => navigation.navigate('GroupPost', { postId: post.id });
   const caption = [
@@ -74,8 +75,8 @@ export const PostCard = memo(function PostCard({ post, placement }: PostCardProp
         }
       />
       {renderContent()}
-      {post.job && <JobCard job={post.job} />}
-      {post.jobId && !post.job && (
+      {job && <SharedJobCard job={job} onPress={() => navigation.navigate('JobDetail', { jobId: job.id })} />}
+      {post.jobId && !job && (
         <Notice
           tone="neutral"
           icon="briefcase-off-outline"

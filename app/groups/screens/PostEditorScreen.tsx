@@ -13,7 +13,6 @@ import {
   type GroupPost,
 } from '@/api/generated';
 import { textLimits } from '@/api/generatedLimits';
-import { JobCard } from '@/app/jobs/components/JobCard';
 import { createFormImage, formImageSchema, resolveMediaId } from '@/app/media/formImage';
 import { ImageField } from '@/app/media/ImageField';
 import type { ScreenProps } from '@/app/navigation/types';
@@ -25,6 +24,7 @@ import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { createId } from '@/utils/ids';
 import { createTextSchema } from '@/utils/validation';
 
+import { SharedJobCard } from '../components/SharedJobCard';
 import { groupMessagesByCode } from '../groupText';
 import type { GroupParamList } from '../routes';
 
@@ -95,7 +95,7 @@ function PostForm({ groupId, groupName, jobId, post }: PostFormProps) {
         autoFocus={!jobId}
         multiline
       />
-      {sharedJob && <JobCard job={sharedJob} />}
+      {sharedJob && <SharedJobCard job={sharedJob} />}
       <ImageField control={form.control} name="image" label="Photo" purpose="post" hint="Optional" />
     </FormScreen>
   );
