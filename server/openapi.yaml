@@ -5947,7 +5947,6 @@ paths:
       summary: List a group's members
       tags:
         - Group
-        - Driver
       x-audience: drivers
   /groups/{groupId}/members/{userId}:
     delete:

@@ -22,12 +22,10 @@ export const groupSchema = z
     // By default the check is skipped while another field is invalid.
     when: () => true,
   })
-  .transform(
-    ({ city, ...fields }): GroupInput => ({
-      ...fields,
-      cityId: fields.scope === 'local' ? city?.id : undefined,
-    }),
-  );
+  .transform(({ city, ...fields }): GroupInput => ({
+    ...fields,
+    cityId: fields.scope === 'local' ? city?.id : undefined,
+  }));
 
 export function createGroupValues(group: GroupDetail | undefined): z.input<typeof groupSchema> {
   return {

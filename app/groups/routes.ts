@@ -24,7 +24,11 @@ const driversOnly = { role: 'driver', deniedMessage: 'Groups are for drivers onl
 export const groupRoutes: FeatureRoutes<GroupParamList> = {
   screens: {
     Group: { component: GroupScreen, path: 'groups/:groupId', ...driversOnly },
-    GroupMembers: { component: GroupMembersScreen, path: 'groups/:groupId/members', ...driversOnly },
+    GroupMembers: {
+      component: GroupMembersScreen,
+      path: 'groups/:groupId/members',
+      ...driversOnly,
+    },
     GroupEditor: { component: GroupEditorScreen, ...driversOnly },
     GroupPost: { component: PostScreen, path: 'posts/:postId', ...driversOnly },
     GroupPostEditor: { component: PostEditorScreen, ...driversOnly },

@@ -1,13 +1,24 @@
 import type { GroupDetail } from '@/api/generated';
 
-import { createDriver, expect, failRequests, scene, SEEDED_DRIVER_EMAIL, setOffline, signInAs, stallRequests } from './support';
+import {
+  createDriver,
+  expect,
+  failRequests,
+  scene,
+  SEEDED_DRIVER_EMAIL,
+  setOffline,
+  signInAs,
+  stallRequests,
+} from './support';
 
 scene('feed with posts, online and offline', async ({ openApp, capture }) => {
   const page = await openApp({ account: await signInAs(SEEDED_DRIVER_EMAIL), path: '/feed' });
   await expect(page.getByText('Lorry park at junction 25')).toBeVisible();
   await capture(page, 'feed');
 
-  await page.getByText('I did two years here').evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await page
+    .getByText('I did two years here')
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await capture(page, 'feed-shared-job');
 
   await setOffline(page);
@@ -23,7 +34,10 @@ scene('feed of a new driver', async ({ openApp, capture }) => {
 
 scene('feed with new posts', async ({ openApp, capture }) => {
   const [author, reader] = [await createDriver({ displayName: 'Mia Holt' }), await createDriver()];
-  const group = await author.api.post<GroupDetail>('/groups', { name: 'A1 Regulars', scope: 'global' });
+  const group = await author.api.post<GroupDetail>('/groups', {
+    name: 'A1 Regulars',
+    scope: 'global',
+  });
   await reader.api.put(`/groups/${group.id}/membership`);
   await author.api.post(`/groups/${group.id}/posts`, { body: 'Shut at Wetherby, both ways.' });
   const page = await openApp({ account: reader, path: '/feed' });
@@ -39,11 +53,19 @@ scene('feed with new posts', async ({ openApp, capture }) => {
 
 scene('feed while loading and after a failure', async ({ openApp, capture }) => {
   const account = await signInAs(SEEDED_DRIVER_EMAIL);
-  const loadingPage = await openApp({ account, path: '/feed', beforeLoad: (page) => stallRequests(page, '/feed') });
+  const loadingPage = await openApp({
+    account,
+    path: '/feed',
+    beforeLoad: (page) => stallRequests(page, '/feed'),
+  });
   await expect(loadingPage.getByRole('heading', { name: 'Feed' })).toBeVisible();
   await capture(loadingPage, 'feed-loading');
 
-  const failedPage = await openApp({ account, path: '/feed', beforeLoad: (page) => failRequests(page, '/feed') });
+  const failedPage = await openApp({
+    account,
+    path: '/feed',
+    beforeLoad: (page) => failRequests(page, '/feed'),
+  });
   await expect(failedPage.getByRole('button', { name: 'Retry' })).toBeVisible();
   await capture(failedPage, 'feed-error');
 });

@@ -1,7 +1,16 @@
 import type { GroupDetail, GroupSummary } from '@/api/generated';
 import { getButton } from '@/test/e2e/signUpSteps';
 
-import { createDriver, createEmployer, expect, scene, SEEDED_DRIVER_EMAIL, setOffline, signInAs, type Account } from './support';
+import {
+  createDriver,
+  createEmployer,
+  expect,
+  scene,
+  SEEDED_DRIVER_EMAIL,
+  setOffline,
+  signInAs,
+  type Account,
+} from './support';
 
 async function findGroupPath(account: Account, query: string): Promise<string> {
   const { items } = await account.api.get<{ items: [GroupSummary] }>(`/groups?query=${query}`);

@@ -55,5 +55,7 @@ export function buildGroupReply(overrides: Partial<GroupReply> = {}): GroupReply
 }
 
 export function buildFeedPage(...posts: GroupPost[]): { items: FeedItem[] } {
-  return { items: posts.map((post) => ({ id: post.id, createdAt: post.createdAt, groupPost: post })) };
+  return {
+    items: posts.map((post) => ({ id: post.id, createdAt: post.createdAt, groupPost: post })),
+  };
 }

@@ -13,7 +13,9 @@ function createGroup(owner: Account): Promise<GroupDetail> {
   return owner.api.post<GroupDetail>('/groups', { name: generateGroupName(), scope: 'global' });
 }
 
-test('acceptance 8: an employer who opens Groups by a deep link is refused', async ({ openApp }) => {
+test('acceptance 8: an employer who opens Groups by a deep link is refused', async ({
+  openApp,
+}) => {
   const group = await createGroup(await createDriver());
   const page = await openApp({ account: await createEmployer(), path: '/groups' });
   await expect(page.getByText('Groups are for drivers only')).toBeVisible();
@@ -24,7 +26,9 @@ test('acceptance 8: an employer who opens Groups by a deep link is refused', asy
   await expect(page.getByText(group.name)).toBeHidden();
 });
 
-test('one driver starts a group and posts; another joins, likes and replies', async ({ openApp }) => {
+test('one driver starts a group and posts; another joins, likes and replies', async ({
+  openApp,
+}) => {
   const name = generateGroupName();
   const ownerPage = await openApp({ account: await createDriver(), path: '/groups' });
   await getButton(ownerPage, 'New group').click();
@@ -37,7 +41,10 @@ test('one driver starts a group and posts; another joins, likes and replies', as
   await getButton(ownerPage, 'Post').click();
   await expect(ownerPage.getByRole('img', { name: 'Photo by Daniel Reid' })).toBeVisible();
 
-  const memberPage = await openApp({ account: await createDriver({ displayName: 'Mia Holt' }), path: '/groups' });
+  const memberPage = await openApp({
+    account: await createDriver({ displayName: 'Mia Holt' }),
+    path: '/groups',
+  });
   await memberPage.getByRole('searchbox').fill(name.toUpperCase());
   await getButton(memberPage, `Join ${name}`).click();
   await expect(memberPage.getByText('Leeds · 2 members')).toBeVisible();

@@ -7,7 +7,13 @@ import { radii, spacing } from '@/constants/spacing';
 export function NewPostsPill({ onPress }: { onPress: () => void }) {
   return (
     <View aria-live="polite" style={styles.overlay}>
-      <Button label="New posts" icon="arrow-up" size="small" onPress={onPress} style={styles.pill} />
+      <Button
+        label="New posts"
+        icon="arrow-up"
+        size="small"
+        onPress={onPress}
+        style={styles.pill}
+      />
     </View>
   );
 }

@@ -49,7 +49,9 @@ export function useFeed(): { result: PagedResult<FeedItem>; hasNewItems: boolean
     () => list.items.filter((item) => !isWithheld(item, cutoffTime, userId)),
     [list.items, cutoffTime, userId],
   );
-  const hasUnfetchedItem = newestQuery.data?.items.some((item) => isWithheld(item, cutoffTime, userId));
+  const hasUnfetchedItem = newestQuery.data?.items.some((item) =>
+    isWithheld(item, cutoffTime, userId),
+  );
   const isSettled = list.firstPage !== undefined && !list.isRefreshing;
 
   function refresh() {

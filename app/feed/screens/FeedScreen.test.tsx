@@ -11,8 +11,17 @@ import * as dates from '@/utils/dates';
 import { FeedScreen } from './FeedScreen';
 
 const post = buildGroupPost();
-const olderPost = buildGroupPost({ id: 'post-0', body: 'Older', likeCount: 0, createdAt: '2026-01-09T08:00:00Z' });
-const newerPost = buildGroupPost({ id: 'post-2', body: 'Newer', createdAt: '2026-01-11T08:00:00Z' });
+const olderPost = buildGroupPost({
+  id: 'post-0',
+  body: 'Older',
+  likeCount: 0,
+  createdAt: '2026-01-09T08:00:00Z',
+});
+const newerPost = buildGroupPost({
+  id: 'post-2',
+  body: 'Newer',
+  createdAt: '2026-01-11T08:00:00Z',
+});
 
 function renderFeed(handlers: Handlers = {}) {
   return renderScreen(FeedScreen, {
@@ -37,11 +46,17 @@ async function refetchInBackground({ api, store }: ReturnType<typeof renderFeed>
 function createDeferredResponse() {
   let respond: (response: unknown) => void = () => {};
   const promise = new Promise((resolve) => (respond = resolve));
-  return { handler: () => promise, respond: (response: unknown) => act(async () => respond(response)) };
+  return {
+    handler: () => promise,
+    respond: (response: unknown) => act(async () => respond(response)),
+  };
 }
 
 it('shows the posts of a suggested group after joining it from the empty Feed', async () => {
-  const { api } = renderFeed({ 'GET /feed': { items: [] }, 'PUT /groups/group-1/membership': null });
+  const { api } = renderFeed({
+    'GET /feed': { items: [] },
+    'PUT /groups/group-1/membership': null,
+  });
   expect(await screen.findByText('Join a group to see posts')).toBeVisible();
   api.setHandlers({ 'GET /feed': buildFeedPage(post) });
 
@@ -75,7 +90,10 @@ it('shows the pill for a post that only the poll has seen', async () => {
 });
 
 it("shows the user's own new post at once", async () => {
-  await refetchInBackground(renderFeed(), buildFeedPage({ ...newerPost, author: currentDriver }, post));
+  await refetchInBackground(
+    renderFeed(),
+    buildFeedPage({ ...newerPost, author: currentDriver }, post),
+  );
 
   expect(await screen.findByText('Newer')).toBeVisible();
   expect(screen.queryByText('New posts')).toBeNull();

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useRemoveGroupMemberMutation, type GroupDetail, type GroupMember } from '@/api/generated';
-import { ConnectButton } from '@/app/connections/components/ConnectButton';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
@@ -20,7 +19,6 @@ export function MemberCard({ group, member }: MemberCardProps) {
 
   const actions = (
     <>
-      <ConnectButton userId={userId} size="small" variant="outline" />
       {group.viewerRole === 'owner' && (
         <OptionsMenu
           label={`Options for ${displayName}`}

@@ -18,7 +18,12 @@ type OptionsMenuProps = {
 };
 
 /** A "…" button with its menu. */
-export function OptionsMenu({ label, color = 'textSecondary', actions, removal }: OptionsMenuProps) {
+export function OptionsMenu({
+  label,
+  color = 'textSecondary',
+  actions,
+  removal,
+}: OptionsMenuProps) {
   const [openSheet, setOpenSheet] = useState<'menu' | 'removal'>();
   const closeSheet = () => setOpenSheet(undefined);
   const removalAction = removal && {

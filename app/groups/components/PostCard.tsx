@@ -75,7 +75,12 @@ export const PostCard = memo(function PostCard({ post, placement }: PostCardProp
         }
       />
       {renderContent()}
-      {job && <SharedJobCard job={job} onPress={() => navigation.navigate('JobDetail', { jobId: job.id })} />}
+      {job && (
+        <SharedJobCard
+          job={job}
+          onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
+        />
+      )}
       {post.jobId && !job && (
         <Notice
           tone="neutral"

@@ -32,7 +32,8 @@ export function PostMenu({ post, hasGroupLink, onDeleted }: PostMenuProps) {
         !isAuthor && {
           label: 'Report post',
           icon: 'flag-outline',
-          onPress: () => navigation.navigate('Report', { targetType: 'group_post', targetId: postId }),
+          onPress: () =>
+            navigation.navigate('Report', { targetType: 'group_post', targetId: postId }),
         },
       ]}
       removal={

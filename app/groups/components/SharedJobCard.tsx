@@ -10,7 +10,8 @@ type SharedJobCardProps = { job: JobSummary; onPress?: () => void };
 
 /** The compact form of a job card, which fits inside a post. */
 export function SharedJobCard({ job, onPress }: SharedJobCardProps) {
-  const tag = job.status === 'open' ? job.match && getLicenceTag(job.match) : jobStatusTags[job.status];
+  const tag =
+    job.status === 'open' ? job.match && getLicenceTag(job.match) : jobStatusTags[job.status];
 
   return (
     <Card variant="muted" onPress={onPress}>

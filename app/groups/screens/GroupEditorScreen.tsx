@@ -11,10 +11,9 @@ import {
 } from '@/api/generated';
 import { CityField } from '@/app/city/CityField';
 import type { ScreenProps } from '@/app/navigation/types';
+import { EditorLoader } from '@/app/profile/components/EditorLoader';
 import { ChipField } from '@/components/ChipField';
 import { FormScreen } from '@/components/FormScreen';
-import { QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
 import { TextField } from '@/components/TextField';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { createId } from '@/utils/ids';
@@ -36,20 +35,13 @@ export function GroupEditorScreen({ route, navigation }: ScreenProps<'GroupEdito
   const groupId = route.params?.groupId;
   const query = useGetGroupQuery(groupId ? { groupId } : skipToken);
 
-  if (groupId && !query.currentData) {
-    return (
-      <Screen title="Edit group" backIcon="close">
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
+  if (!groupId) {
+    return <GroupForm onSaved={({ id }) => navigation.replace('Group', { groupId: id })} />;
   }
   return (
-    <GroupForm
-      group={query.currentData}
-      onSaved={(saved) =>
-        groupId ? navigation.goBack() : navigation.replace('Group', { groupId: saved.id })
-      }
-    />
+    <EditorLoader title="Edit group" query={query}>
+      {(group) => <GroupForm group={group} onSaved={() => navigation.goBack()} />}
+    </EditorLoader>
   );
 }
 
@@ -92,7 +84,13 @@ function GroupForm({ group, onSaved }: GroupFormProps) {
         autoComplete="off"
         returnKeyType="next"
       />
-      <ChipField control={control} name="scope" label="Who is it for?" options={scopeOptions} hint={scopeHints[scope]} />
+      <ChipField
+        control={control}
+        name="scope"
+        label="Who is it for?"
+        options={scopeOptions}
+        hint={scopeHints[scope]}
+      />
       {scope === 'local' && <CityField control={control} name="city" label="City" />}
       <TextField
         control={control}

@@ -32,5 +32,8 @@ it('searches every group, whichever view is selected', async () => {
   await enterText('Group name or city', ' tanker ');
 
   expect(await screen.findByText('No groups match your search')).toBeVisible();
-  expect(api.getRequests('GET /groups').at(-1)?.query).toMatchObject({ filter: 'all', query: 'tanker' });
+  expect(api.getRequests('GET /groups').at(-1)?.query).toMatchObject({
+    filter: 'all',
+    query: 'tanker',
+  });
 });

@@ -62,7 +62,10 @@ export function GroupListScreen() {
         <SuggestedGroups />
       </>
     ) : (
-      <EmptyState {...emptyStates[filter]} action={{ label: 'Start a group', onPress: openEditor }} />
+      <EmptyState
+        {...emptyStates[filter]}
+        action={{ label: 'Start a group', onPress: openEditor }}
+      />
     );
 
   return (
@@ -84,9 +87,17 @@ export function GroupListScreen() {
         renderItem={(group) => <GroupCard group={group} hasJoinedTag={filter !== 'joined'} />}
         header={
           <>
-            <SearchBar placeholder="Group name or city" value={searchText} onChangeText={setSearchText} />
+            <SearchBar
+              placeholder="Group name or city"
+              value={searchText}
+              onChangeText={setSearchText}
+            />
             {!query && (
-              <SegmentedControl options={filterOptions} value={selectedFilter} onChange={setSelectedFilter} />
+              <SegmentedControl
+                options={filterOptions}
+                value={selectedFilter}
+                onChange={setSelectedFilter}
+              />
             )}
           </>
         }

@@ -65,7 +65,12 @@ it("lets a member only report another driver's post", async () => {
 
   await pressControl('Report post');
 
-  await waitFor(() => expect(navigation.getCurrentRoute()?.params).toEqual({ targetType: 'group_post', targetId: 'post-1' }));
+  await waitFor(() =>
+    expect(navigation.getCurrentRoute()?.params).toEqual({
+      targetType: 'group_post',
+      targetId: 'post-1',
+    }),
+  );
 });
 
 it('says that a shared job is gone', async () => {

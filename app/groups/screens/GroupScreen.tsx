@@ -25,7 +25,8 @@ export function GroupScreen({ route, navigation }: ScreenProps<'Group'>) {
   }
 
   function renderMainAction({ name: groupName, viewerRole }: GroupDetail) {
-    if (!viewerRole) return <JoinButton groupId={groupId} groupName={groupName} label="Join group" />;
+    if (!viewerRole)
+      return <JoinButton groupId={groupId} groupName={groupName} label="Join group" />;
     return (
       <Button
         label="Write a post"
@@ -44,7 +45,11 @@ export function GroupScreen({ route, navigation }: ScreenProps<'Group'>) {
       dataLabel="posts"
       dataUpdatedAt={posts.updatedAt}
     >
-      <QueryView query={groupQuery} isScrollable={false} notFound={{ title: 'This group no longer exists' }}>
+      <QueryView
+        query={groupQuery}
+        isScrollable={false}
+        notFound={{ title: 'This group no longer exists' }}
+      >
         {(loadedGroup) => (
           <PagedList
             result={{ ...posts, refresh: refreshAll }}

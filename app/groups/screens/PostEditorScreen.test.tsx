@@ -30,5 +30,8 @@ it('keeps the photo of an edited post', async () => {
   await pressControl('Save changes');
 
   await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Home'));
-  expect(api.getRequests('PUT /group-posts/:id')[0]?.body).toEqual({ body: 'There is room again.', imageId: 'image-1' });
+  expect(api.getRequests('PUT /group-posts/:id')[0]?.body).toEqual({
+    body: 'There is room again.',
+    imageId: 'image-1',
+  });
 });

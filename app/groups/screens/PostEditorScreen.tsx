@@ -16,9 +16,8 @@ import { textLimits } from '@/api/generatedLimits';
 import { createFormImage, formImageSchema, resolveMediaId } from '@/app/media/formImage';
 import { ImageField } from '@/app/media/ImageField';
 import type { ScreenProps } from '@/app/navigation/types';
+import { EditorLoader } from '@/app/profile/components/EditorLoader';
 import { FormScreen } from '@/components/FormScreen';
-import { QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
 import { TextField } from '@/components/TextField';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { createId } from '@/utils/ids';
@@ -43,14 +42,12 @@ export function PostEditorScreen({ route }: ScreenProps<'GroupPostEditor'>) {
   const { postId } = route.params;
   const query = useGetGroupPostQuery(postId ? { postId } : skipToken);
 
-  if (postId && !query.currentData) {
-    return (
-      <Screen title="Edit post" backIcon="close">
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
-  }
-  return <PostForm {...route.params} post={query.currentData} />;
+  if (!postId) return <PostForm {...route.params} />;
+  return (
+    <EditorLoader title="Edit post" query={query}>
+      {(post) => <PostForm {...route.params} post={post} />}
+    </EditorLoader>
+  );
 }
 
 type PostFormProps = GroupParamList['GroupPostEditor'] & { post?: GroupPost };
@@ -96,7 +93,13 @@ function PostForm({ groupId, groupName, jobId, post }: PostFormProps) {
         multiline
       />
       {sharedJob && <SharedJobCard job={sharedJob} />}
-      <ImageField control={form.control} name="image" label="Photo" purpose="post" hint="Optional" />
+      <ImageField
+        control={form.control}
+        name="image"
+        label="Photo"
+        purpose="post"
+        hint="Optional"
+      />
     </FormScreen>
   );
 }

@@ -42,7 +42,11 @@ export function PostScreen({ route }: ScreenProps<'GroupPost'>) {
       dataLabel="replies"
       dataUpdatedAt={replies.updatedAt}
     >
-      <QueryView query={postQuery} isScrollable={false} notFound={{ title: "This post isn't available" }}>
+      <QueryView
+        query={postQuery}
+        isScrollable={false}
+        notFound={{ title: "This post isn't available" }}
+      >
         {(loadedPost) => (
           <PagedList
             result={{ ...replies, refresh: refreshAll }}

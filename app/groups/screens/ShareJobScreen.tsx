@@ -14,7 +14,12 @@ export function ShareJobScreen({ route, navigation }: ScreenProps<'ShareJobToGro
   const groups = useGroupList({ filter: 'joined' });
 
   return (
-    <Screen title="Share to a group" backIcon="close" dataLabel="groups" dataUpdatedAt={groups.updatedAt}>
+    <Screen
+      title="Share to a group"
+      backIcon="close"
+      dataLabel="groups"
+      dataUpdatedAt={groups.updatedAt}
+    >
       <PagedList
         result={groups}
         keyExtractor={(group) => group.id}
@@ -22,7 +27,11 @@ export function ShareJobScreen({ route, navigation }: ScreenProps<'ShareJobToGro
           <GroupCard
             group={group}
             onPress={() =>
-              navigation.replace('GroupPostEditor', { groupId: group.id, groupName: group.name, jobId })
+              navigation.replace('GroupPostEditor', {
+                groupId: group.id,
+                groupName: group.name,
+                jobId,
+              })
             }
           />
         )}
