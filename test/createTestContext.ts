@@ -35,6 +35,8 @@ export function createTestContext(options: TestOptions = {}) {
   const { user = buildDriver(), handlers, isOffline = false } = options;
   const api = mockApi({
     'GET /healthz': {},
+    'GET /conversations': { items: [] },
+    'GET /me/inbox': { unreadCount: 0, requestCount: 0 },
     'GET /me': () => store.getState().session.user,
     'GET /me/profile': buildOwnProfile(),
     'POST /auth/signout': null,

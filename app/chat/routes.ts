@@ -1,5 +1,22 @@
 import type { FeatureRoutes } from '@/app/navigation/types';
 
-export type ChatParamList = Record<never, never>;
+import { ChatListener } from './components/ChatListener';
+import { useInboxBadgeCount } from './hooks/useInboxBadgeCount';
+import { ChatImageScreen } from './screens/ChatImageScreen';
+import { ChatScreen } from './screens/ChatScreen';
+import { ConversationListScreen } from './screens/ConversationListScreen';
 
-export const chatRoutes: FeatureRoutes<ChatParamList> = { screens: {} };
+export type ChatParamList = {
+  /** `shouldAcceptRequest` accepts the user's pending request, as an applicant's Message does. */
+  Chat: { userId: string; shouldAcceptRequest?: boolean };
+  ChatImage: { url: string };
+};
+
+export const chatRoutes: FeatureRoutes<ChatParamList> = {
+  screens: {
+    Chat: { component: ChatScreen, path: 'chat/:userId' },
+    ChatImage: { component: ChatImageScreen, options: { animation: 'fade' } },
+  },
+  tabs: { Messages: { component: ConversationListScreen, useBadgeCount: useInboxBadgeCount } },
+  SignedInComponent: ChatListener,
+};

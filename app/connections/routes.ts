@@ -1,5 +1,30 @@
 import type { FeatureRoutes } from '@/app/navigation/types';
 
-export type ConnectionParamList = Record<never, never>;
+import { ConnectionListener } from './components/ConnectionListener';
+import { BlockedUsersScreen } from './screens/BlockedUsersScreen';
+import { ConnectionsScreen } from './screens/ConnectionsScreen';
+import { FindDriversScreen } from './screens/FindDriversScreen';
 
-export const connectionRoutes: FeatureRoutes<ConnectionParamList> = { screens: {} };
+export type ConnectionParamList = {
+  Connections: { section?: 'connected' | 'incoming' | 'outgoing' } | undefined;
+  FindDrivers: undefined;
+  BlockedUsers: undefined;
+};
+
+export const connectionRoutes: FeatureRoutes<ConnectionParamList> = {
+  screens: {
+    Connections: {
+      component: ConnectionsScreen,
+      path: 'connections',
+      moreTile: { label: 'Connections', icon: 'account-multiple-outline', order: 35 },
+    },
+    FindDrivers: {
+      component: FindDriversScreen,
+      path: 'find-drivers',
+      role: 'driver',
+      deniedMessage: 'Finding drivers by name is for drivers only',
+    },
+    BlockedUsers: { component: BlockedUsersScreen, path: 'blocked-users' },
+  },
+  SignedInComponent: ConnectionListener,
+};

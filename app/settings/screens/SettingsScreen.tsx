@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import { View } from 'react-native';
 
@@ -20,6 +21,7 @@ const themeOptions: { value: PreferencesState['theme']; label: string; icon: Ico
 ];
 
 export function SettingsScreen() {
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const theme = useAppSelector(selectTheme);
   const { links } = useDevice();
@@ -43,6 +45,15 @@ export function SettingsScreen() {
               />
             ))}
           </View>
+        </Card>
+      </Section>
+      <Section title="Privacy">
+        <Card>
+          <ListRow
+            title="Blocked users"
+            icon="account-cancel-outline"
+            onPress={() => navigation.navigate('BlockedUsers')}
+          />
         </Card>
       </Section>
       <Section title="About">

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ConversationSummary } from '@/api/generated';
+import { AppText } from '@/components/AppText';
+import { Avatar } from '@/components/Avatar';
+import { appendUnreadCount, CountBadge } from '@/components/CountBadge';
+import { PressableArea } from '@/components/PressableArea';
+import { spacing } from '@/constants/spacing';
+import { useAppSelector } from '@/store/hooks';
+import { formatTime, getCalendarDate, getToday } from '@/utils/dates';
+
+import { selectDraft } from '../draftSlice';
+import { formatDay } from '../formatDay';
+import { selectOutbox } from '../outboxSlice';
+
+function describeLastMessage({ preview, hasImage, isOwnMessage }: ConversationSummary): string {
+  if (!preview && !hasImage) return 'This message was removed';
+  return `${isOwnMessage ? 'You: ' : ''}${preview || 'Photo'}`;
+}
+
+type ConversationRowProps = { conversation: ConversationSummary };
+
+export const ConversationRow = memo(function ConversationRow(props: ConversationRowProps) {
+  const { peer, businessName, lastMessageAt, unreadCount } = props.conversation;
+  const navigation = useNavigation();
+  const draft = useAppSelector((state) => selectDraft(state, peer.id));
+  const hasFailedMessage = useAppSelector((state) =>
+    selectOutbox(state).some(({ recipientId, errorCode }) => recipientId === peer.id && errorCode),
+  );
+  const isUnread = unreadCount > 0;
+  const date = getCalendarDate(lastMessageAt);
+  const time = date === getToday() ? formatTime(lastMessageAt) : formatDay(date);
+
+  function getPreview() {
+    if (hasFailedMessage) return { text: 'Message not sent', color: 'danger' } as const;
+    if (draft && !isUnread) return { text: `Draft: ${draft}`, color: 'primary' } as const;
+    const text = describeLastMessage(props.conversation);
+    return { text, color: isUnread ? 'text' : 'textSecondary' } as const;
+  }
+  const preview = getPreview();
+
+  return (
+    <PressableArea
+      aria-label={`${appendUnreadCount(peer.displayName, unreadCount)}, ${preview.text}, ${time}`}
+      onPress={() => navigation.navigate('Chat', { userId: peer.id })}
+      style={styles.row}
+    >
+      <Avatar id={peer.id} name={peer.displayName} imageUrl={peer.photoUrl} size={52} />
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <AppText weight="semibold" numberOfLines={1} style={styles.text}>
+            {peer.displayName}
+          </AppText>
+          <AppText variant="caption" color={isUnread ? 'primary' : 'textSecondary'}>
+            {time}
+          </AppText>
+        </View>
+        {businessName ? (
+          <AppText variant="caption" weight="medium" color="textSecondary" numberOfLines={1}>
+            {businessName}
+          </AppText>
+        ) : null}
+        <View style={styles.line}>
+          <AppText
+            variant="secondary"
+            weight={isUnread ? 'semibold' : undefined}
+            color={preview.color}
+            numberOfLines={1}
+            style={styles.text}
+          >
+            {preview.text}
+          </AppText>
+          <CountBadge count={unreadCount} />
+        </View>
+      </View>
+    </PressableArea>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xs },
+  lines: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
+});

@@ -1,0 +1,79 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { LocalImage } from '@/device/imagePicker';
+import { injectSlice } from '@/store/rootReducer';
+
+/** With the length limit of a message, this keeps the stored slice well under 1 MB. */
+export const maxOutboxSize = 50;
+
+/** A message that the server has not acknowledged. */
+export interface OutgoingMessage {
+  id: string;
+  recipientId: string;
+  body: string;
+  image?: LocalImage;
+  /** Set once `image` is uploaded, so that a retry does not upload it again. */
+  imageId?: string;
+  createdAt: string;
+  /** Why the last attempt failed. A message without it is queued or being sent. */
+  errorCode?: string;
+}
+
+const transientErrorCodes = ['offline', 'network_error', 'timeout', 'unavailable', 'rate_limited'];
+
+function isTransient(errorCode: string | undefined): boolean {
+  return errorCode !== undefined && transientErrorCodes.includes(errorCode);
+}
+
+const outboxSlice = createSlice({
+  name: 'chatOutbox',
+  initialState: { messages: [] as OutgoingMessage[] },
+  reducers: {
+    messageQueued(state, { payload }: PayloadAction<OutgoingMessage>) {
+      state.messages.push(payload);
+    },
+    imageUploaded(state, { payload }: PayloadAction<{ id: string; imageId: string }>) {
+      const message = state.messages.find(({ id }) => id === payload.id);
+      if (message) message.imageId = payload.imageId;
+    },
+    /** A transient failure also stops the chat's later messages, so that they keep their order. */
+    sendFailed(state, { payload }: PayloadAction<{ id: string; errorCode: string }>) {
+      const failed = state.messages.find(({ id }) => id === payload.id);
+      if (!failed) return;
+      failed.errorCode = payload.errorCode;
+      if (!isTransient(payload.errorCode)) return;
+      for (const message of state.messages) {
+        if (message.recipientId === failed.recipientId) message.errorCode ??= payload.errorCode;
+      }
+    },
+    sendRetried(state, { payload: messageId }: PayloadAction<string>) {
+      const message = state.messages.find(({ id }) => id === messageId);
+      if (!message) return;
+      // The server deletes an unused upload after a day.
+      if (message.errorCode === 'validation_failed') delete message.imageId;
+      delete message.errorCode;
+    },
+    socketConnected(state) {
+      for (const message of state.messages) {
+        if (isTransient(message.errorCode)) delete message.errorCode;
+      }
+    },
+    messageDequeued(state, { payload: messageId }: PayloadAction<string>) {
+      const index = state.messages.findIndex(({ id }) => id === messageId);
+      if (index >= 0) state.messages.splice(index, 1);
+    },
+  },
+});
+
+export const {
+  messageQueued,
+  imageUploaded,
+  sendFailed,
+  sendRetried,
+  socketConnected,
+  messageDequeued,
+} = outboxSlice.actions;
+
+const selectOutboxState = injectSlice(outboxSlice, { isPersisted: true });
+
+export const selectOutbox = (rootState: object) => selectOutboxState(rootState).messages;

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { useGetInboxCountsQuery } from '@/api/generated';
+import { useFindPeopleAction } from '@/app/connections/hooks/useFindPeopleAction';
+import { AccountButton } from '@/app/navigation/AccountButton';
+import { Card } from '@/components/Card';
+import { CardSkeleton } from '@/components/CardSkeleton';
+import { EmptyState } from '@/components/EmptyState';
+import { ListRow } from '@/components/ListRow';
+import { PagedList } from '@/components/PagedList';
+import { Screen } from '@/components/Screen';
+import { formatCount } from '@/utils/text';
+
+import { ConversationRow } from '../components/ConversationRow';
+import { useConversationList } from '../hooks/useConversationList';
+
+export function ConversationListScreen() {
+  const navigation = useNavigation();
+  const result = useConversationList({});
+  const requestCount = useGetInboxCountsQuery().data?.requestCount ?? 0;
+  const findPeople = useFindPeopleAction();
+  const hasRequests = requestCount > 0;
+
+  return (
+    <Screen title="Messages" leading={<AccountButton />} dataUpdatedAt={result.updatedAt}>
+      <PagedList
+        result={result}
+        header={
+          <Card variant={hasRequests ? 'tinted' : 'muted'} style={styles.shortcut}>
+            <ListRow
+              icon={hasRequests ? 'account-plus-outline' : 'message-plus-outline'}
+              title={hasRequests ? formatCount(requestCount, 'connection request') : 'New message'}
+              onPress={() =>
+                navigation.navigate('Connections', {
+                  section: hasRequests ? 'incoming' : 'connected',
+                })
+              }
+            />
+          </Card>
+        }
+        renderItem={(conversation) => <ConversationRow conversation={conversation} />}
+        keyExtractor={({ peer }) => peer.id}
+        skeleton={<CardSkeleton lineCount={0} avatarShape="circle" />}
+        empty={
+          <EmptyState
+            icon="message-outline"
+            title="No messages yet"
+            message="Once you're connected with someone, you can chat privately here."
+            action={findPeople}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ shortcut: { paddingVertical: 0 } });

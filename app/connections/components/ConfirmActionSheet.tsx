@@ -1,0 +1,64 @@
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+
+import { useConnectionAction } from '../hooks/useConnectionAction';
+
+const confirmations = {
+  blockUser: {
+    getTitle: (name: string) => `Block ${name}?`,
+    message:
+      "You won't be able to message each other or see each other's profiles and posts. Your connection ends. You can unblock them in Settings.",
+    confirmLabel: 'Block',
+  },
+  unblockUser: {
+    getTitle: (name: string) => `Unblock ${name}?`,
+    message: "You'll see each other again, and either of you can send a connection request.",
+    confirmLabel: 'Unblock',
+  },
+  removeConnection: {
+    getTitle: (name: string) => `Remove ${name}?`,
+    message: "You won't be able to message each other until you connect again. Your chat stays.",
+    confirmLabel: 'Remove connection',
+  },
+  cancelConnectionRequest: {
+    getTitle: (name: string) => `Cancel your request to ${name}?`,
+    message: "They won't be able to accept it. You can send a new one later.",
+    confirmLabel: 'Cancel request',
+  },
+};
+
+export type ConfirmedAction = keyof typeof confirmations;
+
+export type ConfirmActionSheetProps = {
+  action: ConfirmedAction;
+  user: { id: string; displayName: string };
+  isOpen: boolean;
+  onClose: () => void;
+  onSuccess?: () => void;
+};
+
+/** Names the consequence of a connection or block write, then runs it. */
+export function ConfirmActionSheet(props: ConfirmActionSheetProps) {
+  const { action, user, isOpen, onClose, onSuccess } = props;
+  const { runAction, isLoading } = useConnectionAction(action, user.id);
+  const { getTitle, message, confirmLabel } = confirmations[action];
+
+  function handleSuccess() {
+    onClose();
+    onSuccess?.();
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={getTitle(user.displayName)}
+      message={message}
+      confirmLabel={confirmLabel}
+      cancelLabel="Not now"
+      onConfirm={() => runAction(handleSuccess)}
+      isDestructive={action !== 'unblockUser'}
+      isLoading={isLoading}
+      requiresConnection
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useGetContactQuery } from '@/api/generated';
+import { getErrorCode } from '@/api/problem';
+import { Button } from '@/components/Button';
+
+import { ContactButton, type ContactButtonStyle } from './ContactButton';
+
+type ConnectButtonProps = ContactButtonStyle & { userId: string };
+
+/** Loads the relation to `userId` and shows its next step. It is empty if the pair cannot connect. */
+export function ConnectButton({ userId, ...styleProps }: ConnectButtonProps) {
+  const navigation = useNavigation();
+  const { currentData: contact, error, isFetching } = useGetContactQuery({ userId });
+
+  if (getErrorCode(error) === 'not_found') return null;
+  if (contact) return <ContactButton contact={contact} {...styleProps} />;
+  // After a failed load, the chat screen shows the cause and Retry.
+  return (
+    <Button
+      {...styleProps}
+      label="Connect"
+      isLoading={isFetching}
+      onPress={() => navigation.navigate('Chat', { userId })}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import type { Contact } from '@/api/generated';
+import { Avatar } from '@/components/Avatar';
+import { Card } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { spacing } from '@/constants/spacing';
+import { formatCount } from '@/utils/text';
+
+import { ActionButton } from './ActionButton';
+import { ContactButton } from './ContactButton';
+
+function describeContact({ description, city, mutualCount }: Contact): string {
+  const mutuals = mutualCount ? formatCount(mutualCount, 'mutual connection') : '';
+  const facts = [city?.name, mutuals].filter(Boolean).join(' · ');
+  return [description, facts].filter(Boolean).join('\n');
+}
+
+/** A user with their next step. A request shows both answers under the name. */
+export function ContactRow({ contact }: { contact: Contact }) {
+  const navigation = useNavigation();
+  const { user, state } = contact;
+
+  function openContact() {
+    // The server sends a city only to a viewer who may see the user's details.
+    const canOpenProfile = user.role === 'driver' && contact.city && state !== 'incoming';
+    navigation.navigate(canOpenProfile ? 'DriverProfile' : 'Chat', { userId: user.id });
+  }
+
+  return (
+    <Card>
+      <ListRow
+        title={user.displayName}
+        subtitle={describeContact(contact)}
+        isVerified={user.isVerified}
+        leading={<Avatar id={user.id} name={user.displayName} imageUrl={user.photoUrl} size={44} />}
+        trailing={
+          state !== 'incoming' && <ContactButton contact={contact} size="small" variant="outline" />
+        }
+        onPress={openContact}
+      />
+      {state === 'incoming' && (
+        <View style={styles.answers}>
+          <ActionButton
+            action="declineConnection"
+            userId={user.id}
+            label="Decline"
+            accessibilityLabel={`Decline: ${user.displayName}`}
+            size="small"
+            variant="outline"
+            style={styles.answer}
+          />
+          <ContactButton contact={contact} size="small" style={styles.answer} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  answers: { flexDirection: 'row', gap: spacing.sm },
+  answer: { flex: 1 },
+});
