@@ -47,19 +47,30 @@ type contactRow struct {
 
 // GetContact returns the viewer's relation to peerID.
 func (s *Service) GetContact(ctx context.Context, viewer access.Viewer, peerID uuid.UUID) (Contact, error) {
-	var row contactRow
-	result := s.db.WithContext(ctx).Table("users").
+	contacts, err := ListContactsByID(s.db.WithContext(ctx), viewer, []uuid.UUID{peerID}, s.clock.Now())
+	contact, isFound := contacts[peerID]
+	if err == nil && !isFound {
+		return contact, apperror.ErrNotFound
+	}
+	return contact, err
+}
+
+// ListContactsByID returns the viewer's relation to each of userIDs, except those hidden from the viewer.
+func ListContactsByID(tx *gorm.DB, viewer access.Viewer, userIDs []uuid.UUID, now time.Time) (map[uuid.UUID]Contact, error) {
+	var rows []contactRow
+	err := tx.Table("users").
 		Select(contactColumns+", ? AS is_blocked", access.IsBlockedByViewer(viewer.UserID, "users.id")).
 		Joins(joinViewerConnection, viewer.UserID, viewer.UserID).
-		Where("users.id = ? AND users.onboarded_at IS NOT NULL", peerID).
-		Where(access.CanOpenChat(viewer.UserID, "users.id")).Find(&row)
-	if result.Error != nil {
-		return Contact{}, fmt.Errorf("find contact %s: %w", peerID, result.Error)
+		Where("users.id IN ? AND users.onboarded_at IS NOT NULL", userIDs).
+		Where(access.CanOpenChat(viewer.UserID, "users.id")).Find(&rows).Error
+	if err != nil {
+		return nil, fmt.Errorf("find %d contacts: %w", len(userIDs), err)
 	}
-	if result.RowsAffected == 0 {
-		return Contact{}, apperror.ErrNotFound
+	contacts := make(map[uuid.UUID]Contact, len(rows))
+	for _, row := range rows {
+		contacts[row.ID] = buildContact(viewer, row, now)
 	}
-	return buildContact(viewer, row, s.clock.Now()), nil
+	return contacts, nil
 }
 
 // ListConnections returns the users whose state is connected, incoming or outgoing, latest first.
