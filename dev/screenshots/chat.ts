@@ -1,0 +1,114 @@
+import {
+  createDriver,
+  expect,
+  failRequests,
+  scene,
+  SEEDED_DRIVER_EMAIL,
+  SEEDED_EMPLOYER_EMAIL,
+  setOffline,
+  signInAs,
+  stallRequests,
+} from './support';
+
+const longName = 'Maximiliana Featherstonehaugh-Cholmondeley of Kirkbymoorside';
+
+scene('conversations and a chat', async ({ openApp, capture }) => {
+  const [driver, employer] = await Promise.all([
+    signInAs(SEEDED_DRIVER_EMAIL),
+    signInAs(SEEDED_EMPLOYER_EMAIL),
+  ]);
+  const page = await openApp({ account: driver, path: '/messages' });
+  const conversation = page.getByRole('button', { name: /^Helen Marsh/ });
+  await expect(conversation).toBeVisible();
+  await capture(page, 'conversations');
+
+  await conversation.click();
+  const employerPage = await openApp({ account: employer, path: `/chat/${driver.user.id}` });
+  await expect(employerPage.getByRole('button', { name: 'Photo you received' })).toBeVisible();
+  await capture(employerPage, 'chat-employer');
+  await employerPage.getByRole('textbox', { name: 'Message' }).fill('Yes');
+  await expect(page.getByRole('status', { name: 'Helen Marsh is typing' })).toBeVisible();
+  await capture(page, 'chat');
+
+  await page.getByRole('button', { name: 'Photo you sent' }).click();
+  await expect(page.getByRole('img', { name: 'Photo from the chat' })).toBeVisible();
+  await capture(page, 'photo');
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await page.getByRole('textbox', { name: 'Message' }).fill('I can be there by nine');
+  await setOffline(page);
+  await expect(page.getByRole('button', { name: 'Send', exact: true })).toBeDisabled();
+  await capture(page, 'chat-offline');
+});
+
+scene('from Connect to a block', async ({ openApp, capture }) => {
+  const [viewer, peer] = await Promise.all([
+    createDriver(),
+    createDriver({ displayName: longName }),
+  ]);
+  const page = await openApp({ account: viewer, path: `/chat/${peer.user.id}` });
+  await expect(page.getByRole('button', { name: 'Connect' })).toBeVisible();
+  await capture(page, 'chat-not-connected');
+
+  await peer.api.put(`/connections/${viewer.user.id}/request`);
+  await expect(page.getByRole('button', { name: 'Accept' })).toBeVisible();
+  await capture(page, 'chat-request');
+
+  await viewer.api.post(`/connections/${peer.user.id}/accept`);
+  await page.getByRole('textbox', { name: 'Message' }).fill('Gate times: example.com/gates');
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await failRequests(page, '/media');
+  await page.getByRole('button', { name: 'Add a photo' }).click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose from library' }).click();
+  await (await fileChooser).setFiles('assets/icon.png');
+  await expect(page.getByText('Photo ready to send')).toBeVisible();
+  await capture(page, 'chat-attachment');
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await expect(page.getByText('Not sent')).toBeVisible();
+  await capture(page, 'chat-failed');
+
+  await page.getByRole('button', { name: 'Chat options' }).click();
+  await capture(page, 'chat-menu');
+  await page.getByRole('button', { name: 'Block', exact: true }).click();
+  await expect(page.getByRole('button', { name: 'Not now' })).toBeVisible();
+  await capture(page, 'block');
+
+  await viewer.api.put(`/blocks/${peer.user.id}`);
+  const listPage = await openApp({ account: viewer, path: '/blocked-users' });
+  await expect(listPage.getByRole('button', { name: /^Unblock/ })).toBeVisible();
+  await capture(listPage, 'blocked-users');
+});
+
+scene('connections and finding drivers', async ({ openApp, capture }) => {
+  const page = await openApp({
+    account: await signInAs(SEEDED_DRIVER_EMAIL),
+    path: '/connections',
+  });
+  await expect(page.getByText('Tomasz Kowal')).toBeVisible();
+  await capture(page, 'connections');
+
+  await page.getByText(/^Requests/).click();
+  await expect(page.getByText('Priya Sandhu')).toBeVisible();
+  await capture(page, 'connection-requests');
+
+  await page.getByRole('button', { name: 'Find drivers' }).click();
+  await expect(page.getByText('Sam Moyo')).toBeVisible();
+  await capture(page, 'find-drivers');
+});
+
+scene('no conversations', async ({ openApp, capture }) => {
+  const page = await openApp({ account: await createDriver(), path: '/messages' });
+  await expect(page.getByText('No messages yet')).toBeVisible();
+  await capture(page, 'conversations-empty');
+});
+
+scene('a chat while loading', async ({ openApp, capture }) => {
+  const page = await openApp({
+    account: await signInAs(SEEDED_DRIVER_EMAIL),
+    path: `/chat/${(await signInAs(SEEDED_EMPLOYER_EMAIL)).user.id}`,
+    beforeLoad: (newPage) => stallRequests(newPage, /\/messages$/),
+  });
+  await expect(page.getByRole('heading', { name: 'Helen Marsh' })).toBeVisible();
+  await capture(page, 'chat-loading');
+});
