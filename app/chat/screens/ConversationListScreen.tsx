@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useGetInboxCountsQuery } from '@/api/generated';
 import { useFindPeopleAction } from '@/app/connections/hooks/useFindPeopleAction';
 import { AccountButton } from '@/app/navigation/AccountButton';
+import { NotificationBell } from '@/app/notifications/components/NotificationBell';
 import { Card } from '@/components/Card';
 import { CardSkeleton } from '@/components/CardSkeleton';
 import { EmptyState } from '@/components/EmptyState';
@@ -23,7 +24,12 @@ export function ConversationListScreen() {
   const hasRequests = requestCount > 0;
 
   return (
-    <Screen title="Messages" leading={<AccountButton />} dataUpdatedAt={result.updatedAt}>
+    <Screen
+      title="Messages"
+      leading={<AccountButton />}
+      actions={<NotificationBell />}
+      dataUpdatedAt={result.updatedAt}
+    >
       <PagedList
         result={result}
         header={

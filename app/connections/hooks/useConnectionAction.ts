@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { api } from '@/api/generated';
+import { useNotificationPrompt } from '@/app/notifications/hooks/useNotificationPrompt';
 import { useAppDispatch } from '@/store/hooks';
 import { notifyError, notifySuccess } from '@/utils/toast';
 
@@ -22,6 +23,7 @@ export type ConnectionAction = keyof typeof successMessages;
 /** Runs one connection or block write on `userId`, and reports its outcome in a toast. */
 export function useConnectionAction(action: ConnectionAction, userId: string) {
   const dispatch = useAppDispatch();
+  const promptForNotifications = useNotificationPrompt();
   const [isLoading, setIsLoading] = useState(false);
 
   async function runAction(onSuccess?: () => void) {
@@ -33,6 +35,7 @@ export function useConnectionAction(action: ConnectionAction, userId: string) {
       return;
     }
     if (action === 'blockUser' || action === 'unblockUser') dispatch(invalidateUserContent());
+    if (action === 'requestConnection' || action === 'acceptConnection') promptForNotifications();
     notifySuccess(successMessages[action]);
     onSuccess?.();
   }
