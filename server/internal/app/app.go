@@ -14,6 +14,7 @@ import (
 	"highbeam/server/internal/clock"
 	"highbeam/server/internal/httpapi"
 	"highbeam/server/internal/mail"
+	"highbeam/server/internal/metrics"
 	"highbeam/server/internal/push"
 	"highbeam/server/internal/ratelimit"
 	"highbeam/server/internal/sfu"
@@ -68,13 +69,14 @@ type App struct {
 	accountServices
 	adminServices
 
+	metrics    *metrics.Exporter
 	components []component
 }
 
 // New builds a node. It performs no I/O, so the OpenAPI file can be written without a database.
 func New(dependencies Dependencies) *App {
-	a := &App{Dependencies: dependencies}
-	a.Router = httpapi.NewRouter(a.Config.Router, a.Logger)
+	a := &App{Dependencies: dependencies, metrics: metrics.NewExporter()}
+	a.Router = httpapi.NewRouter(a.Config.Router, a.Logger, a.metrics.ObserveRequest)
 	for _, handler := range a.Middleware {
 		a.Router.Use(handler)
 	}
@@ -101,5 +103,6 @@ func New(dependencies Dependencies) *App {
 	a.mountStreams()
 	a.mountGames()
 	a.mountAccount()
+	a.mountMetrics()
 	return a
 }

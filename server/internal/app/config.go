@@ -12,6 +12,7 @@ import (
 	"highbeam/server/internal/call"
 	"highbeam/server/internal/database"
 	"highbeam/server/internal/httpapi"
+	"highbeam/server/internal/metrics"
 	"highbeam/server/internal/publicweb"
 	"highbeam/server/internal/sfu"
 )
@@ -28,6 +29,7 @@ type Config struct {
 
 	Database database.Config
 	Router   httpapi.RouterConfig
+	Metrics  metrics.Config
 	Auth     auth.Config
 	Web      publicweb.Config
 	SFU      sfu.Config

@@ -26,6 +26,9 @@ type RouterConfig struct {
 	TrustedProxies []string `env:"TRUSTED_PROXIES"`
 }
 
+// RequestObserver receives each finished request. route is the pattern that matched.
+type RequestObserver func(method, route string, status int, duration time.Duration)
+
 type requestInfoKey struct{}
 
 type requestInfo struct {
@@ -34,7 +37,7 @@ type requestInfo struct {
 }
 
 // NewRouter returns a Fiber app with request logging, panic recovery, compression and a deadline.
-func NewRouter(config RouterConfig, logger *slog.Logger) *fiber.App {
+func NewRouter(config RouterConfig, logger *slog.Logger, observers ...RequestObserver) *fiber.App {
 	router := fiber.New(fiber.Config{
 		Immutable:          true,
 		BodyLimit:          maxRequestBytes,
@@ -53,13 +56,13 @@ func NewRouter(config RouterConfig, logger *slog.Logger) *fiber.App {
 			return writeProblem(c, BuildProblem(c.Context(), logger, err))
 		},
 	})
-	router.Use(buildRequestLogger(logger), recover.New(recover.Config{EnableStackTrace: true}))
+	router.Use(buildRequestLogger(logger, observers), recover.New(recover.Config{EnableStackTrace: true}))
 	router.Use(compress.New(compress.Config{Level: compress.LevelBestSpeed}))
 	return router
 }
 
 // buildRequestLogger logs the route pattern and not the URL, which can hold a token or a search.
-func buildRequestLogger(logger *slog.Logger) fiber.Handler {
+func buildRequestLogger(logger *slog.Logger, observers []RequestObserver) fiber.Handler {
 	return func(c fiber.Ctx) error {
 		startTime := time.Now()
 		info := requestInfo{id: uuid.NewString(), clientIP: c.IP()}
@@ -73,9 +76,13 @@ func buildRequestLogger(logger *slog.Logger) fiber.Handler {
 		if err != nil {
 			err = c.App().ErrorHandler(c, err)
 		}
+		method, route, status, duration := c.Method(), c.Route().Path, c.Response().StatusCode(), time.Since(startTime)
+		for _, observe := range observers {
+			observe(method, route, status, duration)
+		}
 		logger.LogAttrs(ctx, slog.LevelInfo, "request",
-			slog.String("requestId", info.id), slog.String("method", c.Method()), slog.String("route", c.Route().Path),
-			slog.Int("status", c.Response().StatusCode()), slog.Duration("duration", time.Since(startTime)))
+			slog.String("requestId", info.id), slog.String("method", method), slog.String("route", route),
+			slog.Int("status", status), slog.Duration("duration", duration))
 		return err
 	}
 }

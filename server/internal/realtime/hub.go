@@ -134,3 +134,8 @@ func (h *Hub) trackSocket(conn *Conn) bool {
 	}
 	return h.isRunning
 }
+
+// CountSockets returns the number of sockets that are open on this node.
+func (h *Hub) CountSockets() int {
+	return len(h.registry.listAll())
+}
