@@ -40,6 +40,8 @@ export function createTestContext(options: TestOptions = {}) {
     'GET /me': () => store.getState().session.user,
     'GET /me/profile': buildOwnProfile(),
     'POST /auth/signout': null,
+    'GET /notifications/unread-count': { unreadCount: 0 },
+    'GET /me/push-settings': { disabledCategories: [], isPushAvailable: false },
     ...handlers,
   });
   const device = createTestDevice(options.device);

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { BusinessPageDetail } from '@/api/generated';
 import { formatCity } from '@/app/city/formatCity';
+import { ConnectButton } from '@/app/connections/components/ConnectButton';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
@@ -56,6 +57,11 @@ export function PageOverview({ page }: { page: BusinessPageDetail }) {
             leading={<Avatar id={owner.id} name={owner.displayName} imageUrl={owner.photoUrl} />}
             title={owner.displayName}
             subtitle="Runs this page"
+            trailing={
+              user.role === 'driver' && (
+                <ConnectButton userId={owner.id} size="small" variant="outline" />
+              )
+            }
           />
           {website ? (
             <ListRow

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { isRoleAllowed } from '@/app/navigation/access';
 import { useRouteTable } from '@/app/navigation/routeTable';
+import { NotificationBell } from '@/app/notifications/components/NotificationBell';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Screen } from '@/components/Screen';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
@@ -38,7 +39,7 @@ export function MoreScreen() {
   };
 
   return (
-    <Screen title="More" isScrollable>
+    <Screen title="More" actions={<NotificationBell />} isScrollable>
       <AccountCard />
       <TileGrid tiles={[...screenTiles, signOutTile]} />
       <ConfirmSheet

@@ -32,6 +32,14 @@ export function SettingsScreen() {
 
   return (
     <Screen title="Settings" isScrollable>
+      <Card>
+        <ListRow
+          title="Notifications"
+          subtitle="Choose what reaches your phone"
+          icon="bell-outline"
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
+      </Card>
       <Section title="Appearance">
         <Card>
           <View role="radiogroup" aria-label="Appearance">
