@@ -22,6 +22,7 @@ func buildPreviewCORS() fiber.Handler {
 }
 
 func registerDevRoutes(application *app.App, outbox *fake.Outbox) {
+	registerAdminRoutes(application)
 	application.Router.Get("/dev/outbox", func(c fiber.Ctx) error {
 		// An unescaped + in a query string arrives as a space.
 		code, isFound := outbox.FindLastCode(strings.ToLower(strings.ReplaceAll(c.Query("to"), " ", "+")))

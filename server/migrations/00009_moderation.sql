@@ -89,7 +89,14 @@ CREATE FUNCTION normalize_licence_number(licence_number text) RETURNS text LANGU
 RETURN upper(regexp_replace(licence_number, '[[:space:][:punct:]]', '', 'g'));
 CREATE INDEX driver_profiles_licence_number_idx ON driver_profiles (normalize_licence_number(licence_number));
 
+-- Returns text in lower case without accents. unaccent itself is not immutable, so an index cannot call it.
+CREATE FUNCTION fold_search_text(source text) RETURNS text LANGUAGE sql IMMUTABLE
+RETURN lower(unaccent('unaccent'::regdictionary, source));
+
 CREATE INDEX users_created_at_idx ON users (created_at, id);
-CREATE INDEX users_search_idx ON users USING gin ((display_name || ' ' || coalesce(email, '')) gin_trgm_ops);
+CREATE INDEX users_search_idx ON users
+    USING gin (fold_search_text(display_name || ' ' || coalesce(email, '') || ' ' || coalesce(phone, '')) gin_trgm_ops);
+CREATE INDEX business_pages_created_at_idx ON business_pages (created_at, id);
+CREATE INDEX business_pages_name_idx ON business_pages USING gin (fold_search_text(name) gin_trgm_ops);
 CREATE INDEX applications_created_at_idx ON applications (created_at);
 CREATE INDEX application_events_hired_idx ON application_events (created_at) WHERE status = 'hired';

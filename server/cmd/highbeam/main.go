@@ -19,9 +19,11 @@ import (
 )
 
 var commands = map[string]func(ctx context.Context, arguments []string) error{
-	"serve":   runServe,
-	"migrate": runMigrate,
-	"openapi": printOpenAPI,
+	"serve":        runServe,
+	"migrate":      runMigrate,
+	"openapi":      printOpenAPI,
+	"create-admin": runCreateAdmin,
+	"revoke-admin": runRevokeAdmin,
 }
 
 func main() {

@@ -65,6 +65,7 @@ func DescribeLogins(publicURL string) string {
 Test logins (the code appears in this log, and at %[1]s/dev/outbox?to=<address>):
   Driver    driver@example.com
   Employer  employer@example.com
+  Admin     admin@example.com at %[1]s/admin (authenticator code: %[1]s/dev/totp)
 
 `, publicURL)
 }

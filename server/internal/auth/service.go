@@ -22,6 +22,8 @@ type Config struct {
 	// Secret signs session tokens and keys the hashes of codes.
 	Secret           string `env:"AUTH_SECRET,notEmpty"`
 	HourlySendsPerIP int    `env:"SIGN_IN_HOURLY_SENDS_PER_IP" envDefault:"100"`
+	// OperatorContact tells a suspended user where to appeal.
+	OperatorContact string `env:"OPERATOR_CONTACT,notEmpty"`
 }
 
 // Service implements sign-in codes and sessions.

@@ -44,7 +44,7 @@ func (s *Service) SignIn(ctx context.Context, request VerifyCodeRequest) (SignIn
 		case user.Role == model.RoleAdmin:
 			return errAdminAccount
 		case user.SuspendedAt != nil:
-			return errAccountSuspended.WithParams(map[string]string{"reason": user.SuspensionReason})
+			return errAccountSuspended.WithParams(map[string]string{"reason": user.SuspensionReason, "contact": s.config.OperatorContact})
 		}
 		response, err = s.CreateSession(tx, user, request.DeviceName)
 		return err

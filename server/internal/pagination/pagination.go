@@ -74,15 +74,36 @@ func BuildPage[Row, Key any](rows []Row, limit int, getKey func(Row) Key) (Page[
 func FindNewest[Row any](
 	query *gorm.DB, params Params, timeColumn, idColumn string, getKey func(Row) TimeKey,
 ) (Page[Row], error) {
+	return findOrdered(query, params, timeColumn, idColumn, descending, getKey)
+}
+
+// FindOldest is FindNewest in ascending order.
+func FindOldest[Row any](
+	query *gorm.DB, params Params, timeColumn, idColumn string, getKey func(Row) TimeKey,
+) (Page[Row], error) {
+	return findOrdered(query, params, timeColumn, idColumn, ascending, getKey)
+}
+
+// sortOrder holds the SQL of one direction: the ORDER BY keyword, and the operator that selects later rows.
+type sortOrder struct{ keyword, operator string }
+
+var (
+	ascending  = sortOrder{"ASC", ">"}
+	descending = sortOrder{"DESC", "<"}
+)
+
+func findOrdered[Row any](
+	query *gorm.DB, params Params, timeColumn, idColumn string, order sortOrder, getKey func(Row) TimeKey,
+) (Page[Row], error) {
 	key, err := DecodeCursor[TimeKey](params.Cursor)
 	if err != nil {
 		return Page[Row]{}, err
 	}
 	if key != nil {
-		query = query.Where("("+timeColumn+", "+idColumn+") < (?, ?)", key.Time, key.ID)
+		query = query.Where("("+timeColumn+", "+idColumn+") "+order.operator+" (?, ?)", key.Time, key.ID)
 	}
 	var rows []Row
-	err = query.Order(timeColumn + " DESC, " + idColumn + " DESC").Limit(params.Limit + 1).Find(&rows).Error
+	err = query.Order(timeColumn + " " + order.keyword + ", " + idColumn + " " + order.keyword).Limit(params.Limit + 1).Find(&rows).Error
 	if err != nil {
 		return Page[Row]{}, fmt.Errorf("find page ordered by %s: %w", timeColumn, err)
 	}

@@ -53,7 +53,7 @@ func (s *Service) CreateAdminReply(tx *gorm.DB, ticket model.SupportTicket, admi
 	}
 	return true, s.notifications.Create(tx, notification.Input{
 		UserID: ticket.UserID, Category: model.NotificationSupportReply,
-		Title: "Highbeam support replied", Body: request.Body, LinkPath: "/help/" + ticket.ID.String(),
+		Title: "Highbeam support replied", Body: request.Body, LinkPath: "/support/tickets/" + ticket.ID.String(),
 	})
 }
 

@@ -1,0 +1,133 @@
+/* The signed-in frame: the shared header becomes a sidebar, or a wrapping bar on a phone. */
+body {
+  --column-width: 1160px;
+  font-size: 0.9375rem;
+}
+h1 {
+  font-size: 1.625rem;
+}
+h2 {
+  font-size: 1.125rem;
+}
+h3 {
+  font-size: 0.9375rem;
+}
+main {
+  min-width: 0;
+}
+.site-footer {
+  display: none;
+}
+.page {
+  gap: 20px;
+  padding-block: 20px 56px;
+}
+.console-notice {
+  padding-top: 20px;
+}
+.console-nav {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0 4px;
+  order: 1;
+  width: 100%;
+}
+.console-nav a {
+  position: relative;
+  display: flex;
+  align-items: center;
+  gap: 6px;
+  min-height: 44px;
+  padding-inline: 10px;
+  border-radius: 8px;
+  color: var(--text-secondary);
+  font-size: 0.875rem;
+  font-weight: 500;
+  text-decoration: none;
+  white-space: nowrap;
+}
+.console-nav a:hover {
+  color: var(--text);
+}
+.console-nav a[aria-current] {
+  background: var(--primary-surface);
+  color: var(--primary);
+  font-weight: 600;
+}
+.console-nav .count {
+  min-width: 22px;
+  padding: 1px 6px;
+  border-radius: 11px;
+  background: var(--border);
+  color: var(--text);
+  font-size: 0.75rem;
+  font-weight: 600;
+  text-align: center;
+}
+.console-account {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+.console-account .grow {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+@media (width < 900px) {
+  .console-nav .icon,
+  .console-account .grow {
+    display: none;
+  }
+}
+
+@media (width >= 900px) {
+  body {
+    display: grid;
+    grid-template-columns: 240px minmax(0, 1fr);
+  }
+  main .container {
+    padding-inline: 40px;
+  }
+  .page {
+    padding-top: 32px;
+  }
+  .site-header {
+    border-bottom: 0;
+    border-inline-end: 1px solid var(--border);
+    background: var(--surface-muted);
+  }
+  .site-header .container {
+    position: sticky;
+    top: 0;
+    flex-flow: column nowrap;
+    align-items: stretch;
+    gap: 16px;
+    height: 100dvh;
+    padding: 20px 12px 12px;
+    overflow-y: auto;
+  }
+  .brand {
+    padding-inline: 8px;
+  }
+  .console-nav {
+    flex: 1;
+    flex-flow: column nowrap;
+    order: 0;
+  }
+  .console-nav a {
+    gap: 12px;
+    padding-inline: 12px;
+  }
+  .console-nav a[aria-current] {
+    background: var(--surface);
+    box-shadow: inset 0 0 0 1px var(--border);
+  }
+  .console-account {
+    padding: 12px 0 0 8px;
+    border-top: 1px solid var(--border);
+  }
+}
