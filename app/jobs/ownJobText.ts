@@ -1,9 +1,9 @@
 import type { OwnJob } from '@/api/generated';
 import { formatShortDate } from '@/utils/dates';
 
-/** "Leeds · closes 31 Jan" for an open job, and only the city for any other. */
-export function formatCityAndClosing({ city, status, closingDate }: OwnJob): string {
-  return status === 'open' ? `${city.name} · closes ${formatShortDate(closingDate)}` : city.name;
+/** " · closes 31 Jan" for an open job, and empty for any other. */
+export function formatClosingSuffix({ status, closingDate }: OwnJob): string {
+  return status === 'open' ? ` · closes ${formatShortDate(closingDate)}` : '';
 }
 
 export function formatFilledCount({ applicationCounts, openingCount }: OwnJob): string {

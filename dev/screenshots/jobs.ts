@@ -46,6 +46,7 @@ scene('job search', async ({ openApp, capture }) => {
   await capture(page, 'filter-pay');
   await pressButton(page, 'Show results');
   await waitForText(page, 'No jobs match these filters.');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await capture(page, 'list-no-match');
 });
 

@@ -39,6 +39,8 @@ CREATE INDEX jobs_page_id_idx ON jobs (page_id, status, published_at DESC, id DE
 CREATE INDEX jobs_owner_id_idx ON jobs (owner_id, created_at DESC, id DESC);
 CREATE INDEX jobs_newest_idx ON jobs (published_at DESC, id DESC) WHERE status = 'open';
 CREATE INDEX jobs_city_id_idx ON jobs (city_id, published_at DESC, id DESC) WHERE status = 'open';
+CREATE INDEX jobs_job_type_idx ON jobs (job_type, published_at DESC, id DESC) WHERE status = 'open';
+CREATE INDEX jobs_vehicle_type_idx ON jobs (vehicle_type, published_at DESC, id DESC) WHERE status = 'open';
 CREATE INDEX jobs_pay_idx ON jobs (pay_group DESC, comparable_pay DESC, id DESC) WHERE status = 'open';
 CREATE INDEX jobs_coordinates_idx ON jobs USING gist (coordinates) WHERE status = 'open';
 CREATE INDEX jobs_search_terms_idx ON jobs USING gin (search_terms) WHERE status = 'open';

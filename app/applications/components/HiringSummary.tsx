@@ -7,7 +7,7 @@ import { jobStatusTags } from '@/app/jobs/labels';
 import {
   countApplications,
   countUndecided,
-  formatCityAndClosing,
+  formatClosingSuffix,
   formatFilledCount,
 } from '@/app/jobs/ownJobText';
 import { AppText } from '@/components/AppText';
@@ -36,7 +36,8 @@ export function HiringSummary({ job }: { job: OwnJob }) {
             {job.title}
           </AppText>
           <AppText variant="secondary" color="textSecondary">
-            {formatCityAndClosing(job)} · {formatFilledCount(job)}
+            {job.city.name}
+            {formatClosingSuffix(job)} · {formatFilledCount(job)}
           </AppText>
         </View>
         <View>

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useDeleteJobAlertMutation, useListJobAlertsQuery, type JobAlert } from '@/api/generated';
 import { getErrorMessage } from '@/api/problem';
 import { describeCriteria, getAlertCriteria } from '@/app/jobs/search/criteria';
-import { criteriaReplaced } from '@/app/jobs/search/searchSlice';
+import { criteriaChanged } from '@/app/jobs/search/searchSlice';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { EmptyState } from '@/components/EmptyState';
 import { IconAction } from '@/components/IconAction';
@@ -45,7 +45,7 @@ function JobAlertRow({ alert, onOpen }: { alert: JobAlert; onOpen: () => void })
   const { title, subtitle } = describeCriteria(criteria, country);
 
   function openSearch() {
-    dispatch(criteriaReplaced(criteria));
+    dispatch(criteriaChanged(criteria));
     onOpen();
   }
 

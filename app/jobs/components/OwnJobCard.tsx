@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { OwnJob } from '@/api/generated';
 import { jobStatusTags } from '@/app/jobs/labels';
-import { countApplications, formatCityAndClosing, formatFilledCount } from '@/app/jobs/ownJobText';
+import { countApplications, formatClosingSuffix, formatFilledCount } from '@/app/jobs/ownJobText';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Tag, TagGroup } from '@/components/Tag';
@@ -23,7 +23,7 @@ export function OwnJobCard({ job }: { job: OwnJob }) {
       onPress={() => navigation.navigate(isDraft ? 'JobEditor' : 'Applicants', { jobId: job.id })}
       cornerAction={<OwnJobMenu key={job.id} job={job} />}
     >
-      <JobHeading job={job} location={formatCityAndClosing(job)} hasCornerAction />
+      <JobHeading job={job} hasCornerAction />
       <PayText job={job} />
       <TagGroup>
         <Tag {...jobStatusTags[job.status]} />
@@ -33,6 +33,7 @@ export function OwnJobCard({ job }: { job: OwnJob }) {
       {!isDraft && (
         <AppText variant="secondary" color="textSecondary">
           {formatCount(countApplications(job), 'applicant')} · {formatCount(job.viewCount, 'view')}
+          {formatClosingSuffix(job)}
         </AppText>
       )}
     </Card>

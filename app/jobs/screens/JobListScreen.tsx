@@ -7,12 +7,7 @@ import { useJobList } from '@/app/jobs/jobLists';
 import { createJobFilter, emptyCriteria } from '@/app/jobs/search/criteria';
 import { FilterBar } from '@/app/jobs/search/FilterBar';
 import { ResultBar } from '@/app/jobs/search/ResultBar';
-import {
-  criteriaChanged,
-  criteriaReplaced,
-  selectJobSearch,
-  sortChanged,
-} from '@/app/jobs/search/searchSlice';
+import { criteriaChanged, selectJobSearch, sortChanged } from '@/app/jobs/search/searchSlice';
 import { AccountButton } from '@/app/navigation/AccountButton';
 import { EmptyState } from '@/components/EmptyState';
 import { FieldError } from '@/components/FieldError';
@@ -61,7 +56,7 @@ export function JobListScreen() {
         message="Try a wider search, or set an alert to hear when one is posted."
         action={{
           label: 'Clear filters',
-          onPress: () => dispatch(criteriaReplaced(emptyCriteria)),
+          onPress: () => dispatch(criteriaChanged(emptyCriteria)),
         }}
       />
     ) : (

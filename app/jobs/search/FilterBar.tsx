@@ -7,7 +7,7 @@ import { OptionSheet, type Option } from '@/components/OptionSheet';
 import { jobTypeOptions, vehicleTypeOptions } from '@/constants/labels';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
-import { formatMinimumPay, type JobCriteria } from './criteria';
+import { emptyCriteria, formatMinimumPay, type JobCriteria } from './criteria';
 import { MinimumPaySheet } from './MinimumPaySheet';
 
 type FilterBarProps = { criteria: JobCriteria; onChange: (change: Partial<JobCriteria>) => void };
@@ -15,12 +15,24 @@ type FilterBarProps = { criteria: JobCriteria; onChange: (change: Partial<JobCri
 export function FilterBar({ criteria, onChange }: FilterBarProps) {
   const { country } = useCurrentUser();
   const [openSheet, setOpenSheet] = useState<'location' | 'pay'>();
-  const { location, pay, fitsLicence } = criteria;
+  const { location, pay, fitsLicence, jobTypes, vehicleTypes } = criteria;
+  const activeCount = [location, pay, fitsLicence, jobTypes[0], vehicleTypes[0]].filter(
+    Boolean,
+  ).length;
   const closeSheet = () => setOpenSheet(undefined);
 
   return (
     <>
       <ChipBar>
+        {/* An active chip can be scrolled out of view, so the bar starts by saying that some are. */}
+        {activeCount > 0 && (
+          <Chip
+            role="button"
+            icon="close"
+            label={`Clear ${activeCount}`}
+            onPress={() => onChange({ ...emptyCriteria, query: criteria.query })}
+          />
+        )}
         <Chip
           hasMenu
           label={location ? formatCityRadius(location, country) : 'Anywhere'}
@@ -35,14 +47,14 @@ export function FilterBar({ criteria, onChange }: FilterBarProps) {
         <MultipleChoiceChip
           title="Job type"
           options={jobTypeOptions}
-          values={criteria.jobTypes}
-          onChange={(jobTypes) => onChange({ jobTypes })}
+          values={jobTypes}
+          onChange={(values) => onChange({ jobTypes: values })}
         />
         <MultipleChoiceChip
           title="Vehicle"
           options={vehicleTypeOptions}
-          values={criteria.vehicleTypes}
-          onChange={(vehicleTypes) => onChange({ vehicleTypes })}
+          values={vehicleTypes}
+          onChange={(values) => onChange({ vehicleTypes: values })}
         />
         <Chip
           hasMenu

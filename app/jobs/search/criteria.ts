@@ -17,17 +17,19 @@ export type MinimumPay = { minPay: number; currency: string; payPeriod: PayPerio
 /** The driver's filters, as the screen edits them. */
 export type JobCriteria = {
   query: string;
-  location?: CityRadius;
+  location: CityRadius | undefined;
   jobTypes: JobType[];
   vehicleTypes: VehicleType[];
-  pay?: MinimumPay;
+  pay: MinimumPay | undefined;
   fitsLicence: boolean;
 };
 
 export const emptyCriteria: JobCriteria = {
   query: '',
+  location: undefined,
   jobTypes: [],
   vehicleTypes: [],
+  pay: undefined,
   fitsLicence: false,
 };
 

@@ -16,16 +16,13 @@ const jobSearchSlice = createSlice({
     criteriaChanged(state, { payload }: PayloadAction<Partial<JobCriteria>>) {
       Object.assign(state.criteria, payload);
     },
-    criteriaReplaced(state, { payload }: PayloadAction<JobCriteria>) {
-      state.criteria = payload;
-    },
     sortChanged(state, { payload }: PayloadAction<JobSort>) {
       state.sort = payload;
     },
   },
 });
 
-export const { criteriaChanged, criteriaReplaced, sortChanged } = jobSearchSlice.actions;
+export const { criteriaChanged, sortChanged } = jobSearchSlice.actions;
 
 /** The search is persisted, so that after an offline restart it names the cached list. */
 export const selectJobSearch = injectSlice(jobSearchSlice, { isPersisted: true });

@@ -29,9 +29,10 @@ type distanceKey struct {
 }
 
 type payKey struct {
-	Group string    `json:"g"`
-	Pay   int64     `json:"p"`
-	ID    uuid.UUID `json:"i"`
+	SectionIndex int       `json:"s"`
+	Group        string    `json:"g"`
+	Pay          int64     `json:"p"`
+	ID           uuid.UUID `json:"i"`
 }
 
 // search is one search request. matches is a reusable query of every job that it finds.
@@ -101,9 +102,9 @@ func (s search) findNearest() (pagination.Page[summaryRow], error) {
 	if key != nil {
 		nearest = nearest.Where("(?, jobs.id) > (?, ?)", distance, key.Distance, key.ID)
 	}
-	const order = "sort_distance, jobs.id"
-	query := s.db.Table("(?) AS jobs", nearest.Order(order).Limit(s.params.Limit+1))
-	return buildPage(s.selectRows(query, ", sort_distance").Order(order), s.params.Limit, func(row summaryRow) distanceKey {
+	// Before PostgreSQL 17 the GiST index serves only an order by distance alone, so the outer query orders the ties.
+	query := s.db.Table("(? FETCH FIRST ? ROWS WITH TIES) AS jobs", nearest.Order("sort_distance"), s.params.Limit+1)
+	return buildPage(s.selectRows(query, ", sort_distance").Order("sort_distance, jobs.id"), s.params.Limit, func(row summaryRow) distanceKey {
 		return distanceKey{Distance: row.SortDistance, ID: row.Job.ID}
 	})
 }
@@ -116,19 +117,25 @@ func (s search) findHighestPaid() (pagination.Page[summaryRow], error) {
 		return pagination.Page[summaryRow]{}, err
 	}
 	const order = "jobs.pay_group DESC, jobs.comparable_pay DESC, jobs.id DESC"
-	const isAfterKey = "(jobs.pay_group, jobs.comparable_pay, jobs.id) < (?, ?, ?)"
 	localGroup := getPayGroup(GetLocalCurrency(s.originCityID), "year")
-	local := s.matches.Select("jobs.*, 1 AS group_rank").Where("jobs.pay_group = ?", localGroup)
-	others := s.matches.Select("jobs.*, 2 AS group_rank").Where("jobs.pay_group <> ?", localGroup)
-	if key != nil && key.Group == localGroup {
-		local = local.Where(isAfterKey, key.Group, key.Pay, key.ID)
-	} else if key != nil {
-		local, others = local.Where("false"), others.Where(isAfterKey, key.Group, key.Pay, key.ID)
+	// Each section is one range of the pay index. The empty group of the jobs without pay ends the last one.
+	var sections []any
+	for sectionIndex, operator := range []string{"=", ">", "<"} {
+		section := s.matches.Select("jobs.*, ?::integer AS section_index", sectionIndex).Where("jobs.pay_group "+operator+" ?", localGroup)
+		if key != nil && sectionIndex < key.SectionIndex {
+			section = section.Where("false")
+		} else if key != nil && sectionIndex == key.SectionIndex {
+			section = section.Where("(jobs.pay_group, jobs.comparable_pay, jobs.id) < (?, ?, ?)", key.Group, key.Pay, key.ID)
+		}
+		if sectionIndex > 0 {
+			// PostgreSQL evaluates this once, and skips the section if the local jobs fill the page.
+			section = section.Where("(SELECT count(*) FROM local_jobs) <= ?", s.params.Limit)
+		}
+		sections = append(sections, section.Order(order).Limit(s.params.Limit+1))
 	}
-	rowLimit := s.params.Limit + 1
-	query := s.db.Table("((?) UNION ALL (?)) AS jobs", local.Order(order).Limit(rowLimit), others.Order(order).Limit(rowLimit))
-	return buildPage(s.selectRows(query, "").Order("group_rank, "+order), s.params.Limit, func(row summaryRow) payKey {
-		return payKey{Group: row.Job.PayGroup, Pay: row.Job.ComparablePay, ID: row.Job.ID}
+	query := s.db.Table("(WITH local_jobs AS (?) TABLE local_jobs UNION ALL (?) UNION ALL (?)) AS jobs", sections...)
+	return buildPage(s.selectRows(query, ", section_index").Order("section_index, "+order), s.params.Limit, func(row summaryRow) payKey {
+		return payKey{SectionIndex: row.SectionIndex, Group: row.Job.PayGroup, Pay: row.Job.ComparablePay, ID: row.Job.ID}
 	})
 }
 

@@ -108,6 +108,18 @@ func TestSearchJobs_PagesThroughTiesInEverySort(t *testing.T) {
 	}
 }
 
+func TestSearchJobs_ComparesPayOnlyWithinACurrency(t *testing.T) {
+	_, employer, driver := setUp(t)
+	for _, currency := range []string{"EUR", "USD", "GBP"} {
+		employer.CreateJob(t, object{"title": currency + " low", "currency": currency, "payMax": 5_000_000})
+		employer.CreateJob(t, object{"title": currency + " high", "currency": currency, "payMax": 6_000_000})
+	}
+
+	titles := listTitles(t, driver, "/jobs?limit=1&sort=pay")
+
+	assert.Equal(t, []string{"GBP high", "GBP low", "USD high", "USD low", "EUR high", "EUR low"}, titles)
+}
+
 func TestSearchJobs_CountsBeyondTheFirstPage(t *testing.T) {
 	_, employer, driver := setUp(t)
 	createSampleJobs(t, employer)

@@ -31,8 +31,9 @@ type summaryRow struct {
 	Page              model.BusinessPage `gorm:"embedded;embeddedPrefix:business_"`
 	SavedAt           *time.Time
 	ApplicationStatus model.ApplicationStatus
-	// SortDistance is selected only for the nearest sort.
+	// SortDistance is selected only for the sort by distance, and SectionIndex for the sort by pay.
 	SortDistance float64
+	SectionIndex int
 }
 
 // summarizer builds the job summaries of one request.
