@@ -6408,6 +6408,7 @@ paths:
       summary: Get a job
       tags:
         - Job
+        - Application
       x-audience: members
     put:
       operationId: updateJob

@@ -1,5 +1,6 @@
 import type { FeatureRoutes } from '@/app/navigation/types';
 
+import { ApplicationListener } from './components/ApplicationListener';
 import { ApplicantsScreen } from './screens/ApplicantsScreen';
 import { ApplicationDetailScreen } from './screens/ApplicationDetailScreen';
 import { MyApplicationsScreen } from './screens/MyApplicationsScreen';
@@ -13,6 +14,7 @@ export type ApplicationParamList = {
 const deniedToEmployers = 'Applying is for drivers only';
 
 export const applicationRoutes: FeatureRoutes<ApplicationParamList> = {
+  SignedInComponent: ApplicationListener,
   screens: {
     MyApplications: {
       component: MyApplicationsScreen,

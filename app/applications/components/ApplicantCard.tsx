@@ -37,6 +37,7 @@ export function ApplicantCard({ applicant, vehicleType }: ApplicantCardProps) {
 
   function openChat() {
     markViewed();
+    navigation.navigate('Chat', { userId: driver.id, shouldAcceptRequest: true });
   }
 
   return (

@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { useCreateApplicationMutation, type JobSummary } from '@/api/generated';
 import { textLimits } from '@/api/generatedLimits';
 import { SaveJobButton } from '@/app/jobs/components/SaveJobButton';
+import { useNotificationPrompt } from '@/app/notifications/hooks/useNotificationPrompt';
 import { Button } from '@/components/Button';
 import { DiscardGuard } from '@/components/FormScreen/DiscardGuard';
 import { Sheet } from '@/components/Sheet';
@@ -30,6 +31,7 @@ export function ApplyBar({ job }: { job: JobSummary }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [applicationId] = useState(createId);
   const [createApplication, { isSuccess }] = useCreateApplicationMutation();
+  const promptForNotifications = useNotificationPrompt();
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { note: '' } });
 
   const submission = useFormSubmit(form, {
@@ -40,6 +42,7 @@ export function ApplyBar({ job }: { job: JobSummary }) {
       }).unwrap(),
     onSuccess: () => {
       setIsSheetOpen(false);
+      promptForNotifications();
     },
     successMessage: 'Application sent',
     messagesByCode,

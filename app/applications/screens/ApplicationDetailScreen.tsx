@@ -21,6 +21,11 @@ export function ApplicationDetailScreen({ navigation, route }: ScreenProps<'Appl
 
   const footer = isActive && (
     <>
+      <Button
+        label="Message employer"
+        icon="message-outline"
+        onPress={() => navigation.navigate('Chat', { userId: application.employerId })}
+      />
       <WithdrawButton applicationId={applicationId} />
     </>
   );

@@ -16,6 +16,11 @@ export function JobHeaderActions({ job }: { job: JobDetail }) {
 
   if (job.status === 'draft') return null;
 
+  const shareToGroup: SheetAction = {
+    label: 'Share to a group',
+    icon: 'account-group-outline',
+    onPress: () => navigation.navigate('ShareJobToGroup', { jobId: job.id }),
+  };
   const report: SheetAction = {
     label: 'Report this job',
     icon: 'flag-outline',

@@ -47,6 +47,7 @@ export function JobOverview({ job, pageOpenJobCount }: JobOverviewProps) {
       <PressableArea role="link" style={styles.business}>
         <Avatar
           id={business.id}
+          onPress={() => navigation.navigate('BusinessPage', { pageId: business.id })}
           name={business.name}
           imageUrl={business.logoUrl}
           shape="square"

@@ -12,6 +12,7 @@ import {
 } from '@/api/generated';
 import { textLimits } from '@/api/generatedLimits';
 import { CityField } from '@/app/city/CityField';
+import { useNotificationPrompt } from '@/app/notifications/hooks/useNotificationPrompt';
 import { ChipField } from '@/components/ChipField';
 import { DateField } from '@/components/DateField';
 import { FormScreen } from '@/components/FormScreen';
@@ -58,6 +59,7 @@ export function JobForm({ title, jobId, action, defaultValues, pages, countries 
   const navigation = useNavigation();
   const [createJob] = useCreateJobMutation();
   const [updateJob] = useUpdateJobMutation();
+  const promptForNotifications = useNotificationPrompt();
   const [newJobId] = useState(createId);
   const mainAction = mainActions[action];
   const form = useForm({ resolver: zodResolver(jobSchema), defaultValues });
@@ -72,6 +74,7 @@ export function JobForm({ title, jobId, action, defaultValues, pages, countries 
     },
     onSuccess: ({ status }) => {
       notifySuccess(status === 'draft' ? 'Draft saved' : mainAction.message);
+      if (status === 'open') promptForNotifications();
       navigation.goBack();
     },
     messagesByCode,

@@ -9,6 +9,7 @@ import { FilterBar } from '@/app/jobs/search/FilterBar';
 import { ResultBar } from '@/app/jobs/search/ResultBar';
 import { criteriaChanged, selectJobSearch, sortChanged } from '@/app/jobs/search/searchSlice';
 import { AccountButton } from '@/app/navigation/AccountButton';
+import { NotificationBell } from '@/app/notifications/components/NotificationBell';
 import { EmptyState } from '@/components/EmptyState';
 import { FieldError } from '@/components/FieldError';
 import { IconAction } from '@/components/IconAction';
@@ -78,6 +79,7 @@ export function JobListScreen() {
             label="Saved jobs"
             onPress={() => navigation.navigate('SavedJobs')}
           />
+          <NotificationBell />
         </>
       }
       dataLabel="jobs"

@@ -5,6 +5,7 @@ import type { JobStatus } from '@/api/generated';
 import { OwnJobCard } from '@/app/jobs/components/OwnJobCard';
 import { useOwnJobList } from '@/app/jobs/jobLists';
 import { AccountButton } from '@/app/navigation/AccountButton';
+import { NotificationBell } from '@/app/notifications/components/NotificationBell';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
@@ -37,6 +38,7 @@ export function MyJobsScreen() {
     <Screen
       title="My Jobs"
       leading={<AccountButton />}
+      actions={<NotificationBell />}
       footer={
         <Button
           label="Post a job"

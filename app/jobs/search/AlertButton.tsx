@@ -4,6 +4,7 @@ import {
   useListJobAlertsQuery,
 } from '@/api/generated';
 import { getErrorMessage } from '@/api/problem';
+import { useNotificationPrompt } from '@/app/notifications/hooks/useNotificationPrompt';
 import { Button } from '@/components/Button';
 import { notifyError, notifySuccess } from '@/utils/toast';
 
@@ -18,6 +19,7 @@ export function AlertButton({ criteria }: { criteria: JobCriteria }) {
   const { data: alerts } = useListJobAlertsQuery();
   const [createJobAlert, creation] = useCreateJobAlertMutation();
   const [deleteJobAlert, deletion] = useDeleteJobAlertMutation();
+  const promptForNotifications = useNotificationPrompt();
   const alert = alerts?.items.find((item) => areCriteriaEqual(getAlertCriteria(item), criteria));
 
   async function toggleAlert() {
@@ -27,6 +29,7 @@ export function AlertButton({ criteria }: { criteria: JobCriteria }) {
     if (error) return notifyError(getErrorMessage(error, messagesByCode));
 
     notifySuccess(alert ? 'Alert turned off' : "We'll tell you about new jobs like these");
+    if (!alert) promptForNotifications();
   }
 
   return (

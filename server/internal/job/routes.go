@@ -33,7 +33,7 @@ func RegisterRoutes(api *httpapi.API, s *Service) {
 	}, s.handleSearch)
 	httpapi.Register(api, httpapi.Operation{
 		ID: "getJob", Method: http.MethodGet, Path: "/jobs/{jobId}",
-		Summary: "Get a job", Tags: []string{"Job"}, Audience: access.Members,
+		Summary: "Get a job", Tags: []string{"Job", "Application"}, Audience: access.Members,
 	}, s.handleGet)
 	httpapi.Register(api, httpapi.Operation{
 		ID: "recordJobView", Method: http.MethodPut, Path: "/jobs/{jobId}/view",

@@ -64,8 +64,8 @@ func formatEnum[Value ~string](value Value) string {
 	return strings.ToUpper(words[:1]) + words[1:]
 }
 
-// formatPay returns text such as "£46,000–£52,000 per year", or "" if the job states no pay.
-func formatPay(pay job.JobPay) string {
+// FormatPay returns text such as "£46,000–£52,000 per year", or "" if the job states no pay.
+func FormatPay(pay job.JobPay) string {
 	var amount string
 	switch {
 	case pay.PayMin == nil && pay.PayMax == nil:

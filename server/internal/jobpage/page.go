@@ -54,7 +54,7 @@ func RegisterRoutes(router fiber.Router, jobs *job.Service) {
 func buildPage(detail job.JobDetail) webpage.Page {
 	data := pageData{
 		JobDetail: detail, IsOpen: detail.Status == model.JobOpen,
-		Pay: formatPay(detail.JobPay), Facts: listFacts(detail), Requirements: listRequirements(detail),
+		Pay: FormatPay(detail.JobPay), Facts: listFacts(detail), Requirements: listRequirements(detail),
 	}
 	if data.IsOpen {
 		data.Posting = buildPosting(detail)
