@@ -6,6 +6,7 @@ import { networkChanged } from '@/store/connectivitySlice';
 import { type AppStore, createAppStore } from '@/store/createAppStore';
 import { signedIn } from '@/store/sessionSlice';
 
+import { buildCallRoom } from './builders/call';
 import { buildOwnProfile } from './builders/profile';
 import { buildDriver } from './builders/user';
 import { createTestDevice, type DeviceOverrides } from './device/createTestDevice';
@@ -39,6 +40,7 @@ export function createTestContext(options: TestOptions = {}) {
     'GET /me/inbox': { unreadCount: 0, requestCount: 0 },
     'GET /me': () => store.getState().session.user,
     'GET /me/profile': buildOwnProfile(),
+    'GET /traffic-rooms/:cityId': buildCallRoom(),
     'POST /auth/signout': null,
     'GET /notifications/unread-count': { unreadCount: 0 },
     'GET /me/push-settings': { disabledCategories: [], isPushAvailable: false },

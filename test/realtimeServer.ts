@@ -44,7 +44,11 @@ function runInAct(callback: () => void) {
  * It accepts any token, and a request without a handler fails the test.
  */
 export function startRealtimeServer(initialHandlers: RealtimeHandlers = {}) {
-  const handlers: RealtimeHandlers = { ping: () => ({}), ...initialHandlers };
+  const handlers: RealtimeHandlers = {
+    ping: () => ({}),
+    'room:watch': () => ({ rooms: [] }),
+    ...initialHandlers,
+  };
   const requests: Frame[] = [];
   const connections: { socket: MemorySocket; token: string }[] = [];
   let isReachable = true;

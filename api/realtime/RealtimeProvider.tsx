@@ -1,21 +1,13 @@
-import { useEffect, useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 
 import { getApiUrl } from '@/config/apiUrl';
 import { useConnectivity } from '@/hooks/useConnectivity';
+import { useIsInForeground } from '@/hooks/useIsInForeground';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectToken, selectUser, signedOut } from '@/store/sessionSlice';
 
 import { RealtimeClient } from './RealtimeClient';
 import { RealtimeContext, type RealtimeContextValue } from './RealtimeContext';
-
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
-// `inactive` counts as foreground: iOS reports it under a system prompt and the app switcher.
-const isAppInForeground = () => AppState.currentState !== 'background';
 
 /**
  * Keeps the socket open while an onboarded user has the app in the foreground with a network.
@@ -26,7 +18,7 @@ export function RealtimeProvider({ children }: { children: ReactNode }) {
   const token = useAppSelector(selectToken);
   const isOnboarded = useAppSelector((state) => selectUser(state)?.isOnboarded === true);
   const { status: connectivityStatus, isOffline } = useConnectivity();
-  const isInForeground = useSyncExternalStore(subscribeToAppState, isAppInForeground);
+  const isInForeground = useIsInForeground();
   const [client] = useState(() => new RealtimeClient());
   const [backgroundHoldCount, setBackgroundHoldCount] = useState(0);
 

@@ -1,5 +1,32 @@
+import type { City } from '@/api/generated';
 import type { FeatureRoutes } from '@/app/navigation/types';
 
-export type CallParamList = Record<never, never>;
+import { CallListScreen } from './screens/CallListScreen';
+import { CallRoomScreen } from './screens/CallRoomScreen';
+import { CreateCallScreen } from './screens/CreateCallScreen';
 
-export const callRoutes: FeatureRoutes<CallParamList> = { screens: {} };
+export type CallParamList = {
+  CallList: undefined;
+  CreateCall: { city: City };
+  CallRoom: { roomId: string };
+};
+
+const driversOnly = { role: 'driver', deniedMessage: 'Group calls are for drivers only' } as const;
+
+export const callRoutes: FeatureRoutes<CallParamList> = {
+  screens: {
+    CallList: {
+      ...driversOnly,
+      component: CallListScreen,
+      path: 'calls',
+      moreTile: { label: 'Group calls', icon: 'headset', order: 50 },
+    },
+    CreateCall: { ...driversOnly, component: CreateCallScreen },
+    CallRoom: {
+      ...driversOnly,
+      component: CallRoomScreen,
+      path: 'calls/:roomId',
+      options: { animation: 'slide_from_bottom' },
+    },
+  },
+};
