@@ -9,4 +9,5 @@ type directoryServices struct {
 func (a *App) mountDirectory() {
 	a.Directory = business.NewService(a.DB, a.Clock, a.Config.PublicURL)
 	business.RegisterRoutes(a.API, a.Directory)
+	business.RegisterWebPage(a.Router, a.Directory)
 }

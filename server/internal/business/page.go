@@ -38,7 +38,7 @@ func SetSearchFields(page *model.BusinessPage) {
 	page.Country = pageCity.Country
 	page.SortName = strings.Join(text.SplitSearchWords(page.Name), " ")
 	page.SortName = strings.ToValidUTF8(page.SortName[:min(len(page.SortName), maxSortNameBytes)], "")
-	page.SearchTerms = text.BuildSearchTerms(page.Name, pageCity.Name, strings.ReplaceAll(string(page.Category), "_", " "))
+	page.SearchTerms = text.BuildSearchTerms(page.Name, pageCity.Name, categoryLabels[page.Category])
 }
 
 // CreatePage validates the city, logo and website of page, and inserts it.
