@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useRemoveGroupMemberMutation, type GroupDetail, type GroupMember } from '@/api/generated';
+import { ContactButton } from '@/app/connections/components/ContactButton';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
@@ -15,27 +16,25 @@ export function MemberCard({ group, member }: MemberCardProps) {
   const [removeMember] = useRemoveGroupMemberMutation();
   const { id: userId, displayName, photoUrl, isVerified } = member.user;
   const isSelf = useCurrentUser().id === userId;
-  const details = [isSelf && 'You', member.role === 'owner' && 'Owner', member.headline];
+  const details = [isSelf && 'You', member.role === 'owner' && 'Owner', member.description];
 
-  const actions = (
-    <>
-      {group.viewerRole === 'owner' && (
-        <OptionsMenu
-          label={`Options for ${displayName}`}
-          actions={[]}
-          removal={{
-            icon: 'account-remove-outline',
-            title: `Remove ${displayName}?`,
-            message: "They can't post here or rejoin for 30 days. Their posts stay in the group.",
-            confirmLabel: 'Remove from group',
-            successMessage: `${displayName} was removed`,
-            sendRequest: () => removeMember({ groupId: group.id, userId }).unwrap(),
-          }}
-        />
-      )}
-    </>
+  const contactButton = <ContactButton contact={member} size="small" variant="outline" />;
+  const removalMenu = group.viewerRole === 'owner' && !isSelf && (
+    <OptionsMenu
+      label={`Options for ${displayName}`}
+      actions={[]}
+      removal={{
+        icon: 'account-remove-outline',
+        title: `Remove ${displayName}?`,
+        message: "They can't post here or rejoin for 30 days. Their posts stay in the group.",
+        confirmLabel: 'Remove from group',
+        successMessage: `${displayName} was removed`,
+        sendRequest: () => removeMember({ groupId: group.id, userId }).unwrap(),
+      }}
+    />
   );
 
+  // Two controls leave no room for the name on a narrow phone, so the second gets its own row.
   return (
     <Card key={userId}>
       <ListRow
@@ -43,9 +42,10 @@ export function MemberCard({ group, member }: MemberCardProps) {
         subtitle={details.filter(Boolean).join(' · ')}
         isVerified={isVerified}
         leading={<Avatar id={userId} name={displayName} imageUrl={photoUrl} />}
-        trailing={isSelf ? undefined : actions}
+        trailing={removalMenu || contactButton}
         onPress={() => navigation.navigate('DriverProfile', { userId })}
       />
+      {removalMenu && contactButton}
     </Card>
   );
 }

@@ -13,8 +13,6 @@ import (
 	"highbeam/server/internal/apperror"
 	"highbeam/server/internal/database"
 	"highbeam/server/internal/model"
-	"highbeam/server/internal/pagination"
-	"highbeam/server/internal/summary"
 )
 
 const (
@@ -79,39 +77,6 @@ func (s *Service) RemoveMember(ctx context.Context, ownerID, groupID, userID uui
 		ban := model.GroupBan{GroupID: groupID, UserID: userID, ExpiresAt: s.clock.Now().Add(banDuration)}
 		return tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&ban).Error
 	})
-}
-
-// ListMembers returns the members that viewerID can see, longest-standing first.
-func (s *Service) ListMembers(ctx context.Context, viewerID, groupID uuid.UUID, params pagination.Params) (pagination.Page[GroupMember], error) {
-	type memberRow struct {
-		model.User
-		GroupRole model.GroupRole
-		JoinedAt  time.Time
-		Headline  string
-	}
-	key, err := pagination.DecodeCursor[pagination.TimeKey](params.Cursor)
-	if err != nil {
-		return pagination.Page[GroupMember]{}, err
-	}
-	query := s.db.WithContext(ctx).Table("group_members members").
-		Select(`users.id, users.role, users.display_name, users.photo_id, users.verified_until,
-			members.role AS group_role, members.created_at AS joined_at,
-			(SELECT headline FROM driver_profiles WHERE user_id = users.id) AS headline`).
-		Joins("JOIN users ON users.id = members.user_id").
-		Where("members.group_id = ?", groupID).Where(access.IsVisibleUser(viewerID, "members.user_id"))
-	if key != nil {
-		query = query.Where("(members.created_at, members.user_id) > (?, ?)", key.Time, key.ID)
-	}
-	var rows []memberRow
-	if err := query.Order("members.created_at, members.user_id").Limit(params.Limit + 1).Find(&rows).Error; err != nil {
-		return pagination.Page[GroupMember]{}, fmt.Errorf("list members of group %s: %w", groupID, err)
-	}
-	page, err := pagination.BuildPage(rows, params.Limit, func(row memberRow) pagination.TimeKey {
-		return pagination.TimeKey{Time: row.JoinedAt, ID: row.ID}
-	})
-	return pagination.MapPage(page, func(row memberRow) GroupMember {
-		return GroupMember{User: summary.BuildUser(row.User, s.clock.Now()), Role: row.GroupRole, Headline: row.Headline}
-	}), err
 }
 
 // checkMembershipLimit fails if userID has no room for groupID. It serializes that user's joins until tx ends.

@@ -106,12 +106,13 @@ func TestListMembers_ListsUnblockedMembersInJoinOrder(t *testing.T) {
 	blocked.Put(t, f.groupPath+"/membership", nil).RequireOK(t)
 	f.outsider.Put(t, f.groupPath+"/membership", nil).RequireOK(t)
 	f.CreateBlock(t, blocked, f.member)
+	f.CreateConnection(t, f.owner, f.member)
 
 	members := listAll(t, f.member, f.groupPath+"/members?", func(member group.GroupMember) string {
-		return member.User.DisplayName + " " + string(member.Role)
+		return member.User.DisplayName + " " + string(member.Role) + " " + string(member.State)
 	})
 
-	assert.Equal(t, []string{"Amara Okafor owner", "Tomasz Kowal member", "Priya Sandhu member"}, members)
+	assert.Equal(t, []string{"Amara Okafor owner connected", "Tomasz Kowal member unavailable", "Priya Sandhu member none"}, members)
 }
 
 func TestDeleteUserData_RemovesContentAndTransfersGroups(t *testing.T) {

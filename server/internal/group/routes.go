@@ -71,7 +71,7 @@ func RegisterRoutes(api *httpapi.API, s *Service) {
 	}, s.handleLeaveGroup)
 	httpapi.Register(api, httpapi.Operation{
 		ID: "listGroupMembers", Method: http.MethodGet, Path: "/groups/{groupId}/members",
-		Summary: "List a group's members", Tags: groupTags, Audience: access.Drivers,
+		Summary: "List a group's members", Tags: []string{"Group", "Connection"}, Audience: access.Drivers,
 	}, s.handleListGroupMembers)
 	httpapi.Register(api, httpapi.Operation{
 		ID: "removeGroupMember", Method: http.MethodDelete, Path: "/groups/{groupId}/members/{userId}",
@@ -109,7 +109,7 @@ func (s *Service) handleLeaveGroup(ctx context.Context, input *GroupPath) (*http
 }
 
 func (s *Service) handleListGroupMembers(ctx context.Context, input *groupPageInput) (*httpapi.Response[pagination.Page[GroupMember]], error) {
-	return httpapi.Respond(s.ListMembers(ctx, access.GetViewer(ctx).UserID, input.GroupID, input.Params))
+	return httpapi.Respond(s.ListMembers(ctx, access.GetViewer(ctx), input.GroupID, input.Params))
 }
 
 func (s *Service) handleRemoveGroupMember(ctx context.Context, input *memberInput) (*httpapi.NoContent, error) {

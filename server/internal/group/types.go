@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"highbeam/server/internal/city"
+	"highbeam/server/internal/connection"
 	"highbeam/server/internal/job"
 	"highbeam/server/internal/model"
 	"highbeam/server/internal/summary"
@@ -46,11 +47,10 @@ type GroupSuggestions struct {
 	Items []GroupSummary `json:"items"`
 }
 
-// GroupMember is a row of the member list.
+// GroupMember is a row of the member list, with the caller's relation to the member.
 type GroupMember struct {
-	User     summary.UserSummary `json:"user"`
-	Role     model.GroupRole     `json:"role"`
-	Headline string              `json:"headline"`
+	connection.Contact
+	Role model.GroupRole `json:"role"`
 }
 
 // GroupPostInput holds the fields that an author can edit. A post needs text, an image or a job.
