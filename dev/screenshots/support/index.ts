@@ -21,7 +21,10 @@ export const scene = test.extend<SceneFixtures>({
   capture: async ({}, provide, { file }) => {
     const outputDirectory = getOutputDirectory(path.basename(file, '.ts'));
     await provide(async (page, name) => {
-      await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+      // A lazy image on a covered screen, such as the Feed under a deep link, never loads.
+      await page.waitForFunction(() =>
+        [...document.images].every((image) => image.complete || !image.checkVisibility()),
+      );
       for (const colorScheme of COLOR_SCHEMES) {
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(TRANSITION_DURATION_MS);
