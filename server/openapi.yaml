@@ -1376,16 +1376,29 @@ components:
     GroupMember:
       additionalProperties: false
       properties:
-        headline:
+        city:
+          $ref: "#/components/schemas/City"
+        description:
+          description: A driver's headline or an employer's business name
+          type: string
+        mutualCount:
+          description: Drivers that both are connected with; suggestions only
+          format: int64
+          type: integer
+        retryAt:
+          description: When a declined request can be sent again
+          format: date-time
           type: string
         role:
           $ref: "#/components/schemas/GroupRole"
+        state:
+          $ref: "#/components/schemas/ConnectionState"
         user:
           $ref: "#/components/schemas/UserSummary"
       required:
-        - user
         - role
-        - headline
+        - user
+        - state
       type: object
     GroupPost:
       additionalProperties: false
@@ -5947,6 +5960,7 @@ paths:
       summary: List a group's members
       tags:
         - Group
+        - Connection
       x-audience: drivers
   /groups/{groupId}/members/{userId}:
     delete:

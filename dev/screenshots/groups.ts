@@ -19,7 +19,7 @@ async function findGroupPath(account: Account, query: string): Promise<string> {
 
 scene('group lists and the editor', async ({ openApp, capture }) => {
   const page = await openApp({ account: await signInAs(SEEDED_DRIVER_EMAIL), path: '/groups' });
-  await expect(page.getByText('Tanker and ADR Talk')).toBeVisible();
+  await expect(getButton(page, /Tanker and ADR Talk Global/)).toBeVisible();
   await capture(page, 'list-joined');
 
   await page.getByRole('tab', { name: 'Nearby' }).click();
@@ -65,7 +65,7 @@ scene('an owned group', async ({ openApp, capture }) => {
 
   await getButton(page, 'Cancel').click();
   await getButton(page, /4 members/).click();
-  await expect(page.getByText('Marek Nowak')).toBeVisible();
+  await expect(getButton(page, 'Options for Marek Nowak')).toBeVisible();
   await capture(page, 'members');
 
   await getButton(page, 'Options for Marek Nowak').click();
@@ -81,7 +81,7 @@ scene('a driver without a group', async ({ openApp, capture }) => {
     scope: 'global',
   });
   const page = await openApp({ account: await createDriver(), path: '/groups' });
-  await expect(page.getByText('Popular near Leeds')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Popular near Leeds' })).toBeVisible();
   await capture(page, 'list-empty');
 
   await page.goto(`/groups/${group.id}`);

@@ -23,7 +23,7 @@ test('acceptance 8: an employer who opens Groups by a deep link is refused', asy
   await page.goto(`/groups/${group.id}`);
 
   await expect(page.getByText('Groups are for drivers only')).toBeVisible();
-  await expect(page.getByText(group.name)).toBeHidden();
+  await expect(page.getByText(group.name)).toHaveCount(0);
 });
 
 test('one driver starts a group and posts; another joins, likes and replies', async ({
@@ -47,7 +47,7 @@ test('one driver starts a group and posts; another joins, likes and replies', as
   });
   await memberPage.getByRole('searchbox').fill(name.toUpperCase());
   await getButton(memberPage, `Join ${name}`).click();
-  await expect(memberPage.getByText('Leeds · 2 members')).toBeVisible();
+  await expect(getButton(memberPage, new RegExp(`${name} Leeds · 2 members`))).toBeVisible();
   await memberPage.getByRole('tab', { name: 'Feed' }).click();
   await getButton(memberPage, 'Like, 0 likes').click();
   await getButton(memberPage, 'Reply').click();
@@ -69,10 +69,10 @@ test('a job shared from its screen shows as a card in the Feed', async ({ openAp
 
   await getButton(page, 'More options').click();
   await getButton(page, 'Share to a group').click();
-  await page.getByText(group.name).click();
+  await getButton(page, new RegExp(group.name)).click();
   await getButton(page, 'Post').click();
   await expect(page.getByText(`Posted in ${group.name}`)).toBeVisible();
 
   await page.goto('/feed');
-  await expect(page.getByText(job.title)).toBeVisible();
+  await expect(page.getByText(job.title, { exact: true })).toBeVisible();
 });

@@ -54,7 +54,7 @@ var groupSamples = []groupSample{
 		posts: []postSample{
 			{
 				author: "Jack Tennant", age: 3 * time.Hour, likeCount: 11, hasImage: true,
-				body:    "Last hour of the run. This is why I stay on nights.",
+				body:    "Sun is up and one hour to go. This is why I stay on nights.",
 				replies: []replySample{{"Dwayne Carter", "Best office window there is."}},
 			},
 			{

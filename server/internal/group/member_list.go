@@ -2,7 +2,6 @@ package group
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 
@@ -14,12 +13,16 @@ import (
 
 // ListMembers returns the members that viewer can see, longest-standing first.
 func (s *Service) ListMembers(ctx context.Context, viewer access.Viewer, groupID uuid.UUID, params pagination.Params) (pagination.Page[GroupMember], error) {
-	page, err := s.findMembers(ctx, viewer.UserID, groupID, params)
+	db := s.db.WithContext(ctx)
+	query := db.Where("group_id = ?", groupID).Where(access.IsVisibleUser(viewer.UserID, "group_members.user_id"))
+	page, err := pagination.FindOldest(query, params, "created_at", "user_id", func(member model.GroupMember) pagination.TimeKey {
+		return pagination.TimeKey{Time: member.CreatedAt, ID: member.UserID}
+	})
 	if err != nil {
 		return pagination.Page[GroupMember]{}, err
 	}
 	userIDs := pagination.MapPage(page, func(member model.GroupMember) uuid.UUID { return member.UserID }).Items
-	contactsByID, err := connection.ListContactsByID(s.db.WithContext(ctx), viewer, userIDs, s.clock.Now())
+	contactsByID, err := connection.ListContactsByID(db, viewer, userIDs, s.clock.Now())
 	if err != nil {
 		return pagination.Page[GroupMember]{}, err
 	}
@@ -30,22 +33,4 @@ func (s *Service) ListMembers(ctx context.Context, viewer access.Viewer, groupID
 		}
 	}
 	return members, nil
-}
-
-func (s *Service) findMembers(ctx context.Context, viewerID, groupID uuid.UUID, params pagination.Params) (pagination.Page[model.GroupMember], error) {
-	key, err := pagination.DecodeCursor[pagination.TimeKey](params.Cursor)
-	if err != nil {
-		return pagination.Page[model.GroupMember]{}, err
-	}
-	query := s.db.WithContext(ctx).Where("group_id = ?", groupID).Where(access.IsVisibleUser(viewerID, "group_members.user_id"))
-	if key != nil {
-		query = query.Where("(created_at, user_id) > (?, ?)", key.Time, key.ID)
-	}
-	var members []model.GroupMember
-	if err := query.Order("created_at, user_id").Limit(params.Limit + 1).Find(&members).Error; err != nil {
-		return pagination.Page[model.GroupMember]{}, fmt.Errorf("list members of group %s: %w", groupID, err)
-	}
-	return pagination.BuildPage(members, params.Limit, func(member model.GroupMember) pagination.TimeKey {
-		return pagination.TimeKey{Time: member.CreatedAt, ID: member.UserID}
-	})
 }
