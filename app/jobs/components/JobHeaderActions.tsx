@@ -43,7 +43,11 @@ export function JobHeaderActions({ job }: { job: JobDetail }) {
           onPress={() => setIsMenuOpen(true)}
         />
       )}
-      <ActionSheet isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} actions={[report]} />
+      <ActionSheet
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        actions={role === 'driver' ? [shareToGroup, report] : [report]}
+      />
     </>
   );
 }

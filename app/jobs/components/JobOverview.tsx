@@ -44,10 +44,13 @@ export function JobOverview({ job, pageOpenJobCount }: JobOverviewProps) {
 
   return (
     <View style={styles.overview}>
-      <PressableArea role="link" style={styles.business}>
+      <PressableArea
+        role="link"
+        style={styles.business}
+        onPress={() => navigation.navigate('BusinessPage', { pageId: business.id })}
+      >
         <Avatar
           id={business.id}
-          onPress={() => navigation.navigate('BusinessPage', { pageId: business.id })}
           name={business.name}
           imageUrl={business.logoUrl}
           shape="square"
