@@ -25,7 +25,9 @@ export const launchOptions: LaunchOptions = {
     '--use-fake-ui-for-media-stream',
     '--allow-loopback-in-peer-connection',
     '--webrtc-ip-handling-policy=default_public_interface_only',
-    '--disable-features=WebRtcHideLocalIpsWithMdns',
+    '--disable-gpu',
+    // The address bar's pop-ups cost about a second of CPU for each browser context.
+    '--disable-features=WebRtcHideLocalIpsWithMdns,WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,InitialWebUI,WebUIReloadButton,PreloadTopChromeWebUI',
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
   ],
 };
