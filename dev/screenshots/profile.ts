@@ -38,6 +38,7 @@ scene('own profile and its editors', async ({ openApp, capture }) => {
 
   await pressButton(page, /^Edit Class 2 driver/);
   await pressButton(page, /^Started/);
+  await capture(page, '07-year-picker');
   await page.getByRole('radio', { name: '2024' }).click();
   await capture(page, '07-month-picker');
   await page.getByRole('radio', { name: 'June' }).click();

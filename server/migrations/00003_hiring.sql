@@ -10,6 +10,8 @@ ALTER TABLE driver_profiles
 CREATE INDEX driver_profiles_review_queue_idx ON driver_profiles (licence_submitted_at, user_id)
     WHERE verification = 'pending' AND licence_photo_id IS NOT NULL;
 CREATE INDEX driver_profiles_licence_expiry_idx ON driver_profiles (licence_expiry);
+CREATE INDEX driver_profiles_expanded_classes_idx ON driver_profiles USING gin (expanded_classes);
+CREATE INDEX driver_profiles_credentials_idx ON driver_profiles USING gin (credentials);
 
 CREATE TABLE work_entries (
     id uuid PRIMARY KEY,

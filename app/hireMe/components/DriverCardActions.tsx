@@ -20,12 +20,12 @@ export function DriverCardActions({ driver, canInvite, children }: DriverCardAct
     <View style={styles.actions}>
       {canInvite && (
         <Button
-          label="View profile"
-          accessibilityLabel={`View the profile of ${driverName}`}
+          label="Invite to apply"
+          accessibilityLabel={`Invite ${driverName} to apply`}
           icon="email-fast-outline"
           variant="text"
           size="small"
-          onPress={() => navigation.navigate('DriverProfile', { userId: driverId })}
+          onPress={() => navigation.navigate('InviteDriver', { driverId, driverName })}
         />
       )}
       {children}

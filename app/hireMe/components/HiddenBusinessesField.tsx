@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { BusinessReference } from '@/api/generated';
 import { Avatar } from '@/components/Avatar';
@@ -10,6 +10,7 @@ import type { FieldProps } from '@/components/FieldFrame/types';
 import { FieldGroup } from '@/components/FieldGroup';
 import { IconAction } from '@/components/IconAction';
 import { ListRow } from '@/components/ListRow';
+import { spacing } from '@/constants/spacing';
 
 import { BusinessPickerSheet } from './BusinessPickerSheet';
 
@@ -34,57 +35,59 @@ export function HiddenBusinessesField<Values extends FieldValues>({
   const pages: BusinessReference[] = field.value;
   const isFull = pages.length >= MAX_PAGE_COUNT;
   const omitPage = (pageId: string) => pages.filter(({ id }) => id !== pageId);
-  const addPage = ({ id, name }: BusinessReference) =>
-    field.onChange([...omitPage(id), { id, name }]);
+  const addPage = (page: BusinessReference) =>
+    field.onChange([...omitPage(page.id), { id: page.id, name: page.name }]);
   const openSuggestions = suggestions.filter((page) => !pages.some(({ id }) => id === page.id));
 
   return (
     <FieldGroup label={label}>
-      {pages.map((page) => (
-        <ListRow
-          key={page.id}
-          leading={<Avatar id={page.id} name={page.name} shape="square" size={40} />}
-          title={page.name}
-          subtitle="Can't see your card"
-          trailing={
-            <IconAction
-              icon="close"
-              label={`Stop hiding from ${page.name}`}
-              onPress={() => field.onChange(omitPage(page.id))}
-            />
-          }
-        />
-      ))}
-      {openSuggestions.map((page) => (
-        <ListRow
-          key={page.id}
-          leading={<Avatar id={page.id} name={page.name} shape="square" size={40} />}
-          title={page.name}
-          subtitle="Your current employer?"
-          trailing={
-            <Button
-              label="Hide"
-              accessibilityLabel={`Hide from ${page.name}`}
-              variant="outline"
-              size="small"
-              isDisabled={isFull}
-              onPress={() => addPage(page)}
-            />
-          }
-        />
-      ))}
-      <View>
-        <Button
-          label={isFull ? `You can hide from up to ${MAX_PAGE_COUNT}` : 'Add a business'}
-          icon="plus"
-          variant="outline"
-          isDisabled={isFull}
-          onPress={() => setIsPickerOpen(true)}
-        />
-        <FieldError
-          message={fieldState.error?.message}
-          hint="Hiding can't stop someone who uses another account."
-        />
+      <View style={styles.rows}>
+        {pages.map((page) => (
+          <ListRow
+            key={page.id}
+            leading={<Avatar id={page.id} name={page.name} shape="square" size={40} />}
+            title={page.name}
+            subtitle="Can't see your card"
+            trailing={
+              <IconAction
+                icon="close"
+                label={`Stop hiding from ${page.name}`}
+                onPress={() => field.onChange(omitPage(page.id))}
+              />
+            }
+          />
+        ))}
+        {openSuggestions.map((page) => (
+          <ListRow
+            key={page.id}
+            leading={<Avatar id={page.id} name={page.name} shape="square" size={40} />}
+            title={page.name}
+            subtitle="Your current employer?"
+            trailing={
+              <Button
+                label="Hide"
+                accessibilityLabel={`Hide from ${page.name}`}
+                variant="outline"
+                size="small"
+                isDisabled={isFull}
+                onPress={() => addPage(page)}
+              />
+            }
+          />
+        ))}
+        <View>
+          <Button
+            label={isFull ? `You can hide from up to ${MAX_PAGE_COUNT}` : 'Add a business'}
+            icon="plus"
+            variant="outline"
+            isDisabled={isFull}
+            onPress={() => setIsPickerOpen(true)}
+          />
+          <FieldError
+            message={fieldState.error?.message}
+            hint="Hiding can't stop someone who uses another account."
+          />
+        </View>
       </View>
       <BusinessPickerSheet
         isOpen={isPickerOpen}
@@ -94,3 +97,5 @@ export function HiddenBusinessesField<Values extends FieldValues>({
     </FieldGroup>
   );
 }
+
+const styles = StyleSheet.create({ rows: { gap: spacing.md, paddingTop: spacing.xs } });

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import type { HireMeCardListing, HireMeCardListingPage } from '@/api/generated';
 import { createCityRadius } from '@/app/city/CityRadiusSheet';
 import { AccountButton } from '@/app/navigation/AccountButton';
+import { NotificationBell } from '@/app/notifications/components/NotificationBell';
 import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
@@ -76,6 +77,7 @@ export function DriverListScreen() {
     <Screen
       title="Drivers"
       leading={<AccountButton />}
+      actions={<NotificationBell />}
       dataUpdatedAt={(segment === 'cards' ? cards : shortlist).updatedAt}
       dataLabel="drivers"
     >

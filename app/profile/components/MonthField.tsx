@@ -3,16 +3,15 @@ import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
-import { ChipBar } from '@/components/ChipBar';
 import type { FieldProps } from '@/components/FieldFrame/types';
-import { FieldGroup } from '@/components/FieldGroup';
 import { PickerField } from '@/components/PickerField';
 import { Sheet } from '@/components/Sheet';
 import { spacing } from '@/constants/spacing';
 import { formatMonth, getCalendarDate, getToday, type CalendarDate } from '@/utils/dates';
 
-const YEAR_COUNT = 60;
+const YEAR_COUNT = 55;
 
 /** A past or current month, held in the form as its first day. */
 export function MonthField<Values extends FieldValues>({
@@ -48,45 +47,59 @@ export function MonthField<Values extends FieldValues>({
 
 type MonthPickerProps = { value: CalendarDate | null; onSelect: (month: CalendarDate) => void };
 
+/** Asks for the year, then for the month. */
 function MonthPicker({ value, onSelect }: MonthPickerProps) {
   const today = getToday();
-  const [year, setYear] = useState(Number.parseInt(value ?? today, 10));
-  const years = Array.from({ length: YEAR_COUNT }, (_, age) => Number.parseInt(today, 10) - age);
-  const months = Array.from({ length: 12 }, (_, monthIndex) => new Date(year, monthIndex));
+  const [year, setYear] = useState<number>();
 
+  if (year === undefined) {
+    const years = Array.from({ length: YEAR_COUNT }, (_, age) => new Date().getFullYear() - age);
+    return (
+      <View role="radiogroup" aria-label="Year" style={styles.options}>
+        {years.map((option) => (
+          <Chip
+            key={option}
+            label={String(option)}
+            role="radio"
+            isSelected={Boolean(value?.startsWith(String(option)))}
+            onPress={() => setYear(option)}
+          />
+        ))}
+      </View>
+    );
+  }
+
+  const months = Array.from({ length: 12 }, (_, monthIndex) => new Date(year, monthIndex));
   return (
     <>
-      <FieldGroup label="Year">
-        <ChipBar>
-          {years.map((option) => (
-            <Chip
-              key={option}
-              label={String(option)}
-              role="radio"
-              isSelected={option === year}
-              onPress={() => setYear(option)}
-            />
-          ))}
-        </ChipBar>
-      </FieldGroup>
-      <FieldGroup label={`Month in ${year}`}>
-        <View role="radiogroup" style={styles.months}>
-          {months.map((month) => (
-            <Chip
-              key={month.getMonth()}
-              label={format(month, 'MMMM')}
-              role="radio"
-              isSelected={getCalendarDate(month) === value}
-              isDisabled={getCalendarDate(month) > today}
-              onPress={() => onSelect(getCalendarDate(month))}
-            />
-          ))}
-        </View>
-      </FieldGroup>
+      <Button
+        label={String(year)}
+        accessibilityLabel={`Change the year, ${year}`}
+        icon="chevron-left"
+        variant="text"
+        onPress={() => setYear(undefined)}
+      />
+      <View role="radiogroup" aria-label="Month" style={styles.options}>
+        {months.map((month) => (
+          <Chip
+            key={month.getMonth()}
+            label={format(month, 'MMMM')}
+            role="radio"
+            isSelected={getCalendarDate(month) === value}
+            isDisabled={getCalendarDate(month) > today}
+            onPress={() => onSelect(getCalendarDate(month))}
+          />
+        ))}
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  months: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  options: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+  },
 });

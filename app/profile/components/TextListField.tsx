@@ -11,6 +11,7 @@ import { parseTextList } from '../profileForms';
 
 type TextListFieldProps<Values extends FieldValues> = FieldProps<Values, string> & {
   suggestions: readonly string[];
+  multiline?: boolean;
 };
 
 /** A comma-separated list, with suggestions that add themselves to the text. */
@@ -26,7 +27,7 @@ export function TextListField<Values extends FieldValues>({
 
   return (
     <View style={styles.field}>
-      <TextField {...fieldProps} placeholder="Separate with commas" autoComplete="off" multiline />
+      <TextField {...fieldProps} placeholder="Separate with commas" autoComplete="off" />
       <ChipBar>
         {unusedSuggestions.map((suggestion) => (
           <Chip

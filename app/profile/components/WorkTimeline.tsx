@@ -26,8 +26,11 @@ export function WorkTimeline({ entries, onEdit }: WorkTimelineProps) {
             </View>
             <View style={[styles.text, hasNextEntry && styles.spaced]}>
               <AppText weight="semibold">{entry.role}</AppText>
+              <AppText variant="secondary" weight="medium">
+                {entry.employerName}
+              </AppText>
               <AppText variant="secondary" color="textSecondary">
-                {entry.employerName} · {formatWorkPeriod(entry)}
+                {formatWorkPeriod(entry)}
               </AppText>
               {entry.description ? (
                 <AppText variant="secondary">{entry.description}</AppText>

@@ -16,6 +16,7 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
+import { ProfileFooter, ProfileMenu } from '../components/ProfileActions';
 import { ProfileSkeleton, ProfileSummary } from '../components/ProfileSummary';
 import { SkillSections } from '../components/SkillSections';
 import { WorkTimeline } from '../components/WorkTimeline';
@@ -66,6 +67,7 @@ function ProfileView({ query, notFoundMessage }: ProfileViewProps) {
           isShortlisted={Boolean(otherProfile.isShortlisted)}
         />
       )}
+      <ProfileMenu driver={otherProfile.driver} cardId={otherProfile.card?.id} />
     </>
   );
 
@@ -75,6 +77,11 @@ function ProfileView({ query, notFoundMessage }: ProfileViewProps) {
       dataUpdatedAt={query.fulfilledTimeStamp}
       dataLabel="this profile"
       actions={actions}
+      footer={
+        otherProfile && (
+          <ProfileFooter driver={otherProfile.driver} canInvite={otherProfile.canShortlist} />
+        )
+      }
     >
       <QueryView
         query={query}

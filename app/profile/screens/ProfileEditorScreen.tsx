@@ -113,6 +113,7 @@ function ProfileForm({ profile }: { profile: OwnProfile }) {
         name="skills"
         label="Skills"
         suggestions={skillSuggestions}
+        multiline
       />
       <TextListField
         control={control}
