@@ -108,6 +108,10 @@ scene('drivers and shortlist', async ({ openApp, capture }) => {
   await pressButton(page, /Tramper, happy/);
   await expect(page.getByText('Work history')).toBeVisible();
   await capture(page, '20-driver-profile');
+  await pressButton(page, 'More options');
+  await capture(page, '20-driver-profile-menu');
+  await pressButton(page, 'Block');
+  await pressButton(page, 'Not now');
   await pressButton(page, 'Back');
 
   await pressButton(page, 'Experience');
