@@ -49,7 +49,7 @@ it('reports the hire-me card', async () => {
 it('shows a link without the star to an employer who has no other access', async () => {
   renderProfile(LinkedProfileScreen, buildProblem(404, 'not_found'));
 
-  expect(await screen.findByRole('button', { name: /^Connect/ })).toBeOnTheScreen();
+  await screen.findByRole('button', { name: /^Connect/, busy: false });
   expect(screen.queryByRole('button', { name: 'Shortlist Amara Okafor' })).toBeNull();
 });
 
