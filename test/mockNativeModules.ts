@@ -30,8 +30,14 @@ jest.mock('expo-font', () => ({
 }));
 
 // FlashList measures its rows natively. FlatList takes the same props and renders without layout.
+// Its batching timer would set state outside `act`, so the first batch holds every row.
 jest.mock('@shopify/flash-list', () => ({
-  FlashList: jest.requireActual('react-native').FlatList,
+  FlashList: (props: object) =>
+    jest.requireActual('react').createElement(jest.requireActual('react-native').FlatList, {
+      ...props,
+      initialNumToRender: 100,
+      updateCellsBatchingPeriod: 3_600_000,
+    }),
 }));
 
 jest.mock('expo-crypto', () => ({
