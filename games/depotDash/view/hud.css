@@ -1,0 +1,127 @@
+#hud {
+  padding: 12px;
+}
+.panel {
+  border-radius: 12px;
+  background: var(--panel);
+}
+.meters {
+  display: flex;
+  height: 52px;
+}
+.meters span {
+  color: var(--muted);
+  font-size: 12px;
+}
+.position {
+  margin-right: auto;
+  padding: 0 12px;
+  line-height: 50px;
+  white-space: nowrap;
+}
+.position b {
+  color: var(--amber);
+  font-size: 30px;
+  font-style: italic;
+  font-weight: 900;
+}
+.meter {
+  display: grid;
+  align-content: center;
+  margin-left: 8px;
+  padding: 0 12px;
+}
+.meter b {
+  font-size: 18px;
+  line-height: 1.1;
+}
+.meter:last-child {
+  width: 112px;
+}
+#standings {
+  width: 116px;
+  margin-top: 8px;
+  padding: 5px 8px;
+  font-size: 12px;
+}
+#standings li {
+  height: 21px;
+}
+#standings .rank {
+  width: 16px;
+  margin-right: 6px;
+  font-size: 11px;
+  line-height: 16px;
+}
+#banner {
+  position: absolute;
+  top: 32%;
+  right: 0;
+  left: 0;
+  font-size: 28px;
+  font-style: italic;
+  font-weight: 900;
+  text-align: center;
+  text-shadow: 0 2px 8px var(--ink);
+  text-transform: uppercase;
+}
+#start {
+  position: absolute;
+  bottom: 47%;
+  left: 50%;
+  width: 228px;
+  padding: 12px;
+  background: var(--ink);
+  text-align: center;
+  transform: translateX(-50%);
+}
+#track-name {
+  color: var(--teal);
+  font-size: 12px;
+  font-weight: 700;
+  letter-spacing: 0.08em;
+  text-transform: uppercase;
+}
+#lights {
+  display: flex;
+  justify-content: center;
+  margin: 8px 0 4px;
+}
+#lights i {
+  width: 36px;
+  height: 36px;
+  margin: 0 5px;
+  border-radius: 50%;
+  background: #2a3839;
+}
+#lights[data-state='1'] i:first-child,
+#lights[data-state='2'] i:not(:last-child),
+#lights[data-state='3'] i {
+  background: #ff5a4f;
+  box-shadow: 0 0 16px #ff5a4f;
+}
+#lights[data-state='go'] i {
+  background: #4be37a;
+  box-shadow: 0 0 16px #4be37a;
+}
+#countdown {
+  font-size: 26px;
+  font-style: italic;
+  font-weight: 900;
+}
+#instructions {
+  color: var(--muted);
+  font-size: 13px;
+}
+#reconnecting {
+  position: absolute;
+  bottom: 132px;
+  left: 50%;
+  padding: 6px 14px;
+  border-radius: 16px;
+  background: var(--amber);
+  color: var(--ink);
+  font-weight: 700;
+  white-space: nowrap;
+  transform: translateX(-50%);
+}
