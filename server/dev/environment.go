@@ -28,3 +28,8 @@ func buildEnvironment() map[string]string {
 	environment["SFU_HOST"] = environment["HOST"]
 	return environment
 }
+
+// getGameOrigin returns the origin of the server that `npm run dev` starts for Depot Dash.
+func getGameOrigin() string {
+	return cmp.Or(os.Getenv("GAME_ORIGIN"), "http://localhost:8083")
+}

@@ -67,6 +67,8 @@ func runServer() error {
 		PushSender: fake.NewPushRecorder(logger),
 		MediaRoom:  buildMediaRoom(config.SFU, logger),
 		Middleware: []fiber.Handler{buildPreviewCORS()},
+
+		InsecureGameOrigin: getGameOrigin(),
 	})
 	registerDevRoutes(application, outbox)
 	if err := seed.Run(ctx, application); err != nil {

@@ -64,6 +64,7 @@ CREATE TABLE match_players (
     is_name_shared boolean NOT NULL DEFAULT false,
     token_id uuid UNIQUE,
     session_id uuid REFERENCES sessions ON DELETE SET NULL,
+    has_loaded boolean NOT NULL DEFAULT false,
     score bigint,
     has_left boolean NOT NULL DEFAULT false,
     joined_at timestamptz NOT NULL,

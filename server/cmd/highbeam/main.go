@@ -19,11 +19,12 @@ import (
 )
 
 var commands = map[string]func(ctx context.Context, arguments []string) error{
-	"serve":        runServe,
-	"migrate":      runMigrate,
-	"openapi":      printOpenAPI,
-	"create-admin": runCreateAdmin,
-	"revoke-admin": runRevokeAdmin,
+	"add-depot-dash": runAddDepotDash,
+	"serve":          runServe,
+	"migrate":        runMigrate,
+	"openapi":        printOpenAPI,
+	"create-admin":   runCreateAdmin,
+	"revoke-admin":   runRevokeAdmin,
 }
 
 func main() {

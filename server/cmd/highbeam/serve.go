@@ -29,6 +29,11 @@ type backendConfig struct {
 }
 
 func runServe(ctx context.Context, _ []string) error {
+	return runWithApp(ctx, func(application *app.App) error { return application.Run(ctx) })
+}
+
+// runWithApp builds a node on the configured backends, passes it to run, and closes the backends.
+func runWithApp(ctx context.Context, run func(*app.App) error) error {
 	config, configErr := app.ParseConfig(env.ToMap(os.Environ()))
 	backends, backendsErr := env.ParseAs[backendConfig]()
 	if err := errors.Join(configErr, backendsErr); err != nil {
@@ -67,6 +72,6 @@ func runServe(ctx context.Context, _ []string) error {
 	if backends.Push.GatewayURL != "" {
 		dependencies.PushSender = push.NewGatewaySender(backends.Push)
 	}
-	err = app.New(dependencies).Run(ctx)
+	err = run(app.New(dependencies))
 	return errors.Join(err, bucket.Close(), redisClient.Close(), database.Close(db))
 }

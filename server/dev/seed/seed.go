@@ -25,7 +25,7 @@ type seeder struct {
 	pages map[string]model.BusinessPage
 }
 
-// Run seeds the database of application, unless it already has a user.
+// Run seeds the database of application, or only updates the URL of Depot Dash if it already has a user.
 func Run(ctx context.Context, application *app.App) error {
 	s := &seeder{
 		app:   application,
@@ -35,8 +35,11 @@ func Run(ctx context.Context, application *app.App) error {
 		pages: map[string]model.BusinessPage{},
 	}
 	var userCount int64
-	if err := s.db.Model(&model.User{}).Count(&userCount).Error; err != nil || userCount > 0 {
+	if err := s.db.Model(&model.User{}).Count(&userCount).Error; err != nil {
 		return err
+	}
+	if userCount > 0 {
+		return publishDepotDash(ctx, application)
 	}
 	steps := []func(context.Context) error{
 		s.seedDrivers,
@@ -66,6 +69,7 @@ Test logins (the code appears in this log, and at %[1]s/dev/outbox?to=<address>)
   Driver    driver@example.com
   Employer  employer@example.com
   Admin     admin@example.com at %[1]s/admin (authenticator code: %[1]s/dev/totp)
+  Developer developer@example.com at %[1]s/developers
 
 `, publicURL)
 }

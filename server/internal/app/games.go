@@ -3,6 +3,7 @@ package app
 import (
 	"context"
 
+	"highbeam/server/internal/devportal"
 	"highbeam/server/internal/game"
 	"highbeam/server/internal/match"
 	"highbeam/server/internal/realtime"
@@ -36,4 +37,9 @@ func (a *App) mountGames() {
 
 	a.Games = game.NewService(a.DB, a.Clock, a.Media, a.Matches, a.InsecureGameOrigin)
 	game.RegisterRoutes(a.API, a.Games)
+	devportal.RegisterRoutes(a.Router, devportal.Options{
+		DB: a.DB, Auth: a.Auth, Games: a.Games, Limiter: a.Limiter, WebSessions: a.WebSessions,
+	})
+	a.Console.RegisterGames(a.Games)
+	a.Reports.RegisterTarget("game", a.Games.BuildReportTarget())
 }

@@ -4,6 +4,9 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/go-json-experiment/json/jsontext"
+	"gorm.io/gorm"
+
 	"highbeam/server/internal/access"
 	"highbeam/server/internal/apperror"
 	"highbeam/server/internal/model"
@@ -14,6 +17,7 @@ const maxMessageBytes = 1024
 
 var (
 	errMessageTooLarge = apperror.New(apperror.TooLarge, "message_too_large", fmt.Sprintf("data exceeds %d bytes", maxMessageBytes))
+	errInvalidMessage  = apperror.NewField("data", "invalid", "data is not JSON text")
 	errNotJoined       = apperror.New(apperror.Conflict, "not_joined", "the socket has not sent game:join, or the match has finished")
 	errWrongMatch      = apperror.New(apperror.Forbidden, "wrong_match", "the token belongs to another match")
 )
@@ -44,7 +48,12 @@ func (s *Service) handleJoinGame(ctx context.Context, conn *realtime.Conn, reque
 	// Subscribing before the read leaves no gap in which a change could be missed.
 	topic := buildMatchTopic(identity.ScopeID)
 	conn.Subscribe(topic)
-	r, err := s.loadRoster(s.db.WithContext(ctx), identity.ScopeID)
+	r, err := s.updateRoster(ctx, identity.ScopeID, func(tx *gorm.DB, r *roster) error {
+		if player, _ := r.findPlayer(identity.UserID); player.HasLoaded {
+			return nil
+		}
+		return s.updatePlayer(tx, r, identity.UserID, map[string]any{"has_loaded": true})
+	})
 	if err != nil || r.getStatus() == model.MatchFinished {
 		conn.Unsubscribe(topic)
 	}
@@ -67,6 +76,9 @@ func (s *Service) handleSendMessage(_ context.Context, conn *realtime.Conn, requ
 	}
 	if len(request.Data) > maxMessageBytes {
 		return realtime.Empty{}, errMessageTooLarge
+	}
+	if !jsontext.Value(request.Data).IsValid() {
+		return realtime.Empty{}, errInvalidMessage
 	}
 	s.messageRelayed.PublishToTopic(GameMessage{SenderID: identity.Alias, Data: request.Data}, topic, identity.UserID)
 	return realtime.Empty{}, nil

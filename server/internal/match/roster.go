@@ -111,7 +111,7 @@ func (r *roster) checkStatus(expected model.MatchStatus) error {
 func isStillPlaying(player model.MatchPlayer) bool { return player.Score == nil && !player.HasLeft }
 
 func (r *roster) buildResult(player model.MatchPlayer) PlayerResult {
-	result := PlayerResult{Score: player.Score, HasLeft: player.HasLeft}
+	result := PlayerResult{Score: player.Score, HasLeft: player.HasLeft, HasLoaded: player.HasLoaded}
 	if player.Score == nil {
 		return result
 	}

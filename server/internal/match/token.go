@@ -26,8 +26,9 @@ func (s *Service) LaunchGame(ctx context.Context, viewer access.Viewer, matchID 
 		if err := r.checkStillPlaying(viewer.UserID); err != nil {
 			return err
 		}
-		return s.updatePlayer(tx, r, viewer.UserID,
-			map[string]any{"token_id": tokenID, "session_id": viewer.SessionID, "is_name_shared": request.IsNameShared})
+		return s.updatePlayer(tx, r, viewer.UserID, map[string]any{
+			"token_id": tokenID, "session_id": viewer.SessionID, "is_name_shared": request.IsNameShared, "has_loaded": false,
+		})
 	})
 	if err != nil {
 		return GameLaunch{}, err

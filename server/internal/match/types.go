@@ -19,11 +19,12 @@ type LobbyReference struct {
 	GameID uuid.UUID `json:"gameId"`
 }
 
-// PlayerResult is a player's outcome so far.
+// PlayerResult is a player's progress and outcome so far.
 type PlayerResult struct {
-	Score   *int64 `json:"score,omitempty"`
-	Rank    int    `json:"rank,omitzero" doc:"Starts at 1, among the scores reported so far. Equal scores share a rank"`
-	HasLeft bool   `json:"hasLeft"`
+	Score     *int64 `json:"score,omitempty"`
+	Rank      int    `json:"rank,omitzero" doc:"Starts at 1, among the scores reported so far. Equal scores share a rank"`
+	HasLeft   bool   `json:"hasLeft"`
+	HasLoaded bool   `json:"hasLoaded" doc:"The game's page has joined since the last launch"`
 }
 
 // MatchMember is a player as the app shows them.
@@ -114,7 +115,7 @@ type GameClock struct {
 
 // SendGameMessageRequest is relayed to the other players unchanged.
 type SendGameMessageRequest struct {
-	Data string `json:"data" normalize:"false" doc:"At most 1,024 bytes of UTF-8"`
+	Data string `json:"data" normalize:"false" doc:"JSON text of at most 1,024 bytes"`
 }
 
 // GameMessage is another player's message.

@@ -132,6 +132,7 @@ type MatchPlayer struct {
 	IsNameShared bool
 	TokenID      *uuid.UUID
 	SessionID    *uuid.UUID
+	HasLoaded    bool
 	Score        *int64
 	HasLeft      bool
 	JoinedAt     time.Time
