@@ -33,4 +33,13 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 30_000 };
+const gamesProject = {
+  displayName: 'games',
+  roots: ['<rootDir>/games'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+};
+
+module.exports = {
+  projects: [...['ios', 'android'].map(createProject), gamesProject],
+  testTimeout: 30_000,
+};

@@ -1,4 +1,4 @@
-/** Runs the dev API, Metro and the browser preview. Command-line flags go to the dev API. */
+/** Runs the dev API, Metro, the browser preview and the server of Depot Dash. Command-line flags go to the dev API. */
 import { concurrently, type CloseEvent, type ConcurrentlyCommandInput } from 'concurrently';
 import { networkInterfaces } from 'node:os';
 
@@ -11,6 +11,7 @@ const host = isLan ? findLanAddress(networkInterfaces()) : 'localhost';
 const apiPort = process.env.PORT ?? '8080';
 const metroPort = process.env.METRO_PORT ?? '8081';
 const previewPort = process.env.PREVIEW_PORT ?? '8082';
+const gamePort = process.env.GAME_PORT ?? '8083';
 const apiUrl = `http://${host}:${apiPort}`;
 
 // EXPO_OFFLINE stops the Expo CLI from calling Expo's hosted services, which the app does not use.
@@ -20,8 +21,17 @@ const processes: ConcurrentlyCommandInput[] = [
   {
     name: 'api',
     command: 'go -C server run ./dev {@}',
-    env: { PORT: apiPort, PUBLIC_URL: process.env.PUBLIC_URL ?? apiUrl },
+    env: {
+      PORT: apiPort,
+      PUBLIC_URL: process.env.PUBLIC_URL ?? apiUrl,
+      GAME_ORIGIN: `http://${host}:${gamePort}`,
+    },
     prefixColor: 'cyan',
+  },
+  {
+    name: 'game',
+    command: `tsx dev/games/serve.ts ${isLan ? '0.0.0.0' : '127.0.0.1'} ${gamePort}`,
+    prefixColor: 'yellow',
   },
   {
     name: 'preview',

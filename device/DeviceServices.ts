@@ -15,6 +15,7 @@ import type { PermissionService } from './permissions';
 import type { PrintingService } from './printing';
 import type { SecureStorageService } from './secureStorage';
 import type { SharingService } from './sharing';
+import type { WebPageViewComponent } from './WebPageView';
 import type { VideoSurfaceComponent, WebRtcService } from './webRtc';
 
 /** What only a phone can do. Each entry point passes its own implementations to `App`. */
@@ -37,5 +38,6 @@ export interface DeviceServices {
   secureStorage: SecureStorageService;
   sharing: SharingService;
   VideoSurface: VideoSurfaceComponent;
+  WebPageView: WebPageViewComponent;
   webRtc: WebRtcService;
 }

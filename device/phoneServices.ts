@@ -16,6 +16,7 @@ import { permissions } from './permissions';
 import { printing } from './printing';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
+import { WebPageView } from './WebPageView';
 import { VideoSurface, webRtc } from './webRtc';
 
 export const phoneServices: DeviceServices = {
@@ -37,5 +38,6 @@ export const phoneServices: DeviceServices = {
   secureStorage,
   sharing,
   VideoSurface,
+  WebPageView,
   webRtc,
 };

@@ -1143,6 +1143,9 @@ components:
       properties:
         hasLeft:
           type: boolean
+        hasLoaded:
+          description: The game's page has joined since the last launch
+          type: boolean
         id:
           description: Stable within one game, and different in every other game
           type: string
@@ -1160,6 +1163,7 @@ components:
         - id
         - name
         - hasLeft
+        - hasLoaded
       type: object
     GameProtocol:
       additionalProperties: false
@@ -2291,6 +2295,9 @@ components:
       properties:
         hasLeft:
           type: boolean
+        hasLoaded:
+          description: The game's page has joined since the last launch
+          type: boolean
         rank:
           description: Starts at 1, among the scores reported so far. Equal scores share a rank
           format: int64
@@ -2303,6 +2310,7 @@ components:
       required:
         - user
         - hasLeft
+        - hasLoaded
       type: object
     MatchReference:
       additionalProperties: false
@@ -3527,7 +3535,7 @@ components:
       additionalProperties: false
       properties:
         data:
-          description: At most 1,024 bytes of UTF-8
+          description: JSON text of at most 1,024 bytes
           type: string
       required:
         - data

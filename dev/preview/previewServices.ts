@@ -15,6 +15,7 @@ import { permissions } from './permissions';
 import { printing } from './printing';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
+import { WebPageView } from './WebPageView';
 import { VideoSurface, webRtc } from './webRtc';
 
 export const previewServices: DeviceServices = {
@@ -36,5 +37,6 @@ export const previewServices: DeviceServices = {
   secureStorage,
   sharing,
   VideoSurface,
+  WebPageView,
   webRtc,
 };

@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { TextInput, View } from 'react-native';
 
 import type { DatePickerProps } from '@/device/DatePicker';
 import type { DeviceServices } from '@/device/DeviceServices';
@@ -24,6 +24,7 @@ function createDefaultServices(): DeviceServices {
     clipboard: { copyText: jest.fn(async () => {}) },
     crashReports: { captureError: jest.fn() },
     DatePicker,
+    WebPageView: (props) => <View testID="web-page" {...props} />,
     fileParts: { createImagePart: jest.fn(async (uri) => new Blob([uri])) },
     imageCache: { clear: jest.fn(async () => {}) },
     imagePicker: {

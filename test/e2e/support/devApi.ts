@@ -19,7 +19,7 @@ export async function buildDevApi(): Promise<void> {
 }
 
 /** Starts the built dev API on a new, seeded database. stop() ends it and deletes its data. */
-export async function startDevApi() {
+export async function startDevApi(gameOrigin: string) {
   const databaseName = `highbeam_e2e_${randomBytes(6).toString('hex')}`;
   const databaseUrl = getDatabaseUrl(databaseName);
   const blobDirectory = path.join(tmpdir(), databaseName);
@@ -32,6 +32,7 @@ export async function startDevApi() {
       ...process.env,
       BLOB_DIRECTORY: blobDirectory,
       DATABASE_URL: databaseUrl,
+      GAME_ORIGIN: gameOrigin,
       PORT: String(port),
       PUBLIC_URL: url,
       REDIS_URL: undefined, // The dev API then runs a private in-memory Redis.

@@ -12,7 +12,7 @@ const EXPORT_DIRECTORY = path.resolve('output/e2e/preview');
 
 /** Matches the paths that cannot affect the preview's bundle. */
 const UNBUNDLED_PATH_PATTERN =
-  /^(android|dist|docs|ios|node_modules|output|server|test|dev\/screenshots)$|(^|\/)\.|\.(test\.tsx?|md|tsbuildinfo)$/;
+  /^(android|dist|docs|games|ios|node_modules|output|server|test|dev\/(games|screenshots))$|(^|\/)\.|\.(test\.tsx?|md|tsbuildinfo)$/;
 
 function listSourceFiles(directory: string): string[] {
   return readdirSync(directory, { withFileTypes: true }).flatMap((entry) => {

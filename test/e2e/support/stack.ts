@@ -1,5 +1,5 @@
 /** The addresses of the servers that globalSetup starts for one Playwright run. */
-type Stack = { apiUrl: string; previewUrl: string; databaseUrl: string };
+type Stack = { apiUrl: string; previewUrl: string; gameUrl: string; databaseUrl: string };
 
 /** Publishes the addresses to the worker processes, which inherit the environment. */
 export function setStack(stack: Stack): void {

@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { UserSummary } from '@/api/generated';
+import { AppText } from '@/components/AppText';
+import { Avatar } from '@/components/Avatar';
+import { spacing } from '@/constants/spacing';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+
+type RankingRowProps = { rank?: number; user: UserSummary; result: string };
+
+export function RankingRow({ rank, user, result }: RankingRowProps) {
+  const isOwn = useCurrentUser().id === user.id;
+
+  return (
+    <View role="listitem" accessible style={styles.row}>
+      <AppText weight="bold" color="primary" style={styles.rank}>
+        {rank ?? '–'}
+      </AppText>
+      <Avatar id={user.id} name={user.displayName} imageUrl={user.photoUrl} size={32} />
+      <AppText weight={isOwn ? 'semibold' : undefined} numberOfLines={1} style={styles.name}>
+        {user.displayName}
+      </AppText>
+      <AppText variant="secondary" color="textSecondary" style={styles.result}>
+        {result}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 44 },
+  rank: { minWidth: 22 },
+  name: { flex: 1 },
+  result: { fontVariant: ['tabular-nums'] },
+});

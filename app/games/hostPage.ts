@@ -1,0 +1,26 @@
+import type { GameLaunch } from '@/api/generated';
+
+function escapeHtml(value: string): string {
+  return value.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+}
+
+/**
+ * Returns the page that holds a game in a sandboxed frame, so that the browser engine confines it.
+ * Loading the game directly would not: on Android, react-native-webview gives a top-level page the
+ * app's camera and microphone permissions, and allows a navigation if the app is slow to refuse it.
+ */
+export function buildHostPage({ launchUrl, origin }: GameLaunch, title: string): string {
+  return `<!doctype html>
+<html lang="en">
+<meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; frame-src ${escapeHtml(origin)}">
+<iframe
+  title="${escapeHtml(title)}"
+  src="${escapeHtml(launchUrl)}"
+  sandbox="allow-scripts allow-same-origin"
+  allow="camera 'none'; microphone 'none'; geolocation 'none'; autoplay"
+  referrerpolicy="no-referrer"
+  style="position: fixed; top: 0; left: 0; width: 100%; height: 100%; border: 0"
+></iframe>
+</html>`;
+}

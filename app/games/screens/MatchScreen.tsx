@@ -1,0 +1,125 @@
+import { useState } from 'react';
+
+import { getErrorMessage } from '@/api/problem';
+import type { ScreenProps } from '@/app/navigation/types';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { ParkedSheet } from '@/components/ParkedSheet';
+import { getAccessibleData, QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useOfflineExit } from '@/hooks/useOfflineExit';
+import { notifyError } from '@/utils/toast';
+
+import { GamePlayer } from '../components/GamePlayer';
+import { InviteSheet } from '../components/InviteSheet';
+import { MatchResults } from '../components/MatchResults';
+import { RematchButton } from '../components/RematchButton';
+import { WaitingRoom } from '../components/WaitingRoom';
+import { useMatch } from '../hooks/useMatch';
+import { matchMessagesByCode } from '../labels';
+
+export function MatchScreen(props: ScreenProps<'Match'>) {
+  // An invitation to another match changes the params of this route, and must reset its state.
+  return <MatchFlow key={props.route.params.matchId} {...props} />;
+}
+
+/** Shows the waiting room, then the game, then the results. */
+function MatchFlow({ navigation, route }: ScreenProps<'Match'>) {
+  const { matchId } = route.params;
+  const userId = useCurrentUser().id;
+  // The params of a deep link are strings, so a link cannot skip the parked question.
+  const [shouldJoin, setShouldJoin] = useState(route.params.isParked === true);
+  const [openSheet, setOpenSheet] = useState<'parked' | 'invite'>();
+  const {
+    query,
+    match: latestMatch,
+    secondsUntilStart,
+    joinError,
+    joinMatch,
+  } = useMatch(matchId, shouldJoin);
+  const matchQuery = { ...query, currentData: latestMatch };
+  const match = getAccessibleData(matchQuery);
+  const player = match?.players.find(({ user }) => user.id === userId);
+  const isWaiting = match?.status === 'waiting' && secondsUntilStart !== 0;
+
+  useOfflineExit(() => {
+    if (shouldJoin) notifyError("You're offline, so the match has closed.");
+    setShouldJoin(false);
+  });
+
+  if (match && player && shouldJoin && secondsUntilStart === 0 && !match.isCancelled) {
+    return <GamePlayer match={match} player={player} onExit={() => setShouldJoin(false)} />;
+  }
+
+  function renderFooter() {
+    if (!match || match.isCancelled) return null;
+    const askIfParked = () => setOpenSheet('parked');
+    if (isWaiting && player && shouldJoin) {
+      return (
+        <Button
+          label="Invite a driver"
+          icon="account-plus-outline"
+          requiresConnection
+          onPress={() => setOpenSheet('invite')}
+        />
+      );
+    }
+    if (isWaiting) {
+      return (
+        <Button
+          label="Join match"
+          requiresConnection
+          isLoading={shouldJoin && !joinError}
+          onPress={shouldJoin ? joinMatch : askIfParked}
+        />
+      );
+    }
+    if (!player) {
+      return (
+        <Button
+          label="Find another match"
+          onPress={() => navigation.popTo('GameLobby', { gameId: match.gameId })}
+        />
+      );
+    }
+    if (match.status !== 'finished' && player.score === undefined && !player.hasLeft) {
+      return <Button label="Back to the game" requiresConnection onPress={askIfParked} />;
+    }
+    return <RematchButton match={match} />;
+  }
+
+  return (
+    <Screen title={match?.gameTitle ?? 'Match'} footer={renderFooter()}>
+      <QueryView
+        query={matchQuery}
+        notFound={{ icon: 'gamepad-variant-outline', title: "This match isn't available" }}
+      >
+        {(data) => (
+          <>
+            {joinError && !player ? (
+              <Notice tone="warning" message={getErrorMessage(joinError, matchMessagesByCode)} />
+            ) : null}
+            {isWaiting ? (
+              <WaitingRoom match={data} secondsUntilStart={secondsUntilStart} />
+            ) : (
+              <MatchResults match={data} />
+            )}
+          </>
+        )}
+      </QueryView>
+      <ParkedSheet
+        isOpen={openSheet === 'parked'}
+        activity="play"
+        onClose={() => setOpenSheet(undefined)}
+        onConfirm={() => setShouldJoin(true)}
+      />
+      <InviteSheet
+        matchId={matchId}
+        playerIds={match?.players.map(({ user }) => user.id) ?? []}
+        isOpen={openSheet === 'invite' && isWaiting}
+        onClose={() => setOpenSheet(undefined)}
+      />
+    </Screen>
+  );
+}
