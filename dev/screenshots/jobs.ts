@@ -35,7 +35,7 @@ scene('job search', async ({ openApp, capture }) => {
   await setOffline(page);
   await waitForText(page, "You're offline");
   await capture(page, 'list-offline');
-  await page.getByText('Class 1 night trunker').click();
+  await pressButton(page, /^Class 1 night trunker/);
   await waitForText(page, 'The description loads');
   await capture(page, 'detail-offline');
   await setOffline(page, false);
@@ -101,7 +101,7 @@ scene('saved jobs, alerts and applications', async ({ openApp, capture }) => {
   await page.goto('/applications');
   await waitForText(page, 'ADR tanker driver');
   await capture(page, 'applications');
-  await page.getByText('ADR tanker driver').click();
+  await pressButton(page, /^ADR tanker driver/);
   await waitForText(page, 'Progress');
   await capture(page, 'application');
 });
