@@ -69,7 +69,7 @@ function RoomLoader({ navigation, route }: ScreenProps<'CallRoom'>) {
           icon="account-group-outline"
           tone="warning"
           title="Room full"
-          message={`This call already has ${room.maxParticipants} drivers. Try again in a minute, or go back and create your own.`}
+          message={`This call already has ${room.maxParticipants} drivers. Try again in a minute, or create your own call.`}
           action={{ label: 'Try again', icon: 'refresh', onPress: () => setEndReason(undefined) }}
         />
       )}

@@ -17,7 +17,7 @@ import (
 	"highbeam/server/internal/sfu"
 )
 
-// The clip is three seconds of ffmpeg's testsrc pattern (VP8, 360x640, 250 kbit/s) and a sine tone (Opus, 32 kbit/s).
+// The clip is three seconds of ffmpeg's testsrc pattern (VP8, 360x640, 210 kbit/s) and a sine tone (Opus, 32 kbit/s).
 // Only the first video frame is a key frame, and each Ogg page holds one packet.
 var (
 	//go:embed clip.ivf

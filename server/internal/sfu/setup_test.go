@@ -31,7 +31,7 @@ func TestMain(m *testing.M) {
 }
 
 type testRoom struct {
-	relay *sfu.SFU
+	relay sfu.MediaRoom
 	id    uuid.UUID
 	slots sfu.SlotCounts
 	ended chan struct{}
@@ -56,7 +56,7 @@ func createConference(t *testing.T) *testRoom {
 	return createRoom(t, startRelay(t, loopbackConfig), sfu.RoomOptions{Slots: conferenceSlots, IdleTimeout: time.Hour})
 }
 
-func createRoom(t *testing.T, relay *sfu.SFU, options sfu.RoomOptions) *testRoom {
+func createRoom(t *testing.T, relay sfu.MediaRoom, options sfu.RoomOptions) *testRoom {
 	room := &testRoom{relay: relay, id: uuid.New(), slots: options.Slots, ended: make(chan struct{})}
 	room.admit() // A member who never connects keeps the room open.
 	options.OnEnd = func(context.Context) { close(room.ended) }
