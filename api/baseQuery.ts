@@ -39,7 +39,7 @@ function convertToProblem({ response, code }: AxiosError, isNetworkConnected: bo
     return { code: code === AxiosError.ETIMEDOUT ? 'timeout' : 'network_error' };
   }
   const { status, data } = response;
-  if (isProblem(data)) return { status, code: data.code, errors: data.errors };
+  if (isProblem(data)) return { status, code: data.code, errors: data.errors, params: data.params };
   return { status, code: gatewayErrorStatuses.includes(status) ? 'unavailable' : 'internal' };
 }
 

@@ -10,6 +10,8 @@ export interface Problem {
   status?: number;
   code: string;
   errors?: FieldProblem[];
+  /** Values for the user's text, such as the reason for a suspension. */
+  params?: Record<string, string>;
 }
 
 const fallbackMessage = 'Something went wrong. Please try again.';

@@ -5,8 +5,10 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useVerifyCodeMutation, type SignInResponse } from '@/api/generated';
+import { isProblem } from '@/api/problem';
 import { ExistingAccountView } from '@/app/auth/components/ExistingAccountView';
 import { ResendCodeButton } from '@/app/auth/components/ResendCodeButton';
+import { SuspendedAccountView } from '@/app/auth/components/SuspendedAccountView';
 import type { ScreenProps } from '@/app/navigation/types';
 import { CODE_DIGIT_COUNT, CodeInput } from '@/components/CodeInput';
 import { FormIntro } from '@/components/FormIntro';
@@ -22,14 +24,13 @@ const messagesByCode = {
   invalid_code: 'Wrong or expired code',
   rate_limited: 'Too many wrong codes. Try again in an hour.',
   admin_account: 'This is an admin account. Sign in to the web console instead.',
-  account_suspended: 'This account is suspended. Contact Highbeam support to find out why.',
 };
 
 export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>) {
   const { destination, role } = route.params;
   const contact = destination.email ?? destination.phone;
   const dispatch = useAppDispatch();
-  const [verifyCode] = useVerifyCodeMutation();
+  const [verifyCode, { error }] = useVerifyCodeMutation();
   const [otherRoleSession, setOtherRoleSession] = useState<SignInResponse>();
 
   const form = useForm({ resolver: zodResolver(codeSchema), defaultValues: { code: '' } });
@@ -43,6 +44,10 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>) {
     messagesByCode,
     fieldNames: { invalid_code: 'code' },
   });
+
+  if (isProblem(error) && error.code === 'account_suspended') {
+    return <SuspendedAccountView {...error.params} />;
+  }
 
   if (otherRoleSession) {
     return (
