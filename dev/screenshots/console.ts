@@ -50,5 +50,9 @@ for (const [width, viewport] of Object.entries(viewports)) {
     await capturePage('users-empty');
     await page.goto('/admin');
     await capturePage('overview');
+    if (width === 'phone') {
+      await page.getByRole('button', { name: 'Menu' }).click();
+      await capturePage('menu');
+    }
   });
 }

@@ -1,3 +1,5 @@
+import { requestCode } from '@/test/e2e/signUpSteps';
+
 import {
   createDriver,
   expect,
@@ -59,10 +61,7 @@ scene('a report of a page', async ({ openApp, capture }) => {
   const account = await createDriver();
   const { items } = await account.api.get<{ items: { id: string }[] }>('/business-pages');
   const page = await openApp({ account, path: `/b/${items[0]?.id}` });
-  await page
-    .getByRole('button', { name: /options|more/i })
-    .first()
-    .click();
+  await page.getByRole('button', { name: 'Page options' }).first().click();
   await page.getByRole('button', { name: /^Report/ }).click();
   await page.getByRole('radio', { name: /Scam/ }).click();
   await capture(page, 'report');
@@ -85,7 +84,7 @@ scene('a report from More', async ({ openApp, capture }) => {
 
 scene('a suspended account', async ({ openApp, capture }) => {
   const email = (await createDriver()).user.email ?? '';
-  await runSql(
+  runSql(
     "UPDATE users SET suspended_at = now(), suspension_reason = :'reason' WHERE email = :'email'",
     {
       email,
@@ -93,8 +92,7 @@ scene('a suspended account', async ({ openApp, capture }) => {
     },
   );
   const page = await openApp();
-  await page.getByLabel(/^Email/).fill(email);
-  await page.getByLabel(/^Email/).press('Enter');
+  await requestCode(page, email);
   await expect(page.getByText('Check your email')).toBeVisible();
   await page.getByLabel('Six-digit code').fill(await readSignInCode(email));
   await expect(page.getByText('Your account is suspended')).toBeVisible();

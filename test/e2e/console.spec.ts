@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import type { GroupDetail, GroupPost, PageOwnHireMeCard, UploadedMedia } from '@/api/generated';
 
 import { openConsole } from './consoleSteps';
+import { requestCode } from './signUpSteps';
 import {
   createDriver,
   expect,
@@ -16,11 +17,7 @@ async function createPendingDriver(displayName: string) {
   const driver = await createDriver({ displayName });
   const form = new FormData();
   form.set('purpose', 'licence');
-  form.set(
-    'file',
-    new Blob([readFileSync('server/internal/webpage/static/icon.png')]),
-    'licence.png',
-  );
+  form.set('file', new Blob([readFileSync('assets/icon.png')]), 'licence.png');
   const photo = await driver.api.post<UploadedMedia>('/media', form);
   const licence = { classes: ['GB:CE'], number: driver.user.id.slice(-12), expiry: '2099-01-01' };
   await driver.api.put('/me/licence', { licence: { ...licence, photoId: photo.id } });
@@ -40,7 +37,7 @@ test('an approved licence shows the badge in the app', async ({ openApp }) => {
   );
 
   const phone = await openApp({ account: driver, path: '/profile' });
-  await expect(phone.getByLabel(/verified/i).first()).toBeVisible();
+  await expect(phone.getByText('Licence verified').first()).toBeVisible();
   await consolePage.getByRole('link', { name: 'Audit log' }).click();
   await expect(
     consolePage.getByRole('row', { name: /Viewed a licence photo.*Ines Duarte/ }),
@@ -81,7 +78,7 @@ test('a post that is reported in the app is removed in the console', async ({ op
   const phone = await openApp({ account: reporter, path: `/posts/${post.id}` });
 
   await phone
-    .getByRole('button', { name: /options|more/i })
+    .getByRole('button', { name: /^Options for the post/ })
     .first()
     .click();
   await phone.getByRole('button', { name: /^Report/ }).click();
@@ -135,8 +132,7 @@ test('a suspended user sees the reason and the contact at sign-in', async ({ ope
   await expect(consolePage.getByRole('button', { name: 'Restore account' })).toBeVisible();
 
   const phone = await openApp();
-  await phone.getByLabel(/^Email/).fill(email);
-  await phone.getByLabel(/^Email/).press('Enter');
+  await requestCode(phone, email);
   await expect(phone.getByText('Check your email')).toBeVisible();
   await phone.getByLabel('Six-digit code').fill(await readSignInCode(email));
 

@@ -1,4 +1,4 @@
-/* The signed-in frame: the shared header becomes a sidebar, or a wrapping bar on a phone. */
+/* The signed-in frame. The shared header is a sidebar; on a phone its navigation is a popover. */
 body {
   --column-width: 1160px;
   font-size: 0.9375rem;
@@ -25,32 +25,25 @@ main {
 .console-notice {
   padding-top: 20px;
 }
-.console-nav {
-  display: flex;
-  flex-wrap: wrap;
-  gap: 0 4px;
-  order: 1;
-  width: 100%;
-}
 .console-nav a {
   position: relative;
   display: flex;
   align-items: center;
-  gap: 6px;
+  gap: 12px;
   min-height: 44px;
-  padding-inline: 10px;
+  padding-inline: 12px;
   border-radius: 8px;
   color: var(--text-secondary);
   font-size: 0.875rem;
   font-weight: 500;
   text-decoration: none;
-  white-space: nowrap;
 }
 .console-nav a:hover {
   color: var(--text);
 }
 .console-nav a[aria-current] {
-  background: var(--primary-surface);
+  background: var(--surface);
+  box-shadow: inset 0 0 0 1px var(--border);
   color: var(--primary);
   font-weight: 600;
 }
@@ -78,8 +71,29 @@ main {
 }
 
 @media (width < 900px) {
-  .console-nav .icon,
-  .console-account .grow {
+  .site-header .container {
+    gap: 4px;
+  }
+  .brand {
+    margin-inline-end: auto;
+  }
+  .console-menu {
+    order: 1;
+  }
+  .console-nav {
+    inset: 61px 0 auto;
+    width: 100%;
+    max-height: calc(100dvh - 61px);
+    padding: 12px;
+    border: 0;
+    border-bottom: 1px solid var(--border);
+    background: var(--surface-muted);
+  }
+  .console-nav::backdrop {
+    top: 61px;
+    backdrop-filter: brightness(0.6);
+  }
+  .console-account :is(.avatar, .grow) {
     display: none;
   }
 }
@@ -108,23 +122,22 @@ main {
     gap: 16px;
     height: 100dvh;
     padding: 20px 12px 12px;
-    overflow-y: auto;
   }
   .brand {
     padding-inline: 8px;
   }
+  .console-menu {
+    display: none;
+  }
   .console-nav {
+    position: static;
+    display: block;
     flex: 1;
-    flex-flow: column nowrap;
-    order: 0;
-  }
-  .console-nav a {
-    gap: 12px;
-    padding-inline: 12px;
-  }
-  .console-nav a[aria-current] {
-    background: var(--surface);
-    box-shadow: inset 0 0 0 1px var(--border);
+    width: auto;
+    margin: -4px;
+    padding: 4px;
+    border: 0;
+    background: none;
   }
   .console-account {
     padding: 12px 0 0 8px;

@@ -1,6 +1,7 @@
 {{define "navigation"}}
 {{if .Data.Navigation}}
-<nav class="console-nav" aria-label="Console">
+<button class="button is-outline is-small console-menu" popovertarget="console-nav">Menu</button>
+<nav class="console-nav" id="console-nav" aria-label="Console" popover>
   {{range .Data.Navigation}}
   <a href="{{.GetURL}}" {{if .IsCurrent}}aria-current="page"{{end}}>
     {{template "icon" .Icon}}<span class="grow">{{.Label}}</span>
