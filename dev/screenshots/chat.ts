@@ -81,20 +81,22 @@ scene('from Connect to a block', async ({ openApp, capture }) => {
 });
 
 scene('connections and finding drivers', async ({ openApp, capture }) => {
-  const page = await openApp({
-    account: await signInAs(SEEDED_DRIVER_EMAIL),
-    path: '/connections',
-  });
-  await expect(page.getByText('Tomasz Kowal')).toBeVisible();
-  await capture(page, 'connections');
-
-  await page.getByText(/^Requests/).click();
-  await expect(page.getByText('Priya Sandhu')).toBeVisible();
+  const page = await openApp({ account: await signInAs(SEEDED_DRIVER_EMAIL), path: '/messages' });
+  await page.getByRole('button', { name: '1 connection request' }).click();
+  await expect(page.getByRole('button', { name: 'Accept: Priya Sandhu' })).toBeVisible();
   await capture(page, 'connection-requests');
 
+  await page.getByText('Connected', { exact: true }).click();
+  await expect(page.getByRole('button', { name: 'Message: Tomasz Kowal' })).toBeVisible();
+  await capture(page, 'connections');
+
   await page.getByRole('button', { name: 'Find drivers' }).click();
-  await expect(page.getByText('Sam Moyo')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Connect: Sam Moyo' })).toBeVisible();
   await capture(page, 'find-drivers');
+
+  await page.getByLabel('Search by name').fill('jimenez');
+  await expect(page.getByRole('button', { name: 'Connect: Rosa Jiménez' })).toBeVisible();
+  await capture(page, 'find-drivers-results');
 });
 
 scene('no conversations', async ({ openApp, capture }) => {
@@ -105,7 +107,7 @@ scene('no conversations', async ({ openApp, capture }) => {
 
 scene('a chat while loading', async ({ openApp, capture }) => {
   const page = await openApp({
-    account: await signInAs(SEEDED_DRIVER_EMAIL),
+    account: await createDriver(),
     path: `/chat/${(await signInAs(SEEDED_EMPLOYER_EMAIL)).user.id}`,
     beforeLoad: (newPage) => stallRequests(newPage, /\/messages$/),
   });

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { textLimits } from '@/api/generatedLimits';
 import { ImageOriginSheet } from '@/app/media/ImageOriginSheet';
@@ -23,6 +23,7 @@ import { maxOutboxSize, messageQueued, selectOutbox } from '../outboxSlice';
 import { ImageAttachment } from './ImageAttachment';
 
 const MAX_INPUT_HEIGHT = 132;
+const INPUT_PADDING = 11;
 
 export function Composer({ userId }: { userId: string }) {
   const styles = useThemedStyles(createStyles);
@@ -33,6 +34,8 @@ export function Composer({ userId }: { userId: string }) {
   const isOutboxFull = useAppSelector((state) => selectOutbox(state).length >= maxOutboxSize);
   const picker = useImagePicker(setImage);
   const signalTyping = useTypingSignal(userId);
+  const { fontScale } = useWindowDimensions();
+  const emptyInputHeight = textStyles.body.lineHeight * fontScale + 2 * INPUT_PADDING;
   const body = normalizeText(text);
 
   function getRefusal(): string | undefined {
@@ -78,7 +81,7 @@ export function Composer({ userId }: { userId: string }) {
           multiline
           value={text}
           onChangeText={changeText}
-          style={styles.input}
+          style={[styles.input, text === '' && { height: emptyInputHeight }]}
         />
         <IconAction
           icon="send"
@@ -103,9 +106,11 @@ const createStyles = (colors: ThemeColors) =>
       minHeight: sizes.touchTarget,
       maxHeight: MAX_INPUT_HEIGHT,
       paddingHorizontal: spacing.card,
-      paddingTop: 11,
-      paddingBottom: 11,
+      paddingTop: INPUT_PADDING,
+      paddingBottom: INPUT_PADDING,
       borderRadius: sizes.touchTarget / 2,
+      outlineStyle: 'solid',
+      outlineWidth: 0,
       color: colors.text,
       backgroundColor: colors.surfaceMuted,
     },

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildContact, buildMessage, peer } from '@/test/builders/chat';
+import { buildContact, buildConversation, buildMessage, peer } from '@/test/builders/chat';
 import { buildEmployer } from '@/test/builders/user';
-import { buildProblem } from '@/test/mockApi';
+import { buildProblem, networkFailure } from '@/test/mockApi';
 import { renderChat, settleRequests } from '@/test/renderChat';
 import { enterText, pressControl } from '@/test/userActions';
 
@@ -87,6 +87,19 @@ it('disables sending while offline, and keeps the text', async () => {
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   expect(screen.getByRole('alert', { name: "You're offline" })).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Running late')).toBeOnTheScreen();
+});
+
+it('opens a listed conversation when the connection state fails to load', async () => {
+  await renderChat({
+    messages: [buildMessage(1)],
+    handlers: {
+      'GET /conversations': { items: [buildConversation()] },
+      [contactRoute]: networkFailure,
+    },
+  });
+
+  expect(screen.getByRole('heading', { name: 'Tomasz Kowal' })).toBeOnTheScreen();
+  expect(screen.getByText('Message 1')).toBeOnTheScreen();
 });
 
 it('refuses a message over the length limit', async () => {

@@ -1,4 +1,3 @@
-import { useGetContactQuery } from '@/api/generated';
 import type { ScreenProps } from '@/app/navigation/types';
 import { Avatar } from '@/components/Avatar';
 import { getAccessibleData, QueryView } from '@/components/QueryView';
@@ -8,6 +7,7 @@ import { ChatBody, ChatSkeleton } from '../components/ChatBody';
 import { ChatMenu } from '../components/ChatMenu';
 import { Composer } from '../components/Composer';
 import { ConnectionPanel } from '../components/ConnectionPanel';
+import { useChatContact } from '../hooks/useChatContact';
 import { useMessageHistory } from '../hooks/useMessageHistory';
 import { useRequestAcceptance } from '../hooks/useRequestAcceptance';
 
@@ -23,7 +23,7 @@ export function ChatScreen({ route: { params } }: ScreenProps<'Chat'>) {
 }
 
 function Chat({ userId, shouldAcceptRequest }: ScreenProps<'Chat'>['route']['params']) {
-  const query = useGetContactQuery({ userId }, { refetchOnMountOrArgChange: true });
+  const query = useChatContact(userId);
   const history = useMessageHistory(userId);
   const contact = getAccessibleData(query);
   const user = contact?.user;

@@ -3,6 +3,7 @@ package connection
 import (
 	"context"
 	"fmt"
+	"unicode"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -14,6 +15,12 @@ import (
 // The search and the suggestions read names, cities and connections only, so they cannot reveal a job search.
 
 const maxQueryWords = 6
+
+// splitQuerySQL returns the words of a query with the rarest first, because the first one drives the index scan.
+const splitQuerySQL = `
+	SELECT prefix FROM (SELECT prefix FROM split_name_words(?) prefix LIMIT ?) prefixes
+	ORDER BY (SELECT count(*) FROM (SELECT FROM driver_name_words
+		WHERE word >= prefix AND word < prefix || chr(1114111) ORDER BY word LIMIT 200) sampled), length(prefix) DESC, prefix`
 
 // SearchParams are the query parameters of searchDrivers.
 type SearchParams struct {
@@ -36,8 +43,7 @@ func (s *Service) SearchDrivers(ctx context.Context, viewer access.Viewer, param
 	}
 	db := s.db.WithContext(ctx)
 	var words []string
-	err = db.Raw("SELECT word FROM split_name_words(?) word ORDER BY length(word) DESC, word LIMIT ?", params.Query, maxQueryWords).
-		Scan(&words).Error
+	err = db.Raw(splitQuerySQL, params.Query, maxQueryWords).Scan(&words).Error
 	if err != nil {
 		return empty, fmt.Errorf("split search query: %w", err)
 	}
@@ -45,18 +51,21 @@ func (s *Service) SearchDrivers(ctx context.Context, viewer access.Viewer, param
 		return empty, nil
 	}
 
-	query := selectNameMatches(db, words).Select(contactColumns+", matched.word AS matched_word").
-		Joins("JOIN users ON users.id = matched.user_id").
-		Joins(joinViewerConnection, viewer.UserID, viewer.UserID).
-		Where("users.id <> ?", viewer.UserID).Where(access.IsVisibleUser(viewer.UserID, "users.id"))
+	matches := selectNameMatches(db, words).
+		Where("matched.user_id <> ?", viewer.UserID).Where(access.IsVisibleUser(viewer.UserID, "matched.user_id"))
 	if params.CityID != 0 {
-		query = query.Where("matched.city_id = ?", params.CityID)
+		matches = matches.Where("matched.city_id = ?", params.CityID)
 	}
 	if key != nil {
-		query = query.Where("(matched.word, matched.user_id) > (?, ?)", key.Word, key.UserID)
+		matches = matches.Where("(matched.word, matched.user_id) > (?, ?)", key.Word, key.UserID)
 	}
+	const order = "matched.word, matched.user_id"
 	var rows []contactRow
-	if err := query.Order("matched.word, matched.user_id").Limit(params.Limit + 1).Find(&rows).Error; err != nil {
+	err = db.Table("(?) matched", matches.Order(order).Limit(params.Limit+1)).
+		Select(contactColumns+", matched.word AS matched_word").
+		Joins("JOIN users ON users.id = matched.user_id").
+		Joins(joinViewerConnection, viewer.UserID, viewer.UserID).Order(order).Find(&rows).Error
+	if err != nil {
 		return empty, fmt.Errorf("search drivers: %w", err)
 	}
 	page, err := pagination.BuildPage(rows, params.Limit, func(row contactRow) searchKey {
@@ -71,13 +80,13 @@ func selectNameMatches(db *gorm.DB, prefixes []string) *gorm.DB {
 	if len(prefixes) > 0 {
 		indexPrefix, prefixes = prefixes[0], prefixes[1:]
 	}
-	// A range, unlike LIKE, uses the index in a generic plan too.
-	upperBound := indexPrefix + string('\U0010FFFF')
-	query := db.Table("driver_name_words matched").
-		Where("matched.word >= ? AND matched.word < ?", indexPrefix, upperBound).
-		Where("matched.word = (SELECT min(word) FROM driver_name_words WHERE user_id = matched.user_id AND word >= ?)", indexPrefix)
+	// The filters are boolean subqueries: PostgreSQL underestimates an equality or a join here, and then sorts every
+	// match instead of reading one page in index order.
+	query := db.Table("driver_name_words matched").Select("matched.word, matched.user_id").
+		Where("matched.word >= ? AND matched.word < ?", indexPrefix, indexPrefix+string(unicode.MaxRune)).
+		Where("(SELECT bool_and(word < ? OR word >= matched.word) FROM driver_name_words WHERE user_id = matched.user_id)", indexPrefix)
 	for _, prefix := range prefixes {
-		query = query.Where("EXISTS (SELECT FROM driver_name_words WHERE user_id = matched.user_id AND starts_with(word, ?))", prefix)
+		query = query.Where("(SELECT bool_or(starts_with(word, ?)) FROM driver_name_words WHERE user_id = matched.user_id)", prefix)
 	}
 	return query
 }
