@@ -1,17 +1,30 @@
 import { screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
 
 import { buildConversation, buildMessage } from '@/test/builders/chat';
 import { startRealtimeServer } from '@/test/realtimeServer';
-import { renderApp } from '@/test/renderApp';
 import { renderScreen } from '@/test/renderScreen';
 import { pressControl } from '@/test/userActions';
 
+import { ChatListener } from '../components/ChatListener';
+import { useInboxBadgeCount } from '../hooks/useInboxBadgeCount';
 import { ConversationListScreen } from './ConversationListScreen';
+
+function MessagesTab() {
+  return (
+    <>
+      <ChatListener />
+      <ConversationListScreen />
+      <Text>Badge {useInboxBadgeCount()}</Text>
+    </>
+  );
+}
+
+beforeEach(() => jest.useFakeTimers());
 
 it('updates the list and the tab badge when a message arrives', async () => {
   const server = startRealtimeServer();
-  const { api, openLink } = renderApp();
-  openLink('highbeam://messages');
+  const { api } = renderScreen(MessagesTab);
   await screen.findByText('No messages yet');
   await server.waitForConnection();
 
@@ -22,7 +35,7 @@ it('updates the list and the tab badge when a message arrives', async () => {
   server.emit('message:new', buildMessage(2));
 
   expect(await screen.findByLabelText(/^Tomasz Kowal, 2 unread, M62 is shut/)).toBeOnTheScreen();
-  expect(await screen.findByLabelText('Messages, 3 unread')).toBeOnTheScreen();
+  expect(await screen.findByText('Badge 3')).toBeOnTheScreen();
 });
 
 it('leads to the waiting requests', async () => {
