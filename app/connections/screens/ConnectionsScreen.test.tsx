@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildContact } from '@/test/builders/chat';
 import { renderScreen } from '@/test/renderScreen';
@@ -41,7 +41,7 @@ it('unblocks a user', async () => {
   renderList(BlockedUsersScreen, 'GET /blocks', 'blocked', 'DELETE /blocks/:id');
 
   await pressControl('Unblock: Tomasz Kowal');
-  await pressControl('Unblock');
+  await act(async () => fireEvent.press(screen.getByLabelText('Unblock')));
 
   expect(await screen.findByText("You haven't blocked anyone")).toBeOnTheScreen();
 });
