@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { GroupDetail, GroupSummary } from '@/api/generated';
 import { getButton } from '@/test/e2e/signUpSteps';
 
@@ -88,8 +90,7 @@ scene('a driver without a group', async ({ openApp, capture }) => {
   await expect(page.getByText('No posts yet')).toBeVisible();
   await capture(page, 'group-unjoined');
 
-  await owner.api.delete(`/groups/${group.id}/membership`);
-  await page.reload();
+  await page.goto(`/groups/${randomUUID()}`);
   await expect(page.getByText('This group no longer exists')).toBeVisible();
   await capture(page, 'group-not-found');
 });
