@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Contact } from '@/api/generated';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
+import { IconAction } from '@/components/IconAction';
 import { ListRow } from '@/components/ListRow';
 import { spacing } from '@/constants/spacing';
 import { formatCount } from '@/utils/text';
@@ -17,7 +18,7 @@ function describeContact({ description, city, mutualCount }: Contact): string {
   return [description, facts].filter(Boolean).join('\n');
 }
 
-/** A user with their next step. A request shows both answers under the name. */
+/** A user with their next step. Text buttons go under the name, which needs the row's width. */
 export function ContactRow({ contact }: { contact: Contact }) {
   const navigation = useNavigation();
   const { user, state } = contact;
@@ -36,7 +37,15 @@ export function ContactRow({ contact }: { contact: Contact }) {
         isVerified={user.isVerified}
         leading={<Avatar id={user.id} name={user.displayName} imageUrl={user.photoUrl} size={44} />}
         trailing={
-          state !== 'incoming' && <ContactButton contact={contact} size="small" variant="outline" />
+          state === 'connected' && (
+            <IconAction
+              icon="message-outline"
+              label={`Message: ${user.displayName}`}
+              variant="outline"
+              color="primary"
+              onPress={() => navigation.navigate('Chat', { userId: user.id })}
+            />
+          )
         }
         onPress={openContact}
       />
@@ -53,6 +62,9 @@ export function ContactRow({ contact }: { contact: Contact }) {
           />
           <ContactButton contact={contact} size="small" style={styles.answer} />
         </View>
+      )}
+      {state !== 'incoming' && state !== 'connected' && (
+        <ContactButton contact={contact} size="small" variant="outline" />
       )}
     </Card>
   );
