@@ -6,6 +6,7 @@ import (
 	"embed"
 	"errors"
 	"fmt"
+	"html/template"
 
 	"github.com/gofiber/fiber/v3"
 	"github.com/google/uuid"
@@ -13,6 +14,7 @@ import (
 	"highbeam/server/internal/access"
 	"highbeam/server/internal/apperror"
 	"highbeam/server/internal/job"
+	"highbeam/server/internal/jobpage"
 	"highbeam/server/internal/pagination"
 	"highbeam/server/internal/webpage"
 )
@@ -25,7 +27,7 @@ const (
 //go:embed templates static
 var files embed.FS
 
-var renderer = webpage.NewRenderer(files, nil)
+var renderer = webpage.NewRenderer(files, template.FuncMap{"formatPay": jobpage.FormatPay})
 
 type webPageData struct {
 	BusinessPageDetail

@@ -21,6 +21,7 @@ func TestWebPage_ShowsJobsAndNewsWithoutOwner(t *testing.T) {
 	html := string(server.Anonymous().Get(t, "/b/"+owner.Page.ID.String()).RequireOK(t).Body)
 
 	assert.Contains(t, html, `href="/j/`+posting.ID.String())
+	assert.Contains(t, html, "£46,000–£52,000")
 	assert.Contains(t, html, "Twelve new units")
 	assert.NotContains(t, html, "Draft title")
 	assert.NotContains(t, html, owner.DisplayName)

@@ -22,7 +22,7 @@
   <a class="card row" href="/j/{{.ID}}">
     <div class="grow">
       <h3>{{.Title}}</h3>
-      <p class="secondary">{{.City.Name}}</p>
+      <p class="secondary">{{.City.Name}}{{with formatPay .JobPay}} · {{.}}{{end}}</p>
     </div>
     {{template "icon" "chevron-right"}}
   </a>
