@@ -11,7 +11,7 @@ export function FollowButton({ page }: { page: BusinessListing }) {
       label={page.isFollowed ? 'Following' : 'Follow'}
       icon={page.isFollowed ? 'check' : 'plus'}
       variant={page.isFollowed ? 'outline' : 'primary'}
-      onPress={toggleFollow}
+      onPress={() => void toggleFollow()}
       requiresConnection
     />
   );

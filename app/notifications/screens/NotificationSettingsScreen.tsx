@@ -65,7 +65,7 @@ export function NotificationSettingsScreen() {
                         subtitle={categories[category].subtitle}
                         icon={categories[category].icon}
                         value={!disabledCategories.includes(category)}
-                        onValueChange={(isEnabled) => setCategoryEnabled(category, isEnabled)}
+                        onValueChange={(isEnabled) => void setCategoryEnabled(category, isEnabled)}
                         isDisabled={isOffline}
                       />
                     ))}

@@ -1,0 +1,67 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildBusinessPage } from '@/test/builders/business';
+import { buildEmployer } from '@/test/builders/user';
+import { buildProblem } from '@/test/mockApi';
+import { renderScreen } from '@/test/renderScreen';
+import { enterText, pressControl } from '@/test/userActions';
+
+import { NewsEditorScreen } from './NewsEditorScreen';
+import { OwnPageListScreen } from './OwnPageListScreen';
+import { PageEditorScreen } from './PageEditorScreen';
+
+const user = buildEmployer();
+const params = { pageId: 'page-1' };
+const pageHandlers = {
+  'GET /business-pages/:id': buildBusinessPage({ logoUrl: '/media/logo-1/thumbnail' }),
+};
+
+it('disables Add a page at the limit, and says why', async () => {
+  renderScreen(OwnPageListScreen, {
+    user,
+    handlers: {
+      'GET /me/pages': {
+        items: [buildBusinessPage(), buildBusinessPage({ id: 'page-2' })],
+        maxPageCount: 2,
+      },
+    },
+  });
+
+  expect(await screen.findByText(/You can have 2 pages/)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Add a page' })).toBeDisabled();
+});
+
+it('keeps the logo when another field is edited', async () => {
+  const { api, navigation } = renderScreen(PageEditorScreen, {
+    user,
+    params,
+    handlers: { ...pageHandlers, 'PUT /business-pages/:id': buildBusinessPage() },
+  });
+
+  await enterText('Business name', 'Pennine Haulage');
+  await pressControl('Save page');
+
+  await waitFor(() => expect(navigation.getCurrentRoute()).toMatchObject({ name: 'Home' }));
+  expect(api.getRequests('PUT /business-pages/page-1')[0].body).toMatchObject({
+    name: 'Pennine Haulage',
+    logoId: 'logo-1',
+  });
+});
+
+it('keeps the text of a failed post, and retries it with the same id', async () => {
+  const route = 'POST /business-pages/:id/news-posts';
+  const { api } = renderScreen(NewsEditorScreen, {
+    user,
+    params,
+    handlers: { ...pageHandlers, [route]: buildProblem(500, 'internal') },
+  });
+
+  await enterText('Your news', 'Open day on Saturday');
+  await pressControl('Post');
+  await pressControl('Retry');
+
+  await waitFor(() => expect(api.getRequests(route)).toHaveLength(2));
+  const [first, second] = api.getRequests(route);
+  expect(first.body).toEqual({ id: expect.any(String), body: 'Open day on Saturday' });
+  expect(second.body).toEqual(first.body);
+});

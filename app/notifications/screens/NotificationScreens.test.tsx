@@ -1,0 +1,73 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildNotification } from '@/test/builders/notification';
+import { buildEmployer } from '@/test/builders/user';
+import { buildProblem } from '@/test/mockApi';
+import { renderScreen } from '@/test/renderScreen';
+import { pressControl } from '@/test/userActions';
+
+import { NotificationListScreen } from './NotificationListScreen';
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
+
+describe('inbox', () => {
+  it('marks every notification as read', async () => {
+    const { api } = renderScreen(NotificationListScreen, {
+      handlers: {
+        'GET /notifications': { items: [buildNotification()] },
+        'GET /notifications/unread-count': { unreadCount: 1 },
+        'POST /notifications/read': () =>
+          api.setHandlers({
+            'GET /notifications': { items: [buildNotification({ isRead: true })] },
+            'GET /notifications/unread-count': { unreadCount: 0 },
+          }),
+      },
+    });
+
+    await pressControl('Mark all read');
+
+    expect(await screen.findByText("You're up to date")).toBeVisible();
+    expect(screen.queryByLabelText(/^Unread/)).toBeNull();
+  });
+
+  it("offers the phone's Settings once the permission is refused", async () => {
+    const { device } = renderScreen(NotificationListScreen, {
+      handlers: { 'GET /notifications': { items: [] } },
+      device: { permissions: { getStatus: async () => 'denied', request: async () => 'denied' } },
+    });
+
+    await pressControl('Turn on');
+    await pressControl('Open Settings');
+
+    expect(device.permissions.openSettings).toHaveBeenCalled();
+  });
+});
+
+describe('settings', () => {
+  it("lists only the categories of the user's role", async () => {
+    renderScreen(NotificationSettingsScreen, { user: buildEmployer() });
+
+    expect(await screen.findByLabelText('Applicants')).toBeVisible();
+    expect(screen.queryByLabelText('Job alerts')).toBeNull();
+  });
+
+  it('switches a category off at once, and back on if the save fails', async () => {
+    let resolveSave = (_result: unknown) => {};
+    const { api } = renderScreen(NotificationSettingsScreen, {
+      handlers: {
+        'POST /me/push-settings': () => new Promise((resolve) => (resolveSave = resolve)),
+      },
+    });
+    const getValue = () => screen.getByLabelText('Job alerts').props.value;
+    const control = await screen.findByLabelText('Job alerts');
+
+    await act(async () => fireEvent(control, 'valueChange', false));
+    expect(getValue()).toBe(false);
+    await act(async () => resolveSave(buildProblem(500, 'internal')));
+
+    await waitFor(() => expect(getValue()).toBe(true));
+    expect(api.getRequests('POST /me/push-settings')[0].body).toEqual({
+      category: 'job_alert',
+      isEnabled: false,
+    });
+  });
+});
