@@ -73,6 +73,6 @@ test('a job shared from its screen shows as a card in the Feed', async ({ openAp
   await getButton(page, 'Post').click();
   await expect(page.getByText(`Posted in ${group.name}`)).toBeVisible();
 
-  await page.goto('/feed');
-  await expect(page.getByText(job.title, { exact: true })).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, new RegExp(job.title))).toBeVisible();
 });
