@@ -87,8 +87,11 @@ export function ReportForm({ target }: { target?: ReportTarget }) {
       {!target && (
         <Notice
           icon="flag-outline"
-          message="If you can still find it, open its menu and tap Report. We then get a copy of it."
+          message="To send us a copy of a profile, post, job or message, open its menu and tap Report."
         />
+      )}
+      {target?.targetType === 'message' && (
+        <Notice message="Our team will see this message and the five before it, but not the rest of your chat." />
       )}
       <ReasonField control={form.control} />
       <TextField
@@ -100,9 +103,6 @@ export function ReportForm({ target }: { target?: ReportTarget }) {
       />
       {!target && (
         <ImageField control={form.control} name="screenshot" label="Screenshot" purpose="message" />
-      )}
-      {target?.targetType === 'message' && (
-        <Notice message="Our team will see this message and the five before it, but not the rest of your chat." />
       )}
     </FormScreen>
   );

@@ -22,7 +22,7 @@ const (
 type ticketSample struct {
 	name           string
 	category       model.TicketCategory
-	ageHours       time.Duration
+	ageHours       int
 	message, reply string
 	isClosed       bool
 }
@@ -43,7 +43,7 @@ type reportSample struct {
 	// targetSQL selects the id of the target. Its parameter is the reporter's id.
 	targetSQL string
 	reason    model.ReportReason
-	ageHours  time.Duration
+	ageHours  int
 	details   string
 }
 
@@ -75,7 +75,7 @@ func (s *seeder) seedSupport(ctx context.Context) error {
 
 // createTicket writes the rows directly, because the service would date them all now.
 func (s *seeder) createTicket(ctx context.Context, admin model.User, sample ticketSample) error {
-	createdAt := s.now.Add(-sample.ageHours * time.Hour)
+	createdAt := s.now.Add(-time.Duration(sample.ageHours) * time.Hour)
 	ticket := model.SupportTicket{
 		ID: model.NewID(), UserID: s.users[sample.name].ID, Category: sample.category, Message: sample.message,
 		DeviceInfo: "Highbeam 1.0.0, Galaxy A15, Android 15", Status: model.TicketOpen, CreatedAt: createdAt, StatusChangedAt: createdAt,
@@ -106,5 +106,5 @@ func (s *seeder) createReport(ctx context.Context, sample reportSample) error {
 	if err := s.app.Reports.CreateReport(ctx, access.Viewer{UserID: reporter.ID, Role: reporter.Role}, request); err != nil {
 		return err
 	}
-	return s.db.Model(&model.Report{ID: *request.ID}).Update("created_at", s.now.Add(-sample.ageHours*time.Hour)).Error
+	return s.db.Model(&model.Report{ID: *request.ID}).Update("created_at", s.now.Add(-time.Duration(sample.ageHours)*time.Hour)).Error
 }

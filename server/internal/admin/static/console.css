@@ -47,6 +47,10 @@
   gap: 10px;
   overflow-wrap: anywhere;
 }
+/* Keeps the error under a focused field in view. */
+textarea {
+  scroll-margin-bottom: 120px;
+}
 .notice a {
   color: inherit;
 }
@@ -229,6 +233,10 @@
 
 /* On a phone each row becomes a card: its first cell on one line, the others wrapping below. */
 @media (width < 700px) {
+  .search {
+    flex-basis: 100%;
+    max-width: none;
+  }
   .records thead,
   .records td:empty {
     display: none;

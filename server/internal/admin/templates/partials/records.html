@@ -1,12 +1,12 @@
 {{/* Takes a model.User. */}}
-{{define "person"}}
+{{define "person" -}}
 {{if .DeletedAt}}<span class="secondary">Deleted user</span>
 {{else if hasUser .}}
 <a class="person" href="/admin/users/{{.ID}}">
   {{template "avatar" newAvatar .ID (getName .) (getThumbnailURL .PhotoID) "is-small"}}<span>{{getName .}}</span>
 </a>
 {{end}}
-{{end}}
+{{- end}}
 
 {{/* Takes a model.User. */}}
 {{define "account-status"}}
