@@ -1,5 +1,5 @@
 import { build, context, type BuildOptions } from 'esbuild';
-import { readFileSync } from 'node:fs';
+import { mkdirSync, readFileSync } from 'node:fs';
 
 /** The WebViews of Android 7 with updates, and of iOS 15. */
 const BROWSER_TARGETS = ['chrome87', 'safari15'];
@@ -13,10 +13,11 @@ export const depotDashOptions = {
   target: BROWSER_TARGETS,
 } satisfies BuildOptions;
 
-/** Serves Depot Dash from memory, and rebuilds it for a request that follows an edit. */
+/** Serves Depot Dash from memory, and rebuilds it after an edit. Other files come from games/dist. */
 export async function serveDepotDash(host: string, port: number) {
+  mkdirSync(depotDashOptions.outdir, { recursive: true });
   const builder = await context({ ...depotDashOptions, write: false });
-  await builder.serve({ host, port });
+  await builder.serve({ host, port, servedir: depotDashOptions.outdir });
   return { stop: () => builder.dispose() };
 }
 

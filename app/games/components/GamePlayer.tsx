@@ -5,7 +5,6 @@ import type { MatchDetail, MatchMember } from '@/api/generated';
 import { useRealtimeEvent } from '@/api/realtime';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Screen } from '@/components/Screen';
-import { useScreenAwake } from '@/hooks/useScreenAwake';
 
 import { GameFrame } from './GameFrame';
 
@@ -21,7 +20,6 @@ export function GamePlayer({ match, player, onExit }: GamePlayerProps) {
     else onExit();
   }
 
-  useScreenAwake();
   usePreventRemove(true, requestExit);
   useRealtimeEvent('match:exit', ({ matchId }) => matchId === match.id && onExit());
 

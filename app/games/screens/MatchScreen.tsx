@@ -9,6 +9,7 @@ import { getAccessibleData, QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useOfflineExit } from '@/hooks/useOfflineExit';
+import { useScreenAwake } from '@/hooks/useScreenAwake';
 import { notifyError } from '@/utils/toast';
 
 import { GamePlayer } from '../components/GamePlayer';
@@ -43,6 +44,8 @@ function MatchFlow({ navigation, route }: ScreenProps<'Match'>) {
   const player = match?.players.find(({ user }) => user.id === userId);
   const isWaiting = match?.status === 'waiting' && secondsUntilStart !== 0;
 
+  // A locked screen closes the socket, which frees the driver's slot.
+  useScreenAwake(shouldJoin);
   useOfflineExit(() => {
     if (shouldJoin) notifyError("You're offline, so the match has closed.");
     setShouldJoin(false);

@@ -1,15 +1,15 @@
 import { clamp, easeTowards, movePoint, normalizeAngle } from './math';
 import { ROAD_HALF_WIDTH, type Pose, type Track, type TrackPosition } from './Track';
 
-export const TOP_SPEED = 250;
-export const BOOST_SPEED = 380;
+export const TOP_SPEED = 280;
+export const BOOST_SPEED = 430;
 export const TRAILER_LENGTH = 50;
 export const MAX_OFFSET = ROAD_HALF_WIDTH - 11;
 export const MAX_ARTICULATION = 1.15;
 
 const BARRIER_SPEED = 140;
-const SLIPSTREAM_SPEED = 285;
-const TURN_RATE = 2.1;
+const SLIPSTREAM_SPEED = 320;
+const TURN_RATE = 2.2;
 /** The truck cannot turn further from the track's direction, so nobody drives the wrong way. */
 const MAX_TRACK_ANGLE = 1.1;
 const TRAILER_GRIP = 4.5;

@@ -10,9 +10,9 @@ import { drawItem, drawTruck } from './sprites';
 
 const MAX_PIXEL_RATIO = 2;
 /** The world area that the screen shows at least. */
-const VIEW_WIDTH = 290;
-const VIEW_HEIGHT = 520;
-const TRUCK_SCREEN_Y_RATIO = 0.64;
+const VIEW_WIDTH = 320;
+const VIEW_HEIGHT = 580;
+const TRUCK_SCREEN_Y_RATIO = 0.68;
 const MINIMAP_WIDTH = 92;
 
 /** Draws the race from above, rotated so that the road ahead points up. */
@@ -56,17 +56,21 @@ export class RaceView {
     context.translate(width / 2, height * TRUCK_SCREEN_Y_RATIO);
     context.scale(scale, scale);
     context.rotate(-this.cameraHeading - Math.PI / 2);
-    context.translate(-race.truck.x, -race.truck.y);
+    const focus = race.track.getPose({
+      distance: race.truck.distance,
+      offset: race.truck.offset / 2,
+    });
+    context.translate(-focus.x, -focus.y);
     this.drawWorld(players);
     context.restore();
     this.drawMinimap(players, { x: width - MINIMAP_WIDTH - 22, y: 82 });
   }
 
-  /** Following the road more than the cab keeps the picture steady while the player steers. */
+  /** Following the road ahead more than the cab keeps the picture steady, and a bend in view. */
   private advanceCamera(seconds: number): void {
     const { track, truck } = this.race;
-    const roadHeading = track.getPose({ distance: truck.distance + 40, offset: 0 }).heading;
-    const target = roadHeading + 0.3 * normalizeAngle(truck.heading - roadHeading);
+    const roadHeading = track.getPose({ distance: truck.distance + 130, offset: 0 }).heading;
+    const target = roadHeading + 0.2 * normalizeAngle(truck.heading - roadHeading);
     this.cameraHeading += easeTowards(0, normalizeAngle(target - this.cameraHeading), 4, seconds);
     this.cameraZoom = easeTowards(this.cameraZoom, truck.isBoosting ? 0.86 : 1, 3, seconds);
   }

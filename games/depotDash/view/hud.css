@@ -47,6 +47,9 @@
 #standings li {
   height: 21px;
 }
+#standings li:nth-child(n + 5):not(.is-own) {
+  display: none;
+}
 #standings .rank {
   width: 16px;
   margin-right: 6px;
@@ -67,7 +70,7 @@
 }
 #start {
   position: absolute;
-  bottom: 47%;
+  bottom: 44%;
   left: 50%;
   width: 228px;
   padding: 12px;

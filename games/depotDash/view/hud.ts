@@ -69,9 +69,9 @@ function renderRows(
   getDetail: (player: Player) => string,
 ): void {
   const list = getElement(listId);
-  const key = JSON.stringify(standings);
-  if (list.dataset.key === key + standings.map(getDetail).join()) return;
-  list.dataset.key = key + standings.map(getDetail).join();
+  const key = JSON.stringify([standings, standings.map(getDetail)]);
+  if (list.dataset.key === key) return;
+  list.dataset.key = key;
   list.textContent = '';
   standings.forEach((player, index) => {
     const isOwn = player.id === race.playerId;

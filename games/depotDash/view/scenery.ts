@@ -15,9 +15,9 @@ const TRACK_CLEARANCE = ROAD_HALF_WIDTH + 16;
 
 /** Largest first, so that the small props fill the gaps. */
 const PROPS: readonly Prop[] = [
-  { radius: 122, attemptCount: 26, draw: drawWarehouse },
-  { radius: 62, attemptCount: 170, draw: drawContainerStack },
-  { radius: 54, attemptCount: 130, draw: drawTrailerBay },
+  { radius: 122, attemptCount: 60, draw: drawWarehouse },
+  { radius: 62, attemptCount: 260, draw: drawContainerStack },
+  { radius: 54, attemptCount: 420, draw: drawTrailerBay },
   { radius: 22, attemptCount: 900, draw: drawTree },
 ];
 

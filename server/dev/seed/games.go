@@ -16,7 +16,7 @@ import (
 const developerEmail = "developer@example.com"
 
 var weeklyTimesByDriver = map[string]time.Duration{
-	"Sam Moyo":     61_080 * time.Millisecond,
+	"Sam Moyo":     57_080 * time.Millisecond,
 	"Joy Dlamini":  63_510 * time.Millisecond,
 	"Amara Okafor": 66_940 * time.Millisecond,
 	"Lena Vogt":    71_270 * time.Millisecond,

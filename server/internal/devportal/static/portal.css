@@ -46,6 +46,10 @@
   object-fit: cover;
 }
 
+.portal-guide pre code {
+  padding: 0;
+}
+
 .portal-guide pre {
   padding: 14px;
   overflow-x: auto;

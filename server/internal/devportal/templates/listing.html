@@ -3,7 +3,7 @@
 <header class="cluster"><h1>{{or $game.Title "Submit a game"}}</h1>{{template "status" $game}}</header>
 {{template "removal-reason" $game}}
 {{with .Data.Errors}}
-<p class="notice tone-danger" role="alert">{{template "icon" "alert-circle-outline"}}{{or .page "Nothing was saved. Check the fields marked below."}}</p>
+<p class="notice tone-danger" role="alert">{{template "icon" "alert-circle-outline"}}{{or (index . "page") "Nothing was saved. Check the fields marked below."}}</p>
 {{end}}
 <form class="stack" method="post" action="/developers/games/{{$game.ID}}" enctype="multipart/form-data">
   {{template "csrf" .}}

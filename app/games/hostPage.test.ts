@@ -1,0 +1,17 @@
+import { buildHostPage } from './hostPage';
+
+const launch = {
+  launchUrl: 'https://game.test/?a="b"#token=1&matchId=2',
+  origin: 'https://game.test',
+};
+
+it('lets the frame load only the approved origin', () => {
+  expect(buildHostPage(launch, 'Rally')).toContain('frame-src https://game.test"');
+});
+
+it("keeps the developer's title and URL as text", () => {
+  const page = buildHostPage(launch, '"><script>');
+
+  expect(page).not.toContain('<script>');
+  expect(page).toContain('src="https://game.test/?a=&#34;b&#34;#token=1&#38;matchId=2"');
+});

@@ -1,0 +1,165 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildMatch, buildMember, rival, SERVER_TIME } from '@/test/builders/games';
+import { buildErrorReply, startRealtimeServer } from '@/test/realtimeServer';
+import { renderScreen } from '@/test/renderScreen';
+import { pressControl } from '@/test/userActions';
+
+import { MatchScreen } from './MatchScreen';
+
+const launch = { launchUrl: 'https://game.test/#token=match-token', origin: 'https://game.test' };
+const players = [buildMember(), buildMember({ user: rival })];
+const countdown = buildMatch({ version: 2, players, startsAt: '2027-01-10T12:00:15Z' });
+const running = buildMatch({ version: 3, players, status: 'playing', startsAt: SERVER_TIME });
+
+function renderMatch(match, { isParked = true, joinReply = match, handlers = {} } = {}) {
+  const server = startRealtimeServer({ 'match:join': () => joinReply, 'match:leave': () => ({}) });
+  const context = renderScreen(MatchScreen, {
+    params: { matchId: match.id, isParked },
+    handlers: { 'GET /matches/:id': match, 'POST /matches/:id/launch': launch, ...handlers },
+  });
+  return { ...context, server };
+}
+
+const advanceTime = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it('asks an invited driver whether they are parked before joining', async () => {
+  const { server } = renderMatch(buildMatch({ players: [players[1]] }), {
+    isParked: 'true',
+    joinReply: countdown,
+  });
+
+  await pressControl('Join match');
+  expect(server.getRequests('match:join')).toHaveLength(0);
+  await pressControl("I'm parked");
+
+  expect(await screen.findByText('Players · 2 of 8')).toBeOnTheScreen();
+});
+
+it("opens the game when the server's countdown ends, without the driver's name", async () => {
+  const { server, api } = renderMatch(buildMatch());
+  await screen.findByText('Waiting for 1 more driver');
+
+  server.emit('match:start', countdown);
+  expect(screen.getByText('Starts in 15 s')).toBeOnTheScreen();
+  await advanceTime(15_000);
+
+  expect((await screen.findByTestId('web-page')).props.html).toContain(launch.launchUrl);
+  expect(api.getRequests('POST /matches/:id/launch')[0].body).toEqual({ isNameShared: false });
+});
+
+it('shares the name after consent', async () => {
+  const { api } = renderMatch(countdown);
+
+  await pressControl(/Share my name/, 'switch');
+  await advanceTime(15_000);
+
+  await screen.findByTestId('web-page');
+  expect(api.getRequests('POST /matches/:id/launch')[0].body).toEqual({ isNameShared: true });
+});
+
+it('ignores an update that arrives late', async () => {
+  const { server } = renderMatch(countdown);
+  await screen.findByText('Players · 2 of 8');
+
+  server.emit('match:update', buildMatch());
+
+  expect(screen.getByText('Players · 2 of 8')).toBeOnTheScreen();
+});
+
+it('says that the match is full', async () => {
+  renderMatch(buildMatch({ players: [players[1]] }), { joinReply: buildErrorReply('match_full') });
+
+  expect(await screen.findByText('This match is full.')).toBeOnTheScreen();
+});
+
+it('invites a connected driver', async () => {
+  const employer = { ...rival, id: 'employer', role: 'employer', displayName: 'Helen Marsh' };
+  const handlers = {
+    'GET /connections': { items: [rival, employer].map((user) => ({ user, state: 'connected' })) },
+    'POST /matches/:id/invitations': {},
+  };
+  renderMatch(buildMatch(), { handlers });
+
+  await pressControl('Invite a driver');
+  await pressControl('Invite Tomasz Kowal');
+
+  expect(await screen.findByText('Invited')).toBeOnTheScreen();
+  expect(screen.queryByText('Helen Marsh')).toBeNull();
+});
+
+it('offers a retry when the game never connects', async () => {
+  const { api } = renderMatch(running);
+  await screen.findByTestId('web-page');
+
+  await advanceTime(25_000);
+  await pressControl('Retry');
+
+  await screen.findByTestId('web-page');
+  expect(api.getRequests('POST /matches/:id/launch')).toHaveLength(2);
+});
+
+it('says that the game failed when its process ends', async () => {
+  renderMatch(running);
+
+  fireEvent(await screen.findByTestId('web-page'), 'failure');
+
+  expect(screen.getByText("The game didn't load")).toBeOnTheScreen();
+});
+
+it('asks before the driver forfeits', async () => {
+  const { server } = renderMatch(running);
+  await screen.findByTestId('web-page');
+
+  await pressControl('Close');
+  expect(server.getRequests('match:leave')).toHaveLength(0);
+  await pressControl('Leave');
+
+  await waitFor(() => expect(server.getRequests('match:leave')).toHaveLength(1));
+  expect(screen.queryByTestId('web-page')).toBeNull();
+});
+
+it('closes the game with a message when the phone stays offline', async () => {
+  const { setOffline } = renderMatch(running);
+  await screen.findByTestId('web-page');
+
+  await act(async () => setOffline(true));
+  await advanceTime(3000);
+
+  expect(screen.queryByTestId('web-page')).toBeNull();
+  expect(screen.getByText("You're offline, so the match has closed.")).toBeOnTheScreen();
+});
+
+it('shows the results when the game exits, and offers a rematch', async () => {
+  const handlers = { 'POST /matches/:id/rematch': { matchId: 'match-2' } };
+  const { server, navigation } = renderMatch(running, { handlers });
+  await screen.findByTestId('web-page');
+
+  const results = [
+    buildMember({ score: 61_080, rank: 1 }),
+    buildMember({ user: rival, hasLeft: true }),
+  ];
+  server.emit('match:update', { ...running, version: 9, status: 'finished', players: results });
+  server.emit('match:exit', { matchId: running.id });
+  expect(screen.getByText('You won')).toBeOnTheScreen();
+  expect(screen.getByText('Did not finish')).toBeOnTheScreen();
+  await pressControl('Rematch');
+  await pressControl("I'm parked");
+
+  await waitFor(() =>
+    expect(navigation.getCurrentRoute()?.params).toEqual({ matchId: 'match-2', isParked: true }),
+  );
+  await advanceTime(100);
+});
+
+it('closes a game that an admin removes', async () => {
+  const { server } = renderMatch(running);
+  await screen.findByTestId('web-page');
+
+  server.emit('match:update', { ...running, version: 9, status: 'finished', isCancelled: true });
+
+  expect(screen.getByText('This game is no longer available.')).toBeOnTheScreen();
+});
