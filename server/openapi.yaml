@@ -817,6 +817,21 @@ components:
         - targetType
         - reason
       type: object
+    CreateStreamRequest:
+      additionalProperties: false
+      properties:
+        audience:
+          $ref: "#/components/schemas/StreamAudience"
+        id:
+          type: string
+        title:
+          type: string
+          x-max-graphemes: 80
+          x-min-graphemes: 1
+      required:
+        - title
+        - audience
+      type: object
     CreateTicketReplyRequest:
       additionalProperties: false
       properties:
@@ -1637,6 +1652,17 @@ components:
         - fortnightly
         - monthly
       type: string
+    HostedStream:
+      additionalProperties: false
+      properties:
+        media:
+          $ref: "#/components/schemas/MediaGrant"
+        stream:
+          $ref: "#/components/schemas/StreamDetail"
+      required:
+        - stream
+        - media
+      type: object
     InboxChange:
       additionalProperties: false
       properties:
@@ -2076,6 +2102,23 @@ components:
       required:
         - roomId
         - joinId
+      type: object
+    JoinStreamAck:
+      additionalProperties: false
+      properties:
+        isChatBanned:
+          type: boolean
+        messages:
+          description: The latest messages, newest first
+          items:
+            $ref: "#/components/schemas/StreamMessage"
+          type: array
+        state:
+          $ref: "#/components/schemas/StreamState"
+      required:
+        - state
+        - messages
+        - isChatBanned
       type: object
     LaunchGameRequest:
       additionalProperties: false
@@ -3020,6 +3063,19 @@ components:
       required:
         - items
       type: object
+    PageStreamSummary:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/StreamSummary"
+          type: array
+        nextCursor:
+          description: Absent on the last page
+          type: string
+      required:
+        - items
+      type: object
     PageTicketSummary:
       additionalProperties: false
       properties:
@@ -3214,6 +3270,12 @@ components:
               $ref: "#/components/schemas/CallRemoval"
             room:state:
               $ref: "#/components/schemas/CallState"
+            stream:banned:
+              $ref: "#/components/schemas/StreamChatBan"
+            stream:chat:
+              $ref: "#/components/schemas/StreamMessage"
+            stream:state:
+              $ref: "#/components/schemas/StreamState"
           required:
             - connection:changed
             - inbox:changed
@@ -3228,6 +3290,9 @@ components:
             - room:occupancy
             - room:removed
             - room:state
+            - stream:banned
+            - stream:chat
+            - stream:state
           type: object
         requests:
           additionalProperties: false
@@ -3353,6 +3418,50 @@ components:
                 - ack
                 - payload
               type: object
+            stream:ban:
+              additionalProperties: false
+              properties:
+                ack:
+                  $ref: "#/components/schemas/Empty"
+                payload:
+                  $ref: "#/components/schemas/StreamChatBan"
+              required:
+                - ack
+                - payload
+              type: object
+            stream:chat:
+              additionalProperties: false
+              properties:
+                ack:
+                  $ref: "#/components/schemas/StreamMessage"
+                payload:
+                  $ref: "#/components/schemas/SendStreamMessageRequest"
+              required:
+                - ack
+                - payload
+              type: object
+            stream:join:
+              additionalProperties: false
+              properties:
+                ack:
+                  $ref: "#/components/schemas/JoinStreamAck"
+                payload:
+                  $ref: "#/components/schemas/StreamReference"
+              required:
+                - ack
+                - payload
+              type: object
+            stream:leave:
+              additionalProperties: false
+              properties:
+                ack:
+                  $ref: "#/components/schemas/Empty"
+                payload:
+                  $ref: "#/components/schemas/StreamReference"
+              required:
+                - ack
+                - payload
+              type: object
           required:
             - lobby:subscribe
             - lobby:unsubscribe
@@ -3365,6 +3474,10 @@ components:
             - room:join
             - room:leave
             - room:watch
+            - stream:ban
+            - stream:chat
+            - stream:join
+            - stream:leave
           type: object
       required:
         - events
@@ -3558,6 +3671,22 @@ components:
         - id
         - recipientId
       type: object
+    SendStreamMessageRequest:
+      additionalProperties: false
+      properties:
+        body:
+          type: string
+          x-max-graphemes: 200
+          x-min-graphemes: 1
+        id:
+          type: string
+        streamId:
+          type: string
+      required:
+        - id
+        - streamId
+        - body
+      type: object
     Shift:
       enum:
         - days
@@ -3642,6 +3771,140 @@ components:
       required:
         - audio
         - video
+      type: object
+    StreamAudience:
+      enum:
+        - drivers
+        - public
+      type: string
+    StreamChatBan:
+      additionalProperties: false
+      properties:
+        streamId:
+          type: string
+        userId:
+          type: string
+      required:
+        - streamId
+        - userId
+      type: object
+    StreamDetail:
+      additionalProperties: false
+      properties:
+        audience:
+          $ref: "#/components/schemas/StreamAudience"
+        host:
+          $ref: "#/components/schemas/UserSummary"
+        id:
+          type: string
+        playlistUrl:
+          description: Personal to the caller, and served while the stream is live. Server-relative with one node
+          type: string
+        shareUrl:
+          type: string
+        state:
+          $ref: "#/components/schemas/StreamState"
+        title:
+          type: string
+      required:
+        - id
+        - title
+        - audience
+        - host
+        - state
+        - shareUrl
+        - playlistUrl
+      type: object
+    StreamEndReason:
+      enum:
+        - host
+        - interrupted
+        - moderator
+      type: string
+    StreamMessage:
+      additionalProperties: false
+      properties:
+        author:
+          $ref: "#/components/schemas/UserSummary"
+        body:
+          type: string
+        id:
+          type: string
+        streamId:
+          type: string
+      required:
+        - id
+        - streamId
+        - author
+        - body
+      type: object
+    StreamReference:
+      additionalProperties: false
+      properties:
+        streamId:
+          type: string
+      required:
+        - streamId
+      type: object
+    StreamState:
+      additionalProperties: false
+      properties:
+        endReason:
+          $ref: "#/components/schemas/StreamEndReason"
+        endedAt:
+          format: date-time
+          type: string
+        messageCount:
+          format: int64
+          type: integer
+        peakViewerCount:
+          format: int64
+          type: integer
+        startedAt:
+          format: date-time
+          type: string
+        status:
+          $ref: "#/components/schemas/StreamStatus"
+        streamId:
+          type: string
+        viewerCount:
+          format: int64
+          type: integer
+      required:
+        - streamId
+        - status
+        - viewerCount
+        - peakViewerCount
+        - messageCount
+      type: object
+    StreamStatus:
+      enum:
+        - scheduled
+        - live
+        - ended
+      type: string
+    StreamSummary:
+      additionalProperties: false
+      properties:
+        audience:
+          $ref: "#/components/schemas/StreamAudience"
+        host:
+          $ref: "#/components/schemas/UserSummary"
+        id:
+          type: string
+        thumbnailUrl:
+          type: string
+        title:
+          type: string
+        viewerCount:
+          format: int64
+          type: integer
+      required:
+        - id
+        - title
+        - audience
+        - host
+        - viewerCount
       type: object
     SuggestionList:
       additionalProperties: false
@@ -8262,6 +8525,167 @@ paths:
       x-rate-limit:
         count: 120
         seconds: 60
+  /streams:
+    get:
+      operationId: listLiveStreams
+      parameters:
+        - description: nextCursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: nextCursor of the previous page
+            maxLength: 1024
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 20
+            format: int64
+            maximum: 100
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageStreamSummary"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List the streams on air, newest first
+      tags:
+        - Stream
+      x-audience: members
+    post:
+      operationId: createStream
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateStreamRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HostedStream"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Start a stream
+      tags:
+        - Stream
+      x-audience: drivers
+      x-rate-limit:
+        count: 30
+        seconds: 3600
+  /streams/{streamId}:
+    get:
+      operationId: getStream
+      parameters:
+        - in: path
+          name: streamId
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StreamDetail"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get a stream and its playlist URL
+      tags:
+        - Stream
+      x-audience: members
+  /streams/{streamId}/end:
+    post:
+      operationId: endStream
+      parameters:
+        - in: path
+          name: streamId
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StreamState"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: End a stream, as its host
+      tags:
+        - Stream
+      x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /streams/{streamId}/thumbnail:
+    get:
+      operationId: getStreamThumbnail
+      parameters:
+        - in: path
+          name: streamId
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                contentEncoding: base64
+                type: string
+          description: OK
+          headers:
+            Cache-Control:
+              schema:
+                type: string
+            Content-Type:
+              schema:
+                type: string
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      summary: Get the latest still of a stream on air
+      x-audience: public
   /support/tickets:
     get:
       operationId: listTickets

@@ -15,6 +15,7 @@ import (
 	"highbeam/server/internal/metrics"
 	"highbeam/server/internal/publicweb"
 	"highbeam/server/internal/sfu"
+	"highbeam/server/internal/stream"
 )
 
 const minSecretLength = 32
@@ -34,6 +35,7 @@ type Config struct {
 	Web      publicweb.Config
 	SFU      sfu.Config
 	Calls    call.Config
+	Streams  stream.Config
 }
 
 // ParseConfig reads and validates the settings in environment.
