@@ -17,7 +17,7 @@ function getCellSize(index: number, cellCount: number, isPinned: boolean): ViewS
   if (isPinned) {
     return index === 0
       ? { width: '100%', height: `${PINNED_HEIGHT_PERCENT}%` }
-      : { flex: 1, height: `${100 - PINNED_HEIGHT_PERCENT}%` };
+      : { flexGrow: 1, width: '30%', height: `${100 - PINNED_HEIGHT_PERCENT}%` };
   }
   const columnCount = cellCount > 2 ? 2 : 1;
   // A cell that is alone in its row grows to fill it.
