@@ -1,5 +1,24 @@
 components:
   schemas:
+    AddContactRequest:
+      additionalProperties: false
+      properties:
+        code:
+          maxLength: 64
+          type: string
+        country:
+          description: ISO 3166 region of a phone number without a + prefix
+          maxLength: 2
+          type: string
+        email:
+          maxLength: 320
+          type: string
+        phone:
+          maxLength: 64
+          type: string
+      required:
+        - code
+      type: object
     Applicant:
       additionalProperties: false
       properties:
@@ -495,6 +514,20 @@ components:
         - user
         - state
       type: object
+    ContactCodeRequest:
+      additionalProperties: false
+      properties:
+        country:
+          description: ISO 3166 region of a phone number without a + prefix
+          maxLength: 2
+          type: string
+        email:
+          maxLength: 320
+          type: string
+        phone:
+          maxLength: 64
+          type: string
+      type: object
     ConversationContext:
       additionalProperties: false
       properties:
@@ -927,6 +960,58 @@ components:
         - html
         - paperSize
       type: object
+    DataExport:
+      additionalProperties: false
+      properties:
+        cities:
+          description: The cities that the rows' city_id values refer to
+          items:
+            $ref: "#/components/schemas/City"
+          type: array
+        exportedAt:
+          format: date-time
+          type: string
+        sections:
+          items:
+            $ref: "#/components/schemas/ExportSection"
+          type: array
+      required:
+        - exportedAt
+        - sections
+        - cities
+      type: object
+    DeviceSession:
+      additionalProperties: false
+      properties:
+        createdAt:
+          format: date-time
+          type: string
+        deviceName:
+          type: string
+        id:
+          type: string
+        isCurrent:
+          type: boolean
+        lastUsedAt:
+          description: Accurate to one hour
+          format: date-time
+          type: string
+      required:
+        - id
+        - isCurrent
+        - createdAt
+        - lastUsedAt
+      type: object
+    DeviceSessionList:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/DeviceSession"
+          type: array
+      required:
+        - items
+      type: object
     DriverOnboardingRequest:
       additionalProperties: false
       properties:
@@ -1044,6 +1129,17 @@ components:
       type: object
     Empty:
       additionalProperties: false
+      type: object
+    ExportSection:
+      additionalProperties: false
+      properties:
+        name:
+          type: string
+        rows:
+          description: An array of objects with snake_case keys
+      required:
+        - name
+        - rows
       type: object
     FeedItem:
       additionalProperties: false
@@ -7072,6 +7168,24 @@ paths:
         count: 30
         seconds: 600
   /me:
+    delete:
+      operationId: deleteAccount
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Delete the account
+      x-audience: signed_in
+      x-rate-limit:
+        count: 120
+        seconds: 60
     get:
       operationId: getCurrentUser
       responses:
@@ -7161,6 +7275,66 @@ paths:
       tags:
         - Application
       x-audience: drivers
+  /me/contacts:
+    post:
+      operationId: addContact
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AddContactRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CurrentUser"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Add a second email address or phone number
+      tags:
+        - CurrentUser
+      x-audience: signed_in
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /me/contacts/code:
+    post:
+      operationId: requestContactCode
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ContactCodeRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RequestCodeResponse"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Send a code to a second email address or phone number
+      x-audience: signed_in
+      x-rate-limit:
+        count: 10
+        seconds: 3600
   /me/cv:
     post:
       operationId: createCv
@@ -7186,6 +7360,29 @@ paths:
       x-rate-limit:
         count: 120
         seconds: 60
+  /me/export:
+    post:
+      operationId: exportAccountData
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DataExport"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Export the account's data
+      x-audience: signed_in
+      x-rate-limit:
+        count: 5
+        seconds: 3600
   /me/hidden-businesses:
     get:
       operationId: getHiddenBusinesses
@@ -7904,6 +8101,75 @@ paths:
       tags:
         - SavedJob
       x-audience: drivers
+      x-rate-limit:
+        count: 120
+        seconds: 60
+  /me/sessions:
+    delete:
+      operationId: revokeOtherSessions
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Sign out every other device
+      tags:
+        - Session
+      x-audience: signed_in
+      x-rate-limit:
+        count: 120
+        seconds: 60
+    get:
+      operationId: listSessions
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DeviceSessionList"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List the signed-in devices
+      tags:
+        - Session
+      x-audience: signed_in
+  /me/sessions/{sessionId}:
+    delete:
+      operationId: revokeSession
+      parameters:
+        - in: path
+          name: sessionId
+          required: true
+          schema:
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Sign out one device
+      tags:
+        - Session
+      x-audience: signed_in
       x-rate-limit:
         count: 120
         seconds: 60

@@ -107,11 +107,13 @@ func RemoveJob(tx *gorm.DB, jobID uuid.UUID) error {
 }
 
 // DeleteUserData deletes the user's saved jobs, views and drafts, and closes the user's open jobs.
+// It clears their descriptions, which can hold contact details.
 func DeleteUserData(tx *gorm.DB, userID uuid.UUID) error {
 	for _, statement := range []string{
 		"DELETE FROM saved_jobs WHERE driver_id = ?",
 		"DELETE FROM job_views WHERE driver_id = ?",
 		"DELETE FROM jobs WHERE owner_id = ? AND status = 'draft'",
+		"UPDATE jobs SET description = '' WHERE owner_id = ?",
 	} {
 		if err := tx.Exec(statement, userID).Error; err != nil {
 			return fmt.Errorf("delete job data of user %s: %w", userID, err)

@@ -89,15 +89,15 @@
 
   <h2 id="delete">7. Deleting your account</h2>
   <p>
-    Open More in the app and choose Delete account, or contact us. Your account is hidden and signed out everywhere
-    straight away. Within 30 days we remove your profile, cards, applications, posts, images and licence data. Your jobs
+    Open More in the app and choose Delete account, or <a href="/delete-account">delete your account on the web</a>.
+    Your account is hidden and signed out everywhere straight away. Within 30 days we remove your profile, cards, applications, posts, images and licence data. Your jobs
     close and your groups pass to another member. Messages you sent stay with the people who received them, shown as
-    from "Deleted user". A copy of reported content can stay with its report.
+    from "Deleted user". People who applied to your jobs keep their record of applying.
   </p>
 
   <h2>8. Your rights</h2>
   <p>
-    You can edit your profile in the app. Depending on where you live, you can also ask for a copy of your information,
+    You can edit your profile in the app, and download your data from Settings. Depending on where you live, you can also ask for a copy of your information,
     have it corrected, deleted or transferred, or object to or restrict how we use it. Use Support in the app or contact
     us: {{template "contact" .}}. You can also complain to your data protection authority.
   </p>
