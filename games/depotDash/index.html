@@ -19,6 +19,7 @@
       </div>
       <ol id="standings" class="panel" aria-label="Positions"></ol>
       <p id="banner" role="status"></p>
+      <p id="slipstream" class="panel">Slipstream</p>
       <div id="start" class="panel">
         <span id="track-name"></span>
         <div id="lights"><i></i><i></i><i></i></div>

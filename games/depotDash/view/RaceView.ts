@@ -13,6 +13,7 @@ const MAX_PIXEL_RATIO = 2;
 const VIEW_WIDTH = 320;
 const VIEW_HEIGHT = 580;
 const TRUCK_SCREEN_Y_RATIO = 0.68;
+const MAX_TAG_LENGTH = 10;
 const MINIMAP_WIDTH = 92;
 
 /** Draws the race from above, rotated so that the road ahead points up. */
@@ -87,6 +88,8 @@ export class RaceView {
       context.globalAlpha = player.hasLoaded ? 0.85 : 0.35;
       drawTruck(context, pose, getTruckColor(index));
       context.globalAlpha = 1;
+      // On the grid the tags would overlap.
+      if (race.time < 1) return;
       const tail = movePoint(pose, pose.heading + pose.articulation, -TRAILER_LENGTH - 14);
       drawAtPose(context, { ...tail, heading: uprightHeading }, () =>
         this.drawNameTag(player.name, getTruckColor(index)),
@@ -106,13 +109,14 @@ export class RaceView {
 
   private drawNameTag(name: string, color: string): void {
     const { context } = this;
-    const label = name.startsWith('Driver ') ? name : (name.split(' ')[0] as string);
+    const shortName = name.length <= MAX_TAG_LENGTH ? name : (name.split(' ')[0] as string);
+    const label = [...shortName].slice(0, MAX_TAG_LENGTH).join('');
     context.font = '700 8px system-ui, sans-serif';
-    const width = Math.min(56, context.measureText(label).width);
+    const width = context.measureText(label).width;
     fillBox(context, color, [-width / 2 - 4, -6.5, width + 8, 13], 6.5);
     context.fillStyle = palette.black;
     context.textAlign = 'center';
-    context.fillText(label, 0, 3, width);
+    context.fillText(label, 0, 3);
   }
 
   private drawMinimap(players: readonly Player[], corner: Point): void {

@@ -68,6 +68,16 @@
   text-shadow: 0 2px 8px var(--ink);
   text-transform: uppercase;
 }
+#slipstream {
+  position: absolute;
+  right: 14px;
+  bottom: 120px;
+  padding: 3px 10px;
+  color: var(--teal);
+  font-size: 12px;
+  font-weight: 800;
+  text-transform: uppercase;
+}
 #start {
   position: absolute;
   bottom: 44%;
@@ -118,7 +128,7 @@
 }
 #reconnecting {
   position: absolute;
-  bottom: 132px;
+  bottom: 148px;
   left: 50%;
   padding: 6px 14px;
   border-radius: 16px;
@@ -127,4 +137,11 @@
   font-weight: 700;
   white-space: nowrap;
   transform: translateX(-50%);
+}
+
+/* On a short screen the list would cover the road ahead. The position and the map remain. */
+@media (max-height: 600px) {
+  #standings {
+    display: none;
+  }
 }

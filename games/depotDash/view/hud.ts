@@ -24,6 +24,8 @@ export function updateHud(race: Race, match: Match): void {
   getElement('boost').style.setProperty('--charge', race.boostCharge.toFixed(2));
   getElement('boost').setAttribute('aria-disabled', String(race.boostCharge < 1));
   setVisible('reconnecting', match.connectionStatus === 'reconnecting');
+  setVisible('slipstream', race.truck.isInSlipstream);
+  setVisible('standings', race.time >= 0);
   setVisible('controls', !isOver);
   setVisible('hud', !isOver);
   setVisible('results', isOver);
@@ -48,8 +50,8 @@ function updateStartLights(time: number): void {
 
 function getBannerText({ truck, track, lap }: Race): string {
   const isLapStart = lap > 1 && truck.distance - (lap - 1) * track.length < 350;
-  if (isLapStart) return lap === LAP_COUNT ? 'Final lap' : `Lap ${lap}`;
-  return truck.isInSlipstream ? 'Slipstream' : '';
+  if (!isLapStart) return '';
+  return lap === LAP_COUNT ? 'Final lap' : `Lap ${lap}`;
 }
 
 function getResultsTitle(player: Player | undefined, isMatchFinished: boolean): string {
