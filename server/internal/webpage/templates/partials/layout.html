@@ -40,10 +40,11 @@
     <footer class="site-footer">
       <div class="container">
         <span>Highbeam, the network for professional drivers</span>
-        <nav aria-label="Legal">
+        <nav aria-label="About">
           <a href="/terms">Terms</a>
           <a href="/privacy">Privacy</a>
           <a href="/credits">Credits</a>
+          <a href="/developers">Developers</a>
         </nav>
       </div>
     </footer>
