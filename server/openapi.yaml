@@ -1153,6 +1153,10 @@ components:
           type: string
         newsPost:
           $ref: "#/components/schemas/NewsPostSummary"
+        openJobCount:
+          description: Of the page of newsPost; at most 1,000
+          format: int64
+          type: integer
       required:
         - id
         - createdAt
@@ -3709,6 +3713,7 @@ components:
             - met
             - not_met
             - other_jurisdiction
+            - other_province
             - licence_expired
           type: string
       required:

@@ -8,6 +8,7 @@ it.each([
   [[{ kind: 'class', result: 'not_met', label: 'Heavy truck' }], 'Needs Heavy truck'],
   [[classMet, { kind: 'credential', result: 'not_met', label: 'ADR' }], 'Needs ADR'],
   [[{ ...classMet, result: 'other_jurisdiction' }], "Another country's licence"],
+  [[{ ...classMet, result: 'other_province' }], "Another province's licence"],
   [[{ ...classMet, result: 'licence_expired' }], 'Your licence has expired'],
   [[{ kind: 'vehicle', result: 'met' }], undefined],
 ] as const)('labels the licence result %j as %s', (items, expected) => {

@@ -8,6 +8,7 @@ export type MatchSubject = 'viewer' | 'applicant';
 
 const unmetLicenceTexts = {
   other_jurisdiction: 'Issued in another country',
+  other_province: 'Issued in another province',
   licence_expired: 'Licence expired',
 };
 
@@ -53,6 +54,7 @@ export function getLicenceTag({ items }: RequirementMatch): TagProps | undefined
 
   const icon = 'card-account-details-outline';
   if (unmet.result === 'other_jurisdiction') return { label: "Another country's licence", icon };
+  if (unmet.result === 'other_province') return { label: "Another province's licence", icon };
   if (unmet.result === 'licence_expired') {
     return { label: 'Your licence has expired', tone: 'warning', icon };
   }

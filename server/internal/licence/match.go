@@ -1,6 +1,9 @@
 package licence
 
-import "slices"
+import (
+	"slices"
+	"strings"
+)
 
 // MatchResult says whether held codes meet one requirement.
 type MatchResult string
@@ -10,8 +13,10 @@ const (
 	Met    MatchResult = "met"
 	NotMet MatchResult = "not_met"
 	// OtherJurisdiction means that every held code was issued in another
-	// jurisdiction than the required one, so the two cannot be compared.
+	// country than the required one, so the two cannot be compared.
 	OtherJurisdiction MatchResult = "other_jurisdiction"
+	// OtherProvince is OtherJurisdiction within one country, such as Ontario against Alberta.
+	OtherProvince MatchResult = "other_province"
 )
 
 // ExpandClasses returns held followed by every class that it implies, transitively.
@@ -24,16 +29,16 @@ func ExpandCredentials(held []string) []string {
 	return expandCodes(credentialTables, held)
 }
 
-// ListClassesMeeting returns each class that meets required on its own,
-// required included. It cannot express "CE together with D meets DE"; to
-// filter exactly in SQL, compare required with a stored ExpandClasses result.
-func ListClassesMeeting(required string) []string {
-	return listCodesMeeting(classTables, required)
-}
-
 // ListCredentialsMeeting returns each credential that meets required, required included.
 func ListCredentialsMeeting(required string) []string {
-	return listCodesMeeting(credentialTables, required)
+	jurisdiction, _ := splitCode(required)
+	codes := []string{required}
+	for _, code := range listCodes(credentialTables, jurisdiction) {
+		if MatchCredential([]string{code}, required) == Met {
+			codes = appendUnique(codes, code)
+		}
+	}
+	return codes
 }
 
 // MatchClass compares held classes with one required class.
@@ -65,17 +70,6 @@ func expandCodes(tables map[string]table, held []string) []string {
 	return expanded
 }
 
-func listCodesMeeting(tables map[string]table, required string) []string {
-	jurisdiction, _ := splitCode(required)
-	codes := []string{required}
-	for _, code := range listCodes(tables, jurisdiction) {
-		if matchCodes(tables, []string{code}, required) == Met {
-			codes = appendUnique(codes, code)
-		}
-	}
-	return codes
-}
-
 func matchCodes(tables map[string]table, held []string, required string) MatchResult {
 	if slices.Contains(expandCodes(tables, held), required) {
 		return Met
@@ -88,7 +82,17 @@ func matchCodes(tables map[string]table, held []string, required string) MatchRe
 	if len(held) == 0 || slices.ContainsFunc(held, isComparable) {
 		return NotMet
 	}
+	if slices.ContainsFunc(held, func(code string) bool { return getCountry(code) == getCountry(required) }) {
+		return OtherProvince
+	}
 	return OtherJurisdiction
+}
+
+// getCountry returns the jurisdiction of code without its province: "CA" for "CA-ON:A".
+func getCountry(code string) string {
+	jurisdiction, _ := splitCode(code)
+	country, _, _ := strings.Cut(jurisdiction, "-")
+	return country
 }
 
 func appendUnique(codes []string, additions ...string) []string {

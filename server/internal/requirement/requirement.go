@@ -27,7 +27,7 @@ const LicenceExpired licence.MatchResult = "licence_expired"
 // RequirementItem is the result for one requirement.
 type RequirementItem struct {
 	Kind          Kind                `json:"kind" enum:"class,credential,experience,vehicle"`
-	Result        licence.MatchResult `json:"result" enum:"met,not_met,other_jurisdiction,licence_expired"`
+	Result        licence.MatchResult `json:"result" enum:"met,not_met,other_jurisdiction,other_province,licence_expired"`
 	Label         string              `json:"label,omitempty" doc:"Name of the class or credential"`
 	RequiredYears int                 `json:"requiredYears,omitzero"`
 	HeldYears     int                 `json:"heldYears,omitzero"`
