@@ -15,7 +15,7 @@ import (
 const detailColumns = `, jobs.description,
 	(SELECT id FROM applications own WHERE own.job_id = jobs.id AND own.driver_id = ?) AS application_id,
 	EXISTS (SELECT FROM job_invitations own WHERE own.job_id = jobs.id AND own.driver_id = ?) AS is_invited,
-	(SELECT count(*) FROM (SELECT FROM jobs WHERE jobs.page_id = pages.id AND ? LIMIT ?) capped) AS page_open_job_count`
+	? AS page_open_job_count`
 
 type detailRow struct {
 	Summary          summaryRow `gorm:"embedded"`
@@ -32,7 +32,7 @@ func (s *Service) GetJob(ctx context.Context, viewer access.Viewer, jobID uuid.U
 		return JobDetail{}, err
 	}
 	var row detailRow
-	err = summarizer.selectRows(db.Table("jobs"), detailColumns, viewer.UserID, viewer.UserID, IsOpen(now), maxTotalCount).
+	err = summarizer.selectRows(db.Table("jobs"), detailColumns, viewer.UserID, viewer.UserID, CountOpen("pages.id", now)).
 		Where("jobs.id = ?", jobID).Where(IsVisible(viewer.UserID)).Take(&row).Error
 	if err != nil {
 		return JobDetail{}, database.ReplaceNotFound(err, apperror.ErrNotFound)

@@ -125,27 +125,11 @@ func SetDerivedFields(job *model.Job, businessName string) {
 	jobCity := city.Get(job.CityID)
 	job.ClosesAt = GetClosingInstant(job.ClosingDate, jobCity)
 	job.Coordinates = jobCity.FormatCoordinates()
-	job.SearchTerms = text.BuildSearchTerms(job.Title, businessName, jobCity.Name)
+	job.SearchTerms = buildSearchTerms(*job, businessName)
 	job.PayGroup, job.ComparablePay = "", 0
 	if highestPay := cmp.Or(job.PayMax, job.PayMin); highestPay != nil {
 		job.PayGroup, job.ComparablePay = convertPay(*highestPay, job.Currency, job.PayPeriod)
 	}
-}
-
-// RefreshSearchTerms makes the open jobs of page searchable by the page's current name.
-// Any other job gets its terms when it is next saved.
-func RefreshSearchTerms(tx *gorm.DB, page model.BusinessPage) error {
-	var jobs []model.Job
-	if err := tx.Find(&jobs, "page_id = ? AND status = 'open'", page.ID).Error; err != nil {
-		return fmt.Errorf("list jobs of page %s: %w", page.ID, err)
-	}
-	for _, job := range jobs {
-		SetDerivedFields(&job, page.Name)
-		if err := tx.Model(&job).Update("search_terms", job.SearchTerms).Error; err != nil {
-			return fmt.Errorf("update search terms of job %s: %w", job.ID, err)
-		}
-	}
-	return nil
 }
 
 // GetClosingInstant returns the midnight that ends closingDate in jobCity.

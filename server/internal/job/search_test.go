@@ -74,6 +74,28 @@ func TestSearchJobs_ToleratesAccentsAndTypos(t *testing.T) {
 	}
 }
 
+func TestSearchJobs_FindsRequirementsAndVehicle(t *testing.T) {
+	_, employer, driver := setUp(t)
+	const title = "Driver needed"
+	employer.CreateJob(t, object{"title": title, "shift": "nights", "requiredClass": "GB:CE", "requiredCredentials": []string{"GB:HIAB"}})
+	employer.CreateJob(t, object{"title": van, "vehicleType": "van"})
+
+	for _, query := range []string{"hiab", "C+E", "ce", "class 1", "HGV nights", "artic"} {
+		assert.Equal(t, []string{title}, listTitles(t, driver, "/jobs?query="+url.QueryEscape(query)), query)
+	}
+}
+
+func TestSearchJobs_FindsWholeWordsOfTheDescription(t *testing.T) {
+	_, employer, driver := setUp(t)
+	employer.CreateJob(t, object{"description": "Our fridges go to Besançon, 2 nights out."})
+
+	for query, expected := range map[string][]string{
+		"fridges": {trunker}, "fridge trunker": {trunker}, "besancon": {trunker}, "tour": nil, "class 2": nil,
+	} {
+		assert.Equal(t, expected, listTitles(t, driver, "/jobs?query="+url.QueryEscape(query)), query)
+	}
+}
+
 func TestSearchJobs_TreatsOperatorsAsText(t *testing.T) {
 	_, employer, driver := setUp(t)
 	createSampleJobs(t, employer)

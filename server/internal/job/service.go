@@ -44,6 +44,13 @@ func IsOpen(now time.Time) clause.Expr {
 	return gorm.Expr("(jobs.status = 'open' AND jobs.closes_at > ?)", now)
 }
 
+// CountOpen is the number of open jobs at now of the page in pageIDColumn, up to 1,000.
+// pageIDColumn is SQL and must be a table-qualified constant.
+func CountOpen(pageIDColumn string, now time.Time) clause.Expr {
+	return gorm.Expr("(SELECT count(*) FROM (SELECT FROM jobs WHERE jobs.page_id = "+pageIDColumn+" AND ? LIMIT ?) capped)",
+		IsOpen(now), maxTotalCount)
+}
+
 // IsVisible is true for a row of jobs that viewerID can read. uuid.Nil is an anonymous viewer.
 func IsVisible(viewerID uuid.UUID) clause.Expr {
 	return gorm.Expr("(jobs.removed_at IS NULL AND (jobs.status <> 'draft' OR jobs.owner_id = ?) AND ?)",

@@ -15,6 +15,8 @@ const (
 	minFuzzyWordLength = 5
 	maxWordLength      = 24
 	maxQueryWordCount  = 10
+	// minBodyWordBytes leaves out "a" and "2", and keeps a single Han, kana or Thai character.
+	minBodyWordBytes = 3
 )
 
 // BuildSearchTerms returns the terms that make a document findable by the words of values.
@@ -28,6 +30,22 @@ func BuildSearchTerms(values ...string) []string {
 		}
 		if len(word) >= minFuzzyWordLength {
 			terms = append(terms, listDeletions(word)...)
+		}
+	}
+	slices.Sort(terms)
+	return slices.Compact(terms)
+}
+
+// BuildBodyTerms returns the terms that make a long text findable by its whole words, without
+// prefixes or typos, so that the index grows by about one term for each word.
+func BuildBodyTerms(body string) []string {
+	var terms []string
+	for _, characters := range splitWords(body) {
+		// A query's deletions have no marker, so "tour" does not match "our".
+		for _, word := range []string{string(characters), strings.TrimSuffix(string(characters), "s")} {
+			if len(word) >= minBodyWordBytes {
+				terms = append(terms, word+prefixMarker)
+			}
 		}
 	}
 	slices.Sort(terms)
