@@ -8,6 +8,7 @@ import { Tag, TagGroup } from '@/components/Tag';
 import { formatCount } from '@/utils/text';
 
 import { BusinessHeading } from './BusinessHeading';
+import { OpenJobsTag } from './OpenJobsTag';
 
 type BusinessCardProps = { page: BusinessListing; footer?: ReactNode };
 
@@ -25,13 +26,7 @@ export function BusinessCard({ page, footer }: BusinessCardProps) {
       ) : null}
       {(openJobCount > 0 || followerCount > 0) && (
         <TagGroup>
-          {openJobCount > 0 && (
-            <Tag
-              tone="primary"
-              icon="briefcase-outline"
-              label={formatCount(openJobCount, 'open job')}
-            />
-          )}
+          {openJobCount > 0 && <OpenJobsTag jobCount={openJobCount} />}
           {followerCount > 0 && <Tag label={formatCount(followerCount, 'follower')} />}
           {isFollowed && <Tag tone="success" icon="check" label="Following" />}
         </TagGroup>

@@ -7,19 +7,23 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { IconAction } from '@/components/IconAction';
 import { RemoteImage } from '@/components/RemoteImage';
+import { TagGroup } from '@/components/Tag';
 import { radii, spacing } from '@/constants/spacing';
 import { formatRelativeTime } from '@/utils/dates';
 
 import { BusinessHeading } from './BusinessHeading';
 import { NewsPostMenu } from './NewsPostMenu';
+import { OpenJobsTag } from './OpenJobsTag';
 
 type NewsPostCardProps = {
   post: NewsPostSummary;
   /** In the Feed, the default, a tap opens the page. On the page, its owner can edit the post. */
   context?: 'feed' | 'page' | 'ownPage';
+  /** The open jobs of the post's page. */
+  openJobCount?: number;
 };
 
-export function NewsPostCard({ post, context = 'feed' }: NewsPostCardProps) {
+export function NewsPostCard({ post, context = 'feed', openJobCount = 0 }: NewsPostCardProps) {
   const navigation = useNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isInFeed = context === 'feed';
@@ -50,6 +54,11 @@ export function NewsPostCard({ post, context = 'feed' }: NewsPostCardProps) {
         {post.imageUrl ? (
           <RemoteImage url={post.imageUrl} label="Photo in this post" style={styles.image} />
         ) : null}
+        {openJobCount > 0 && (
+          <TagGroup>
+            <OpenJobsTag jobCount={openJobCount} />
+          </TagGroup>
+        )}
       </Card>
       <NewsPostMenu
         post={post}

@@ -6,5 +6,7 @@ import { PostCard } from '@/app/groups/components/PostCard';
 
 export const FeedRow = memo(function FeedRow({ item }: { item: FeedItem }) {
   if (item.groupPost) return <PostCard post={item.groupPost} placement="feed" />;
-  return item.newsPost ? <NewsPostCard post={item.newsPost} /> : null;
+  return item.newsPost ? (
+    <NewsPostCard post={item.newsPost} openJobCount={item.openJobCount} />
+  ) : null;
 });

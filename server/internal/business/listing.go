@@ -3,7 +3,6 @@ package business
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -27,12 +26,6 @@ type pageRow struct {
 	IsFollowed   bool
 }
 
-// CountOpenJobs is the number of open jobs of the row business_pages.id at now, up to 1,000.
-func CountOpenJobs(now time.Time) clause.Expr {
-	return gorm.Expr(`(SELECT count(*) FROM (SELECT FROM jobs
-		WHERE jobs.page_id = business_pages.id AND ? LIMIT 1000) open_jobs)`, job.IsOpen(now))
-}
-
 func isFollowedPage(viewerID uuid.UUID) clause.Expr {
 	return gorm.Expr("EXISTS (SELECT FROM page_follows WHERE user_id = ? AND page_id = business_pages.id)", viewerID)
 }
@@ -41,7 +34,8 @@ func isFollowedPage(viewerID uuid.UUID) clause.Expr {
 func (s *Service) selectPageRows(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 	return db.Table("business_pages").
 		Select(`id, owner_id, name, category, description, logo_id, city_id, website, verified_at, follower_count,
-			country, sort_name, ? AS open_job_count, ? AS is_followed`, CountOpenJobs(s.clock.Now()), isFollowedPage(viewerID)).
+			country, sort_name, ? AS open_job_count, ? AS is_followed`,
+			job.CountOpen("business_pages.id", s.clock.Now()), isFollowedPage(viewerID)).
 		Where(access.IsVisibleUser(viewerID, "business_pages.owner_id"))
 }
 

@@ -118,3 +118,17 @@ func TestListFeed_IncludesSharedJob(t *testing.T) {
 
 	assert.Equal(t, sharedJob.Title, page.Items[0].GroupPost.Job.Title)
 }
+
+func TestListFeed_CountsOpenJobsOfNewsPage(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	reader, employer := server.CreateDriver(t), server.CreateEmployer(t)
+	followPage(t, reader, employer)
+	createNews(t, employer, "We are hiring")
+	employer.CreateJob(t)
+	employer.CreateJob(t, apitest.Object{"status": "draft"})
+
+	page := apitest.Decode[pagination.Page[feed.FeedItem]](t, reader.Get(t, "/feed"))
+
+	assert.Equal(t, 1, page.Items[0].OpenJobCount)
+}

@@ -9,6 +9,7 @@ import (
 
 	"highbeam/server/internal/access"
 	"highbeam/server/internal/group"
+	"highbeam/server/internal/job"
 	"highbeam/server/internal/model"
 	"highbeam/server/internal/pagination"
 )
@@ -38,7 +39,8 @@ const pageQuery = `
 		news.id AS news_id, news.body AS news_body, news.image_id AS news_image_id,
 		news.created_at AS news_created_at, news.edited_at AS news_edited_at,
 		pages.id AS page_id, pages.name AS page_name, pages.category AS page_category,
-		pages.city_id AS page_city_id, pages.logo_id AS page_logo_id, pages.verified_at AS page_verified_at
+		pages.city_id AS page_city_id, pages.logo_id AS page_logo_id, pages.verified_at AS page_verified_at,
+		@openJobCount AS open_job_count
 	FROM (` + itemKeysQuery + `) items
 	LEFT JOIN LATERAL (@postRow) post_rows ON items.is_group_post
 	LEFT JOIN news_posts news ON news.id = items.id AND NOT items.is_group_post
@@ -51,11 +53,12 @@ type itemRow struct {
 	ItemID        uuid.UUID
 	ItemCreatedAt time.Time
 	group.PostRow
-	News model.NewsPost     `gorm:"embedded;embeddedPrefix:news_"`
-	Page model.BusinessPage `gorm:"embedded;embeddedPrefix:page_"`
+	News         model.NewsPost     `gorm:"embedded;embeddedPrefix:news_"`
+	Page         model.BusinessPage `gorm:"embedded;embeddedPrefix:page_"`
+	OpenJobCount int
 }
 
-func findPage(db *gorm.DB, viewerID uuid.UUID, params pagination.Params) (pagination.Page[itemRow], error) {
+func findPage(db *gorm.DB, viewerID uuid.UUID, params pagination.Params, now time.Time) (pagination.Page[itemRow], error) {
 	key, err := pagination.DecodeCursor[pagination.TimeKey](params.Cursor)
 	if err != nil {
 		return pagination.Page[itemRow]{}, err
@@ -71,6 +74,7 @@ func findPage(db *gorm.DB, viewerID uuid.UUID, params pagination.Params) (pagina
 		"isAfterCursor":   isAfterCursor,
 		"isAuthorVisible": access.IsVisibleUser(viewerID, "candidates.author_id"),
 		"isOwnerVisible":  access.IsVisibleUser(viewerID, "followed.owner_id"),
+		"openJobCount":    job.CountOpen("pages.id", now),
 		// The limit keeps the planner from turning this lookup into a join that scans the table.
 		"postRow": group.SelectPosts(db, viewerID).Where("posts.id = items.id").Limit(1),
 	}).Scan(&rows).Error

@@ -17,10 +17,11 @@ import (
 
 // FeedItem has exactly one of GroupPost and NewsPost, whose id and time it repeats.
 type FeedItem struct {
-	ID        uuid.UUID                 `json:"id"`
-	CreatedAt time.Time                 `json:"createdAt"`
-	GroupPost *group.GroupPost          `json:"groupPost,omitempty"`
-	NewsPost  *business.NewsPostSummary `json:"newsPost,omitempty"`
+	ID           uuid.UUID                 `json:"id"`
+	CreatedAt    time.Time                 `json:"createdAt"`
+	GroupPost    *group.GroupPost          `json:"groupPost,omitempty"`
+	NewsPost     *business.NewsPostSummary `json:"newsPost,omitempty"`
+	OpenJobCount int                       `json:"openJobCount,omitzero" doc:"Of the page of newsPost; at most 1,000"`
 }
 
 // Service reads the Feed. It owns no table.
@@ -37,7 +38,7 @@ func NewService(db *gorm.DB, timeSource clock.Clock) *Service {
 // ListFeed returns one page of the Feed of viewer, newest first.
 func (s *Service) ListFeed(ctx context.Context, viewer access.Viewer, params pagination.Params) (pagination.Page[FeedItem], error) {
 	db := s.db.WithContext(ctx)
-	page, err := findPage(db, viewer.UserID, params)
+	page, err := findPage(db, viewer.UserID, params, s.clock.Now())
 	if err != nil {
 		return pagination.Page[FeedItem]{}, err
 	}
@@ -55,6 +56,7 @@ func (s *Service) ListFeed(ctx context.Context, viewer access.Viewer, params pag
 			item.GroupPost = new(buildPost(row.PostRow))
 		} else {
 			item.NewsPost = new(business.BuildNewsPost(row.News, row.Page))
+			item.OpenJobCount = row.OpenJobCount
 		}
 		return item
 	}), nil
