@@ -97,6 +97,7 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: './assets/notification-icon.png', color: lightColors.primary }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     'expo-localization',
+    'expo-video',
     '@react-native-community/datetimepicker',
     // Uploads source maps with SENTRY_ORG, SENTRY_PROJECT and SENTRY_AUTH_TOKEN.
     ...(process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),

@@ -1,5 +1,6 @@
 import type { AudioRoutingService } from './audioRouting';
 import type { BackgroundAudioService } from './backgroundAudio';
+import type { CameraPreviewComponent } from './CameraPreview';
 import type { ClipboardService } from './clipboard';
 import type { CrashReportService } from './crashReports';
 import type { DatePickerComponent } from './DatePicker';
@@ -8,6 +9,7 @@ import type { ImageCacheService } from './imageCache';
 import type { ImagePickerService } from './imagePicker';
 import type { KeepAwakeService } from './keepAwake';
 import type { LinkService } from './links';
+import type { LivePlayerComponent } from './LivePlayer';
 import type { LocationService } from './location';
 import type { NetworkService } from './network';
 import type { NotificationService } from './notifications';
@@ -22,6 +24,7 @@ import type { VideoSurfaceComponent, WebRtcService } from './webRtc';
 export interface DeviceServices {
   audioRouting: AudioRoutingService;
   backgroundAudio: BackgroundAudioService;
+  CameraPreview: CameraPreviewComponent;
   clipboard: ClipboardService;
   crashReports: CrashReportService;
   DatePicker: DatePickerComponent;
@@ -30,6 +33,7 @@ export interface DeviceServices {
   imagePicker: ImagePickerService;
   keepAwake: KeepAwakeService;
   links: LinkService;
+  LivePlayer: LivePlayerComponent;
   location: LocationService;
   network: NetworkService;
   notifications: NotificationService;

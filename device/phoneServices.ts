@@ -1,6 +1,7 @@
 import type { DeviceServices } from './DeviceServices';
 import { audioRouting } from './audioRouting';
 import { backgroundAudio } from './backgroundAudio';
+import { CameraPreview } from './CameraPreview';
 import { clipboard } from './clipboard';
 import { crashReports } from './crashReports';
 import { DatePicker } from './DatePicker';
@@ -9,6 +10,7 @@ import { imageCache } from './imageCache';
 import { imagePicker } from './imagePicker';
 import { keepAwake } from './keepAwake';
 import { links } from './links';
+import { LivePlayer } from './LivePlayer';
 import { location } from './location';
 import { network } from './network';
 import { notifications } from './notifications';
@@ -22,6 +24,7 @@ import { VideoSurface, webRtc } from './webRtc';
 export const phoneServices: DeviceServices = {
   audioRouting,
   backgroundAudio,
+  CameraPreview,
   clipboard,
   crashReports,
   DatePicker,
@@ -30,6 +33,7 @@ export const phoneServices: DeviceServices = {
   imagePicker,
   keepAwake,
   links,
+  LivePlayer,
   location,
   network,
   notifications,

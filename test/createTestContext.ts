@@ -40,6 +40,7 @@ export function createTestContext(options: TestOptions = {}) {
     'GET /me/inbox': { unreadCount: 0, requestCount: 0 },
     'GET /me': () => store.getState().session.user,
     'GET /me/profile': buildOwnProfile(),
+    'GET /streams': { items: [] },
     'GET /traffic-rooms/:cityId': buildCallRoom(),
     'POST /auth/signout': null,
     'GET /notifications/unread-count': { unreadCount: 0 },

@@ -1,6 +1,7 @@
 import type { DeviceServices } from '@/device/DeviceServices';
 
 import { audioRouting, backgroundAudio, keepAwake } from './callServices';
+import { CameraPreview } from './CameraPreview';
 import { clipboard } from './clipboard';
 import { crashReports } from './crashReports';
 import { DatePicker } from './DatePicker';
@@ -8,6 +9,7 @@ import { fileParts } from './fileParts';
 import { imageCache } from './imageCache';
 import { imagePicker } from './imagePicker';
 import { links } from './links';
+import { LivePlayer } from './LivePlayer';
 import { location } from './location';
 import { network } from './network';
 import { notifications } from './notifications';
@@ -21,6 +23,7 @@ import { VideoSurface, webRtc } from './webRtc';
 export const previewServices: DeviceServices = {
   audioRouting,
   backgroundAudio,
+  CameraPreview,
   clipboard,
   crashReports,
   DatePicker,
@@ -29,6 +32,7 @@ export const previewServices: DeviceServices = {
   imagePicker,
   keepAwake,
   links,
+  LivePlayer,
   location,
   network,
   notifications,

@@ -21,6 +21,7 @@ function createDefaultServices(): DeviceServices {
   return {
     audioRouting: { start: jest.fn(async () => {}), selectRoute: jest.fn(), stop: jest.fn() },
     backgroundAudio: { start: jest.fn(async () => {}), stop: jest.fn(async () => {}) },
+    CameraPreview: (props) => <View testID="camera-preview" {...props} />,
     clipboard: { copyText: jest.fn(async () => {}) },
     crashReports: { captureError: jest.fn() },
     DatePicker,
@@ -32,6 +33,7 @@ function createDefaultServices(): DeviceServices {
     },
     keepAwake: { activate: jest.fn(async () => {}), deactivate: jest.fn(async () => {}) },
     links: { subscribe: jest.fn(() => () => {}), openUrl: jest.fn(async () => {}) },
+    LivePlayer: (props) => <View testID="live-player" {...props} />,
     location: {
       getCityHint: jest.fn(async () => ({
         cityName: 'Leeds',

@@ -1,0 +1,136 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { textLimits } from '@/api/generatedLimits';
+import { getErrorMessage } from '@/api/problem';
+import { useRealtime } from '@/api/realtime';
+import { AppText } from '@/components/AppText';
+import { IconAction } from '@/components/IconAction';
+import type { ThemeColors } from '@/constants/colors';
+import { radii, sizes, spacing } from '@/constants/spacing';
+import { textStyles } from '@/constants/textStyles';
+import { useConnectivity } from '@/hooks/useConnectivity';
+import { useTheme } from '@/hooks/useTheme';
+import { useThemedStyles } from '@/hooks/useThemedStyles';
+import { createId } from '@/utils/ids';
+import { formatCount, getGraphemeCount, normalizeText } from '@/utils/text';
+
+const maxGraphemes = textLimits.SendStreamMessageRequest.body.max;
+
+const messagesByCode = { rate_limited: "You're sending too fast. Wait a few seconds." };
+
+type StreamComposerProps = {
+  streamId: string;
+  isBanned?: boolean;
+  /** IconActions, which give way to Send while there is text. */
+  actions: ReactNode;
+};
+
+export function StreamComposer({ streamId, isBanned = false, actions }: StreamComposerProps) {
+  const { colors } = useTheme();
+  const styles = useThemedStyles(createStyles);
+  const { isOffline } = useConnectivity();
+  const { sendRequest } = useRealtime();
+  // A retry of the same text keeps its id, so that it cannot appear twice.
+  const [draft, setDraft] = useState(() => ({ id: createId(), text: '' }));
+  const [isSending, setIsSending] = useState(false);
+  const [failure, setFailure] = useState<string>();
+
+  const body = normalizeText(draft.text);
+  const excessCount = getGraphemeCount(body) - maxGraphemes;
+  const canSend = body !== '' && excessCount <= 0 && !isSending && !isOffline;
+  const limitText = excessCount > 0 && `${formatCount(excessCount, 'character')} too long.`;
+  const errorText = isOffline ? "You're offline" : limitText || failure;
+
+  function changeText(text: string) {
+    setDraft({ id: createId(), text });
+    setFailure(undefined);
+  }
+
+  async function sendMessage() {
+    if (!canSend) return;
+    setIsSending(true);
+    setFailure(undefined);
+    try {
+      await sendRequest('stream:chat', { id: draft.id, streamId, body });
+      // Whatever was typed after the sent text stays.
+      setDraft(({ text }) => ({
+        id: createId(),
+        text: text.startsWith(draft.text) ? text.slice(draft.text.length) : text,
+      }));
+    } catch (error) {
+      setFailure(getErrorMessage(error, messagesByCode));
+    }
+    setIsSending(false);
+  }
+
+  if (isBanned) {
+    return (
+      <View style={styles.row}>
+        <AppText role="status" variant="secondary" color="onFill" style={styles.notice}>
+          The host removed you from this chat.
+        </AppText>
+        {actions}
+      </View>
+    );
+  }
+
+  return (
+    <>
+      {errorText ? (
+        <AppText role="alert" variant="secondary" color="danger" style={styles.error}>
+          {errorText}
+        </AppText>
+      ) : null}
+      <View style={styles.row}>
+        <TextInput
+          aria-label="Chat message"
+          placeholder="Say something"
+          placeholderTextColor={colors.onFill}
+          value={draft.text}
+          onChangeText={changeText}
+          onSubmitEditing={() => void sendMessage()}
+          submitBehavior="submit"
+          returnKeyType="send"
+          autoComplete="off"
+          keyboardAppearance="dark"
+          style={styles.input}
+        />
+        {draft.text === '' ? (
+          actions
+        ) : (
+          <IconAction
+            icon="send"
+            label="Send"
+            variant="primary"
+            isDisabled={!canSend}
+            onPress={() => void sendMessage()}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+const createStyles = (colors: ThemeColors) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+    notice: { flex: 1 },
+    error: {
+      paddingHorizontal: spacing.md,
+      paddingVertical: spacing.sm,
+      borderRadius: radii.input,
+      backgroundColor: colors.dangerSurface,
+    },
+    input: {
+      ...textStyles.body,
+      flex: 1,
+      minWidth: 0,
+      minHeight: sizes.touchTarget,
+      marginRight: spacing.xs,
+      paddingHorizontal: spacing.lg,
+      borderRadius: radii.full,
+      color: colors.onFill,
+      backgroundColor: colors.highlight,
+    },
+  });

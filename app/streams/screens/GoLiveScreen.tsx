@@ -1,0 +1,72 @@
+import { useState } from 'react';
+
+import { useEndStreamMutation, type HostedStream } from '@/api/generated';
+import { PermissionPrompt } from '@/components/PermissionPrompt';
+import { Screen } from '@/components/Screen';
+import type { CameraFacing } from '@/device/CameraPreview';
+import { useCapturePermissions } from '@/hooks/useCapturePermissions';
+import { useOfflineExit } from '@/hooks/useOfflineExit';
+
+import { DarkTheme } from '../components/DarkTheme';
+import { HostView } from '../components/HostView';
+import { StreamSetup } from '../components/StreamSetup';
+import { StreamSummary } from '../components/StreamSummary';
+import { useCloseWithMessage } from '../hooks/useCloseWithMessage';
+import type { PublishFailure } from '../hooks/usePublisher';
+import { useStreamRoom } from '../hooks/useStreamRoom';
+
+const messagesByFailure: Record<PublishFailure | 'offline', string> = {
+  unreachable: "We couldn't connect your stream. Check your signal and go live again.",
+  offline: "You're offline, so your stream has ended.",
+  camera: "We couldn't use your camera. Close any other app that uses it and go live again.",
+  microphone: "We couldn't use your microphone. End any call and go live again.",
+};
+
+export function GoLiveScreen() {
+  const denied = useCapturePermissions();
+  const [hosted, setHosted] = useState<HostedStream>();
+  const [facing, setFacing] = useState<CameraFacing>('front');
+  const cameraProps = { facing, onFlip: () => setFacing(facing === 'front' ? 'back' : 'front') };
+
+  if (!hosted && denied?.length !== 0) {
+    return (
+      <Screen title="Go live" backIcon="close" isScrollable>
+        {denied && <PermissionPrompt denied={denied} purpose="go live" />}
+      </Screen>
+    );
+  }
+
+  return (
+    <DarkTheme>
+      {hosted ? (
+        <Broadcast {...cameraProps} hosted={hosted} />
+      ) : (
+        <StreamSetup {...cameraProps} onCreate={setHosted} />
+      )}
+    </DarkTheme>
+  );
+}
+
+type BroadcastProps = { hosted: HostedStream; facing: CameraFacing; onFlip: () => void };
+
+function Broadcast(props: BroadcastProps) {
+  const { stream } = props.hosted;
+  const room = useStreamRoom(stream);
+  const { isClosing, closeWithMessage } = useCloseWithMessage();
+  const [endStream, ending] = useEndStreamMutation();
+  // The camera stops at once. If the request fails, the server ends the silent stream by itself.
+  const hasEnded = !ending.isUninitialized || room.state.status === 'ended';
+  const requestEnd = () => void endStream({ streamId: stream.id });
+
+  function handleFailure(failure: keyof typeof messagesByFailure) {
+    if (hasEnded) return;
+    requestEnd();
+    closeWithMessage(messagesByFailure[failure]);
+  }
+
+  useOfflineExit(() => handleFailure('offline'));
+
+  if (isClosing) return <Screen title={stream.title}>{null}</Screen>;
+  if (hasEnded) return <StreamSummary title={stream.title} state={ending.data ?? room.state} />;
+  return <HostView {...props} room={room} onEnd={requestEnd} onFailure={handleFailure} />;
+}

@@ -1,0 +1,123 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { getApiUrl } from '@/config/apiUrl';
+import { buildStream, buildStreamMessage, buildStreamState } from '@/test/builders/stream';
+import { buildDriver } from '@/test/builders/user';
+import { buildProblem } from '@/test/mockApi';
+import { buildErrorReply, startRealtimeServer } from '@/test/realtimeServer';
+import { renderScreen } from '@/test/renderScreen';
+import { enterText, pressControl } from '@/test/userActions';
+import { notifyError } from '@/utils/toast';
+
+import { StreamViewerScreen } from './StreamViewerScreen';
+
+jest.mock('@/utils/toast');
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+const advanceTime = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+
+function renderViewer({ stream = buildStream(), chat = jest.fn(() => ({})) } = {}) {
+  const messages = [buildStreamMessage('Any snow?')];
+  const server = startRealtimeServer({
+    'stream:join': () => ({ state: buildStreamState(), messages, isChatBanned: false }),
+    'stream:leave': () => ({}),
+    'stream:chat': chat,
+  });
+  const context = renderScreen(StreamViewerScreen, {
+    params: { streamId: 'stream-1' },
+    handlers: { 'GET /streams/:id': stream },
+  });
+  return { ...context, server, chat };
+}
+
+async function watchStream(options) {
+  const context = renderViewer(options);
+  await screen.findByLabelText(/Any snow\?$/);
+  return context;
+}
+
+async function expectClosed(navigation, message) {
+  await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Home'));
+  expect(notifyError).toHaveBeenLastCalledWith(message);
+}
+
+it.each([
+  ['/hls/token/index.m3u8', `${getApiUrl()}/hls/token/index.m3u8`],
+  ['https://node-2.example/hls/token/index.m3u8', 'https://node-2.example/hls/token/index.m3u8'],
+])('plays the playlist %s', async (playlistUrl, expected) => {
+  await watchStream({ stream: buildStream({ playlistUrl }) });
+
+  expect(screen.getByTestId('live-player').props.url).toBe(expected);
+});
+
+it('shows a message as it arrives', async () => {
+  const { server } = await watchStream();
+
+  server.emit('stream:chat', buildStreamMessage('What a sky'));
+
+  expect(await screen.findByLabelText(/What a sky$/)).toBeOnTheScreen();
+});
+
+it('keeps a refused message, with the reason', async () => {
+  await watchStream({ chat: () => buildErrorReply('rate_limited') });
+
+  await enterText('Chat message', 'Hello');
+  await pressControl('Send');
+
+  expect(await screen.findByText(/sending too fast/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Chat message')).toHaveDisplayValue('Hello');
+});
+
+it('says by how much a message is too long', async () => {
+  await watchStream();
+
+  await enterText('Chat message', 'a'.repeat(203));
+
+  expect(screen.getByText('3 characters too long.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+it('replaces the composer after a removal from the chat', async () => {
+  const { server } = await watchStream();
+
+  server.emit('stream:banned', { streamId: 'stream-1', userId: buildDriver().id });
+
+  expect(await screen.findByText('The host removed you from this chat.')).toBeOnTheScreen();
+});
+
+it('stays ended when an older state arrives late', async () => {
+  const { server } = await watchStream();
+
+  server.emit('stream:state', buildStreamState({ status: 'ended' }));
+  server.emit('stream:state', buildStreamState());
+
+  expect(await screen.findByText('This stream has ended')).toBeOnTheScreen();
+});
+
+it('explains a stream that is hidden from the user', async () => {
+  renderViewer({ stream: buildProblem(404, 'not_found') });
+
+  expect(await screen.findByText("This stream isn't available")).toBeOnTheScreen();
+});
+
+it('closes with a message when playback keeps failing', async () => {
+  const { navigation } = await watchStream();
+
+  for (let attempt = 0; attempt < 6; attempt++) {
+    fireEvent(screen.getByTestId('live-player'), 'statusChange', 'failed');
+    await advanceTime(2000);
+  }
+
+  await expectClosed(navigation, "We couldn't play this stream. Check your signal.");
+});
+
+it('closes with a message when the phone goes offline', async () => {
+  const { navigation, setOffline } = await watchStream();
+
+  setOffline(true);
+  await advanceTime(3000);
+
+  await expectClosed(navigation, "You're offline, so the stream has closed.");
+});

@@ -1,0 +1,35 @@
+import { render } from '@testing-library/react-native';
+
+import { LivePlayer } from './LivePlayer';
+
+const mockPlayer = { play: jest.fn(), addListener: jest.fn(() => ({ remove: jest.fn() })) };
+
+jest.mock('expo-video', () => ({
+  VideoView: 'VideoView',
+  useVideoPlayer(source, setUp) {
+    setUp(mockPlayer);
+    return Object.assign(mockPlayer, { source });
+  },
+}));
+
+const url = 'https://highbeam.example/hls/token/index.m3u8';
+
+it('starts to play the playlist as HLS', () => {
+  render(<LivePlayer url={url} onStatusChange={jest.fn()} />);
+
+  expect(mockPlayer.source).toEqual({ uri: url, contentType: 'hls' });
+  expect(mockPlayer.play).toHaveBeenCalled();
+});
+
+it.each([
+  ['loading', 'loading'],
+  ['readyToPlay', 'playing'],
+  ['error', 'failed'],
+])("reports the player's status %s as %s", (status, expected) => {
+  const onStatusChange = jest.fn();
+  render(<LivePlayer url={url} onStatusChange={onStatusChange} />);
+
+  mockPlayer.addListener.mock.lastCall[1]({ status });
+
+  expect(onStatusChange).toHaveBeenCalledWith(expected);
+});
