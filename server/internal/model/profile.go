@@ -26,9 +26,12 @@ func (Verification) Schema(registry huma.Registry) *huma.Schema {
 // Availability is how soon a driver can start a new job. It is empty until the driver sets it.
 type Availability string
 
+// AvailabilityNotLooking is the one Availability that implies no job search.
+const AvailabilityNotLooking Availability = "not_looking"
+
 // Schema implements huma.SchemaProvider.
 func (Availability) Schema(registry huma.Registry) *huma.Schema {
-	return BuildEnumSchema(registry, "Availability", "immediate", "one_week", "two_weeks", "one_month", "not_looking")
+	return BuildEnumSchema(registry, "Availability", "immediate", "one_week", "two_weeks", "one_month", AvailabilityNotLooking)
 }
 
 // DriverProfile is a driver's CV and licence.

@@ -57,7 +57,10 @@ func (s *Service) GetDriverProfile(ctx context.Context, viewer access.Viewer, dr
 	if viewer.Role != model.RoleEmployer {
 		return profile, nil
 	}
-	profile.CanShortlist, profile.Availability = true, rows.profile.Availability
+	profile.CanShortlist = true
+	if profile.Availability, err = access.GetVisibleAvailability(db, viewer.UserID, rows.profile); err != nil {
+		return profile, err
+	}
 	if profile.Card, err = hireme.OpenCard(db, viewer.UserID, driverID, now); err != nil {
 		return profile, err
 	}

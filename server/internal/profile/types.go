@@ -29,7 +29,7 @@ type DriverProfile struct {
 	ProfileDetails
 	CanShortlist  bool                      `json:"canShortlist" doc:"The viewer is an employer who can open the profile without its link"`
 	IsShortlisted bool                      `json:"isShortlisted"`
-	Availability  model.Availability        `json:"availability,omitempty" doc:"Only with canShortlist"`
+	Availability  model.Availability        `json:"availability,omitempty" doc:"Only with canShortlist. An employer from whom the driver hides gets no start date"`
 	Card          *hireme.HireMeCardContent `json:"card,omitempty" doc:"Only for an employer who can see it"`
 }
 
