@@ -1040,7 +1040,7 @@ components:
       properties:
         availability:
           $ref: "#/components/schemas/Availability"
-          description: Only with canShortlist
+          description: Only with canShortlist. An employer from whom the driver hides gets no start date
         canShortlist:
           description: The viewer is an employer who can open the profile without its link
           type: boolean

@@ -71,17 +71,24 @@ func (s *Service) UpdatePost(ctx context.Context, viewer access.Viewer, postID u
 	return s.GetPost(ctx, viewer, postID)
 }
 
-// DeletePost deletes a post that userID wrote or whose group userID owns.
+// DeletePost deletes a post that userID wrote or whose group userID owns. It succeeds if the post is gone.
 func (s *Service) DeletePost(ctx context.Context, userID, postID uuid.UUID) error {
-	result := s.db.WithContext(ctx).Delete(&model.GroupPost{},
+	db := s.db.WithContext(ctx)
+	result := db.Delete(&model.GroupPost{},
 		"id = ? AND ? IN (author_id, (SELECT owner_id FROM groups WHERE groups.id = group_id))", postID, userID)
 	if result.Error != nil {
 		return fmt.Errorf("delete post %s: %w", postID, result.Error)
 	}
-	if result.RowsAffected == 0 {
+	return checkDeleted(db, &model.GroupPost{}, postID)
+}
+
+// checkDeleted returns ErrNotFound if the row id still exists, which means that the caller may not delete it.
+func checkDeleted(tx *gorm.DB, row any, id uuid.UUID) error {
+	remaining := tx.Select("id").Find(row, "id = ?", id)
+	if remaining.RowsAffected > 0 {
 		return apperror.ErrNotFound
 	}
-	return nil
+	return remaining.Error
 }
 
 // SetLike adds or removes the like of userID. Repeating either changes nothing.

@@ -77,6 +77,15 @@ func TestUpdatePost_AllowsAuthorOnly(t *testing.T) {
 	assert.True(t, edited.IsEdited)
 }
 
+func TestDeletePost_SucceedsOnRetry(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	path := buildPostPath(f.member.CreateGroupPost(t, f.groupID, "Mistake"))
+	f.member.Delete(t, path).RequireOK(t)
+
+	assert.Empty(t, f.member.Delete(t, path).ErrorCode())
+}
+
 func TestDeletePost_AllowsAuthorAndOwnerOnly(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)

@@ -8,7 +8,6 @@ import (
 	"gorm.io/gorm"
 
 	"highbeam/server/internal/access"
-	"highbeam/server/internal/apperror"
 	"highbeam/server/internal/database"
 	"highbeam/server/internal/model"
 	"highbeam/server/internal/notification"
@@ -69,13 +68,16 @@ func (s *Service) CreateReply(ctx context.Context, authorID, postID uuid.UUID, r
 	return s.buildReply(row), err
 }
 
-// DeleteReply deletes a reply that userID wrote or whose group userID owns.
+// DeleteReply deletes a reply that userID wrote or whose group userID owns. It succeeds if the reply is gone.
 func (s *Service) DeleteReply(ctx context.Context, userID, replyID uuid.UUID) error {
 	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
-		err := tx.Take(&model.GroupReply{}, `id = ? AND ? IN (author_id, (
-			SELECT owner_id FROM group_posts JOIN groups ON groups.id = group_id WHERE group_posts.id = post_id))`, replyID, userID).Error
-		if err != nil {
-			return database.ReplaceNotFound(err, apperror.ErrNotFound)
+		permitted := tx.Find(&model.GroupReply{}, `id = ? AND ? IN (author_id, (
+			SELECT owner_id FROM group_posts JOIN groups ON groups.id = group_id WHERE group_posts.id = post_id))`, replyID, userID)
+		if permitted.Error != nil {
+			return fmt.Errorf("find reply %s: %w", replyID, permitted.Error)
+		}
+		if permitted.RowsAffected == 0 {
+			return checkDeleted(tx, &model.GroupReply{}, replyID)
 		}
 		return RemoveReply(tx, replyID)
 	})

@@ -74,6 +74,19 @@ func TestListReplies_OmitsBlockedAuthors(t *testing.T) {
 	assert.Equal(t, []string{"Third", "First"}, listReplyBodies(t, f.outsider, post))
 }
 
+func TestDeleteReply_RetryIsCountedOnce(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	post := f.member.CreateGroupPost(t, f.groupID, "Any parking near Dover?")
+	f.owner.CreateGroupReply(t, post.ID, "Try Ashford")
+	path := "/group-replies/" + f.member.CreateGroupReply(t, post.ID, "Mistake").ID.String()
+
+	f.member.Delete(t, path).RequireOK(t)
+	f.member.Delete(t, path).RequireOK(t)
+
+	assert.Equal(t, 1, getPost(t, f.owner, post).ReplyCount)
+}
+
 func TestDeleteReply_AllowsAuthorAndOwnerOnly(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
