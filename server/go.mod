@@ -139,3 +139,5 @@ require (
 	google.golang.org/protobuf v1.36.12 // indirect
 	gopkg.in/alexcesaro/quotedprintable.v3 v3.0.0-20150716171945-2caba252f4dc // indirect
 )
+
+require github.com/santhosh-tekuri/jsonschema/v6 v6.0.3 // indirect

@@ -13,9 +13,7 @@ import (
 )
 
 const (
-	// maxRequestBytes is the limit of the largest request, an image upload.
-	maxRequestBytes = 12 << 20
-	handlerTimeout  = 20 * time.Second
+	handlerTimeout = 20 * time.Second
 	// transferTimeout lets an image cross a weak mobile connection.
 	transferTimeout = 2 * time.Minute
 )
@@ -39,16 +37,19 @@ type requestInfo struct {
 // NewRouter returns a Fiber app with request logging, panic recovery, compression and a deadline.
 func NewRouter(config RouterConfig, logger *slog.Logger, observers ...RequestObserver) *fiber.App {
 	router := fiber.New(fiber.Config{
-		Immutable:          true,
-		BodyLimit:          maxRequestBytes,
-		ReadBufferSize:     8 << 10,
-		ReadTimeout:        transferTimeout,
-		WriteTimeout:       transferTimeout,
-		IdleTimeout:        transferTimeout,
-		TrustProxy:         true,
-		TrustProxyConfig:   fiber.TrustProxyConfig{Proxies: config.TrustedProxies},
-		ProxyHeader:        fiber.HeaderXForwardedFor,
-		EnableIPValidation: true,
+		Immutable: true,
+		BodyLimit: maxMultipartBytes,
+		// receiveBody reads the body and enforces the limits.
+		StreamRequestBody:            true,
+		DisablePreParseMultipartForm: true,
+		ReadBufferSize:               8 << 10,
+		ReadTimeout:                  transferTimeout,
+		WriteTimeout:                 transferTimeout,
+		IdleTimeout:                  transferTimeout,
+		TrustProxy:                   true,
+		TrustProxyConfig:             fiber.TrustProxyConfig{Proxies: config.TrustedProxies},
+		ProxyHeader:                  fiber.HeaderXForwardedFor,
+		EnableIPValidation:           true,
 		ErrorHandler: func(c fiber.Ctx, err error) error {
 			if fiberError, isFiberError := errors.AsType[*fiber.Error](err); isFiberError {
 				return writeProblem(c, buildFrameworkProblem(fiberError.Code, fiberError.Message))
@@ -57,7 +58,7 @@ func NewRouter(config RouterConfig, logger *slog.Logger, observers ...RequestObs
 		},
 	})
 	router.Use(buildRequestLogger(logger, observers), recover.New(recover.Config{EnableStackTrace: true}))
-	router.Use(compress.New(compress.Config{Level: compress.LevelBestSpeed}))
+	router.Use(receiveBody, setDeadline, compress.New(compress.Config{Level: compress.LevelBestSpeed}))
 	return router
 }
 
@@ -66,8 +67,7 @@ func buildRequestLogger(logger *slog.Logger, observers []RequestObserver) fiber.
 	return func(c fiber.Ctx) error {
 		startTime := time.Now()
 		info := requestInfo{id: uuid.NewString(), clientIP: c.IP()}
-		ctx, cancel := context.WithTimeout(context.WithValue(c.Context(), requestInfoKey{}, info), handlerTimeout)
-		defer cancel()
+		ctx := context.WithValue(c.Context(), requestInfoKey{}, info)
 		c.SetContext(ctx)
 		c.Set(fiber.HeaderXRequestID, info.id)
 		c.Set(fiber.HeaderXContentTypeOptions, "nosniff")
@@ -85,6 +85,13 @@ func buildRequestLogger(logger *slog.Logger, observers []RequestObserver) fiber.
 			slog.Int("status", status), slog.Duration("duration", duration))
 		return err
 	}
+}
+
+func setDeadline(c fiber.Ctx) error {
+	ctx, cancel := context.WithTimeout(c.Context(), handlerTimeout)
+	defer cancel()
+	c.SetContext(ctx)
+	return c.Next()
 }
 
 func writeProblem(c fiber.Ctx, problem interface{ GetStatus() int }) error {

@@ -31,8 +31,9 @@ const (
 	// A decoded image holds up to about 12 bytes a pixel, so the pixels in
 	// progress on a node share one budget. Every image takes at least an eighth
 	// of it, which also bounds CPU use.
-	pixelBudget    = maxSourcePixels
-	minPixelWeight = pixelBudget / 8
+	pixelBudget      = maxSourcePixels
+	maxFilesInMemory = 8
+	minPixelWeight   = pixelBudget / maxFilesInMemory
 )
 
 // acceptedFormats excludes GIF, BMP and TIFF, whose decoders imaging also registers.

@@ -32,6 +32,7 @@ type Service struct {
 	db             *gorm.DB
 	bucket         *blob.Bucket
 	clock          clock.Clock
+	fileSemaphore  *semaphore.Weighted
 	pixelSemaphore *semaphore.Weighted
 	authorizers    map[model.MediaPurpose]Authorizer
 }
@@ -48,6 +49,7 @@ func NewService(db *gorm.DB, bucket *blob.Bucket, timeSource clock.Clock) *Servi
 		db:             db,
 		bucket:         bucket,
 		clock:          timeSource,
+		fileSemaphore:  semaphore.NewWeighted(maxFilesInMemory),
 		pixelSemaphore: semaphore.NewWeighted(pixelBudget),
 		authorizers:    map[model.MediaPurpose]Authorizer{model.MediaLicence: authorizeAdmin},
 	}
@@ -65,7 +67,7 @@ func (s *Service) AuthorizePurpose(purpose model.MediaPurpose, authorize Authori
 
 // Store validates and re-encodes the image in source, and saves it for ownerID, which is uuid.Nil for a game cover.
 func (s *Service) Store(ctx context.Context, ownerID uuid.UUID, purpose model.MediaPurpose, source io.Reader) (model.Media, error) {
-	encoded, err := transcodeImage(ctx, s.pixelSemaphore, source)
+	encoded, err := s.transcodeFile(ctx, source)
 	if err != nil {
 		return model.Media{}, err
 	}
@@ -85,6 +87,15 @@ func (s *Service) Store(ctx context.Context, ownerID uuid.UUID, purpose model.Me
 		return model.Media{}, err
 	}
 	return stored, nil
+}
+
+// transcodeFile leaves source unread, in its temporary file, while maxFilesInMemory other files are in progress.
+func (s *Service) transcodeFile(ctx context.Context, source io.Reader) (encodedImage, error) {
+	if err := s.fileSemaphore.Acquire(ctx, 1); err != nil {
+		return encodedImage{}, wrapUnavailable("wait to read the uploaded file", err)
+	}
+	defer s.fileSemaphore.Release(1)
+	return transcodeImage(ctx, s.pixelSemaphore, source)
 }
 
 // Open returns a variant of the image id. A private image is ErrNotFound
