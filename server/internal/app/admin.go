@@ -11,7 +11,7 @@ type adminServices struct {
 }
 
 func (a *App) mountAdmin() {
-	a.WebSessions = websession.NewStore(a.DB, a.Clock, a.Auth, a.Config.PublicURL)
+	a.WebSessions = websession.NewStore(a.DB, a.Clock, a.Auth, a.Limiter, a.Config.PublicURL)
 	a.Tasks.Schedule("websession.delete_expired", "23 * * * *", a.WebSessions.DeleteExpired)
 	a.Console = admin.NewConsole(a.Router, admin.Options{
 		DB: a.DB, Clock: a.Clock, Auth: a.Auth, WebSessions: a.WebSessions, Credentials: admin.NewCredentials(a.DB, a.Clock, a.Auth),

@@ -3,7 +3,6 @@ package auth
 import (
 	"encoding/hex"
 	"fmt"
-	"net/netip"
 	"time"
 
 	"gorm.io/gorm"
@@ -11,13 +10,13 @@ import (
 	"highbeam/server/internal/apperror"
 	"highbeam/server/internal/database"
 	"highbeam/server/internal/model"
+	"highbeam/server/internal/ratelimit"
 )
 
 const (
 	counterWindow                = time.Hour
 	hourlySendsPerDestination    = 10
 	hourlyFailuresPerDestination = 15
-	ipv6SubscriberPrefixBits     = 64
 )
 
 // counter limits events in the last hour. It is in PostgreSQL, so a Redis failure does not disable it.
@@ -35,10 +34,7 @@ func (s *Service) getFailureCounter(destination Destination) counter {
 }
 
 func (s *Service) getIPCounter(clientIP string) counter {
-	if address, err := netip.ParseAddr(clientIP); err == nil && address.Unmap().Is6() {
-		clientIP = netip.PrefixFrom(address, ipv6SubscriberPrefixBits).Masked().String()
-	}
-	return counter{s.ComputeHMAC("ip-sends", clientIP), s.config.HourlySendsPerIP}
+	return counter{s.ComputeHMAC("ip-sends", ratelimit.GetAddressKey(clientIP)), s.config.HourlySendsPerIP}
 }
 
 // lockAndCheck locks the counter until tx ends, and returns ErrRateLimited if it is at its limit.

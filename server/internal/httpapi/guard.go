@@ -3,6 +3,7 @@ package httpapi
 import (
 	"context"
 	"errors"
+	"fmt"
 	"math"
 	"strconv"
 	"strings"
@@ -13,9 +14,10 @@ import (
 
 	"highbeam/server/internal/access"
 	"highbeam/server/internal/apperror"
+	"highbeam/server/internal/ratelimit"
 )
 
-// buildGuard returns the middleware that enforces the operation's audience and rate limit
+// buildGuard returns the middleware that enforces the operation's audience and limits
 // before the request is parsed.
 func (a *API) buildGuard(operation Operation) func(huma.Context, func(huma.Context)) {
 	return func(request huma.Context, next func(huma.Context)) {
@@ -33,7 +35,7 @@ func (a *API) admitRequest(request huma.Context, operation Operation) (context.C
 	ctx := request.Context()
 	viewer, err := a.authenticate(ctx, ParseBearerToken(request.Header(fiber.HeaderAuthorization)))
 	if operation.Audience == access.Public && errors.Is(err, apperror.ErrUnauthenticated) {
-		return ctx, nil
+		return ctx, a.checkLimits(request, operation, ratelimit.GetAddressKey(GetClientIP(ctx)))
 	}
 	if err != nil {
 		return ctx, err
@@ -41,14 +43,22 @@ func (a *API) admitRequest(request huma.Context, operation Operation) (context.C
 	if err := operation.Audience.Authorize(viewer); err != nil {
 		return ctx, err
 	}
+	return access.WithViewer(ctx, viewer), a.checkLimits(request, operation, viewer.UserID.String())
+}
+
+func (a *API) checkLimits(request huma.Context, operation Operation, callerKey string) error {
 	if limit := operation.RateLimit; limit.Count > 0 {
-		isAllowed, retryAfter := a.limiter.Allow(ctx, operation.ID+":"+viewer.UserID.String(), limit.Count, limit.Window)
+		isAllowed, retryAfter := a.limiter.Allow(request.Context(), operation.ID+":"+callerKey, limit.Count, limit.Window)
 		if !isAllowed {
 			request.SetHeader(fiber.HeaderRetryAfter, strconv.Itoa(int(math.Ceil(retryAfter.Seconds()))))
-			return ctx, apperror.ErrRateLimited
+			return apperror.ErrRateLimited
 		}
 	}
-	return access.WithViewer(ctx, viewer), nil
+	// Huma checks the size only of a body that the operation reads.
+	if limit := operation.MaxBodyBytes; limit > 0 && int64(humafiber.Unwrap(request).Request().Header.ContentLength()) > limit {
+		return apperror.New(apperror.TooLarge, "body_too_large", fmt.Sprintf("body is larger than the maximum of %d bytes", limit))
+	}
+	return nil
 }
 
 // ParseBearerToken returns the token of an Authorization header, or "" if it has none.

@@ -11,15 +11,18 @@ import (
 	"highbeam/server/internal/access"
 )
 
-const defaultMaxBodyBytes = 128 << 10
+// MaxBodyBytes is the size limit of a write that sets none.
+const MaxBodyBytes = 128 << 10
 
 // RateLimit admits Count requests for each user and operation in each Window.
+// Anonymous callers of a public operation are counted by address.
 type RateLimit struct {
 	Count  int
 	Window time.Duration
 }
 
-var defaultWriteRateLimit = RateLimit{Count: 120, Window: time.Minute}
+// DefaultWriteRateLimit is the limit of a write that sets none.
+var DefaultWriteRateLimit = RateLimit{Count: 120, Window: time.Minute}
 
 // Operation describes one route.
 type Operation struct {
@@ -32,6 +35,8 @@ type Operation struct {
 	Audience access.Audience
 	// Status is the success status. The default is 200, or 204 without a response body.
 	Status int
+	// ContentType documents a 200 response whose body is bytes and not JSON.
+	ContentType string
 	// MaxBodyBytes defaults to 128 KiB.
 	MaxBodyBytes int64
 	// RateLimit defaults to 120 a minute for a write, and to no limit for a GET.
@@ -68,7 +73,8 @@ func Register[Input, Output any](api *API, operation Operation, handler func(con
 		panic("httpapi.Register: operation " + operation.ID + " has no Audience")
 	}
 	if operation.Method != http.MethodGet {
-		operation.RateLimit = cmp.Or(operation.RateLimit, defaultWriteRateLimit)
+		operation.RateLimit = cmp.Or(operation.RateLimit, DefaultWriteRateLimit)
+		operation.MaxBodyBytes = cmp.Or(operation.MaxBodyBytes, MaxBodyBytes)
 	}
 	huma.Register(api.huma, api.buildHumaOperation(operation), func(ctx context.Context, input *Input) (*Output, error) {
 		if err := NormalizeInput(input); err != nil {
@@ -90,15 +96,22 @@ func (a *API) buildHumaOperation(operation Operation) huma.Operation {
 		Summary:       operation.Summary,
 		Tags:          operation.Tags,
 		DefaultStatus: operation.Status,
-		MaxBodyBytes:  cmp.Or(operation.MaxBodyBytes, defaultMaxBodyBytes),
+		MaxBodyBytes:  operation.MaxBodyBytes,
 		Middlewares:   huma.Middlewares{a.buildGuard(operation)},
 		Extensions:    map[string]any{"x-audience": operation.Audience},
 	}
 	if operation.Audience != access.Public {
 		described.Security = []map[string][]string{{bearerScheme: {}}}
-		if limit := operation.RateLimit; limit.Count > 0 {
-			described.Extensions["x-rate-limit"] = map[string]int{"count": limit.Count, "seconds": int(limit.Window.Seconds())}
-		}
+	}
+	if limit := operation.RateLimit; limit.Count > 0 {
+		described.Extensions["x-rate-limit"] = map[string]int{"count": limit.Count, "seconds": int(limit.Window.Seconds())}
+	}
+	if operation.MaxBodyBytes > 0 {
+		described.Extensions["x-max-body-bytes"] = operation.MaxBodyBytes
+	}
+	if operation.ContentType != "" {
+		binary := &huma.MediaType{Schema: &huma.Schema{Type: huma.TypeString, Format: "binary"}}
+		described.Responses = map[string]*huma.Response{"200": {Content: map[string]*huma.MediaType{operation.ContentType: binary}}}
 	}
 	return described
 }

@@ -59,13 +59,13 @@ func RegisterRoutes(api *httpapi.API, service *Service) {
 	httpapi.Register(api, httpapi.Operation{
 		ID: "getMedia", Method: http.MethodGet, Path: "/media/{id}",
 		Summary: "Get an image as JPEG; a licence or message image needs a token",
-		Tags:    []string{"Media"}, Audience: access.Public,
+		Tags:    []string{"Media"}, Audience: access.Public, ContentType: ContentType,
 	}, service.createFileHandler(Full))
 
 	httpapi.Register(api, httpapi.Operation{
 		ID: "getMediaThumbnail", Method: http.MethodGet, Path: "/media/{id}/thumbnail",
 		Summary: "Get an image's thumbnail as JPEG, under the image's access rule",
-		Tags:    []string{"Media"}, Audience: access.Public,
+		Tags:    []string{"Media"}, Audience: access.Public, ContentType: ContentType,
 	}, service.createFileHandler(Thumbnail))
 }
 

@@ -42,7 +42,7 @@ func RegisterRoutes(api *httpapi.API, router fiber.Router, s *Service) {
 	})
 	httpapi.Register(api, httpapi.Operation{
 		ID: "getStreamThumbnail", Method: http.MethodGet, Path: "/streams/{streamId}/thumbnail",
-		Summary: "Get the latest still of a stream on air", Audience: access.Public,
+		Summary: "Get the latest still of a stream on air", Audience: access.Public, ContentType: "image/jpeg",
 	}, s.getThumbnail)
 	httpapi.Register(api, httpapi.Operation{
 		ID: "createStream", Method: http.MethodPost, Path: "/streams",

@@ -1,4 +1,4 @@
-// Package websession gives server-rendered pages a cookie session, CSRF protection and form validation.
+// Package websession gives server-rendered pages a cookie session, CSRF protection, limits and form validation.
 //
 // Put [Manager.Load] in front of every route of an area, signed in or not, and this field in every POST form:
 //
@@ -21,6 +21,7 @@ import (
 	"highbeam/server/internal/auth"
 	"highbeam/server/internal/clock"
 	"highbeam/server/internal/model"
+	"highbeam/server/internal/ratelimit"
 )
 
 // Store owns the web_sessions table.
@@ -28,12 +29,13 @@ type Store struct {
 	db       *gorm.DB
 	clock    clock.Clock
 	auth     *auth.Service
+	limiter  *ratelimit.Limiter
 	isSecure bool
 }
 
 // NewStore returns a Store. Its cookies are HTTPS-only if publicURL is an https origin.
-func NewStore(db *gorm.DB, timeSource clock.Clock, authService *auth.Service, publicURL string) *Store {
-	return &Store{db: db, clock: timeSource, auth: authService, isSecure: strings.HasPrefix(publicURL, "https://")}
+func NewStore(db *gorm.DB, timeSource clock.Clock, authService *auth.Service, limiter *ratelimit.Limiter, publicURL string) *Store {
+	return &Store{db: db, clock: timeSource, auth: authService, limiter: limiter, isSecure: strings.HasPrefix(publicURL, "https://")}
 }
 
 // DeleteExpired deletes the expired sessions of every scope.

@@ -9,7 +9,10 @@ import (
 	"github.com/gofiber/fiber/v3"
 	"github.com/google/uuid"
 
+	"highbeam/server/internal/apperror"
+	"highbeam/server/internal/httpapi"
 	"highbeam/server/internal/model"
+	"highbeam/server/internal/ratelimit"
 	"highbeam/server/internal/webpage"
 )
 
@@ -29,10 +32,15 @@ type Session struct {
 	Notice string
 }
 
-// Load is middleware that reads the session, and refuses a write without the CSRF token of its cookie.
+// Load is middleware that reads the session, and refuses a write that is over a limit or lacks the CSRF token of its cookie.
 func (m *Manager) Load(c fiber.Ctx) error {
 	token := c.Cookies(m.getCookieName())
 	isSafeMethod := c.Method() == fiber.MethodGet || c.Method() == fiber.MethodHead
+	if !isSafeMethod {
+		if err := m.checkLimits(c); err != nil {
+			return err
+		}
+	}
 	if token == "" && isSafeMethod {
 		token = rand.Text()
 		m.setCookie(c, token)
@@ -54,6 +62,19 @@ func (m *Manager) Load(c fiber.Ctx) error {
 	}
 	c.Locals(m, Session{IsSignedIn: result.RowsAffected > 0, SubjectID: row.SubjectID, CSRFToken: csrfToken, Notice: row.Notice})
 	return c.Next()
+}
+
+// checkLimits applies the default limits of an API write. The router limits the size of a multipart form.
+func (m *Manager) checkLimits(c fiber.Ctx) error {
+	limit := httpapi.DefaultWriteRateLimit
+	key := "form:" + m.scope + ":" + ratelimit.GetAddressKey(c.IP())
+	if isAllowed, _ := m.store.limiter.Allow(c.Context(), key, limit.Count, limit.Window); !isAllowed {
+		return apperror.ErrRateLimited
+	}
+	if !c.IsMultipart() && c.Request().Header.ContentLength() > httpapi.MaxBodyBytes {
+		return fiber.ErrRequestEntityTooLarge
+	}
+	return nil
 }
 
 // GetSession returns the session that Load read.
