@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"highbeam/server/internal/access"
+	"highbeam/server/internal/city"
 	"highbeam/server/internal/pagination"
 )
 
@@ -54,6 +55,9 @@ func (s *Service) SearchDrivers(ctx context.Context, viewer access.Viewer, param
 	matches := selectNameMatches(db, words).
 		Where("matched.user_id <> ?", viewer.UserID).Where(access.IsVisibleUser(viewer.UserID, "matched.user_id"))
 	if params.CityID != 0 {
+		if _, err := city.Validate("cityId", params.CityID); err != nil {
+			return empty, err
+		}
 		matches = matches.Where("matched.city_id = ?", params.CityID)
 	}
 	if key != nil {

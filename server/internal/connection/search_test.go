@@ -87,3 +87,11 @@ func TestListSuggestions_RanksMutualConnectionsThenCityThenCountry(t *testing.T)
 	assert.Equal(t, []string{"Mutual", "Same city", "Same country"}, listNames(t, viewer, "/driver-suggestions?"))
 	assert.Equal(t, 1, suggestions[0].MutualCount)
 }
+
+func TestSearchDrivers_RefusesAnUnknownCity(t *testing.T) {
+	t.Parallel()
+
+	response := apitest.NewServer(t).CreateDriver(t).Get(t, "/driver-search?cityId=7")
+
+	assert.Equal(t, map[string]string{"cityId": "invalid"}, response.FieldErrors())
+}

@@ -3,6 +3,7 @@ package httpapi
 import (
 	"cmp"
 	"fmt"
+	"math"
 	"reflect"
 	"strconv"
 	"strings"
@@ -17,7 +18,7 @@ import (
 const maxBytesPerGrapheme = 40
 
 // NormalizeInput applies text.Normalize to every string reachable from input, a pointer to a struct.
-// It returns field errors for NUL, invalid UTF-8, an invalid model.Date, and a length outside the
+// It returns field errors for NUL, invalid UTF-8, NaN, an invalid model.Date, and a length outside the
 // tags minGraphemes and maxGraphemes. A field tagged normalize:"false" is checked but not changed.
 func NormalizeInput(input any) error {
 	if fieldErrors := normalizeValue(reflect.ValueOf(input), "", ""); len(fieldErrors) > 0 {
@@ -46,6 +47,11 @@ func normalizeValue(value reflect.Value, path string, tag reflect.StructTag) []a
 				fieldPath := joinFieldPath(path, getFieldName(field))
 				fieldErrors = append(fieldErrors, normalizeValue(fieldValue, fieldPath, field.Tag)...)
 			}
+		}
+	case reflect.Float32, reflect.Float64:
+		// A query parameter can spell NaN, which passes every minimum and maximum.
+		if math.IsNaN(value.Float()) {
+			return []apperror.FieldError{{Field: path, Code: "invalid", Message: "number is NaN"}}
 		}
 	case reflect.String:
 		if code, message := normalizeString(value, tag); code != "" {

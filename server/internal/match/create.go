@@ -13,6 +13,8 @@ import (
 	"highbeam/server/internal/model"
 )
 
+var errIDInUse = apperror.NewField("id", "invalid", "id belongs to a match of another game")
+
 // CreateMatch opens a match of an approved game. The lobby lists it from its first join.
 func (s *Service) CreateMatch(ctx context.Context, gameID uuid.UUID, request CreateMatchRequest) (MatchReference, error) {
 	matchID := model.ResolveID(request.ID)
@@ -84,7 +86,7 @@ func lockApprovedGame(tx *gorm.DB, gameID uuid.UUID) (model.Game, error) {
 }
 
 func (s *Service) insertMatch(tx *gorm.DB, game model.Game, matchID uuid.UUID) error {
-	err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&model.Match{
+	result := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&model.Match{
 		ID:              matchID,
 		GameID:          game.ID,
 		MinPlayers:      game.MinPlayers,
@@ -92,9 +94,12 @@ func (s *Service) insertMatch(tx *gorm.DB, game model.Game, matchID uuid.UUID) e
 		ScoreType:       game.ScoreType,
 		DurationMinutes: game.DurationMinutes,
 		ExpiresAt:       s.clock.Now().Add(waitingLifetime),
-	}).Error
-	if err != nil {
-		return fmt.Errorf("create match of game %s: %w", game.ID, err)
+	})
+	if result.Error != nil {
+		return fmt.Errorf("create match of game %s: %w", game.ID, result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return database.ReplaceNotFound(tx.Take(&model.Match{}, "id = ? AND game_id = ?", matchID, game.ID).Error, errIDInUse)
 	}
 	return nil
 }

@@ -19,6 +19,8 @@ const maxReplyCount = 100
 
 var errTicketFull = apperror.New(apperror.Conflict, "ticket_full", fmt.Sprintf("the ticket has the maximum of %d replies", maxReplyCount))
 
+var errReplyIDInUse = apperror.NewField("id", "invalid", "id belongs to a reply of another ticket or author")
+
 // LockTicket returns the ticket ticketID, locked until tx ends, or ErrNotFound.
 func LockTicket(tx *gorm.DB, ticketID uuid.UUID) (model.SupportTicket, error) {
 	var ticket model.SupportTicket
@@ -67,12 +69,16 @@ func (s *Service) SetTicketStatus(tx *gorm.DB, ticketID uuid.UUID, status model.
 	return nil
 }
 
-// insertReply stores the reply and opens the ticket. It reports false, and changes nothing, if request.ID exists.
+// insertReply stores the reply and opens the ticket. It reports false, and changes nothing, for a retry with the same request.ID.
 func (s *Service) insertReply(tx *gorm.DB, ticket model.SupportTicket, authorID uuid.UUID, request CreateTicketReplyRequest) (bool, error) {
 	reply := model.SupportReply{ID: model.ResolveID(request.ID), TicketID: ticket.ID, AuthorID: authorID, Body: request.Body}
 	result := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&reply)
-	if result.Error != nil || result.RowsAffected == 0 {
-		return false, result.Error
+	if result.Error != nil {
+		return false, fmt.Errorf("create reply %s: %w", reply.ID, result.Error)
+	}
+	if result.RowsAffected == 0 {
+		err := tx.Take(&model.SupportReply{}, "id = ? AND ticket_id = ? AND author_id = ?", reply.ID, ticket.ID, authorID).Error
+		return false, database.ReplaceNotFound(err, errReplyIDInUse)
 	}
 	isAnswered := authorID != ticket.UserID
 	if isAnswered || ticket.IsAnswered || ticket.Status == model.TicketClosed {

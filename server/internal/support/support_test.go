@@ -98,3 +98,14 @@ func TestDeleteUserData_RemovesTicketsAndReplies(t *testing.T) {
 	assert.Zero(t, server.CountRows(t, "support_tickets", "user_id = ?", driver.ID))
 	assert.Zero(t, server.CountRows(t, "support_replies", "author_id = ?", driver.ID))
 }
+
+func TestCreateTicketReply_RefusesTheIDOfAnotherTicketsReply(t *testing.T) {
+	t.Parallel()
+	driver := apitest.NewServer(t).CreateDriver(t)
+	request := apitest.Object{"id": model.NewID(), "body": "It happened again."}
+	driver.Post(t, "/support/tickets/"+driver.CreateTicket(t, "First").ID.String()+"/replies", request).RequireOK(t)
+
+	response := driver.Post(t, "/support/tickets/"+driver.CreateTicket(t, "Second").ID.String()+"/replies", request)
+
+	assert.Equal(t, map[string]string{"id": "invalid"}, response.FieldErrors())
+}
