@@ -4447,6 +4447,7 @@ paths:
         - Application
         - OwnJob
       x-audience: employers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -4475,6 +4476,7 @@ paths:
         - Application
         - OwnJob
       x-audience: employers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -4503,6 +4505,7 @@ paths:
         - Application
         - Job
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -4530,6 +4533,10 @@ paths:
           description: Error
       summary: Send a sign-in code
       x-audience: public
+      x-max-body-bytes: 131072
+      x-rate-limit:
+        count: 120
+        seconds: 60
   /auth/options:
     get:
       operationId: getSignInOptions
@@ -4564,6 +4571,7 @@ paths:
         - bearer: []
       summary: Revoke the current session
       x-audience: signed_in
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -4591,6 +4599,10 @@ paths:
           description: Error
       summary: Exchange a code for a session token
       x-audience: public
+      x-max-body-bytes: 131072
+      x-rate-limit:
+        count: 120
+        seconds: 60
   /blocks:
     get:
       operationId: listBlockedUsers
@@ -4655,6 +4667,7 @@ paths:
       tags:
         - Connection
       x-audience: members
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -4681,6 +4694,7 @@ paths:
       tags:
         - Connection
       x-audience: members
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -4771,6 +4785,7 @@ paths:
       tags:
         - BusinessPage
       x-audience: employers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -4799,6 +4814,7 @@ paths:
         - BusinessPage
         - Job
       x-audience: employers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -4865,6 +4881,7 @@ paths:
         - NewsPost
         - Job
       x-audience: employers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -4893,6 +4910,7 @@ paths:
         - BusinessPage
         - Feed
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -4920,6 +4938,7 @@ paths:
         - BusinessPage
         - Feed
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -5001,6 +5020,7 @@ paths:
       tags:
         - NewsPost
       x-audience: employers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 30
         seconds: 3600
@@ -5087,6 +5107,7 @@ paths:
       tags:
         - CallRoom
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 30
         seconds: 3600
@@ -5114,6 +5135,7 @@ paths:
       tags:
         - CallRoom
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -5171,6 +5193,7 @@ paths:
         - bearer: []
       summary: Clear the caller's alert of one kind
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -5206,6 +5229,7 @@ paths:
         - bearer: []
       summary: Post or replace the caller's alert of one kind
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 10
         seconds: 60
@@ -5322,6 +5346,7 @@ paths:
         - Connection
         - Driver
       x-audience: members
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -5377,6 +5402,7 @@ paths:
         - Connection
         - Driver
       x-audience: members
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -5405,6 +5431,7 @@ paths:
         - Connection
         - Driver
       x-audience: members
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -5433,6 +5460,7 @@ paths:
         - Connection
         - Driver
       x-audience: members
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -5460,6 +5488,7 @@ paths:
         - Connection
         - Driver
       x-audience: members
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 100
         seconds: 86400
@@ -5858,6 +5887,7 @@ paths:
       tags:
         - MatchAction
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 30
         seconds: 600
@@ -5885,6 +5915,7 @@ paths:
       tags:
         - GroupPost
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -5948,6 +5979,7 @@ paths:
       tags:
         - GroupPost
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -5975,6 +6007,7 @@ paths:
       tags:
         - GroupPostLike
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -6001,6 +6034,7 @@ paths:
       tags:
         - GroupPostLike
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -6082,6 +6116,7 @@ paths:
       tags:
         - GroupPost
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -6109,6 +6144,7 @@ paths:
       tags:
         - GroupPost
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -6220,6 +6256,7 @@ paths:
       tags:
         - Group
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 30
         seconds: 3600
@@ -6285,6 +6322,7 @@ paths:
         - Group
         - GroupPost
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -6363,6 +6401,7 @@ paths:
       tags:
         - Group
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -6391,6 +6430,7 @@ paths:
         - Group
         - GroupPost
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -6418,6 +6458,7 @@ paths:
         - Group
         - GroupPost
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -6499,6 +6540,7 @@ paths:
       tags:
         - GroupPost
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -6738,6 +6780,7 @@ paths:
       tags:
         - Job
       x-audience: employers
+      x-max-body-bytes: 262144
       x-rate-limit:
         count: 200
         seconds: 3600
@@ -6765,6 +6808,7 @@ paths:
       tags:
         - OwnJob
       x-audience: employers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -6829,6 +6873,7 @@ paths:
       tags:
         - Job
       x-audience: employers
+      x-max-body-bytes: 262144
       x-rate-limit:
         count: 120
         seconds: 60
@@ -6917,6 +6962,7 @@ paths:
         - Job
         - Connection
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 100
         seconds: 3600
@@ -6951,6 +6997,7 @@ paths:
         - Application
         - Job
       x-audience: employers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -6983,6 +7030,7 @@ paths:
       tags:
         - Invitation
       x-audience: employers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -7010,6 +7058,7 @@ paths:
       tags:
         - OwnJob
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -7101,6 +7150,7 @@ paths:
       tags:
         - MatchAction
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 30
         seconds: 600
@@ -7138,6 +7188,7 @@ paths:
       tags:
         - MatchAction
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -7169,6 +7220,7 @@ paths:
       tags:
         - MatchAction
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 30
         seconds: 600
@@ -7188,6 +7240,7 @@ paths:
         - bearer: []
       summary: Delete the account
       x-audience: signed_in
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -7308,6 +7361,7 @@ paths:
       tags:
         - CurrentUser
       x-audience: signed_in
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -7337,6 +7391,7 @@ paths:
         - bearer: []
       summary: Send a code to a second email address or phone number
       x-audience: signed_in
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 10
         seconds: 3600
@@ -7362,6 +7417,7 @@ paths:
       tags:
         - Cv
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -7385,6 +7441,7 @@ paths:
         - bearer: []
       summary: Export the account's data
       x-audience: signed_in
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 5
         seconds: 3600
@@ -7433,6 +7490,7 @@ paths:
       tags:
         - HiddenBusiness
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -7505,6 +7563,7 @@ paths:
         - OwnProfile
         - HiddenBusiness
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 30
         seconds: 86400
@@ -7537,6 +7596,7 @@ paths:
         - OwnHireMeCard
         - OwnProfile
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 30
         seconds: 86400
@@ -7565,6 +7625,7 @@ paths:
         - OwnHireMeCard
         - OwnProfile
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -7668,6 +7729,7 @@ paths:
       tags:
         - JobAlert
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -7695,6 +7757,7 @@ paths:
       tags:
         - JobAlert
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -7821,6 +7884,7 @@ paths:
         - CurrentUser
         - Job
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -7894,6 +7958,7 @@ paths:
         - CurrentUser
         - Job
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -7915,6 +7980,7 @@ paths:
       tags:
         - OwnProfile
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -7939,6 +8005,7 @@ paths:
       tags:
         - OwnProfile
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -7987,6 +8054,7 @@ paths:
       tags:
         - PushSettings
       x-audience: members
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -8012,6 +8080,7 @@ paths:
         - bearer: []
       summary: Attach the phone's push token to the current session
       x-audience: signed_in
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -8080,6 +8149,7 @@ paths:
       tags:
         - SavedJob
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -8106,6 +8176,7 @@ paths:
       tags:
         - SavedJob
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -8127,6 +8198,7 @@ paths:
       tags:
         - Session
       x-audience: signed_in
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -8175,6 +8247,7 @@ paths:
       tags:
         - Session
       x-audience: signed_in
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -8203,6 +8276,7 @@ paths:
         - OwnProfile
         - HiddenBusiness
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -8236,6 +8310,7 @@ paths:
         - OwnProfile
         - HiddenBusiness
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -8288,6 +8363,7 @@ paths:
       tags:
         - Media
       x-audience: signed_in
+      x-max-body-bytes: 10502144
       x-rate-limit:
         count: 60
         seconds: 600
@@ -8303,9 +8379,10 @@ paths:
       responses:
         "200":
           content:
-            application/json:
+            image/jpeg:
               schema:
-                contentEncoding: base64
+                contentMediaType: application/octet-stream
+                format: binary
                 type: string
           description: OK
           headers:
@@ -8337,9 +8414,10 @@ paths:
       responses:
         "200":
           content:
-            application/json:
+            image/jpeg:
               schema:
-                contentEncoding: base64
+                contentMediaType: application/octet-stream
+                format: binary
                 type: string
           description: OK
           headers:
@@ -8383,6 +8461,7 @@ paths:
       tags:
         - NewsPost
       x-audience: employers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -8415,6 +8494,7 @@ paths:
       tags:
         - NewsPost
       x-audience: employers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -8476,6 +8556,7 @@ paths:
       tags:
         - Notification
       x-audience: members
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -8525,6 +8606,7 @@ paths:
       tags:
         - Notification
       x-audience: members
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -8556,6 +8638,7 @@ paths:
       tags:
         - CurrentUser
       x-audience: signed_in
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -8587,6 +8670,7 @@ paths:
       tags:
         - CurrentUser
       x-audience: signed_in
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -8638,6 +8722,7 @@ paths:
         - bearer: []
       summary: Report content to the moderators
       x-audience: members
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 30
         seconds: 3600
@@ -8667,6 +8752,7 @@ paths:
         - bearer: []
       summary: Answer a WebRTC offer on the node of a media room
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 30
         seconds: 60
@@ -8734,6 +8820,7 @@ paths:
       tags:
         - Shortlist
       x-audience: employers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -8760,6 +8847,7 @@ paths:
       tags:
         - Shortlist
       x-audience: employers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -8793,6 +8881,7 @@ paths:
       tags:
         - Shortlist
       x-audience: employers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -8863,6 +8952,7 @@ paths:
       tags:
         - Stream
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 30
         seconds: 3600
@@ -8922,6 +9012,7 @@ paths:
       tags:
         - Stream
       x-audience: drivers
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 120
         seconds: 60
@@ -8937,9 +9028,10 @@ paths:
       responses:
         "200":
           content:
-            application/json:
+            image/jpeg:
               schema:
-                contentEncoding: base64
+                contentMediaType: application/octet-stream
+                format: binary
                 type: string
           description: OK
           headers:
@@ -9024,6 +9116,7 @@ paths:
       tags:
         - Ticket
       x-audience: members
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 10
         seconds: 3600
@@ -9085,6 +9178,7 @@ paths:
       tags:
         - Ticket
       x-audience: members
+      x-max-body-bytes: 131072
       x-rate-limit:
         count: 30
         seconds: 3600
