@@ -28,6 +28,14 @@ it.each(['042917', '042 917', '٠٤٢٩١٧'])('signs in as soon as %s is entere
   expect(body).toMatchObject({ ...destination, code: '042917' });
 });
 
+it('sends the chosen role with the code', async () => {
+  const { api } = renderVerifyCode({ role: 'employer' });
+
+  await enterText(CODE_LABEL, '042917');
+
+  await waitFor(() => expect(api.getRequests('POST /auth/verify')[0].body.role).toBe('employer'));
+});
+
 it('shows "Wrong or expired code" when the server refuses it', async () => {
   renderVerifyCode({ response: buildProblem(422, 'invalid_code') });
 

@@ -37,7 +37,7 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>) {
   const submission = useFormSubmit(form, {
     onSubmit: ({ code }) =>
       verifyCode({
-        verifyCodeRequest: { ...destination, code, deviceName: modelName ?? undefined },
+        verifyCodeRequest: { ...destination, code, role, deviceName: modelName ?? undefined },
       }).unwrap(),
     onSuccess: (session) =>
       session.user.role === role ? dispatch(signedIn(session)) : setOtherRoleSession(session),

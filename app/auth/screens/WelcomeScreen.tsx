@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { useGetSignInOptionsQuery, useRequestCodeMutation } from '@/api/generated';
-import { getErrorCode } from '@/api/problem';
+import { isProblem } from '@/api/problem';
 import { LegalLinks } from '@/app/auth/components/LegalLinks';
 import { PhoneCountryField } from '@/app/auth/components/PhoneCountryField';
 import { RoleField } from '@/app/auth/components/RoleField';
@@ -15,12 +15,10 @@ import { SubmitButton } from '@/components/SubmitButton';
 import { TextField } from '@/components/TextField';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 
-const RESEND_INTERVAL_SECONDS = 30;
-
 /** A code that was sent moments ago is still valid, so the user continues and enters that one. */
 function acceptRecentCode(error: unknown) {
-  if (getErrorCode(error) !== 'code_requested_too_soon') throw error;
-  return { retryAfterSeconds: RESEND_INTERVAL_SECONDS };
+  if (!isProblem(error) || error.code !== 'code_requested_too_soon') throw error;
+  return { retryAfterSeconds: Number(error.params?.retryAfterSeconds ?? 0) };
 }
 
 export function WelcomeScreen() {

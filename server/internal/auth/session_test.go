@@ -24,6 +24,24 @@ func TestSignIn_CreatesAnAccountWithTheRequestedRole(t *testing.T) {
 	assert.Equal(t, model.RoleDriver, apitest.Decode[auth.CurrentUser](t, client.Get(t, "/me")).Role)
 }
 
+func TestSignIn_PrefersTheRoleSentWithTheCode(t *testing.T) {
+	server := apitest.NewServer(t)
+	code := requestCode(t, server, email)
+
+	response := server.Anonymous().Post(t, "/auth/verify", apitest.Object{"email": email, "code": code, "role": "employer"})
+
+	assert.Equal(t, model.RoleEmployer, apitest.Decode[auth.SignInResponse](t, response).User.Role)
+}
+
+func TestSignIn_RejectsTheAdminRole(t *testing.T) {
+	server := apitest.NewServer(t)
+	code := requestCode(t, server, email)
+
+	response := server.Anonymous().Post(t, "/auth/verify", apitest.Object{"email": email, "code": code, "role": "admin"})
+
+	assert.Contains(t, response.FieldErrors(), "role")
+}
+
 func TestSignIn_KeepsTheRoleOfAnExistingAccount(t *testing.T) {
 	server := apitest.NewServer(t)
 	address := *server.CreateEmployer(t).Email

@@ -1,6 +1,7 @@
 package auth
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 
@@ -14,7 +15,7 @@ import (
 var signInPurpose = CodePurpose{Name: "sign_in", Action: "sign in"}
 
 var (
-	errRoleRequired     = apperror.NewField("role", "required", "a new account needs a role in the code request")
+	errRoleRequired     = apperror.NewField("role", "required", "a new account needs a role")
 	errAdminAccount     = apperror.New(apperror.Forbidden, "admin_account", "an admin signs in to the web console")
 	errAccountSuspended = apperror.New(apperror.Forbidden, "account_suspended", "the account is suspended")
 )
@@ -37,7 +38,7 @@ func (s *Service) SignIn(ctx context.Context, request VerifyCodeRequest) (SignIn
 		return response, err
 	}
 	err = s.ConsumeCode(ctx, destination, signInPurpose, request.Code, func(tx *gorm.DB, code model.SignInCode) error {
-		user, err := findOrCreateUser(tx, destination, code.Role)
+		user, err := findOrCreateUser(tx, destination, cmp.Or(model.Role(request.Role), code.Role))
 		switch {
 		case err != nil:
 			return err

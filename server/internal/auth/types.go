@@ -20,6 +20,7 @@ type RequestCodeResponse struct {
 type VerifyCodeRequest struct {
 	Contact
 	Code       string `json:"code" maxLength:"64"`
+	Role       string `json:"role,omitempty" enum:"driver,employer" doc:"Role of a new account. It overrides the role in the code request."`
 	DeviceName string `json:"deviceName,omitempty" maxGraphemes:"100" doc:"Shown in the list of signed-in devices"`
 }
 
