@@ -1,12 +1,7 @@
-import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
-import { useListCountriesQuery } from '@/api/generated';
-import { getErrorMessage } from '@/api/problem';
+import { CountryPicker } from '@/app/city/CountryPicker';
 import type { FieldProps } from '@/components/FieldFrame/types';
-import { Notice } from '@/components/Notice';
-import { OptionSheet } from '@/components/OptionSheet';
-import { PickerField } from '@/components/PickerField';
 
 type CountryFieldProps<Values extends FieldValues> = FieldProps<Values, string | null> & {
   /** Shows "+44" after each name, for a phone number. */
@@ -18,51 +13,20 @@ type CountryFieldProps<Values extends FieldValues> = FieldProps<Values, string |
 export function CountryField<Values extends FieldValues>({
   control,
   name,
-  label,
-  hasCallingCodes = false,
   onChange,
+  ...pickerProps
 }: CountryFieldProps<Values>) {
-  const [isOpen, setIsOpen] = useState(false);
   const { field, fieldState } = useController({ control, name });
-  const { data, error, refetch } = useListCountriesQuery();
-
-  if (error && !data) {
-    return (
-      <Notice
-        tone="warning"
-        title="Countries didn't load."
-        message={getErrorMessage(error)}
-        action={{ label: 'Retry', onPress: refetch }}
-      />
-    );
-  }
-
-  const options = (data?.items ?? []).map((country) => ({
-    value: country.code,
-    label: hasCallingCodes ? `${country.name} (+${country.callingCode})` : country.name,
-  }));
 
   return (
-    <>
-      <PickerField
-        label={label}
-        valueText={options.find(({ value }) => value === field.value)?.label}
-        placeholder={data ? 'Choose a country' : 'Loading…'}
-        errorMessage={fieldState.error?.message}
-        onPress={() => setIsOpen(true)}
-      />
-      <OptionSheet<string>
-        isOpen={isOpen && data !== undefined}
-        title={label}
-        searchPlaceholder="Search countries"
-        options={options}
-        value={field.value}
-        onChange={(country: string) => {
-          field.onChange(country);
-          onChange?.(country);
-        }}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <CountryPicker
+      {...pickerProps}
+      value={field.value}
+      errorMessage={fieldState.error?.message}
+      onChange={(country) => {
+        field.onChange(country);
+        onChange?.(country);
+      }}
+    />
   );
 }

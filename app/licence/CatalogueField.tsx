@@ -22,6 +22,8 @@ export type LicenceFieldProps<Values extends FieldValues> = FieldProps<
 > & {
   /** The city whose jurisdiction issues the licence. */
   cityId: number | undefined;
+  /** A country code or a code's prefix, for a licence that was not issued in that city. */
+  jurisdiction?: string;
   hint?: string;
 };
 
@@ -29,11 +31,14 @@ export type LicenceFieldProps<Values extends FieldValues> = FieldProps<
 export function CatalogueField<Values extends FieldValues>({
   list,
   cityId,
+  jurisdiction,
   ...fieldProps
 }: LicenceFieldProps<Values> & { list: 'classes' | 'credentials' }) {
   const { control, name, label } = fieldProps;
   const { field } = useController({ control, name });
-  const query = useGetLicenceCatalogueQuery(cityId === undefined ? skipToken : { cityId });
+  const query = useGetLicenceCatalogueQuery(
+    cityId === undefined ? skipToken : { cityId, jurisdiction },
+  );
   const catalogue = query.currentData;
 
   if (!catalogue) {

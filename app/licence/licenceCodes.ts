@@ -5,6 +5,11 @@ export function getLocalCode(code: string): string {
   return code.slice(code.indexOf(':') + 1);
 }
 
+/** Returns the part of `code` before its colon: "BR:E" gives "BR". */
+export function getJurisdiction(code: string): string {
+  return code.slice(0, code.indexOf(':'));
+}
+
 export function describeUnlistedCode(code: string): LicenceClass {
   return { code, label: getLocalCode(code), description: 'Issued somewhere else' };
 }

@@ -101,6 +101,26 @@ scene('driver onboarding', async ({ openApp, capture }) => {
   await capture(page, 'driver-licence-uploading');
 });
 
+scene('licence from another country', async ({ openApp, capture }) => {
+  const page = await openApp({ account: await signUp('driver') });
+  await enterName(page, 'Piotr Zieliński');
+  await chooseCity(page, 'leeds', /^Leeds/);
+  await getButton(page, 'Continue').click();
+  await getButton(page, /^Issued in/).click();
+  await page.getByRole('searchbox').fill('poland');
+  await page.getByRole('radio', { name: 'Poland' }).click();
+  await getButton(page, 'Licence classes').click();
+  await page.getByRole('checkbox', { name: /^C\+E/ }).click();
+  await getButton(page, 'Done').click();
+  await capture(page, 'driver-licence-foreign');
+
+  await getButton(page, 'Add licence photo').click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose from library').click();
+  await fileChooser;
+  await capture(page, 'photo-preparing');
+});
+
 scene('photo failures', async ({ openApp, capture }) => {
   const page = await openApp({ account: await signUp('driver') });
   await failRequests(page, '/media', 503, 'unavailable');

@@ -45,5 +45,7 @@ export const catalogueHandlers = {
     items: [leeds, saoPaulo].filter((city) => !query.country || city.country === query.country),
   }),
   'GET /licence-catalogue': ({ query }) =>
-    Number(query.cityId) === saoPaulo.id ? freeTextCatalogue : britishCatalogue,
+    query.jurisdiction === 'BR' || Number(query.cityId) === saoPaulo.id
+      ? freeTextCatalogue
+      : britishCatalogue,
 };

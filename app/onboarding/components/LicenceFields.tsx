@@ -1,7 +1,7 @@
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 
-import { LicenceClassField } from '@/app/licence/LicenceClassField';
 import { ImageField } from '@/app/media/ImageField';
+import { IssuedClassFields } from '@/app/onboarding/components/IssuedClassFields';
 import type { DriverValues } from '@/app/onboarding/onboardingForms';
 import { DateField } from '@/components/DateField';
 import { TextField } from '@/components/TextField';
@@ -9,16 +9,10 @@ import { addCalendarDays, getToday } from '@/utils/dates';
 
 export function LicenceFields() {
   const { control } = useFormContext<DriverValues>();
-  const city = useWatch({ control, name: 'city' });
 
   return (
     <>
-      <LicenceClassField
-        control={control}
-        name="licence.classes"
-        label="Licence classes"
-        cityId={city?.id}
-      />
+      <IssuedClassFields />
       <TextField
         control={control}
         name="licence.number"

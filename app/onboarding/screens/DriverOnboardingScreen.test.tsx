@@ -36,12 +36,16 @@ async function finishWithLicence(expiry = '2099-01-31') {
   await pressControl('Finish');
 }
 
-async function completeOnboarding(expiry?) {
-  await completeNameStep();
-  await completeCityStep();
+async function chooseBritishClass() {
   await pressControl('Licence classes');
   await pressControl(/C\+E/, 'checkbox');
   await pressControl('Done');
+}
+
+async function completeOnboarding(expiry?) {
+  await completeNameStep();
+  await completeCityStep();
+  await chooseBritishClass();
   await finishWithLicence(expiry);
 }
 
@@ -102,6 +106,25 @@ it('takes typed classes in a country outside the catalogue', async () => {
 
   await waitFor(() => expect(api.getRequests(ROUTE)).toHaveLength(1));
   expect(api.getRequests(ROUTE)[0].body.licence.classes).toEqual(['BR:D', 'BR:E']);
+});
+
+it('replaces the classes when the licence was issued in another country', async () => {
+  const { api } = renderOnboarding();
+  await completeNameStep();
+  await completeCityStep();
+  await chooseBritishClass();
+
+  await pressControl('Issued in: United Kingdom');
+  await pressControl('Brazil', 'radio');
+  expect(await screen.findByLabelText('Licence classes')).toHaveDisplayValue('');
+  await enterText('Licence classes', 'E');
+  await finishWithLicence();
+
+  await waitFor(() => expect(api.getRequests(ROUTE)).toHaveLength(1));
+  expect(api.getRequests(ROUTE)[0].body).toMatchObject({
+    cityId: leeds.id,
+    licence: { classes: ['BR:E'] },
+  });
 });
 
 it('returns to the step whose field the server refused', async () => {

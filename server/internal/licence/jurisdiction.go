@@ -4,6 +4,7 @@ import (
 	"slices"
 	"strings"
 
+	"highbeam/server/internal/apperror"
 	"highbeam/server/internal/city"
 )
 
@@ -33,6 +34,15 @@ func resolveJurisdiction(prefix string) string {
 		return euJurisdiction
 	}
 	return prefix
+}
+
+// parseJurisdiction accepts a country code or the prefix of a catalogued code.
+func parseJurisdiction(field, input string) (string, error) {
+	jurisdiction := resolveJurisdiction(strings.ToUpper(input))
+	if _, isCatalogued := classTables[jurisdiction]; !isCatalogued && !city.IsCountryCode(jurisdiction) {
+		return "", apperror.NewField(field, "invalid", "expected a country code, EU or CA-ON")
+	}
+	return jurisdiction, nil
 }
 
 func joinCode(jurisdiction, localCode string) string {

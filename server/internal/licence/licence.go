@@ -5,8 +5,6 @@
 // and a lorry in GB. A country outside the catalogue takes free text ("BR:E").
 package licence
 
-import "highbeam/server/internal/city"
-
 // LicenceClass is a category of vehicle that a licence covers.
 type LicenceClass struct { //nolint:revive // The type name is the OpenAPI schema name.
 	Code        string `json:"code" example:"GB:CE"`
@@ -26,9 +24,8 @@ type LicenceCatalogue struct { //nolint:revive // The type name is the OpenAPI s
 	Credentials       []Credential   `json:"credentials"`
 }
 
-// GetCatalogue returns the classes and credentials that are issued in issuingCity.
-func GetCatalogue(issuingCity city.City) LicenceCatalogue {
-	jurisdiction := GetJurisdiction(issuingCity)
+// GetCatalogue returns the classes and credentials that jurisdiction issues.
+func GetCatalogue(jurisdiction string) LicenceCatalogue {
 	_, isCatalogued := classTables[jurisdiction]
 	return LicenceCatalogue{
 		Jurisdiction:      jurisdiction,

@@ -32,7 +32,7 @@ func TestGetJurisdiction(t *testing.T) {
 }
 
 func TestGetCatalogue_TakesFreeTextOutsideCatalogue(t *testing.T) {
-	catalogue := GetCatalogue(city.City{Country: "BR"})
+	catalogue := GetCatalogue("BR")
 
 	assert.True(t, catalogue.IsFreeText)
 	assert.Empty(t, catalogue.Classes)

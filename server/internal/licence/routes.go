@@ -1,6 +1,7 @@
 package licence
 
 import (
+	"cmp"
 	"context"
 	"net/http"
 
@@ -10,20 +11,27 @@ import (
 )
 
 type catalogueInput struct {
-	CityID int32 `query:"cityId" required:"true"`
+	CityID       int32  `query:"cityId" required:"true"`
+	Jurisdiction string `query:"jurisdiction" maxLength:"5" doc:"A country code, EU or CA-ON. It overrides the jurisdiction of cityId."`
 }
 
 // RegisterRoutes serves the licence catalogue.
 func RegisterRoutes(api *httpapi.API) {
 	httpapi.Register(api, httpapi.Operation{
 		ID: "getLicenceCatalogue", Method: http.MethodGet, Path: "/licence-catalogue",
-		Summary: "List the licence classes and credentials issued in a city",
+		Summary: "List the licence classes and credentials issued in a city or a jurisdiction",
 		Tags:    []string{"LicenceCatalogue"}, Audience: access.SignedIn,
-	}, func(_ context.Context, input *catalogueInput) (*httpapi.Response[LicenceCatalogue], error) {
-		issuingCity, err := city.Validate("cityId", input.CityID)
-		if err != nil {
-			return nil, err
-		}
-		return httpapi.Respond(GetCatalogue(issuingCity), nil)
-	})
+	}, handleGetCatalogue)
+}
+
+func handleGetCatalogue(_ context.Context, input *catalogueInput) (*httpapi.Response[LicenceCatalogue], error) {
+	issuingCity, err := city.Validate("cityId", input.CityID)
+	if err != nil {
+		return nil, err
+	}
+	jurisdiction, err := parseJurisdiction("jurisdiction", cmp.Or(input.Jurisdiction, GetJurisdiction(issuingCity)))
+	if err != nil {
+		return nil, err
+	}
+	return httpapi.Respond(GetCatalogue(jurisdiction), nil)
 }

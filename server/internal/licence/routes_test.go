@@ -31,3 +31,23 @@ func TestGetLicenceCatalogue_RejectsBadCityID(t *testing.T) {
 		assert.Contains(t, account.Get(t, "/licence-catalogue?cityId="+cityID).FieldErrors(), "cityId", cityID)
 	}
 }
+
+func TestGetLicenceCatalogue_ListsRequestedJurisdiction(t *testing.T) {
+	t.Parallel()
+	account := apitest.NewServer(t).CreateAccount(t, model.RoleDriver)
+
+	for input, expected := range map[string]string{"PL": "EU", "EU": "EU", "CA-ON": "CA-ON", "br": "BR"} {
+		response := account.Get(t, fmt.Sprintf("/licence-catalogue?cityId=%d&jurisdiction=%s", apitest.Leeds, input))
+
+		assert.Equal(t, expected, apitest.Decode[licence.LicenceCatalogue](t, response).Jurisdiction)
+	}
+}
+
+func TestGetLicenceCatalogue_RejectsUnknownJurisdiction(t *testing.T) {
+	t.Parallel()
+	account := apitest.NewServer(t).CreateAccount(t, model.RoleDriver)
+
+	response := account.Get(t, fmt.Sprintf("/licence-catalogue?cityId=%d&jurisdiction=ZZZ", apitest.Leeds))
+
+	assert.Contains(t, response.FieldErrors(), "jurisdiction")
+}
