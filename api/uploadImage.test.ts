@@ -15,6 +15,14 @@ it('posts the file with its purpose', async () => {
   expect(api.requests[0].body.has('file')).toBe(true);
 });
 
+it('allows two minutes for a weak connection', async () => {
+  const { store } = createTestContext({
+    handlers: { 'POST /media': (_request, { timeout }) => ({ timeout }) },
+  });
+
+  await expect(store.dispatch(uploadImage(options))).resolves.toEqual({ timeout: 120_000 });
+});
+
 it('rejects with the problem', async () => {
   const { store } = createTestContext({
     handlers: { 'POST /media': buildProblem(413, 'body_too_large') },

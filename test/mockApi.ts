@@ -11,13 +11,17 @@ export interface RecordedRequest {
   authorization: unknown;
 }
 
-type Handler = ((request: RecordedRequest) => unknown) | object | null;
+type Handler =
+  ((request: RecordedRequest, config: InternalAxiosRequestConfig) => unknown) | object | null;
 
 /** Keys look like `GET /jobs/:id`. A value is the response body, or a function that returns it. */
 export type Handlers = Record<string, Handler>;
 
 class Failure {
-  constructor(readonly response?: { status: number; data: unknown }) {}
+  constructor(
+    readonly response?: { status: number; data: unknown },
+    readonly code?: string,
+  ) {}
 }
 
 export function buildProblem(status: number, code: string, errors?: Partial<FieldProblem>[]) {
@@ -26,6 +30,12 @@ export function buildProblem(status: number, code: string, errors?: Partial<Fiel
 
 /** A handler result that fails the request without a response. */
 export const networkFailure = new Failure();
+
+/** A handler result that fails the request as axios does when `timeout` elapses. */
+export const timeoutFailure = new Failure(undefined, AxiosError.ETIMEDOUT);
+
+/** A handler result like the error page of a proxy whose server is down. */
+export const gatewayFailure = new Failure({ status: 502, data: '<h1>Bad Gateway</h1>' });
 
 function isRouteMatch(pattern: string, route: string) {
   return new RegExp(`^${pattern.replace(/:\w+/g, '[^/]+')}$`).test(route);
@@ -47,7 +57,7 @@ export function mockApi(initialHandlers: Handlers = {}) {
   const requests: RecordedRequest[] = [];
   let isOffline = false;
 
-  function runHandler(request: RecordedRequest) {
+  function runHandler(request: RecordedRequest, config: InternalAxiosRequestConfig) {
     const pattern = [request.route, ...Object.keys(handlers)].find(
       (key) => key in handlers && isRouteMatch(key, request.route),
     );
@@ -56,17 +66,17 @@ export function mockApi(initialHandlers: Handlers = {}) {
       return buildProblem(500, 'internal');
     }
     const handler = handlers[pattern];
-    return typeof handler === 'function' ? handler(request) : handler;
+    return typeof handler === 'function' ? handler(request, config) : handler;
   }
 
   httpClient.defaults.adapter = async (config) => {
     const request = recordRequest(config);
     requests.push(request);
-    const result = isOffline ? networkFailure : await runHandler(request);
+    const result = isOffline ? networkFailure : await runHandler(request, config);
     const response = { status: 200, statusText: '', headers: {}, config };
     if (!(result instanceof Failure)) return { ...response, data: JSON.stringify(result ?? null) };
     const errorResponse = result.response && { ...response, ...result.response };
-    throw new AxiosError('mocked failure', undefined, config, undefined, errorResponse);
+    throw new AxiosError('mocked failure', result.code, config, undefined, errorResponse);
   };
 
   return {

@@ -47,6 +47,46 @@ it('waits for a running upload before it saves', async () => {
   expect(saveMediaId.mock.calls).toEqual([['media-1']]);
 });
 
+describe('while the photo is being compressed', () => {
+  async function startCompression() {
+    let resolveImage;
+    const pickImage = () => new Promise((resolve) => (resolveImage = resolve));
+    const context = renderImageForm(uploadedImage, { imagePicker: { pickImage } });
+    await choosePhoto();
+    const finishCompression = () => act(async () => resolveImage({ uri: 'file:///image.jpg' }));
+    return { ...context, finishCompression };
+  }
+
+  it('covers the form with the sheet', async () => {
+    const { finishCompression } = await startCompression();
+    expect(screen.getByText(/Getting your photo ready/)).toBeOnTheScreen();
+
+    await finishCompression();
+
+    expect(screen.getByRole('button', { name: 'Change photo' })).toBeOnTheScreen();
+  });
+
+  it('discards the photo on Cancel', async () => {
+    const { api, finishCompression } = await startCompression();
+
+    await pressControl('Cancel');
+    await finishCompression();
+
+    expect(api.getRequests('POST /media')).toEqual([]);
+  });
+});
+
+it('shows the progress of the upload', async () => {
+  renderImageForm((_request, { onUploadProgress }) => {
+    onUploadProgress({ progress: 0.4 });
+    return new Promise(() => {});
+  });
+
+  await choosePhoto();
+
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 40 });
+});
+
 it.each(['Retry', 'Save'])('repeats a failed upload on %s', async (buttonName) => {
   const { api } = renderImageForm(buildProblem(503, 'unavailable'));
   await choosePhoto();

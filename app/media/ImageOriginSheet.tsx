@@ -22,21 +22,35 @@ type ImageOriginSheetProps = { title: string; picker: ReturnType<typeof useImage
 /** Offers the camera and the photo library. When one is denied, it offers the other, or skipping. */
 export function ImageOriginSheet({ title, picker }: ImageOriginSheetProps) {
   const { permissions } = useDevice();
-  const { isOpen, deniedOrigin, closeSheet, pickImage } = picker;
+  const { status, deniedOrigin, closeSheet, pickImage } = picker;
 
   function openSettings() {
     closeSheet();
     void permissions.openSettings();
   }
 
+  if (status === 'preparing') {
+    return (
+      <Sheet isOpen title={title} onClose={closeSheet}>
+        <Notice tone="neutral" icon="timer-sand" message="Getting your photo ready…" />
+        <Button label="Cancel" variant="outline" onPress={closeSheet} />
+      </Sheet>
+    );
+  }
+
   return (
-    <Sheet isOpen={isOpen} title={title} onClose={closeSheet}>
+    <Sheet isOpen={status === 'choosing'} title={title} onClose={closeSheet}>
       {deniedOrigin && <Notice tone="warning" message={deniedMessages[deniedOrigin]} />}
       <View>
         {originOptions
           .filter(({ origin }) => origin !== deniedOrigin)
           .map(({ origin, icon, label }) => (
-            <ListRow key={origin} title={label} icon={icon} onPress={() => pickImage(origin)} />
+            <ListRow
+              key={origin}
+              title={label}
+              icon={icon}
+              onPress={() => void pickImage(origin)}
+            />
           ))}
         {deniedOrigin && (
           <ListRow title="Open Settings" icon="cog-outline" onPress={openSettings} />
