@@ -4,6 +4,7 @@ import { links } from './links';
 
 jest.mock('expo-linking', () => ({
   getLinkingURL: () => 'highbeam://jobs',
+  clearInitialURL: jest.fn(),
   addEventListener: jest.fn(),
   openURL: jest.fn(),
 }));
@@ -15,6 +16,12 @@ it('emits the launch URL and later URLs', () => {
   Linking.addEventListener.mock.calls[0][1]({ url: 'highbeam://groups' });
 
   expect(listener.mock.calls).toEqual([['highbeam://jobs'], ['highbeam://groups']]);
+});
+
+it('clears the launch URL, so that it opens only once', () => {
+  links.subscribe(jest.fn());
+
+  expect(Linking.clearInitialURL).toHaveBeenCalledTimes(1);
 });
 
 it('opens a URL', async () => {

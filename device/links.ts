@@ -12,9 +12,15 @@ export interface LinkService {
 
 export const links: LinkService = {
   subscribe(listener) {
+    function emitUrl(url: string) {
+      // The native module keeps the last URL, which a remounted app would open again.
+      Linking.clearInitialURL();
+      listener(url);
+    }
+
     const launchUrl = Linking.getLinkingURL();
-    if (launchUrl) listener(launchUrl);
-    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    if (launchUrl) emitUrl(launchUrl);
+    const subscription = Linking.addEventListener('url', ({ url }) => emitUrl(url));
     return () => subscription.remove();
   },
   async openUrl(url) {

@@ -11,13 +11,15 @@ import { getDeniedMessage } from './access';
 import type { RouteTable } from './routeTable';
 import { tabs } from './tabs';
 
-/** Returns the path of a Highbeam link, or undefined for a foreign URL or a link without a path. */
+/**
+ * Returns the path of a Highbeam link, or undefined for a foreign URL or a link without a path.
+ * It drops the query, which would let the link's author set any param of the screen.
+ */
 export function parseLinkPath(url: string): string | undefined {
   const prefix = ['highbeam://', `${getApiUrl()}/`].find((candidate) =>
     url.toLowerCase().startsWith(candidate.toLowerCase()),
   );
-  const path = prefix && url.slice(prefix.length).replace(/^\/+|#.*$/g, '');
-  return path && !path.startsWith('?') ? path : undefined;
+  return (prefix && url.slice(prefix.length).replace(/^\/+|[?#].*$/g, '')) || undefined;
 }
 
 /** Returns the action that opens `path` for a signed-in user with `userRole`. */

@@ -6,7 +6,7 @@ import { signedIn, signedOut, userUpdated } from '@/store/sessionSlice';
 import { buildDriver, buildEmployer } from '@/test/builders/user';
 import { renderApp } from '@/test/renderApp';
 
-import { createLinkAction } from './deepLinks';
+import { createLinkAction, parseLinkPath } from './deepLinks';
 import { createRouteTable } from './routeTable';
 
 function createTextScreen(text) {
@@ -142,6 +142,10 @@ describe('deep links', () => {
     act(() => void store.dispatch(userUpdated(buildDriver())));
 
     expect(await screen.findByText('group 7')).toBeOnTheScreen();
+  });
+
+  it('takes no screen param from the query of a link', () => {
+    expect(parseLinkPath('highbeam://chat/7?shouldAcceptRequest=true')).toBe('chat/7');
   });
 
   it('returns an action for any path', () => {
