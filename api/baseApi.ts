@@ -5,6 +5,9 @@ import { baseQuery } from './baseQuery';
 
 const secondsPerDay = 24 * 60 * 60;
 
+/** A query that mounts refetches an entry of at least this age. */
+export const staleAfterSeconds = 30;
+
 /** The API without endpoints. The generated code and `createPagedQuery` inject theirs. */
 export const baseApi = createApi({
   reducerPath: 'api',
@@ -12,9 +15,7 @@ export const baseApi = createApi({
   endpoints: () => ({}),
   // Unused entries are the offline copy, so they outlive their screens and refetch when stale.
   keepUnusedDataFor: secondsPerDay,
-  refetchOnMountOrArgChange: 30,
-  refetchOnFocus: true,
-  refetchOnReconnect: true,
+  refetchOnMountOrArgChange: staleAfterSeconds,
   extractRehydrationInfo(action, { reducerPath }) {
     if (action.type !== REHYDRATE || action.key !== reducerPath || !action.payload)
       return undefined;

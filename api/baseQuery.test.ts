@@ -4,7 +4,7 @@ import { selectConnectivityStatus } from '@/store/connectivitySlice';
 import { signedIn, signedOut } from '@/store/sessionSlice';
 import { buildEmployer } from '@/test/builders/user';
 import { createTestContext } from '@/test/createTestContext';
-import { buildProblem, networkFailure } from '@/test/mockApi';
+import { buildProblem, gatewayFailure, networkFailure, timeoutFailure } from '@/test/mockApi';
 
 import { baseApi } from './baseApi';
 
@@ -57,6 +57,30 @@ it('returns offline without a network', async () => {
   const { fetchItem } = createContext({}, { isOffline: true });
 
   expect((await fetchItem()).error).toEqual({ code: 'offline' });
+});
+
+it('limits a request to 15 s', async () => {
+  const { fetchItem } = createContext((_request, { timeout }) => ({ timeout }));
+
+  expect((await fetchItem()).data).toEqual({ timeout: 15_000 });
+});
+
+it('returns timeout when the limit elapses', async () => {
+  const { fetchItem } = createContext(timeoutFailure);
+
+  expect((await fetchItem()).error).toEqual({ code: 'timeout' });
+});
+
+it.each([
+  ['a timeout', 'unreachable', timeoutFailure],
+  ["a proxy's error page", 'unreachable', gatewayFailure],
+  ["the server's own 503", 'online', buildProblem(503, 'unavailable')],
+])('after %s the status is %s', async (_name, expectedStatus, failure) => {
+  const { store, fetchItem } = createContext(failure);
+
+  await fetchItem();
+
+  expect(selectConnectivityStatus(store.getState())).toBe(expectedStatus);
 });
 
 it('signs out on a 401', async () => {

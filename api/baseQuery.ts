@@ -33,6 +33,12 @@ type RequestResult<Data> = { data: Data; error?: undefined } | { error: Problem 
 
 const gatewayErrorStatuses = [502, 503, 504];
 
+/** A proxy in front of a stopped server answers with its own error page. */
+function hasServerAnswered({ response }: AxiosError): boolean {
+  if (!response) return false;
+  return isProblem(response.data) || !gatewayErrorStatuses.includes(response.status);
+}
+
 function convertToProblem({ response, code }: AxiosError, isNetworkConnected: boolean): Problem {
   if (!response) {
     if (!isNetworkConnected) return { code: 'offline' };
@@ -70,7 +76,7 @@ export async function sendRequest<Data>(
     return { error: { code: 'cancelled' } };
   }
 
-  const isReachable = !isAxiosError(outcome) || outcome.response !== undefined;
+  const isReachable = !isAxiosError(outcome) || hasServerAnswered(outcome);
   if (isReachable !== connectivity.isServerReachable) {
     dispatch(serverReachabilityChanged(isReachable));
   }

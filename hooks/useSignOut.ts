@@ -1,17 +1,14 @@
 import { useCallback } from 'react';
 
-import { sendRequest } from '@/api/baseQuery';
+import { useDevice } from '@/device/DeviceContext';
 import { useAppDispatch } from '@/store/hooks';
-import { signedOut } from '@/store/sessionSlice';
+import { signOut } from '@/store/sessionRevocation';
 
-/** Returns a function that signs out at once, also offline, and asks the server to revoke. */
+/** Returns a function that signs out at once, and revokes the session when the server is reachable. */
 export function useSignOut(): () => void {
-  const appDispatch = useAppDispatch();
+  const dispatch = useAppDispatch();
+  const { crashReports } = useDevice();
   return useCallback(() => {
-    appDispatch((dispatch, getState) => {
-      // Not the generated mutation: clearing the cache aborts running mutations.
-      void sendRequest({ url: '/auth/signout', method: 'POST' }, { dispatch, getState });
-      dispatch(signedOut());
-    });
-  }, [appDispatch]);
+    dispatch(signOut()).catch(crashReports.captureError);
+  }, [crashReports, dispatch]);
 }

@@ -4323,6 +4323,12 @@ components:
         phone:
           maxLength: 64
           type: string
+        role:
+          description: Role of a new account. It overrides the role in the code request.
+          enum:
+            - driver
+            - employer
+          type: string
       required:
         - code
       type: object
@@ -7073,6 +7079,14 @@ paths:
           schema:
             format: int32
             type: integer
+        - description: A country code, EU or CA-ON. It overrides the jurisdiction of cityId.
+          explode: false
+          in: query
+          name: jurisdiction
+          schema:
+            description: A country code, EU or CA-ON. It overrides the jurisdiction of cityId.
+            maxLength: 5
+            type: string
       responses:
         "200":
           content:
@@ -7088,7 +7102,7 @@ paths:
           description: Error
       security:
         - bearer: []
-      summary: List the licence classes and credentials issued in a city
+      summary: List the licence classes and credentials issued in a city or a jurisdiction
       tags:
         - LicenceCatalogue
       x-audience: signed_in

@@ -2,6 +2,7 @@ import { AppState } from 'react-native';
 
 import { baseApi } from '@/api/baseApi';
 import { sendRequest } from '@/api/baseQuery';
+import { refetchSubscribedQueries } from '@/api/refetchSubscribedQueries';
 
 import { networkChanged, selectConnectivityStatus } from './connectivitySlice';
 import type { AppThunk, StartListening } from './types';
@@ -17,6 +18,7 @@ export function subscribeToDeviceState(): AppThunk<() => void> {
     });
     const appStateSubscription = AppState.addEventListener('change', (status) => {
       dispatch(status === 'active' ? onFocus() : onFocusLost());
+      if (status === 'active') dispatch(refetchSubscribedQueries());
     });
     return () => {
       unsubscribeFromNetwork();
@@ -33,7 +35,7 @@ export function addConnectivityListeners(startListening: StartListening): void {
     effect: async (_action, { cancelActiveListeners, delay, dispatch, getState }) => {
       cancelActiveListeners();
       const status = selectConnectivityStatus(getState());
-      if (status === 'online') dispatch(baseApi.internalActions.onOnline());
+      if (status === 'online') dispatch(refetchSubscribedQueries());
 
       // The next status change cancels this listener, which ends the loop.
       while (status === 'unreachable') {

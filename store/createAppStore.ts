@@ -7,6 +7,7 @@ import type { DeviceServices } from '@/device/DeviceServices';
 import { addConnectivityListeners } from './connectivityLifecycle';
 import { rootReducer } from './rootReducer';
 import { addSessionListeners, restoreSession } from './sessionLifecycle';
+import { addRevocationListener } from './sessionRevocation';
 import type { AppDispatch, RootState } from './types';
 
 /** Creates the store. Thunks and listeners receive `device` as their extra argument. */
@@ -16,6 +17,7 @@ export function createAppStore(device: DeviceServices) {
     onError: device.crashReports.captureError,
   });
   addSessionListeners(listeners.startListening);
+  addRevocationListener(listeners.startListening);
   addConnectivityListeners(listeners.startListening);
 
   return configureStore({

@@ -1,8 +1,8 @@
-import { lruMemoize } from '@reduxjs/toolkit';
+import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { QueryStatus } from '@reduxjs/toolkit/query';
 import { createTransform } from 'redux-persist';
 
-import { baseApi } from '@/api/baseApi';
+import { baseApi, staleAfterSeconds } from '@/api/baseApi';
 
 import { createPersistedReducer } from './persistence';
 
@@ -36,6 +36,15 @@ function createStoredEntry(entry: QueryEntry): QueryEntry {
   } as QueryEntry;
 }
 
+/** Memoized, because every request changes the cache and leaves most of its entries as they are. */
+const measureEntry = weakMapMemoize((entry: QueryEntry, cacheKey: string) => {
+  const storedEntry = createStoredEntry(entry);
+  const json = JSON.stringify([cacheKey, storedEntry]);
+  // redux-persist serializes twice, which escapes every quote.
+  const byteCount = new TextEncoder().encode(JSON.stringify(json)).length;
+  return { storedEntry, byteCount, isConfidential: confidentialFieldPattern.test(json) };
+});
+
 /** Returns the newest entries that fit the limits and hold no licence number or token. */
 const selectStoredQueries = lruMemoize((queries: Queries): Queries => {
   const newestEntries = Object.entries(queries)
@@ -46,11 +55,8 @@ const selectStoredQueries = lruMemoize((queries: Queries): Queries => {
   const storedQueries: Queries = {};
   let remainingBytes = maxTotalBytes;
   for (const [cacheKey, entry] of newestEntries) {
-    const storedEntry = createStoredEntry(entry);
-    const json = JSON.stringify([cacheKey, storedEntry]);
-    // redux-persist serializes twice, which escapes every quote.
-    const byteCount = new TextEncoder().encode(JSON.stringify(json)).length;
-    if (byteCount > remainingBytes || confidentialFieldPattern.test(json)) continue;
+    const { storedEntry, byteCount, isConfidential } = measureEntry(entry, cacheKey);
+    if (byteCount > remainingBytes || isConfidential) continue;
     storedQueries[cacheKey] = storedEntry;
     remainingBytes -= byteCount;
   }
@@ -72,10 +78,19 @@ function mapValues<Input, Output>(record: Record<string, Input>, map: (value: In
   return Object.fromEntries(Object.entries(record).map(([key, value]) => [key, map(value)]));
 }
 
+/** The app may have stopped between a write and its refetch, so no restored entry is fresh. */
+function markStale(queries: Record<string, QueryEntry>) {
+  const staleTime = Date.now() - staleAfterSeconds * 1000;
+  return mapValues(queries, (entry) => ({
+    ...entry,
+    fulfilledTimeStamp: Math.min(entry.fulfilledTimeStamp ?? 0, staleTime),
+  }));
+}
+
 const cacheTransform = createTransform<unknown, unknown, CacheState>(
   (_value, key, state) =>
     key === 'queries' ? selectStoredQueries(state.queries) : selectStoredTags(state),
-  (value) => value,
+  (value, key) => (key === 'queries' ? markStale(value as Record<string, QueryEntry>) : value),
 );
 
 export const persistedCacheReducer = createPersistedReducer(baseApi.reducerPath, baseApi.reducer, {

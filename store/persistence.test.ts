@@ -106,6 +106,15 @@ it('restores a response whose last refetch failed', async () => {
   expect(app.getCachedItem(1)).toEqual({ title: 'Driver' });
 });
 
+it('refetches a response that was stored moments before the restart', async () => {
+  await app.fetchItem(1, { title: 'Old' });
+  await restartApp();
+
+  await app.fetchItem(1, { title: 'New' });
+
+  expect(app.getCachedItem(1)).toEqual({ title: 'New' });
+});
+
 it('restores cache tags', async () => {
   await app.fetchItem(1, {});
 
