@@ -44,7 +44,7 @@ type HireMeCardListing struct {
 type HireMeCardListingPage struct {
 	pagination.Page[HireMeCardListing]
 	TotalCount    int  `json:"totalCount,omitzero" doc:"First page only"`
-	IsTotalCapped bool `json:"isTotalCapped,omitzero" doc:"More than totalCount cards match"`
+	IsTotalCapped bool `json:"isTotalCapped,omitzero" doc:"The count stopped at totalCount"`
 }
 
 // Filter narrows the list of cards. A zero field matches every card.
