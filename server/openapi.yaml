@@ -1723,7 +1723,7 @@ components:
       additionalProperties: false
       properties:
         isTotalCapped:
-          description: More than totalCount cards match
+          description: The count stopped at totalCount
           type: boolean
         items:
           items:

@@ -10,8 +10,6 @@ ALTER TABLE driver_profiles
 CREATE INDEX driver_profiles_review_queue_idx ON driver_profiles (licence_submitted_at, user_id)
     WHERE verification = 'pending' AND licence_photo_id IS NOT NULL;
 CREATE INDEX driver_profiles_licence_expiry_idx ON driver_profiles (licence_expiry);
-CREATE INDEX driver_profiles_expanded_classes_idx ON driver_profiles USING gin (expanded_classes);
-CREATE INDEX driver_profiles_credentials_idx ON driver_profiles USING gin (credentials);
 
 CREATE TABLE work_entries (
     id uuid PRIMARY KEY,
@@ -35,13 +33,44 @@ CREATE TABLE hire_me_cards (
     view_count integer NOT NULL DEFAULT 0,
     is_reminder_sent boolean NOT NULL DEFAULT false,
     posted_at timestamptz NOT NULL,
-    expires_at timestamptz NOT NULL
-);
+    expires_at timestamptz NOT NULL,
+    -- The triggers below copy these four from the profile to an active card, so that the list filters one table.
+    years_experience integer NOT NULL DEFAULT 0,
+    verified_until date,
+    expanded_classes text[] NOT NULL DEFAULT '{}',
+    credentials text[] NOT NULL DEFAULT '{}'
+) WITH (parallel_workers = 0);
 CREATE UNIQUE INDEX hire_me_cards_active_key ON hire_me_cards (driver_id) WHERE status = 'active';
 CREATE INDEX hire_me_cards_driver_id_idx ON hire_me_cards (driver_id, posted_at DESC, id DESC);
 CREATE INDEX hire_me_cards_posted_at_idx ON hire_me_cards (posted_at DESC, id DESC) WHERE status = 'active';
-CREATE INDEX hire_me_cards_city_id_idx ON hire_me_cards (city_id, posted_at DESC, id DESC) WHERE status = 'active';
+CREATE INDEX hire_me_cards_city_id_idx ON hire_me_cards (city_id) WHERE status = 'active';
 CREATE INDEX hire_me_cards_expires_at_idx ON hire_me_cards (expires_at) WHERE status = 'active';
+CREATE INDEX hire_me_cards_years_experience_idx ON hire_me_cards (years_experience, verified_until) WHERE status = 'active';
+CREATE INDEX hire_me_cards_licence_idx ON hire_me_cards USING gin (expanded_classes, credentials)
+    WITH (fastupdate = off) WHERE status = 'active';
+
+-- +goose StatementBegin
+CREATE FUNCTION copy_profile_to_card() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    SELECT years_experience, CASE verification WHEN 'verified' THEN licence_expiry END, expanded_classes, credentials
+    INTO NEW.years_experience, NEW.verified_until, NEW.expanded_classes, NEW.credentials
+    FROM driver_profiles WHERE user_id = NEW.driver_id;
+    RETURN NEW;
+END $$;
+
+-- Setting status fires hire_me_cards_copy_profile.
+CREATE FUNCTION refresh_active_card() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE hire_me_cards SET status = 'active' WHERE driver_id = NEW.user_id AND status = 'active';
+    RETURN NULL;
+END $$;
+-- +goose StatementEnd
+
+CREATE TRIGGER hire_me_cards_copy_profile BEFORE INSERT OR UPDATE OF status ON hire_me_cards
+    FOR EACH ROW WHEN (NEW.status = 'active') EXECUTE FUNCTION copy_profile_to_card();
+CREATE TRIGGER driver_profiles_refresh_card
+    AFTER UPDATE OF years_experience, verification, licence_expiry, expanded_classes, credentials ON driver_profiles
+    FOR EACH ROW EXECUTE FUNCTION refresh_active_card();
 
 CREATE TABLE hire_me_card_views (
     card_id uuid NOT NULL REFERENCES hire_me_cards ON DELETE CASCADE,

@@ -28,23 +28,78 @@ CREATE TABLE jobs (
     pay_group text NOT NULL,
     comparable_pay bigint NOT NULL,
     coordinates cube NOT NULL,
-    search_terms text[] NOT NULL,
+    search_words text[] NOT NULL,
     published_at timestamptz,
     removed_at timestamptz,
     created_at timestamptz NOT NULL,
     CONSTRAINT jobs_pay_range CHECK (pay_max >= pay_min),
     CONSTRAINT jobs_published CHECK ((status = 'draft') = (published_at IS NULL))
 );
-CREATE INDEX jobs_page_id_idx ON jobs (page_id, status, published_at DESC, id DESC);
+CREATE INDEX jobs_page_id_idx ON jobs (page_id, status, published_at DESC, id DESC) INCLUDE (closes_at);
 CREATE INDEX jobs_owner_id_idx ON jobs (owner_id, created_at DESC, id DESC);
-CREATE INDEX jobs_newest_idx ON jobs (published_at DESC, id DESC) WHERE status = 'open';
-CREATE INDEX jobs_city_id_idx ON jobs (city_id, published_at DESC, id DESC) WHERE status = 'open';
-CREATE INDEX jobs_job_type_idx ON jobs (job_type, published_at DESC, id DESC) WHERE status = 'open';
-CREATE INDEX jobs_vehicle_type_idx ON jobs (vehicle_type, published_at DESC, id DESC) WHERE status = 'open';
-CREATE INDEX jobs_pay_idx ON jobs (pay_group DESC, comparable_pay DESC, id DESC) WHERE status = 'open';
-CREATE INDEX jobs_coordinates_idx ON jobs USING gist (coordinates) WHERE status = 'open';
-CREATE INDEX jobs_search_terms_idx ON jobs USING gin (search_terms) WHERE status = 'open';
 CREATE INDEX jobs_closes_at_idx ON jobs (closes_at) WHERE status = 'open';
+
+-- The columns that a search filters and sorts by, for each job whose status is open. The trigger
+-- jobs_update_listing maintains them. A view does not rewrite this row, so index-only scans stay possible.
+CREATE TABLE job_listings (
+    id uuid PRIMARY KEY REFERENCES jobs ON DELETE CASCADE,
+    page_id uuid NOT NULL,
+    owner_id uuid NOT NULL,
+    published_at timestamptz NOT NULL,
+    closes_at timestamptz NOT NULL,
+    comparable_pay bigint NOT NULL,
+    city_id integer NOT NULL,
+    pay_group text NOT NULL,
+    job_type text NOT NULL,
+    vehicle_type text NOT NULL,
+    required_class text NOT NULL,
+    required_credentials text[] NOT NULL,
+    search_words text[] NOT NULL
+) WITH (parallel_workers = 0);
+CREATE INDEX job_listings_newest_idx ON job_listings (published_at DESC, id DESC)
+    INCLUDE (closes_at, owner_id, city_id, pay_group, comparable_pay, job_type, vehicle_type, required_class, required_credentials);
+CREATE INDEX job_listings_pay_idx ON job_listings (pay_group DESC, comparable_pay DESC, id DESC)
+    INCLUDE (closes_at, owner_id, city_id, published_at);
+CREATE INDEX job_listings_city_id_idx ON job_listings (city_id, id)
+    INCLUDE (closes_at, owner_id, published_at, pay_group, comparable_pay);
+CREATE INDEX job_listings_page_id_idx ON job_listings (page_id);
+CREATE INDEX job_listings_job_type_idx ON job_listings (job_type, vehicle_type)
+    INCLUDE (id, closes_at, owner_id, city_id, published_at, pay_group, comparable_pay);
+CREATE INDEX job_listings_vehicle_type_idx ON job_listings (vehicle_type);
+CREATE INDEX job_listings_required_class_idx ON job_listings (required_class)
+    INCLUDE (id, closes_at, owner_id, city_id, published_at, pay_group, comparable_pay, required_credentials);
+CREATE INDEX job_listings_search_words_idx ON job_listings USING gin (search_words) WITH (fastupdate = off);
+
+-- Each city that has had an open job.
+CREATE TABLE job_locations (
+    city_id integer PRIMARY KEY,
+    coordinates cube NOT NULL
+);
+CREATE INDEX job_locations_coordinates_idx ON job_locations USING gist (coordinates);
+
+-- The prefixes and misspellings of each word that a job has had. job.IndexWords adds them.
+CREATE TABLE job_search_terms (
+    term text COLLATE "C" NOT NULL,
+    word text COLLATE "C" NOT NULL,
+    PRIMARY KEY (term, word)
+);
+
+-- +goose StatementBegin
+CREATE FUNCTION update_job_listing() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    DELETE FROM job_listings WHERE id = NEW.id;
+    IF NEW.status = 'open' THEN
+        INSERT INTO job_locations VALUES (NEW.city_id, NEW.coordinates) ON CONFLICT DO NOTHING;
+        INSERT INTO job_listings VALUES (NEW.id, NEW.page_id, NEW.owner_id, NEW.published_at, NEW.closes_at, NEW.comparable_pay,
+            NEW.city_id, NEW.pay_group, NEW.job_type, NEW.vehicle_type, NEW.required_class, NEW.required_credentials, NEW.search_words);
+    END IF;
+    RETURN NULL;
+END $$;
+-- +goose StatementEnd
+
+CREATE TRIGGER jobs_update_listing AFTER INSERT OR UPDATE OF status, page_id, owner_id, published_at, closes_at, comparable_pay,
+    city_id, pay_group, job_type, vehicle_type, required_class, required_credentials, search_words ON jobs
+    FOR EACH ROW EXECUTE FUNCTION update_job_listing();
 
 CREATE TABLE job_views (
     job_id uuid NOT NULL REFERENCES jobs ON DELETE CASCADE,

@@ -3,6 +3,7 @@ package seed
 import (
 	"cmp"
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -36,7 +37,7 @@ func (s *seeder) seedJobs(context.Context) error {
 	jobs := map[string]model.Job{}
 	for _, sample := range jobSamples {
 		posting := s.buildJob(sample)
-		if err := s.db.Create(&posting).Error; err != nil {
+		if err := errors.Join(job.IndexWords(s.db, posting.SearchWords), s.db.Create(&posting).Error); err != nil {
 			return fmt.Errorf("create job %s: %w", posting.Title, err)
 		}
 		jobs[posting.Title] = posting

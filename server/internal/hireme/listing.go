@@ -19,9 +19,6 @@ import (
 	"highbeam/server/internal/summary"
 )
 
-// maxTotalCount is low because each counted card costs a join to its profile.
-const maxTotalCount = 100
-
 type listingRow struct {
 	model.HireMeCard
 	DisplayName     string
@@ -31,41 +28,46 @@ type listingRow struct {
 	LicenceClasses  pq.StringArray `gorm:"type:text[]"`
 	Credentials     pq.StringArray `gorm:"type:text[]"`
 	IsShortlisted   bool
+	// Only ListCards selects MatchCount.
+	MatchCount int
 }
 
 // ListCards returns the cards that employer can see and that match filter, newest first.
 func (s *Service) ListCards(ctx context.Context, employer access.Viewer, filter Filter, params pagination.Params) (HireMeCardListingPage, error) {
 	db, now := s.db.WithContext(ctx), s.clock.Now()
-	query, err := applyFilter(queryVisibleCards(db, employer.UserID, now), filter, now)
+	key, err := pagination.DecodeCursor[pagination.TimeKey](params.Cursor)
 	if err != nil {
 		return HireMeCardListingPage{}, err
 	}
-	query = query.Session(&gorm.Session{})
-	rows, err := pagination.FindNewest(selectListing(query, employer.UserID), params, "hire_me_cards.posted_at", "hire_me_cards.id",
-		func(row listingRow) pagination.TimeKey { return getCardKey(row.HireMeCard) })
+	matches, err := applyFilter(queryVisibleCards(db, employer.UserID, now).Select("id, posted_at"), filter, now)
 	if err != nil {
 		return HireMeCardListingPage{}, err
 	}
+	matches = matches.Session(&gorm.Session{})
+	selectPage := func(query *gorm.DB) *gorm.DB {
+		return query.Where(pagination.IsOlder(key, "posted_at", "id")).Order("posted_at DESC, id DESC").Limit(params.Limit + 1)
+	}
+	keys := selectPage(db.Table("(?) AS candidates", pagination.SelectCandidates(matches, selectPage(matches))))
+	query := db.Table("(?) AS page_keys", keys).Joins("JOIN hire_me_cards ON hire_me_cards.id = page_keys.id")
+	var rows []listingRow
+	err = selectListing(query, employer.UserID, ", match_count").Order("page_keys.posted_at DESC, page_keys.id DESC").Find(&rows).Error
+	if err != nil {
+		return HireMeCardListingPage{}, fmt.Errorf("list cards: %w", err)
+	}
+
+	rowPage, err := pagination.BuildPage(rows, params.Limit, func(row listingRow) pagination.TimeKey { return getCardKey(row.HireMeCard) })
 	originID := cmp.Or(filter.CityID, employer.CityID)
-	page := HireMeCardListingPage{Page: pagination.MapPage(rows, func(row listingRow) HireMeCardListing { return row.build(originID, now) })}
-	if params.Cursor != "" {
-		return page, nil
+	page := HireMeCardListingPage{Page: pagination.MapPage(rowPage, func(row listingRow) HireMeCardListing { return row.build(originID, now) })}
+	if key == nil && len(rows) > 0 {
+		page.TotalCount, page.IsTotalCapped = rows[0].MatchCount, rows[0].MatchCount == pagination.MaxMatchCount
 	}
-	matchCount := len(page.Items)
-	if page.NextCursor != "" {
-		matches := query.Select("1").Order("hire_me_cards.posted_at DESC").Limit(maxTotalCount + 1)
-		if err := db.Raw("SELECT count(*) FROM (?) matches", matches).Scan(&matchCount).Error; err != nil {
-			return page, fmt.Errorf("count cards: %w", err)
-		}
-	}
-	page.TotalCount, page.IsTotalCapped = min(matchCount, maxTotalCount), matchCount > maxTotalCount
-	return page, nil
+	return page, err
 }
 
 // FindListings returns the cards of driverIDs that employer can see, by driver id.
 func FindListings(tx *gorm.DB, employer access.Viewer, driverIDs []uuid.UUID, now time.Time) (map[uuid.UUID]*HireMeCardListing, error) {
 	var rows []listingRow
-	err := selectListing(queryVisibleCards(tx, employer.UserID, now), employer.UserID).
+	err := selectListing(queryVisibleCards(tx, employer.UserID, now), employer.UserID, "").
 		Where("hire_me_cards.driver_id IN ?", driverIDs).Find(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("find cards by driver: %w", err)
@@ -94,16 +96,17 @@ func OpenCard(tx *gorm.DB, employerID, driverID uuid.UUID, now time.Time) (*Hire
 }
 
 func queryVisibleCards(tx *gorm.DB, employerID uuid.UUID, now time.Time) *gorm.DB {
-	return tx.Table("hire_me_cards").
-		Joins("JOIN driver_profiles ON driver_profiles.user_id = hire_me_cards.driver_id").
-		Where(access.IsVisibleCard(employerID, now))
+	return tx.Table("hire_me_cards").Where(access.IsVisibleCard(employerID, now))
 }
 
-func selectListing(query *gorm.DB, employerID uuid.UUID) *gorm.DB {
+// selectListing selects listingRow from a query on hire_me_cards. extraColumns is constant SQL that starts with a comma.
+func selectListing(query *gorm.DB, employerID uuid.UUID, extraColumns string) *gorm.DB {
 	return query.Joins("JOIN users ON users.id = hire_me_cards.driver_id").
-		Select(`hire_me_cards.*, users.display_name, users.photo_id, users.verified_until,
+		Joins("JOIN driver_profiles ON driver_profiles.user_id = hire_me_cards.driver_id").
+		Select(`hire_me_cards.id, hire_me_cards.driver_id, hire_me_cards.headline, hire_me_cards.city_id, hire_me_cards.job_type,
+			hire_me_cards.available_from, hire_me_cards.posted_at, users.display_name, users.photo_id, users.verified_until,
 			driver_profiles.years_experience, driver_profiles.licence_classes, driver_profiles.credentials,
-			EXISTS (SELECT FROM shortlist_entries WHERE employer_id = ? AND driver_id = users.id) AS is_shortlisted`, employerID)
+			EXISTS (SELECT FROM shortlist_entries WHERE employer_id = ? AND driver_id = users.id) AS is_shortlisted`+extraColumns, employerID)
 }
 
 func applyFilter(query *gorm.DB, filter Filter, now time.Time) (*gorm.DB, error) {
@@ -118,26 +121,26 @@ func applyFilter(query *gorm.DB, filter Filter, now time.Time) (*gorm.DB, error)
 		if err != nil {
 			return nil, err
 		}
-		query = query.Where("driver_profiles.expanded_classes @> ?", pq.StringArray(codes))
+		query = query.Where("hire_me_cards.expanded_classes @> ?", pq.StringArray(codes))
 	}
 	if filter.Credential != "" {
 		codes, err := licence.NormalizeCredentials("credential", []string{filter.Credential})
 		if err != nil {
 			return nil, err
 		}
-		query = query.Where("driver_profiles.credentials && ?", pq.StringArray(licence.ListCredentialsMeeting(codes[0])))
+		query = query.Where("hire_me_cards.credentials && ?", pq.StringArray(licence.ListCredentialsMeeting(codes[0])))
 	}
 	if filter.JobType != "" {
 		query = query.Where("hire_me_cards.job_type = ?", filter.JobType)
 	}
 	if filter.MinYearsExperience > 0 {
-		query = query.Where("driver_profiles.years_experience >= ?", filter.MinYearsExperience)
+		query = query.Where("hire_me_cards.years_experience >= ?", filter.MinYearsExperience)
 	}
 	if filter.AvailableBy != "" {
 		query = query.Where("hire_me_cards.available_from <= ?", filter.AvailableBy)
 	}
 	if filter.IsVerified {
-		query = query.Where("driver_profiles.verification = 'verified' AND driver_profiles.licence_expiry >= ?", model.GetDate(now))
+		query = query.Where("hire_me_cards.verified_until >= ?", model.GetDate(now))
 	}
 	return query, nil
 }

@@ -97,6 +97,9 @@ func (s *Service) saveJob(tx *gorm.DB, job model.Job, request JobRequest) error 
 	}
 	request.copyTo(&job)
 	SetDerivedFields(&job, page.Name)
+	if err := IndexWords(tx, job.SearchWords); err != nil {
+		return err
+	}
 
 	write := tx.Save
 	if job.CreatedAt.IsZero() {
@@ -125,7 +128,7 @@ func SetDerivedFields(job *model.Job, businessName string) {
 	jobCity := city.Get(job.CityID)
 	job.ClosesAt = GetClosingInstant(job.ClosingDate, jobCity)
 	job.Coordinates = jobCity.FormatCoordinates()
-	job.SearchTerms = buildSearchTerms(*job, businessName)
+	job.SearchWords = listSearchWords(*job, businessName)
 	job.PayGroup, job.ComparablePay = "", 0
 	if highestPay := cmp.Or(job.PayMax, job.PayMin); highestPay != nil {
 		job.PayGroup, job.ComparablePay = convertPay(*highestPay, job.Currency, job.PayPeriod)

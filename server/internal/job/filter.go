@@ -55,8 +55,9 @@ func (f *JobFilter) Normalize() error {
 // Matches reports whether a search with the filter by the driver of profile finds job.
 // It is the in-memory form of apply; a property test keeps the two equal.
 func (f JobFilter) Matches(job model.Job, profile model.DriverProfile, now time.Time) bool {
+	jobTerms := text.ExpandSearchWords(job.SearchWords...)
 	for _, terms := range text.BuildQueryTerms(f.Query) {
-		if !slices.ContainsFunc(terms, func(term string) bool { return slices.Contains(job.SearchTerms, term) }) {
+		if !slices.ContainsFunc(terms, func(term string) bool { return slices.Contains(jobTerms, term) }) {
 			return false
 		}
 	}
@@ -68,10 +69,11 @@ func (f JobFilter) Matches(job model.Job, profile model.DriverProfile, now time.
 		(!f.FitsLicence || requirement.Match(job, profile, now).FitsLicence())
 }
 
-// apply adds the filter's conditions to a query on jobs. profile is nil for an employer.
-func (f JobFilter) apply(query *gorm.DB, profile *model.DriverProfile, now time.Time) *gorm.DB {
-	for _, terms := range text.BuildQueryTerms(f.Query) {
-		query = query.Where("jobs.search_terms && ?", pq.StringArray(terms))
+// apply adds the filter's conditions to a query on job_listings, whose alias is jobs.
+// wordLists is the result of findQueryWords for f.Query. profile is nil for an employer.
+func (f JobFilter) apply(query *gorm.DB, wordLists [][]string, profile *model.DriverProfile, now time.Time) *gorm.DB {
+	for _, words := range wordLists {
+		query = query.Where("jobs.search_words && ?", pq.StringArray(words))
 	}
 	if f.CityID != 0 {
 		query = query.Where("jobs.city_id = ANY(?)", pq.Int32Array(city.FindIDsWithin(f.CityID, f.RadiusKm)))

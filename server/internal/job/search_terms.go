@@ -29,14 +29,15 @@ func RefreshSearchTerms(tx *gorm.DB, page model.BusinessPage) error {
 	}
 	for _, job := range jobs {
 		SetDerivedFields(&job, page.Name)
-		if err := tx.Model(&job).Update("search_terms", job.SearchTerms).Error; err != nil {
+		if err := tx.Model(&job).Update("search_words", job.SearchWords).Error; err != nil {
 			return fmt.Errorf("update search terms of job %s: %w", job.ID, err)
 		}
 	}
-	return nil
+	return IndexWords(tx, text.ListSearchWords(page.Name))
 }
 
-func buildSearchTerms(job model.Job, businessName string) []string {
+// listSearchWords returns the words of the job's keywords, and the body terms of its description.
+func listSearchWords(job model.Job, businessName string) []string {
 	vehicle, hasKeywords := vehicleKeywords[job.VehicleType]
 	if !hasKeywords {
 		vehicle = string(job.VehicleType)
@@ -49,7 +50,5 @@ func buildSearchTerms(job model.Job, businessName string) []string {
 	for _, credential := range licence.DescribeCredentials(job.RequiredCredentials) {
 		keywords = append(keywords, credential.Label)
 	}
-	terms := slices.Concat(text.BuildSearchTerms(keywords...), text.BuildBodyTerms(job.Description))
-	slices.Sort(terms)
-	return slices.Compact(terms)
+	return slices.Concat(text.ListSearchWords(keywords...), text.BuildBodyTerms(job.Description))
 }

@@ -15,6 +15,7 @@ import (
 	"highbeam/server/internal/clock"
 	"highbeam/server/internal/database"
 	"highbeam/server/internal/model"
+	"highbeam/server/internal/pagination"
 )
 
 // ErrJobClosed reports an operation that needs an open job.
@@ -48,7 +49,7 @@ func IsOpen(now time.Time) clause.Expr {
 // pageIDColumn is SQL and must be a table-qualified constant.
 func CountOpen(pageIDColumn string, now time.Time) clause.Expr {
 	return gorm.Expr("(SELECT count(*) FROM (SELECT FROM jobs WHERE jobs.page_id = "+pageIDColumn+" AND ? LIMIT ?) capped)",
-		IsOpen(now), maxTotalCount)
+		IsOpen(now), pagination.MaxMatchCount)
 }
 
 // IsVisible is true for a row of jobs that viewerID can read. uuid.Nil is an anonymous viewer.

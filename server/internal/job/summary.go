@@ -15,7 +15,7 @@ import (
 	"highbeam/server/internal/summary"
 )
 
-// summaryColumns leaves out the two large columns, description and search_terms.
+// summaryColumns leaves out the two large columns, description and search_words.
 const summaryColumns = `jobs.id, jobs.owner_id, jobs.title, jobs.city_id, jobs.job_type, jobs.vehicle_type,
 	jobs.pay_min, jobs.pay_max, jobs.currency, jobs.pay_period, jobs.pay_group, jobs.comparable_pay,
 	jobs.closing_date, jobs.closes_at, jobs.status, jobs.published_at, jobs.created_at, jobs.view_count,
@@ -31,9 +31,9 @@ type summaryRow struct {
 	Page              model.BusinessPage `gorm:"embedded;embeddedPrefix:business_"`
 	SavedAt           *time.Time
 	ApplicationStatus model.ApplicationStatus
-	// SortDistance is selected only for the sort by distance, and SectionIndex for the sort by pay.
-	SortDistance float64
-	SectionIndex int
+	// Only a search selects these two.
+	SortRank   float64
+	MatchCount int
 }
 
 // summarizer builds the job summaries of one request.

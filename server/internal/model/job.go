@@ -80,7 +80,7 @@ type Job struct {
 	PayGroup      string
 	ComparablePay int64
 	Coordinates   string
-	SearchTerms   pq.StringArray `gorm:"type:text[]"`
+	SearchWords   pq.StringArray `gorm:"type:text[]"`
 }
 
 // GetStatus returns the status at now, which is closed from ClosesAt on even before the timer stores it.
@@ -89,6 +89,12 @@ func (j Job) GetStatus(now time.Time) JobStatus {
 		return JobClosed
 	}
 	return j.Status
+}
+
+// JobSearchTerm says that a query term finds the jobs that have Word.
+type JobSearchTerm struct {
+	Term string `gorm:"primaryKey"`
+	Word string `gorm:"primaryKey"`
 }
 
 // SavedJob is a driver's bookmark.

@@ -21,15 +21,33 @@ const (
 
 // BuildSearchTerms returns the terms that make a document findable by the words of values.
 func BuildSearchTerms(values ...string) []string {
+	return ExpandSearchWords(ListSearchWords(values...)...)
+}
+
+// ListSearchWords returns the distinct folded words and symbols of values, sorted.
+func ListSearchWords(values ...string) []string {
 	document := strings.Join(values, " ")
-	terms := listSymbols(document)
+	words := listSymbols(document)
 	for _, word := range splitWords(document) {
-		terms = append(terms, string(word))
-		for length := minPrefixLength; length < len(word); length++ {
-			terms = append(terms, string(word[:length])+prefixMarker)
+		words = append(words, string(word))
+	}
+	slices.Sort(words)
+	return slices.Compact(words)
+}
+
+// ExpandSearchWords returns the distinct terms of words, which come from ListSearchWords. A body term is its own only term.
+func ExpandSearchWords(words ...string) []string {
+	terms := append([]string{}, words...)
+	for _, word := range words {
+		if IsBodyTerm(word) {
+			continue
 		}
-		if len(word) >= minFuzzyWordLength {
-			terms = append(terms, listDeletions(word)...)
+		characters := []rune(word)
+		for length := minPrefixLength; length < len(characters); length++ {
+			terms = append(terms, string(characters[:length])+prefixMarker)
+		}
+		if len(characters) >= minFuzzyWordLength {
+			terms = append(terms, listDeletions(characters)...)
 		}
 	}
 	slices.Sort(terms)
@@ -50,6 +68,11 @@ func BuildBodyTerms(body string) []string {
 	}
 	slices.Sort(terms)
 	return slices.Compact(terms)
+}
+
+// IsBodyTerm reports whether term has the form that BuildBodyTerms returns.
+func IsBodyTerm(term string) bool {
+	return term != prefixMarker && strings.HasSuffix(term, prefixMarker)
 }
 
 // BuildQueryTerms returns one term list for each word of query. A document matches if it has a term of every list.

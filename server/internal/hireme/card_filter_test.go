@@ -1,0 +1,45 @@
+package hireme_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"highbeam/server/internal/apitest"
+	"highbeam/server/internal/pagination"
+)
+
+func TestListCards_FiltersByProfileEditedAfterPosting(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	driver, employer := server.CreateDriver(t), server.CreateEmployer(t)
+	driver.PutProfile(t, apitest.Object{"yearsExperience": 2, "credentials": []string{"GB:HIAB"}}).RequireOK(t)
+	driver.CreateCard(t)
+
+	driver.PutProfile(t, apitest.Object{"yearsExperience": 11, "credentials": []string{"GB:ADR"}}).RequireOK(t)
+
+	assert.Len(t, listCards(t, employer, "minYearsExperience=10&credential=GB:ADR").Items, 1)
+	assert.Empty(t, listCards(t, employer, "credential=GB:HIAB").Items)
+}
+
+func TestListCards_CapsTotalAndPagesLargeResult(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	employer := server.CreateEmployer(t)
+	require.NoError(t, server.DB.Exec(`
+		WITH drivers AS (INSERT INTO users (id, auth_id, role, display_name, created_at)
+			SELECT gen_random_uuid(), gen_random_uuid(), 'driver', number, now() FROM generate_series(1, ?::integer) number RETURNING *)
+		INSERT INTO driver_profiles (user_id, licence_classes, licence_number, licence_expiry, verification, updated_at)
+		SELECT id, '{GB:B}', display_name, '2100-01-01', 'pending', now() FROM drivers`, pagination.MaxMatchCount+1).Error)
+	require.NoError(t, server.DB.Exec(`
+		INSERT INTO hire_me_cards (id, driver_id, headline, city_id, job_type, available_from, status, posted_at, expires_at)
+		SELECT user_id, user_id, '', ?, 'gig', current_date, 'active', to_timestamp(licence_number::integer), '2100-01-01'
+		FROM driver_profiles`, apitest.Leeds).Error)
+
+	firstPage := listCards(t, employer, "limit=2")
+
+	assert.Equal(t, pagination.MaxMatchCount, firstPage.TotalCount)
+	assert.True(t, firstPage.IsTotalCapped)
+	assert.Equal(t, []string{"999", "998"}, listDriverNames(t, employer, "limit=2&cursor="+firstPage.NextCursor))
+}

@@ -1,0 +1,63 @@
+package job
+
+import (
+	"fmt"
+	"slices"
+
+	"github.com/lib/pq"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"highbeam/server/internal/model"
+	"highbeam/server/internal/text"
+)
+
+// A search first resolves prefixes and misspellings to whole words, and then looks for jobs with those words.
+// That keeps a job's row short, and lets PostgreSQL estimate how many jobs have a word.
+
+// IndexWords makes the SearchWords of a job findable by their prefixes and misspellings.
+func IndexWords(tx *gorm.DB, words []string) error {
+	const batchSize = 1000
+	if err := tx.Clauses(clause.OnConflict{DoNothing: true}).CreateInBatches(ListSearchTerms(words), batchSize).Error; err != nil {
+		return fmt.Errorf("index %d search words: %w", len(words), err)
+	}
+	return nil
+}
+
+// ListSearchTerms returns the rows of job_search_terms for words. Sorted words give concurrent inserts one lock order.
+func ListSearchTerms(words []string) []model.JobSearchTerm {
+	var rows []model.JobSearchTerm
+	for _, word := range words {
+		if text.IsBodyTerm(word) {
+			continue
+		}
+		for _, term := range text.ExpandSearchWords(word) {
+			rows = append(rows, model.JobSearchTerm{Term: term, Word: word})
+		}
+	}
+	return rows
+}
+
+// findQueryWords returns, for each word of query, the indexed words that it can mean and its body term.
+func findQueryWords(tx *gorm.DB, query string) ([][]string, error) {
+	termLists := text.BuildQueryTerms(query)
+	if len(termLists) == 0 {
+		return nil, nil
+	}
+	var rows []model.JobSearchTerm
+	if err := tx.Find(&rows, "term = ANY(?)", pq.StringArray(slices.Concat(termLists...))).Error; err != nil {
+		return nil, fmt.Errorf("find the words of a job search: %w", err)
+	}
+	wordLists := make([][]string, len(termLists))
+	for index, terms := range termLists {
+		words := slices.DeleteFunc(slices.Clone(terms), func(term string) bool { return !text.IsBodyTerm(term) })
+		for _, row := range rows {
+			if slices.Contains(terms, row.Term) {
+				words = append(words, row.Word)
+			}
+		}
+		slices.Sort(words)
+		wordLists[index] = slices.Compact(words)
+	}
+	return wordLists, nil
+}

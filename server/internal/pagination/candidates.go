@@ -1,0 +1,37 @@
+package pagination
+
+import (
+	"fmt"
+
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+)
+
+// MaxMatchCount is the number of matches at which SelectCandidates stops counting.
+const MaxMatchCount = 1000
+
+// Materializing matches makes PostgreSQL plan it for every row, through the filters' indexes. It still reads
+// only the rows of the sample, and evaluates only the branch of the union whose condition holds.
+var candidatesSQL = fmt.Sprintf(`
+	WITH matches AS MATERIALIZED (?), sample AS (TABLE matches LIMIT %[1]d), total AS (SELECT count(*) FROM sample)
+	SELECT *, (TABLE total) AS match_count FROM (
+		SELECT * FROM sample WHERE (TABLE total) < %[1]d
+		UNION ALL SELECT * FROM (?) indexed_page WHERE (TABLE total) = %[1]d) candidates`, MaxMatchCount)
+
+// SelectCandidates returns a subquery that holds one page of a filtered list, in no order, with the column match_count.
+// The caller applies the cursor, the order and the limit to it.
+//
+// matches selects every row that passes the filters. indexedPage selects the same columns of at least the page's rows
+// by reading an index in sort order. That reads the whole index if few rows match, and PostgreSQL cannot
+// estimate correlated filters. So the actual count decides: below MaxMatchCount, the matches themselves are returned.
+func SelectCandidates(matches, indexedPage *gorm.DB) clause.Expr {
+	return gorm.Expr(candidatesSQL, matches, indexedPage)
+}
+
+// IsOlder is true for the rows after key in a list ordered by timeColumn and idColumn descending, and for every row if key is nil.
+func IsOlder(key *TimeKey, timeColumn, idColumn string) clause.Expr {
+	if key == nil {
+		return gorm.Expr("true")
+	}
+	return gorm.Expr("("+timeColumn+", "+idColumn+") < (?, ?)", key.Time, key.ID)
+}
