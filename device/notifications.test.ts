@@ -83,6 +83,17 @@ it("keeps users' text literal in a notice", async () => {
   });
 });
 
+it('creates each channel with a sound', async () => {
+  const { notifee, notifications } = loadModules();
+
+  await notifications.createChannels();
+
+  expect(notifee.createChannels.mock.calls[0][0]).toMatchObject([
+    { id: 'messages', sound: 'default' },
+    { id: 'updates', sound: 'default' },
+  ]);
+});
+
 it('returns the device token with its platform', async () => {
   const token = await loadModules().notifications.getPushToken();
 

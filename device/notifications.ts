@@ -25,9 +25,12 @@ export interface NotificationService {
 
 // The system shows these names beside a notification, so neither mentions jobs.
 const channels = [
-  { id: 'messages', name: 'Messages', importance: AndroidImportance.HIGH },
-  { id: 'updates', name: 'Updates', importance: AndroidImportance.HIGH },
+  { id: 'messages', name: 'Messages' },
+  { id: 'updates', name: 'Updates' },
 ];
+
+// A notifee channel is silent by default, and Android keeps the settings that it was created with.
+const alertSettings = { importance: AndroidImportance.HIGH, sound: 'default' };
 
 let tapListener: ((tap: NotificationTap) => void) | undefined;
 let pendingTap: NotificationTap | undefined;
@@ -49,7 +52,11 @@ function handlePushResponse(response: ExpoNotifications.NotificationResponse | n
   emitTap(response?.notification.request.content.data ?? undefined);
 }
 
-/** Starts collecting taps. notifee requires its background handler before the app is registered. */
+/**
+ * Starts collecting taps. notifee requires its background handler before the app is registered.
+ * Without a notification handler, expo-notifications hides a push while the app is in the
+ * foreground, where the local notice replaces it.
+ */
 export async function startTapListeners(): Promise<void> {
   notifee.onBackgroundEvent(handleNoticeEvent);
   notifee.onForegroundEvent(handleNoticeEvent);
@@ -59,7 +66,8 @@ export async function startTapListeners(): Promise<void> {
 }
 
 export const notifications: NotificationService = {
-  createChannels: () => notifee.createChannels(channels),
+  createChannels: () =>
+    notifee.createChannels(channels.map((channel) => ({ ...channel, ...alertSettings }))),
   async showNotice({ id, title, body, linkPath, channelId }) {
     await notifee.displayNotification({
       id,
@@ -72,7 +80,10 @@ export const notifications: NotificationService = {
         smallIcon: 'notification_icon',
         color: lightColors.primary,
         pressAction: { id: 'default' },
+        // Before Android 8, a notice has no channel to take these from.
+        ...alertSettings,
       },
+      ios: { sound: 'default' },
     });
   },
   async getPushToken() {

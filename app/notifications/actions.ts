@@ -12,20 +12,24 @@ export function openNotification({ id, linkPath }: NotificationTap): AppThunk<vo
   };
 }
 
-/** Attaches this phone's push token to the session. Resolves with false if it needs another attempt. */
-export function registerPushToken(): AppThunk<Promise<boolean>> {
+/** `pending` needs another attempt; `unavailable` means that the server has no push gateway. */
+export type PushStatus = 'pending' | 'registered' | 'unavailable';
+
+/** Attaches this phone's push token to the session. */
+export function registerPushToken(): AppThunk<Promise<PushStatus>> {
   return async (dispatch, _getState, { notifications }) => {
     const { getPushSettings, registerPushToken: registerToken } = api.endpoints;
     const { data: settings } = await dispatch(
       getPushSettings.initiate(undefined, { subscribe: false, forceRefetch: true }),
     );
-    if (!settings?.isPushAvailable) return settings !== undefined;
+    if (!settings) return 'pending';
+    if (!settings.isPushAvailable) return 'unavailable';
 
     const registerPushTokenRequest = await notifications.getPushToken();
     const { error } = await dispatch(
       registerToken.initiate({ registerPushTokenRequest }, { track: false }),
     );
-    return !error;
+    return error ? 'pending' : 'registered';
   };
 }
 

@@ -1,6 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { useBackgroundConnection } from '@/api/realtime';
 import { selectPendingLink } from '@/app/navigation/pendingLinkSlice';
+import { useIsInForeground } from '@/hooks/useIsInForeground';
 import { signedOut } from '@/store/sessionSlice';
 import { buildNotice } from '@/test/builders/notification';
 import { startRealtimeServer } from '@/test/realtimeServer';
@@ -9,7 +11,14 @@ import { renderScreen } from '@/test/renderScreen';
 import { NotificationBell } from './NotificationBell';
 import { NotificationListener } from './NotificationListener';
 
+jest.mock('@/hooks/useIsInForeground');
+
+beforeEach(() => {
+  jest.mocked(useIsInForeground).mockReturnValue(true);
+});
+
 function BellWithListener() {
+  useBackgroundConnection();
   return (
     <>
       <NotificationBell />
@@ -28,6 +37,30 @@ it('updates the bell and shows a notice when a notification arrives', async () =
 
   expect(await screen.findByRole('button', { name: /Notifications.*2/ })).toBeVisible();
   expect(device.notifications.showNotice).toHaveBeenCalledWith(buildNotice());
+});
+
+it.each([
+  ['leaves the notice to the push', true, 0],
+  ['shows the notice if there is no push', false, 1],
+])('in the background, %s', async (_title, isPushAvailable, expectedNoticeCount) => {
+  jest.mocked(useIsInForeground).mockReturnValue(false);
+  const server = startRealtimeServer();
+  const { api, device } = renderScreen(BellWithListener, {
+    handlers: {
+      'GET /me/push-settings': { disabledCategories: [], isPushAvailable },
+      'PUT /me/push-token': null,
+    },
+  });
+  await server.waitForConnection();
+  await waitFor(() =>
+    expect(api.getRequests('PUT /me/push-token')).toHaveLength(Number(isPushAvailable)),
+  );
+
+  api.setHandlers({ 'GET /notifications/unread-count': { unreadCount: 2 } });
+  server.emit('inbox:changed', { notice: buildNotice() });
+  await screen.findByRole('button', { name: /Notifications.*2/ });
+
+  expect(device.notifications.showNotice).toHaveBeenCalledTimes(expectedNoticeCount);
 });
 
 it('registers the push token without asking for permission', async () => {

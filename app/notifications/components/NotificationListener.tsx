@@ -3,15 +3,22 @@ import { useCallback, useEffect, useRef } from 'react';
 import { api } from '@/api/generated';
 import { useConnectedEffect, useRealtimeEvent } from '@/api/realtime';
 import { useDevice } from '@/device/DeviceContext';
+import { useIsInForeground } from '@/hooks/useIsInForeground';
 import { useAppDispatch } from '@/store/hooks';
 
-import { clearDeviceIfSignedOut, openNotification, registerPushToken } from '../actions';
+import {
+  clearDeviceIfSignedOut,
+  openNotification,
+  registerPushToken,
+  type PushStatus,
+} from '../actions';
 
 /** Connects the inbox to the socket and to the phone's notification tray. */
 export function NotificationListener() {
   const dispatch = useAppDispatch();
   const { notifications, crashReports } = useDevice();
-  const isRegisteredRef = useRef(false);
+  const isInForeground = useIsInForeground();
+  const pushStatusRef = useRef<PushStatus>('pending');
 
   useEffect(() => {
     notifications.createChannels().catch(crashReports.captureError);
@@ -24,15 +31,17 @@ export function NotificationListener() {
 
   useRealtimeEvent('inbox:changed', ({ notice }) => {
     dispatch(api.util.invalidateTags(['Notification']));
-    if (notice) notifications.showNotice(notice).catch(crashReports.captureError);
+    // The socket can stay open in the background, where the system shows the push as well.
+    const isShownAsPush = !isInForeground && pushStatusRef.current === 'registered';
+    if (notice && !isShownAsPush) notifications.showNotice(notice).catch(crashReports.captureError);
   });
 
   useConnectedEffect(
     useCallback(() => {
       dispatch(api.util.invalidateTags(['Notification']));
-      if (isRegisteredRef.current) return;
-      dispatch(registerPushToken()).then((isRegistered) => {
-        isRegisteredRef.current = isRegistered;
+      if (pushStatusRef.current !== 'pending') return;
+      dispatch(registerPushToken()).then((status) => {
+        pushStatusRef.current = status;
       }, crashReports.captureError);
     }, [crashReports, dispatch]),
   );
