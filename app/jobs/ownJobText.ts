@@ -1,5 +1,6 @@
 import type { OwnJob } from '@/api/generated';
 import { formatShortDate } from '@/utils/dates';
+import { formatCount } from '@/utils/text';
 
 /** " · closes 31 Jan" for an open job, and empty for any other. */
 export function formatClosingSuffix({ status, closingDate }: OwnJob): string {
@@ -16,4 +17,8 @@ export function countApplications({ applicationCounts }: OwnJob): number {
 
 export function countUndecided({ applicationCounts }: OwnJob): number {
   return applicationCounts.submitted + applicationCounts.viewed + applicationCounts.shortlisted;
+}
+
+export function describeRejection(job: OwnJob): string {
+  return `${formatCount(countUndecided(job), 'waiting applicant')} will be marked as not selected and notified.`;
 }

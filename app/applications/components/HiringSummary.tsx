@@ -1,25 +1,17 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { OwnJob } from '@/api/generated';
-import { CloseJobSheet } from '@/app/jobs/components/CloseJobSheet';
 import { jobStatusTags } from '@/app/jobs/labels';
-import {
-  countApplications,
-  countUndecided,
-  formatClosingSuffix,
-  formatFilledCount,
-} from '@/app/jobs/ownJobText';
+import { countApplications, formatClosingSuffix, formatFilledCount } from '@/app/jobs/ownJobText';
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { StatStrip } from '@/components/StatStrip';
 import { Tag } from '@/components/Tag';
 import { spacing } from '@/constants/spacing';
 
+import { FilledJobOffer } from './FilledJobOffer';
+
 /** A job's title and counts, and the offer to close it once every opening is filled. */
 export function HiringSummary({ job }: { job: OwnJob }) {
-  const [isClosing, setIsClosing] = useState(false);
   const { hired, shortlisted } = job.applicationCounts;
   const stats = Object.entries({
     Views: job.viewCount,
@@ -45,18 +37,7 @@ export function HiringSummary({ job }: { job: OwnJob }) {
         </View>
       </View>
       <StatStrip stats={stats} />
-      {job.status === 'open' && hired >= job.openingCount && (
-        <Card variant="tinted">
-          <AppText weight="semibold">Every opening is filled</AppText>
-          <Button
-            label={countUndecided(job) > 0 ? 'Close and tell the rest' : 'Close this job'}
-            size="small"
-            requiresConnection
-            onPress={() => setIsClosing(true)}
-          />
-        </Card>
-      )}
-      {isClosing && <CloseJobSheet job={job} onClose={() => setIsClosing(false)} />}
+      <FilledJobOffer job={job} />
     </>
   );
 }

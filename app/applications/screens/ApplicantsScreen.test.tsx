@@ -9,12 +9,12 @@ import { ApplicantsScreen } from './ApplicantsScreen';
 
 const statusRoute = 'PUT /applications/application-1/status';
 
-function renderApplicants(counts = {}, applicant = buildApplicant()) {
+function renderApplicants(counts = {}, applicant = buildApplicant(), job = {}) {
   return renderScreen(ApplicantsScreen, {
     user: buildEmployer(),
     params: { jobId: 'job-1' },
     handlers: {
-      'GET /me/jobs/job-1': buildOwnJob({}, { submitted: 1, ...counts }),
+      'GET /me/jobs/job-1': buildOwnJob(job, { submitted: 1, ...counts }),
       'GET /jobs/job-1/applications': { items: [applicant] },
       'POST /applications/application-1/view': null,
       'POST /jobs/job-1/close': null,
@@ -66,6 +66,15 @@ it('offers to close a filled job and tell the rest', async () => {
 
   await pressControl('Close and tell the rest');
   await pressControl('Close job');
+
+  expect(api.getRequests('POST /jobs/:id/close')[0]?.body).toEqual({ shouldRejectRest: true });
+});
+
+it('offers to tell the rest of a job that was filled after it closed', async () => {
+  const { api } = renderApplicants({ hired: 1 }, buildApplicant(), { status: 'closed' });
+
+  await pressControl('Tell the rest');
+  await pressControl('Tell them');
 
   expect(api.getRequests('POST /jobs/:id/close')[0]?.body).toEqual({ shouldRejectRest: true });
 });

@@ -2,12 +2,11 @@ import { useState } from 'react';
 
 import { useCloseJobMutation, type OwnJob } from '@/api/generated';
 import { getErrorMessage } from '@/api/problem';
-import { countUndecided } from '@/app/jobs/ownJobText';
+import { countUndecided, describeRejection } from '@/app/jobs/ownJobText';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { SwitchRow } from '@/components/SwitchRow';
-import { formatCount } from '@/utils/text';
 import { notifySuccess } from '@/utils/toast';
 
 type CloseJobSheetProps = { job: OwnJob; onClose: () => void };
@@ -18,7 +17,6 @@ export function CloseJobSheet({ job, onClose }: CloseJobSheetProps) {
   const [shouldRejectRest, setShouldRejectRest] = useState(
     job.applicationCounts.hired >= job.openingCount,
   );
-  const undecidedCount = countUndecided(job);
 
   async function confirmClosing() {
     const result = await closeJob({ jobId: job.id, closeJobRequest: { shouldRejectRest } });
@@ -34,10 +32,10 @@ export function CloseJobSheet({ job, onClose }: CloseJobSheetProps) {
       message="Drivers can no longer find it or apply. You can reopen it later."
       onClose={onClose}
     >
-      {undecidedCount > 0 && (
+      {countUndecided(job) > 0 && (
         <SwitchRow
           title="Tell the rest"
-          subtitle={`${formatCount(undecidedCount, 'waiting applicant')} will be marked as not selected and notified.`}
+          subtitle={describeRejection(job)}
           value={shouldRejectRest}
           onValueChange={setShouldRejectRest}
         />

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+
+import { useCloseJobMutation, type OwnJob } from '@/api/generated';
+import { getErrorMessage } from '@/api/problem';
+import { CloseJobSheet } from '@/app/jobs/components/CloseJobSheet';
+import { countUndecided, describeRejection } from '@/app/jobs/ownJobText';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { notifySuccess } from '@/utils/toast';
+
+/** Once every opening is filled, offers to close the job and to reject the undecided applicants. */
+export function FilledJobOffer({ job }: { job: OwnJob }) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const label = getOfferLabel(job);
+  const OfferSheet = job.status === 'open' ? CloseJobSheet : RejectRestSheet;
+  if (!label) return null;
+
+  return (
+    <>
+      <Card variant="tinted">
+        <AppText weight="semibold">Every opening is filled</AppText>
+        <Button
+          label={label}
+          size="small"
+          requiresConnection
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </Card>
+      {isSheetOpen && <OfferSheet job={job} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+function getOfferLabel(job: OwnJob): string | undefined {
+  if (job.applicationCounts.hired < job.openingCount) return undefined;
+  const hasUndecided = countUndecided(job) > 0;
+  if (job.status === 'open') return hasUndecided ? 'Close and tell the rest' : 'Close this job';
+  return hasUndecided ? 'Tell the rest' : undefined;
+}
+
+/** For a job that closed before it was filled. */
+function RejectRestSheet({ job, onClose }: { job: OwnJob; onClose: () => void }) {
+  const [closeJob, { isLoading, error }] = useCloseJobMutation();
+
+  async function rejectRest() {
+    const result = await closeJob({ jobId: job.id, closeJobRequest: { shouldRejectRest: true } });
+    if (result.error) return;
+    notifySuccess('Applicants told');
+    onClose();
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen
+      title="Tell the rest?"
+      message={describeRejection(job)}
+      confirmLabel="Tell them"
+      isDestructive
+      requiresConnection
+      isLoading={isLoading}
+      errorMessage={error && getErrorMessage(error)}
+      onConfirm={() => void rejectRest()}
+      onClose={onClose}
+    />
+  );
+}
