@@ -31,6 +31,15 @@ scene('directory and business page of a driver', async ({ openApp, capture }) =>
   await capture(page, 'page-news-offline');
 });
 
+scene('news of a followed page in the Feed', async ({ openApp, capture }) => {
+  const page = await openApp({ account: await signInAs(SEEDED_DRIVER_EMAIL) });
+  await page
+    .getByText(/^\d+ open jobs$/)
+    .first()
+    .scrollIntoViewIfNeeded();
+  await capture(page, 'feed-news');
+});
+
 for (const [state, intercept] of Object.entries({ loading: stallRequests, error: failRequests })) {
   scene(`directory in the ${state} state`, async ({ openApp, capture }) => {
     const page = await openApp({

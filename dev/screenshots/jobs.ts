@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import type { JobDetail } from '@/api/generated';
 import { getStack } from '@/test/e2e/support/stack';
 
 import {
@@ -13,6 +14,7 @@ import {
   signInAs,
   stallRequests,
   stubEmptyList,
+  stubRequests,
 } from './support';
 
 function getJobId(title: string): string {
@@ -48,6 +50,45 @@ scene('job search', async ({ openApp, capture }) => {
   await waitForText(page, 'No jobs match these filters.');
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await capture(page, 'list-no-match');
+});
+
+scene('job search with filters', async ({ openApp, capture }) => {
+  const page = await openApp({ account: await signInAs(SEEDED_DRIVER_EMAIL), path: '/jobs' });
+  await page.getByRole('checkbox', { name: 'Fits my licence' }).click();
+  await page.getByLabel('Job title or company').fill('hgv nights');
+  await waitForText(page, /^\d jobs? · /);
+  await capture(page, 'list-filtered');
+
+  await pressButton(page, 'Anywhere');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture(page, 'filter-location');
+});
+
+scene('a job with long and right-to-left text', async ({ openApp, capture }) => {
+  const account = await signInAs(SEEDED_DRIVER_EMAIL);
+  const jobId = getJobId('Class 1 night trunker');
+  const job = await account.api.get<JobDetail>(`/jobs/${jobId}`);
+  const longJob = {
+    ...job,
+    title: 'Class 1 temperature-controlled continental tramper, four nights out and three off',
+    business: {
+      ...job.business,
+      name: 'شركة الخليج الدولية للنقل البري والخدمات اللوجستية المبردة',
+    },
+  };
+  const page = await openApp({
+    account,
+    path: '/jobs',
+    beforeLoad: async (page) => {
+      await stubRequests(page, '/jobs', { items: [longJob], totalCount: 1 });
+      await stubRequests(page, `/jobs/${jobId}`, longJob);
+    },
+  });
+  await waitForText(page, longJob.title);
+  await capture(page, 'list-long-names');
+  await pressButton(page, /^Class 1 temperature-controlled/);
+  await waitForText(page, 'How you fit');
+  await capture(page, 'detail-long-names');
 });
 
 scene('job list while loading and after a failure', async ({ openApp, capture }) => {

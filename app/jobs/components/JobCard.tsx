@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 
 import type { CurrentUser, JobSummary } from '@/api/generated';
 import { homeTimeLabels, jobStatusTags } from '@/app/jobs/labels';
@@ -19,7 +20,7 @@ import { SaveJobButton } from './SaveJobButton';
 const MAX_SHOWN_DISTANCE_KM = 500;
 
 /** A job in any list. It opens the job, and a driver can save it. */
-export function JobCard({ job }: { job: JobSummary }) {
+export const JobCard = memo(function JobCard({ job }: { job: JobSummary }) {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const isDriver = user.role === 'driver';
@@ -42,7 +43,7 @@ export function JobCard({ job }: { job: JobSummary }) {
       />
     </Card>
   );
-}
+});
 
 function formatLocation({ city, distanceKm }: JobSummary, { country }: CurrentUser): string {
   if (distanceKm && distanceKm <= MAX_SHOWN_DISTANCE_KM) {

@@ -24,7 +24,7 @@ export function JobHeading({ job, location = job.city.name, hasCornerAction }: J
         <AppText variant="heading" numberOfLines={2}>
           {job.title}
         </AppText>
-        <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
+        <AppText variant="secondary" color="textSecondary">
           {name} · {location}
         </AppText>
       </View>

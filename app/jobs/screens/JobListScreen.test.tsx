@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { PayText } from '@/app/jobs/components/PayText';
 import { catalogueHandlers } from '@/test/builders/catalogue';
 import { buildJob } from '@/test/builders/job';
 import { buildProblem, type Handlers } from '@/test/mockApi';
@@ -7,6 +8,11 @@ import { renderScreen } from '@/test/renderScreen';
 import { enterText, pressControl } from '@/test/userActions';
 
 import { JobListScreen } from './JobListScreen';
+
+// Each row has one PayText, so its calls count the rows' renders.
+jest.mock('@/app/jobs/components/PayText', () => ({
+  PayText: jest.fn(jest.requireActual('@/app/jobs/components/PayText').PayText),
+}));
 
 function renderJobList(handlers: Handlers = {}) {
   const rendered = renderScreen(JobListScreen, {
@@ -37,6 +43,24 @@ it('offers to clear filters that match nothing', async () => {
   await pressControl('Clear filters');
 
   expect(await screen.findByText('Class 1 night trunker')).toBeVisible();
+});
+
+it('counts the active filters, and clears them without the keyword', async () => {
+  const { getLastQuery } = renderJobList();
+  await enterText('Job title or company', 'trunker');
+  await pressControl('Fits my licence', 'checkbox');
+  await pressControl('Job type');
+  await pressControl('Part time', 'checkbox');
+  await pressControl('Done');
+  await waitFor(() =>
+    expect(getLastQuery()).toMatchObject({ query: 'trunker', jobTypes: 'part_time' }),
+  );
+
+  await pressControl('Clear 2');
+
+  await waitFor(() => expect(getLastQuery()).not.toHaveProperty('fitsLicence'));
+  expect(getLastQuery()).not.toHaveProperty('jobTypes');
+  expect(getLastQuery()).toMatchObject({ query: 'trunker' });
 });
 
 it('sends the minimum pay in minor units of the local currency', async () => {
@@ -83,6 +107,18 @@ it('shows a bookmark at once, and rolls it back when the save fails', async () =
   resolve(buildProblem(500, 'internal'));
 
   expect(await screen.findByRole('button', { name: 'Save Class 1 night trunker' })).toBeVisible();
+});
+
+it('renders only the row of the job that is saved', async () => {
+  const jobs = ['1', '2', '3'].map((id) => buildJob({ id, title: `Job ${id}` }));
+  const { api } = renderJobList({ 'GET /jobs': { items: jobs }, 'PUT /me/saved-jobs/:id': null });
+  await screen.findByText('Job 3');
+  jest.mocked(PayText).mockClear();
+
+  await pressControl('Save Job 2');
+  await waitFor(() => expect(api.getRequests('PUT /me/saved-jobs/2')).toHaveLength(1));
+
+  expect(jest.mocked(PayText).mock.calls.map(([{ job }]) => job)).toMatchObject([{ id: '2' }]);
 });
 
 function createDeferred() {

@@ -1,10 +1,12 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { CityRadiusSheet, formatCityRadius } from '@/app/city/CityRadiusSheet';
 import { Chip } from '@/components/Chip';
 import { ChipBar } from '@/components/ChipBar';
 import { OptionSheet, type Option } from '@/components/OptionSheet';
 import { jobTypeOptions, vehicleTypeOptions } from '@/constants/labels';
+import { spacing } from '@/constants/spacing';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
 import { emptyCriteria, formatMinimumPay, type JobCriteria } from './criteria';
@@ -23,46 +25,52 @@ export function FilterBar({ criteria, onChange }: FilterBarProps) {
 
   return (
     <>
-      <ChipBar>
-        {/* An active chip can be scrolled out of view, so the bar starts by saying that some are. */}
+      <View style={styles.row}>
+        <View style={styles.filters}>
+          <ChipBar>
+            <Chip
+              hasMenu
+              label={location ? formatCityRadius(location, country) : 'Anywhere'}
+              isSelected={location !== undefined}
+              onPress={() => setOpenSheet('location')}
+            />
+            <Chip
+              label="Fits my licence"
+              isSelected={fitsLicence}
+              onPress={() => onChange({ fitsLicence: !fitsLicence })}
+            />
+            <MultipleChoiceChip
+              title="Job type"
+              options={jobTypeOptions}
+              values={jobTypes}
+              onChange={(values) => onChange({ jobTypes: values })}
+            />
+            <MultipleChoiceChip
+              title="Vehicle"
+              options={vehicleTypeOptions}
+              values={vehicleTypes}
+              onChange={(values) => onChange({ vehicleTypes: values })}
+            />
+            <Chip
+              hasMenu
+              label={pay ? formatMinimumPay(pay) : 'Pay'}
+              isSelected={pay !== undefined}
+              onPress={() => setOpenSheet('pay')}
+            />
+          </ChipBar>
+        </View>
+        {/* An active chip can be scrolled out of view, so this one stays outside the bar. */}
         {activeCount > 0 && (
-          <Chip
-            role="button"
-            icon="close"
-            label={`Clear ${activeCount}`}
-            onPress={() => onChange({ ...emptyCriteria, query: criteria.query })}
-          />
+          <View style={styles.clear}>
+            <Chip
+              role="button"
+              icon="close"
+              label={`Clear ${activeCount}`}
+              onPress={() => onChange({ ...emptyCriteria, query: criteria.query })}
+            />
+          </View>
         )}
-        <Chip
-          hasMenu
-          label={location ? formatCityRadius(location, country) : 'Anywhere'}
-          isSelected={location !== undefined}
-          onPress={() => setOpenSheet('location')}
-        />
-        <Chip
-          label="Fits my licence"
-          isSelected={fitsLicence}
-          onPress={() => onChange({ fitsLicence: !fitsLicence })}
-        />
-        <MultipleChoiceChip
-          title="Job type"
-          options={jobTypeOptions}
-          values={jobTypes}
-          onChange={(values) => onChange({ jobTypes: values })}
-        />
-        <MultipleChoiceChip
-          title="Vehicle"
-          options={vehicleTypeOptions}
-          values={vehicleTypes}
-          onChange={(values) => onChange({ vehicleTypes: values })}
-        />
-        <Chip
-          hasMenu
-          label={pay ? formatMinimumPay(pay) : 'Pay'}
-          isSelected={pay !== undefined}
-          onPress={() => setOpenSheet('pay')}
-        />
-      </ChipBar>
+      </View>
       <CityRadiusSheet
         isOpen={openSheet === 'location'}
         value={location}
@@ -118,3 +126,10 @@ function MultipleChoiceChip<Value extends string>({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  filters: { flex: 1 },
+  // ChipBar extends past its parent by the page padding.
+  clear: { marginLeft: spacing.page + spacing.sm, marginVertical: -spacing.xs },
+});
