@@ -92,7 +92,7 @@
     Open More in the app and choose Delete account, or <a href="/delete-account">delete your account on the web</a>.
     Your account is hidden and signed out everywhere straight away. Within 30 days we remove your profile, cards, applications, posts, images and licence data. Your jobs
     close and your groups pass to another member. Messages you sent stay with the people who received them, shown as
-    from "Deleted user". People who applied to your jobs keep their record of applying.
+    from "Deleted user". An employer's closed jobs stay on record under the business name, hidden from the app.
   </p>
 
   <h2>8. Your rights</h2>

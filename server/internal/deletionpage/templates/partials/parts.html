@@ -6,6 +6,6 @@
 <ul class="card list">
   <li><strong>Straight away</strong><br /><span class="secondary">Your account is hidden and signed out on every device.</span></li>
   <li><strong>Within 30 days</strong><br /><span class="secondary">We remove your profile, licence details, hire-me cards, applications, posts and images. Your jobs close, and your groups pass to another member.</span></li>
-  <li><strong>What stays</strong><br /><span class="secondary">People you wrote to keep your messages, shown as from "Deleted user". People who applied to your jobs keep their record of applying.</span></li>
+  <li><strong>What stays</strong><br /><span class="secondary">People you wrote to keep your messages, shown as from "Deleted user". An employer's closed jobs stay on record under the business name, hidden from the app.</span></li>
 </ul>
 {{end}}
