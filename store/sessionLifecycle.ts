@@ -35,6 +35,7 @@ export function addSessionListeners(startListening: StartListening): void {
         extra.secureStorage.removeItem(tokenStorageKey),
         extra.imageCache.clear(),
       ]);
+      extra.sharing.deleteTemporaryFiles();
     },
   });
 }

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
+import { isProblem } from '@/api/problem';
 import type { Role } from '@/app/navigation/types';
+import { CODE_DIGIT_COUNT } from '@/components/CodeInput';
 import { convertDigitsToAscii } from '@/utils/digits';
 import { getDeviceCountry } from '@/utils/locale';
 
@@ -9,7 +11,7 @@ export type Destination =
   { email: string; phone?: undefined } | { email?: undefined; phone: string; country?: string };
 
 /** Removes direction marks, which phones paste with a contact, and full-width forms. */
-function normalizeContact(contact: string): string {
+export function normalizeContact(contact: string): string {
   return contact
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
@@ -70,4 +72,19 @@ export const requestCodeMessages = {
   code_requested_too_soon: 'We sent you a code a moment ago. Wait 30 seconds to get another.',
   rate_limited: "You've asked for too many codes. Try again in an hour.",
   delivery_failed: "We couldn't send your code. Please try again.",
+};
+
+/** A code that was sent moments ago is still valid, so the user continues and enters that one. */
+export function acceptRecentCode(error: unknown) {
+  if (!isProblem(error) || error.code !== 'code_requested_too_soon') throw error;
+  return { retryAfterSeconds: Number(error.params?.retryAfterSeconds ?? 0) };
+}
+
+export const codeSchema = z.object({
+  code: z.string().length(CODE_DIGIT_COUNT, 'Enter all six digits.'),
+});
+
+export const verifyCodeMessages = {
+  invalid_code: 'Wrong or expired code',
+  rate_limited: 'Too many wrong codes. Try again in an hour.',
 };

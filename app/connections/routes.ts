@@ -16,7 +16,7 @@ export const connectionRoutes: FeatureRoutes<ConnectionParamList> = {
     Connections: {
       component: ConnectionsScreen,
       path: 'connections',
-      moreTile: { label: 'Connections', icon: 'account-multiple-outline', order: 35 },
+      moreTile: { label: 'Connections', icon: 'account-multiple-plus-outline', order: 65 },
     },
     FindDrivers: {
       component: FindDriversScreen,

@@ -9,6 +9,9 @@ scene('More and Settings of a driver', async ({ openApp, capture }) => {
   await settingsTile.click();
   await expect(page.getByText('Appearance')).toBeVisible();
   await capture(page, 'settings');
+
+  await page.getByText(/^Highbeam \d/).scrollIntoViewIfNeeded();
+  await capture(page, 'settings-end');
 });
 
 scene('More of an employer, and signing out', async ({ openApp, capture }) => {

@@ -61,7 +61,12 @@ function createDefaultServices(): DeviceServices {
       setItem: async (key, value) => void secrets.set(key, value),
       removeItem: async (key) => void secrets.delete(key),
     },
-    sharing: { shareLink: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+    sharing: {
+      shareLink: jest.fn(async () => {}),
+      shareFile: jest.fn(async () => {}),
+      shareContent: jest.fn(async () => {}),
+      deleteTemporaryFiles: jest.fn(),
+    },
     VideoSurface,
     webRtc: createTestWebRtc(),
   };

@@ -1,25 +1,31 @@
-import { useRequestCodeMutation } from '@/api/generated';
+import { useState } from 'react';
+
+import type { RequestCodeResponse } from '@/api/generated';
 import { getErrorMessage } from '@/api/problem';
 import { useCountdown } from '@/app/auth/hooks/useCountdown';
-import type { AuthParamList } from '@/app/auth/routes';
 import { requestCodeMessages } from '@/app/auth/signInForm';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { notifyError, notifySuccess } from '@/utils/toast';
 
-type ResendCodeButtonProps = AuthParamList['VerifyCode'] & { onResent: () => void };
+export type ResendCodeButtonProps = {
+  retryAfterSeconds: number;
+  requestCode: () => Promise<{ data?: RequestCodeResponse; error?: unknown }>;
+  onResent: () => void;
+};
 
 export function ResendCodeButton({
-  destination,
-  role,
   retryAfterSeconds,
+  requestCode,
   onResent,
 }: ResendCodeButtonProps) {
-  const [requestCode, { isLoading }] = useRequestCodeMutation();
+  const [isLoading, setIsLoading] = useState(false);
   const { remainingSeconds, restartCountdown } = useCountdown(retryAfterSeconds);
 
   async function resendCode() {
-    const { data, error } = await requestCode({ requestCodeRequest: { ...destination, role } });
+    setIsLoading(true);
+    const { data, error } = await requestCode();
+    setIsLoading(false);
     if (!data) {
       notifyError(getErrorMessage(error, requestCodeMessages));
       return;

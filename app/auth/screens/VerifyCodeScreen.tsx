@@ -2,34 +2,34 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { modelName } from 'expo-device';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 
-import { useVerifyCodeMutation, type SignInResponse } from '@/api/generated';
+import {
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+  type SignInResponse,
+} from '@/api/generated';
 import { isProblem } from '@/api/problem';
+import { CodeEntry } from '@/app/auth/components/CodeEntry';
 import { ExistingAccountView } from '@/app/auth/components/ExistingAccountView';
-import { ResendCodeButton } from '@/app/auth/components/ResendCodeButton';
 import { SuspendedAccountView } from '@/app/auth/components/SuspendedAccountView';
+import { codeSchema, verifyCodeMessages } from '@/app/auth/signInForm';
 import type { ScreenProps } from '@/app/navigation/types';
-import { CODE_DIGIT_COUNT, CodeInput } from '@/components/CodeInput';
-import { FormIntro } from '@/components/FormIntro';
 import { FormLayout } from '@/components/FormLayout';
 import { SubmitButton } from '@/components/SubmitButton';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useAppDispatch } from '@/store/hooks';
 import { signedIn } from '@/store/sessionSlice';
 
-const codeSchema = z.object({ code: z.string().length(CODE_DIGIT_COUNT, 'Enter all six digits.') });
-
 const messagesByCode = {
-  invalid_code: 'Wrong or expired code',
-  rate_limited: 'Too many wrong codes. Try again in an hour.',
+  ...verifyCodeMessages,
   admin_account: 'This is an admin account. Sign in to the web console instead.',
 };
 
 export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>) {
-  const { destination, role } = route.params;
+  const { destination, role, retryAfterSeconds } = route.params;
   const contact = destination.email ?? destination.phone;
   const dispatch = useAppDispatch();
+  const [requestCode] = useRequestCodeMutation();
   const [verifyCode, { error }] = useVerifyCodeMutation();
   const [otherRoleSession, setOtherRoleSession] = useState<SignInResponse>();
 
@@ -61,17 +61,13 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>) {
 
   return (
     <FormLayout title="Sign in" footer={<SubmitButton label="Continue" submission={submission} />}>
-      <FormIntro
-        title={destination.email ? 'Check your email' : 'Check your messages'}
-        message={`Enter the six-digit code we sent to ${contact}. It works for 10 minutes.`}
-      />
-      <CodeInput
-        control={form.control}
-        name="code"
-        label="Six-digit code"
+      <CodeEntry
+        form={form}
+        destination={destination}
+        retryAfterSeconds={retryAfterSeconds}
+        requestCode={() => requestCode({ requestCodeRequest: { ...destination, role } })}
         onComplete={submission.submit}
       />
-      <ResendCodeButton {...route.params} onResent={() => form.reset()} />
     </FormLayout>
   );
 }

@@ -4,22 +4,20 @@ import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { useGetSignInOptionsQuery, useRequestCodeMutation } from '@/api/generated';
-import { isProblem } from '@/api/problem';
 import { LegalLinks } from '@/app/auth/components/LegalLinks';
 import { PhoneCountryField } from '@/app/auth/components/PhoneCountryField';
 import { RoleField } from '@/app/auth/components/RoleField';
 import { WelcomeLayout } from '@/app/auth/components/WelcomeLayout';
-import { createSignInSchema, createSignInValues, requestCodeMessages } from '@/app/auth/signInForm';
+import {
+  acceptRecentCode,
+  createSignInSchema,
+  createSignInValues,
+  requestCodeMessages,
+} from '@/app/auth/signInForm';
 import { AppText } from '@/components/AppText';
 import { SubmitButton } from '@/components/SubmitButton';
 import { TextField } from '@/components/TextField';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
-
-/** A code that was sent moments ago is still valid, so the user continues and enters that one. */
-function acceptRecentCode(error: unknown) {
-  if (!isProblem(error) || error.code !== 'code_requested_too_soon') throw error;
-  return { retryAfterSeconds: Number(error.params?.retryAfterSeconds ?? 0) };
-}
 
 export function WelcomeScreen() {
   const navigation = useNavigation();

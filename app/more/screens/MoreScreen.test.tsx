@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { buildDriver, buildEmployer } from '@/test/builders/user';
 import { renderScreen } from '@/test/renderScreen';
 
 import { MoreScreen } from './MoreScreen';
@@ -41,4 +42,25 @@ it("opens a driver's profile from the completeness meter", async () => {
   fireEvent.press(await screen.findByText('Profile 80% done · add your languages'));
 
   expect(navigation.getCurrentRoute().name).toBe('MyProfile');
+});
+
+const sharedLabels = [
+  'Connections',
+  'Settings',
+  'Support',
+  'Report content',
+  'Sign out',
+  'Delete account',
+];
+const driverLabels = ['Hire-me card', 'Applications', 'Group calls', 'Games'];
+
+it.each([
+  ['driver', buildDriver(), [...driverLabels, ...sharedLabels]],
+  ['employer', buildEmployer(), sharedLabels],
+])('lists the actions of a signed-in %s in order', async (_role, user, expectedLabels) => {
+  renderScreen(MoreScreen, { user });
+
+  const texts = (await screen.findAllByText(/^[\w -]+$/)).map((text) => text.props.children);
+
+  expect(texts.slice(texts.indexOf(user.displayName) + 1)).toEqual(expectedLabels);
 });

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { isRoleAllowed } from '@/app/navigation/access';
 import { useRouteTable } from '@/app/navigation/routeTable';
 import { NotificationBell } from '@/app/notifications/components/NotificationBell';
+import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Screen } from '@/components/Screen';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
@@ -29,6 +30,7 @@ function useScreenTiles(): Tile[] {
 }
 
 export function MoreScreen() {
+  const navigation = useNavigation();
   const screenTiles = useScreenTiles();
   const signOut = useSignOut();
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
@@ -42,6 +44,12 @@ export function MoreScreen() {
     <Screen title="More" actions={<NotificationBell />} isScrollable>
       <AccountCard />
       <TileGrid tiles={[...screenTiles, signOutTile]} />
+      <Button
+        label="Delete account"
+        variant="text"
+        color="danger"
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
       <ConfirmSheet
         isOpen={isSignOutOpen}
         onClose={() => setIsSignOutOpen(false)}

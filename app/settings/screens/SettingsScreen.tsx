@@ -1,85 +1,61 @@
 import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
-import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import type { IconName } from '@/components/Icon';
-import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
-import { Section } from '@/components/Section';
-import { getApiUrl } from '@/config/apiUrl';
-import { useDevice } from '@/device/DeviceContext';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { type PreferencesState, selectTheme, themeChanged } from '@/store/preferencesSlice';
-import { notifyError } from '@/utils/toast';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useOpenWebPage } from '@/hooks/useOpenWebPage';
 
-const themeOptions: { value: PreferencesState['theme']; label: string; icon: IconName }[] = [
-  { value: 'system', label: 'Match my phone', icon: 'cellphone' },
-  { value: 'light', label: 'Light', icon: 'white-balance-sunny' },
-  { value: 'dark', label: 'Dark', icon: 'weather-night' },
-];
+import { ContactRows } from '../components/ContactRows';
+import { DataExportRow } from '../components/DataExportRow';
+import { PublicLinkRow } from '../components/PublicLinkRow';
+import { RowGroup } from '../components/RowGroup';
+import { ThemeChoice } from '../components/ThemeChoice';
+
+const webPages = [
+  { path: '/terms', title: 'Terms of use', icon: 'file-document-outline' },
+  { path: '/privacy', title: 'Privacy policy', icon: 'shield-lock-outline' },
+  { path: '/credits', title: 'Credits', icon: 'information-outline' },
+] as const;
 
 export function SettingsScreen() {
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const theme = useAppSelector(selectTheme);
-  const { links } = useDevice();
-
-  function openPage(path: string) {
-    links.openUrl(getApiUrl() + path).catch(() => notifyError("We couldn't open your browser."));
-  }
+  const { role } = useCurrentUser();
+  const openWebPage = useOpenWebPage();
 
   return (
     <Screen title="Settings" isScrollable>
-      <Card>
+      <RowGroup title="Account">
+        <ContactRows />
+        <ListRow
+          title="Signed-in devices"
+          icon="cellphone-link"
+          onPress={() => navigation.navigate('DeviceList')}
+        />
         <ListRow
           title="Notifications"
-          subtitle="Choose what reaches your phone"
           icon="bell-outline"
           onPress={() => navigation.navigate('NotificationSettings')}
         />
-      </Card>
-      <Section title="Appearance">
-        <Card>
-          <View role="radiogroup" aria-label="Appearance">
-            {themeOptions.map(({ value, label, icon }) => (
-              <ListRow
-                key={value}
-                title={label}
-                icon={icon}
-                choice={{ role: 'radio', isChecked: value === theme }}
-                onPress={() => dispatch(themeChanged(value))}
-              />
-            ))}
-          </View>
-        </Card>
-      </Section>
-      <Section title="Privacy">
-        <Card>
-          <ListRow
-            title="Blocked users"
-            icon="account-cancel-outline"
-            onPress={() => navigation.navigate('BlockedUsers')}
-          />
-        </Card>
-      </Section>
-      <Section title="About">
-        <Card>
-          <View>
-            <ListRow
-              title="Terms of use"
-              icon="file-document-outline"
-              onPress={() => openPage('/terms')}
-            />
-            <ListRow
-              title="Privacy policy"
-              icon="shield-lock-outline"
-              onPress={() => openPage('/privacy')}
-            />
-          </View>
-        </Card>
-      </Section>
+      </RowGroup>
+      <RowGroup title="Appearance">
+        <ThemeChoice />
+      </RowGroup>
+      <RowGroup title="Privacy">
+        {role === 'driver' && <PublicLinkRow />}
+        <ListRow
+          title="Blocked users"
+          icon="account-cancel-outline"
+          onPress={() => navigation.navigate('BlockedUsers')}
+        />
+        <DataExportRow />
+      </RowGroup>
+      <RowGroup title="About">
+        {webPages.map(({ path, title, icon }) => (
+          <ListRow key={path} title={title} icon={icon} onPress={() => openWebPage(path)} />
+        ))}
+      </RowGroup>
       <AppText variant="secondary" color="textSecondary" align="center">
         Highbeam {Constants.expoConfig?.version}
       </AppText>
