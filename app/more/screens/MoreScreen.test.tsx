@@ -52,11 +52,11 @@ const sharedLabels = [
   'Sign out',
   'Delete account',
 ];
-const driverLabels = ['Hire-me card', 'Applications', 'Group calls', 'Games'];
+const driverLabels = ['Hire-me card', 'Applications', 'Go live', 'Group calls', 'Games'];
 
 it.each([
   ['driver', buildDriver(), [...driverLabels, ...sharedLabels]],
-  ['employer', buildEmployer(), sharedLabels],
+  ['employer', buildEmployer(), ['On air', ...sharedLabels]],
 ])('lists the actions of a signed-in %s in order', async (_role, user, expectedLabels) => {
   renderScreen(MoreScreen, { user });
 

@@ -77,7 +77,7 @@ func (f *fixture) addHiringData(t *testing.T, identifiers map[string]uuid.UUID) 
 	identifiers["other_card"] = f.otherDriver.CreateCard(t).ID
 	identifiers["job"] = f.employer.CreateJob(t, apitest.Object{"description": "Ask for Ruth Zzpersonal at the Leeds depot."}).ID
 	identifiers["other_job"] = f.otherEmployer.CreateJob(t).ID
-	f.employer.CreateJob(t, apitest.Object{"title": marker + " draft", "status": "draft"})
+	f.employer.CreateJob(t, apitest.Object{"description": marker + " draft of a long enough description", "status": "draft"})
 	f.driver.CreateApplication(t, identifiers["other_job"])
 	f.otherDriver.CreateApplication(t, identifiers["job"])
 }

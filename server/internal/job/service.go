@@ -115,19 +115,36 @@ func RemoveJob(tx *gorm.DB, jobID uuid.UUID) error {
 }
 
 // DeleteUserData deletes the user's saved jobs, views and drafts, and closes the user's open jobs.
-// It clears their descriptions, which can hold contact details.
 func DeleteUserData(tx *gorm.DB, userID uuid.UUID) error {
 	for _, statement := range []string{
 		"DELETE FROM saved_jobs WHERE driver_id = ?",
 		"DELETE FROM job_views WHERE driver_id = ?",
 		"DELETE FROM jobs WHERE owner_id = ? AND status = 'draft'",
-		"UPDATE jobs SET description = '' WHERE owner_id = ?",
 	} {
 		if err := tx.Exec(statement, userID).Error; err != nil {
 			return fmt.Errorf("delete job data of user %s: %w", userID, err)
 		}
 	}
-	return closeJobs(tx.Where("owner_id = ?", userID))
+	if err := closeJobs(tx.Where("owner_id = ?", userID)); err != nil {
+		return err
+	}
+	return clearDescriptions(tx, userID)
+}
+
+// clearDescriptions removes the descriptions of ownerID's jobs, which can hold contact details, and their search words.
+func clearDescriptions(tx *gorm.DB, ownerID uuid.UUID) error {
+	var jobs []model.Job
+	if err := tx.Find(&jobs, "owner_id = ?", ownerID).Error; err != nil {
+		return fmt.Errorf("list jobs of user %s: %w", ownerID, err)
+	}
+	for _, job := range jobs {
+		job.Description = ""
+		SetDerivedFields(&job, "")
+		if err := tx.Save(&job).Error; err != nil {
+			return fmt.Errorf("clear description of job %s: %w", job.ID, err)
+		}
+	}
+	return nil
 }
 
 func closeJobs(query *gorm.DB) error {
