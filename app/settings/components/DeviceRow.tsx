@@ -1,5 +1,6 @@
 import type { DeviceSession } from '@/api/generated';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Tag } from '@/components/Tag';
 import { formatRelativeTime, formatShortDate, getCalendarDate } from '@/utils/dates';
@@ -17,24 +18,26 @@ export function DeviceRow({ session, onSignOut }: DeviceRowProps) {
   const lastUsed = `Last used: ${formatRelativeTime(session.lastUsedAt)}`;
 
   return (
-    <ListRow
-      icon="cellphone"
-      title={name}
-      subtitle={session.isCurrent ? signedIn : `${lastUsed}\n${signedIn}`}
-      trailing={
-        onSignOut ? (
-          <Button
-            label="Sign out"
-            accessibilityLabel={`Sign out ${name}`}
-            variant="outline"
-            size="small"
-            requiresConnection
-            onPress={onSignOut}
-          />
-        ) : (
-          <Tag label="Active now" tone="success" />
-        )
-      }
-    />
+    <Card>
+      <ListRow
+        icon="cellphone"
+        title={name}
+        subtitle={session.isCurrent ? signedIn : `${lastUsed}\n${signedIn}`}
+        trailing={
+          onSignOut ? (
+            <Button
+              label="Sign out"
+              accessibilityLabel={`Sign out ${name}`}
+              variant="outline"
+              size="small"
+              requiresConnection
+              onPress={onSignOut}
+            />
+          ) : (
+            <Tag label="Active now" tone="success" />
+          )
+        }
+      />
+    </Card>
   );
 }

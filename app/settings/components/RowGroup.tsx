@@ -1,16 +1,21 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Section } from '@/components/Section';
+import { spacing } from '@/constants/spacing';
 
-/** A titled card of rows, without the card's gap between them. */
+/** A titled card of rows. */
 export function RowGroup({ title, children }: { title: string; children: ReactNode }) {
   return (
     <Section title={title}>
       <Card>
-        <View>{children}</View>
+        <View style={styles.rows}>{children}</View>
       </Card>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  rows: { gap: spacing.xs },
+});

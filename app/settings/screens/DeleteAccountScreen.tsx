@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -6,6 +7,7 @@ import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { FormIntro } from '@/components/FormIntro';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
+import { spacing } from '@/constants/spacing';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
 import { DataExportRow } from '../components/DataExportRow';
@@ -50,7 +52,7 @@ export function DeleteAccountScreen() {
         title="This can't be undone"
         message="Here's what happens when you delete your account."
       />
-      <Card>
+      <Card style={styles.consequences}>
         <ListRow
           icon="eye-off-outline"
           title="Straight away"
@@ -78,3 +80,7 @@ export function DeleteAccountScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  consequences: { gap: spacing.lg },
+});

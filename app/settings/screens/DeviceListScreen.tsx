@@ -6,10 +6,10 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
 
 import { DeviceRow } from '../components/DeviceRow';
 import { RemoteSignOutSheet, type SignOutTarget } from '../components/RemoteSignOutSheet';
-import { RowGroup } from '../components/RowGroup';
 
 export function DeviceListScreen() {
   const query = useListSessionsQuery(undefined, { refetchOnMountOrArgChange: true });
@@ -34,9 +34,9 @@ export function DeviceListScreen() {
       <QueryView query={query}>
         {() => (
           <>
-            <RowGroup title="This device">
+            <Section title="This device">
               {currentSession && <DeviceRow session={currentSession} />}
-            </RowGroup>
+            </Section>
             {otherSessions.length === 0 ? (
               <EmptyState
                 icon="shield-check-outline"
@@ -45,7 +45,7 @@ export function DeviceListScreen() {
               />
             ) : (
               <>
-                <RowGroup title="Other devices">
+                <Section title="Other devices">
                   {otherSessions.map((session) => (
                     <DeviceRow
                       key={session.id}
@@ -53,7 +53,7 @@ export function DeviceListScreen() {
                       onSignOut={() => setTarget(session)}
                     />
                   ))}
-                </RowGroup>
+                </Section>
                 <AppText variant="secondary" color="textSecondary">
                   Sign out any device that you lost or don&apos;t recognise. A device is signed out
                   automatically after 30 days without use.
