@@ -18,27 +18,16 @@ const (
 	deletionBatchSize = 100
 )
 
-// unreferencedConditionsQuery returns one SQL condition for each foreign key to
-// media. PostgreSQL quotes the identifiers.
-const unreferencedConditionsQuery = `
-	SELECT format('NOT EXISTS (SELECT FROM %s referrer WHERE referrer.%I = media.id)', conrelid::regclass, attname)
-	FROM pg_constraint JOIN pg_attribute ON attrelid = conrelid AND attnum = conkey[1]
-	WHERE contype = 'f' AND confrelid = 'media'::regclass`
-
 // DeleteUnused deletes the images older than a day that no foreign key references.
 func (s *Service) DeleteUnused(ctx context.Context) error {
 	db := s.db.WithContext(ctx)
-	var conditions []string
-	if err := db.Raw(unreferencedConditionsQuery).Scan(&conditions).Error; err != nil {
-		return fmt.Errorf("list foreign keys to media: %w", err)
+	condition, err := buildUnreferencedCondition(db, "")
+	if err != nil {
+		return err
 	}
 	cutoff := s.clock.Now().Add(-unusedRetention)
 	selectUnused := func(query *gorm.DB) *gorm.DB {
-		query = query.Model(&model.Media{}).Where("media.created_at < ?", cutoff)
-		for _, condition := range conditions {
-			query = query.Where(condition)
-		}
-		return query
+		return query.Model(&model.Media{}).Where("media.created_at < ?", cutoff).Where(condition)
 	}
 
 	for {

@@ -101,9 +101,9 @@ func (s *Service) transcodeFile(ctx context.Context, source io.Reader) (encodedI
 // Open returns a variant of the image id. A private image is ErrNotFound
 // unless the viewer in ctx (see access.WithViewer) can read it.
 func (s *Service) Open(ctx context.Context, id uuid.UUID, variant Variant) (File, error) {
-	var stored model.Media
-	if err := s.db.WithContext(ctx).Where("id = ?", id).Take(&stored).Error; err != nil {
-		return File{}, database.ReplaceNotFound(err, apperror.ErrNotFound)
+	stored, err := s.getServableMedia(ctx, id)
+	if err != nil {
+		return File{}, err
 	}
 	cacheControl := publicCacheControl
 	if !isPublicPurpose(stored.Purpose) {
