@@ -14,9 +14,9 @@ it.each([
   const listener = jest.fn();
 
   network.subscribe(listener);
-  NetInfo.addEventListener.mock.calls[0][0]({ isConnected });
+  NetInfo.addEventListener.mock.calls[0][0]({ isConnected, type: 'wifi' });
 
-  expect(listener).toHaveBeenCalledWith(expected);
+  expect(listener).toHaveBeenCalledWith(expected, 'wifi');
 });
 
 it("disables NetInfo's reachability requests", () => {

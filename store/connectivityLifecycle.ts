@@ -4,7 +4,7 @@ import { baseApi } from '@/api/baseApi';
 import { sendRequest } from '@/api/baseQuery';
 import { refetchSubscribedQueries } from '@/api/refetchSubscribedQueries';
 
-import { networkChanged, selectConnectivityStatus } from './connectivitySlice';
+import { networkChanged, networkTypeChanged, selectConnectivityStatus } from './connectivitySlice';
 import type { AppThunk, StartListening } from './types';
 
 const healthCheckIntervalMs = 5_000;
@@ -13,7 +13,8 @@ const healthCheckIntervalMs = 5_000;
 export function subscribeToDeviceState(): AppThunk<() => void> {
   return (dispatch, _getState, { network }) => {
     const { onFocus, onFocusLost } = baseApi.internalActions;
-    const unsubscribeFromNetwork = network.subscribe((isConnected) => {
+    const unsubscribeFromNetwork = network.subscribe((isConnected, networkType) => {
+      dispatch(networkTypeChanged(networkType));
       dispatch(networkChanged(isConnected));
     });
     const appStateSubscription = AppState.addEventListener('change', (status) => {

@@ -5,6 +5,8 @@ export type ConnectivityStatus = 'online' | 'offline' | 'unreachable';
 export interface ConnectivityState {
   isNetworkConnected: boolean;
   isServerReachable: boolean;
+  /** Such as `wifi` or `cellular`. */
+  networkType?: string;
 }
 
 const initialState: ConnectivityState = { isNetworkConnected: true, isServerReachable: true };
@@ -18,6 +20,9 @@ export const connectivitySlice = createSlice({
       if (isConnected && !state.isNetworkConnected) state.isServerReachable = true;
       state.isNetworkConnected = isConnected;
     },
+    networkTypeChanged(state, { payload: networkType }: PayloadAction<string | undefined>) {
+      state.networkType = networkType;
+    },
     serverReachabilityChanged(state, { payload: isReachable }: PayloadAction<boolean>) {
       state.isServerReachable = isReachable;
     },
@@ -30,5 +35,6 @@ export const connectivitySlice = createSlice({
   },
 });
 
-export const { networkChanged, serverReachabilityChanged } = connectivitySlice.actions;
+export const { networkChanged, networkTypeChanged, serverReachabilityChanged } =
+  connectivitySlice.actions;
 export const { selectConnectivityStatus } = connectivitySlice.selectors;

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Text, type AppStateStatus } from 'react-native';
 
+import { subscribeToDeviceState } from '@/store/connectivityLifecycle';
 import { selectToken, signedIn, signedOut } from '@/store/sessionSlice';
 import { buildDriver, buildEmployer } from '@/test/builders/user';
 import { startRealtimeServer } from '@/test/realtimeServer';
@@ -92,6 +93,17 @@ describe('lifecycle', () => {
     setOffline(false);
 
     expect(await screen.findByText('connected')).toBeOnTheScreen();
+  });
+
+  it('replaces the socket when the phone moves to another network', async () => {
+    const { server, store, device } = await renderConnected();
+    store.dispatch(subscribeToDeviceState());
+    const [emitNetworkState] = device.network.subscribe.mock.lastCall;
+
+    await act(async () => emitNetworkState(true, 'cellular'));
+
+    await server.waitForConnection();
+    expect(server.connections).toHaveLength(2);
   });
 
   it('is closed in the background and reconnects in the foreground', async () => {

@@ -18,12 +18,14 @@ export function RealtimeProvider({ children }: { children: ReactNode }) {
   const token = useAppSelector(selectToken);
   const isOnboarded = useAppSelector((state) => selectUser(state)?.isOnboarded === true);
   const { status: connectivityStatus, isOffline } = useConnectivity();
+  const networkType = useAppSelector((state) => state.connectivity.networkType);
   const isInForeground = useIsInForeground();
   const [client] = useState(() => new RealtimeClient());
   const [backgroundHoldCount, setBackgroundHoldCount] = useState(0);
 
   const shouldConnect = isOnboarded && !isOffline && (isInForeground || backgroundHoldCount > 0);
 
+  // A change of `networkType` replaces the socket, which would otherwise die without a close event.
   useEffect(() => {
     if (!shouldConnect || token === null) return undefined;
     client.connect({
@@ -32,7 +34,7 @@ export function RealtimeProvider({ children }: { children: ReactNode }) {
       onUnauthenticated: () => dispatch(signedOut()),
     });
     return () => client.disconnect();
-  }, [client, dispatch, shouldConnect, token]);
+  }, [client, dispatch, networkType, shouldConnect, token]);
 
   // When HTTP requests start or stop reaching the server, the socket is probably affected too.
   useEffect(() => client.checkConnection(), [client, connectivityStatus]);
