@@ -2592,6 +2592,8 @@ components:
         height:
           format: int64
           type: integer
+        thumbnailUrl:
+          type: string
         url:
           type: string
         width:
@@ -2599,6 +2601,7 @@ components:
           type: integer
       required:
         - url
+        - thumbnailUrl
         - width
         - height
       type: object
@@ -3358,6 +3361,8 @@ components:
               $ref: "#/components/schemas/MatchDetail"
             message:new:
               $ref: "#/components/schemas/ChatMessage"
+            message:removed:
+              $ref: "#/components/schemas/ChatMessage"
             message:seen:
               $ref: "#/components/schemas/ReadReceipt"
             message:typing:
@@ -3384,6 +3389,7 @@ components:
             - match:start
             - match:update
             - message:new
+            - message:removed
             - message:seen
             - message:typing
             - ready

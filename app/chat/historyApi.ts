@@ -87,6 +87,14 @@ export function insertMessage(userId: string, message: ChatMessage): AppThunk {
   };
 }
 
+/** Replaces the cached copy of a message, if there is one. */
+export function replaceMessage(userId: string, message: ChatMessage) {
+  return updateHistory(userId, (history) => ({
+    ...history,
+    messages: history.messages.map((cached) => (cached.id === message.id ? message : cached)),
+  }));
+}
+
 export function recordPeerRead(userId: string, peerReadSequence: number) {
   return updateHistory(userId, (history) =>
     mergeHistory(history, { messages: [], peerReadSequence }),

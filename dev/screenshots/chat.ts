@@ -114,3 +114,19 @@ scene('a chat while loading', async ({ openApp, capture }) => {
   await expect(page.getByRole('heading', { name: 'Helen Marsh' })).toBeVisible();
   await capture(page, 'chat-loading');
 });
+
+scene('a right-to-left chat', async ({ openApp, capture }) => {
+  const [viewer, peer] = await Promise.all([
+    createDriver(),
+    createDriver({ displayName: 'عبد الرحمن بن محمد الخوارزمي' }),
+  ]);
+  await peer.api.put(`/connections/${viewer.user.id}/request`);
+  await viewer.api.post(`/connections/${peer.user.id}/accept`);
+  const page = await openApp({ account: viewer, path: `/chat/${peer.user.id}` });
+  await page
+    .getByRole('textbox', { name: 'Message' })
+    .fill('الطريق مغلق عند المخرج 24، خذ الطريق الآخر');
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await expect(page.getByText(/· Sent$/)).toBeVisible();
+  await capture(page, 'chat-right-to-left');
+});

@@ -1,13 +1,14 @@
 import { useCallback, useEffect } from 'react';
 
-import { api } from '@/api/generated';
+import { api, type ChatMessage } from '@/api/generated';
 import { useConnectedEffect, useRealtime, useRealtimeEvent } from '@/api/realtime';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 import { receiveMessage, sendOutgoingMessage } from '../delivery';
-import { recordPeerRead } from '../historyApi';
+import { recordPeerRead, replaceMessage } from '../historyApi';
 import { useConversationList } from '../hooks/useConversationList';
+import { showMessageNotice } from '../messageNotice';
 import { selectOutbox, socketConnected } from '../outboxSlice';
 
 /** Applies chat events to the cache and sends the outbox, whichever screen is open. */
@@ -25,9 +26,17 @@ export function ChatListener() {
     }, [dispatch]),
   );
 
+  const getPeerId = ({ senderId, recipientId }: ChatMessage) =>
+    senderId === viewerId ? recipientId : senderId;
+
   useRealtimeEvent('message:new', (message) => {
-    const userId = message.senderId === viewerId ? message.recipientId : message.senderId;
-    dispatch(receiveMessage(userId, message));
+    dispatch(receiveMessage(getPeerId(message), message));
+    dispatch(api.util.invalidateTags(['Conversation']));
+    if (message.senderId !== viewerId) void dispatch(showMessageNotice(message));
+  });
+
+  useRealtimeEvent('message:removed', (message) => {
+    dispatch(replaceMessage(getPeerId(message), message));
     dispatch(api.util.invalidateTags(['Conversation']));
   });
 

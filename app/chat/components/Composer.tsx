@@ -29,8 +29,9 @@ export function Composer({ userId }: { userId: string }) {
   const styles = useThemedStyles(createStyles);
   const dispatch = useAppDispatch();
   const { isOffline } = useConnectivity();
-  const [text, setText] = useState(useAppSelector((state) => selectDraft(state, userId)));
-  const [image, setImage] = useState<LocalImage>();
+  const draft = useAppSelector((state) => selectDraft(state, userId));
+  const [text, setText] = useState(draft?.text ?? '');
+  const image = draft?.image;
   const isOutboxFull = useAppSelector((state) => selectOutbox(state).length >= maxOutboxSize);
   const picker = useImagePicker(setImage);
   const signalTyping = useTypingSignal(userId);
@@ -50,6 +51,10 @@ export function Composer({ userId }: { userId: string }) {
     setText(nextText);
     dispatch(draftChanged({ userId, text: nextText }));
     if (nextText.trim()) signalTyping();
+  }
+
+  function setImage(nextImage: LocalImage | undefined) {
+    dispatch(draftChanged({ userId, image: nextImage }));
   }
 
   function queueMessage() {

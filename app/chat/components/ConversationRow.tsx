@@ -35,7 +35,9 @@ export const ConversationRow = memo(function ConversationRow(props: Conversation
 
   function getPreview() {
     if (hasFailedMessage) return { text: 'Message not sent', color: 'danger' } as const;
-    if (draft && !isUnread) return { text: `Draft: ${draft}`, color: 'primary' } as const;
+    if (draft && !isUnread) {
+      return { text: `Draft: ${draft.text.trim() || 'Photo'}`, color: 'primary' } as const;
+    }
     const text = describeLastMessage(props.conversation);
     return { text, color: isUnread ? 'text' : 'textSecondary' } as const;
   }

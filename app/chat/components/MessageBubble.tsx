@@ -29,6 +29,7 @@ export const MessageBubble = memo(function MessageBubble(props: MessageBubblePro
   const styles = useThemedStyles(createStyles);
   const { body, image } = message;
   const imageUrl = isStored(message) ? message.image?.url : message.image?.uri;
+  const thumbnailUrl = isStored(message) ? message.image?.thumbnailUrl : undefined;
   const bubbleStyle = [styles.bubble, isOwn ? styles.own : styles.received];
   const openMenu = () => onOpenMenu(message);
   const menuProps = {
@@ -57,7 +58,7 @@ export const MessageBubble = memo(function MessageBubble(props: MessageBubblePro
           style={bubbleStyle}
         >
           <RemoteImage
-            url={imageUrl}
+            url={thumbnailUrl ?? imageUrl}
             style={{
               width: IMAGE_WIDTH,
               aspectRatio: clampAspectRatio(image.width / image.height),

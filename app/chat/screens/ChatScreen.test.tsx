@@ -160,3 +160,28 @@ it('reports a received message', async () => {
     params: { targetType: 'message', targetId: 'message-1' },
   });
 });
+
+it('replaces a message that a moderator removes', async () => {
+  const { server } = await renderChat({ messages: [buildMessage(1)] });
+
+  server.emit('message:removed', buildMessage(1, { body: '' }));
+  await settleRequests();
+
+  expect(screen.getByText('This message was removed')).toBeOnTheScreen();
+  expect(screen.queryByText('Message 1')).toBeNull();
+});
+
+it('keeps unsent text and an attached photo when the chat is reopened', async () => {
+  const { navigation } = await renderChat();
+  await pressControl('Add a photo');
+  await pressControl('Choose from library');
+  await enterText('Message', 'This gate?');
+
+  for (const userId of ['another-user', peer.id]) {
+    act(() => navigation.setParams({ userId }));
+    await settleRequests();
+  }
+
+  expect(screen.getByText('Photo ready to send')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('This gate?')).toBeOnTheScreen();
+});

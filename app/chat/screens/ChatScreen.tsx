@@ -8,6 +8,7 @@ import { ChatMenu } from '../components/ChatMenu';
 import { Composer } from '../components/Composer';
 import { ConnectionPanel } from '../components/ConnectionPanel';
 import { useChatContact } from '../hooks/useChatContact';
+import { useChatFocus } from '../hooks/useChatFocus';
 import { useMessageHistory } from '../hooks/useMessageHistory';
 import { useRequestAcceptance } from '../hooks/useRequestAcceptance';
 
@@ -27,6 +28,7 @@ function Chat({ userId, shouldAcceptRequest }: ScreenProps<'Chat'>['route']['par
   const history = useMessageHistory(userId);
   const contact = getAccessibleData(query);
   const user = contact?.user;
+  useChatFocus(userId);
   // A deep link's query gives a string, so a link cannot accept a request.
   useRequestAcceptance(userId, contact, shouldAcceptRequest === true);
 

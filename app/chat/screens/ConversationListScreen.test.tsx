@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { buildConversation, buildMessage } from '@/test/builders/chat';
+import { buildContact, buildConversation, buildMessage } from '@/test/builders/chat';
 import { startRealtimeServer } from '@/test/realtimeServer';
 import { renderScreen } from '@/test/renderScreen';
 import { pressControl } from '@/test/userActions';
@@ -31,6 +31,7 @@ it('updates the list and the tab badge when a message arrives', async () => {
   api.setHandlers({
     'GET /conversations': { items: [buildConversation({ unreadCount: 2 })] },
     'GET /me/inbox': { unreadCount: 2, requestCount: 1 },
+    'GET /connections/:id': buildContact(),
   });
   server.emit('message:new', buildMessage(2));
 

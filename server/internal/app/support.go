@@ -2,7 +2,6 @@ package app
 
 import (
 	"highbeam/server/internal/business"
-	"highbeam/server/internal/chat"
 	"highbeam/server/internal/group"
 	"highbeam/server/internal/hireme"
 	"highbeam/server/internal/job"
@@ -29,5 +28,5 @@ func (a *App) mountSupport() {
 	a.Reports.RegisterTarget("group", report.Target{Label: "Group", Capture: report.CaptureGroup, Remove: group.RemoveGroup})
 	a.Reports.RegisterTarget("group_post", report.Target{Label: "Group post", Capture: report.CaptureGroupPost, Remove: group.RemovePost})
 	a.Reports.RegisterTarget("group_reply", report.Target{Label: "Group reply", Capture: report.CaptureGroupReply, Remove: group.RemoveReply})
-	a.Reports.RegisterTarget("message", report.Target{Label: "Message", Capture: report.CaptureMessage, Remove: chat.RemoveMessage})
+	a.Reports.RegisterTarget("message", report.Target{Label: "Message", Capture: report.CaptureMessage, Remove: a.Chat.RemoveMessage})
 }

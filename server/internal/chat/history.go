@@ -37,7 +37,10 @@ func buildMessage(row messageRow, recipientID uuid.UUID) ChatMessage {
 		Body: row.Body, CreatedAt: row.CreatedAt.UTC(),
 	}
 	if row.ImageID != nil {
-		message.Image = &MessageImage{URL: summary.BuildImageURL(row.ImageID), Width: row.ImageWidth, Height: row.ImageHeight}
+		message.Image = &MessageImage{
+			URL: summary.BuildImageURL(row.ImageID), ThumbnailURL: summary.BuildThumbnailURL(row.ImageID),
+			Width: row.ImageWidth, Height: row.ImageHeight,
+		}
 	}
 	return message
 }

@@ -10,9 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"highbeam/server/internal/access"
-	"highbeam/server/internal/apperror"
 	"highbeam/server/internal/clock"
-	"highbeam/server/internal/model"
 	"highbeam/server/internal/notification"
 	"highbeam/server/internal/realtime"
 )
@@ -34,6 +32,7 @@ type Service struct {
 	hub           *realtime.Hub
 	notifications *notification.Service
 	messageEvent  realtime.Event[ChatMessage]
+	removedEvent  realtime.Event[ChatMessage]
 	seenEvent     realtime.Event[ReadReceipt]
 	typingEvent   realtime.Event[TypingSignal]
 }
@@ -47,6 +46,7 @@ func NewService(options Options) *Service {
 		hub:           options.Hub,
 		notifications: options.Notifications,
 		messageEvent:  realtime.NewEvent[ChatMessage](options.Hub, "message:new"),
+		removedEvent:  realtime.NewEvent[ChatMessage](options.Hub, "message:removed"),
 		seenEvent:     realtime.NewEvent[ReadReceipt](options.Hub, "message:seen"),
 		typingEvent:   realtime.NewEvent[TypingSignal](options.Hub, "message:typing"),
 	}
@@ -63,18 +63,6 @@ func (s *Service) AuthorizeImage(ctx context.Context, viewer access.Viewer, medi
 		return false, fmt.Errorf("find message with image %s: %w", mediaID, err)
 	}
 	return isAllowed, nil
-}
-
-// RemoveMessage erases the content of a message for a moderator. The row stays, so the sequence has no gap.
-func RemoveMessage(tx *gorm.DB, id uuid.UUID) error {
-	result := tx.Model(&model.Message{}).Where("id = ?", id).Updates(map[string]any{"body": "", "image_id": nil})
-	if result.Error != nil {
-		return fmt.Errorf("remove message %s: %w", id, result.Error)
-	}
-	if result.RowsAffected == 0 {
-		return apperror.ErrNotFound
-	}
-	return nil
 }
 
 // DeleteUserData deletes the conversations of userID whose other user is deleted too.

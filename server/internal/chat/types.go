@@ -30,9 +30,10 @@ type ChatMessage struct { //nolint:revive // Schema names are unique across pack
 
 // MessageImage is the private image of a message.
 type MessageImage struct {
-	URL    string `json:"url"`
-	Width  int    `json:"width"`
-	Height int    `json:"height"`
+	URL          string `json:"url"`
+	ThumbnailURL string `json:"thumbnailUrl"`
+	Width        int    `json:"width"`
+	Height       int    `json:"height"`
 }
 
 // MessageHistory is a range of a conversation.
