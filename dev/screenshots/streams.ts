@@ -18,6 +18,7 @@ const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).last().click();
 
 scene('a stream from start to end', async ({ openApp, capture }) => {
+  scene.slow();
   const host = await openApp({
     account: await createDriver({ displayName: 'Tomasz Kowal' }),
     path: '/go-live',

@@ -9,6 +9,7 @@ import { useCreateStreamMutation, type HostedStream } from '@/api/generated';
 import { textLimits } from '@/api/generatedLimits';
 import { useIsOnScreen } from '@/app/calls/hooks/useIsOnScreen';
 import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
 import { IconAction } from '@/components/IconAction';
 import { Notice } from '@/components/Notice';
 import { ParkedSheet } from '@/components/ParkedSheet';
@@ -88,30 +89,32 @@ export function StreamSetup({ facing, onFlip, onCreate }: StreamSetupProps) {
         </View>
       }
     >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
-        {failedFacing === facing && (
-          <Notice
-            tone="warning"
-            message="We couldn't start this camera. Close any other app that uses it."
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <Card style={styles.fields}>
+          {failedFacing === facing && (
+            <Notice
+              tone="warning"
+              message="We couldn't start this camera. Close any other app that uses it."
+            />
+          )}
+          <TextField
+            control={form.control}
+            name="title"
+            label="Title"
+            placeholder="M62 at dawn"
+            maxGraphemes={titleLimit.max}
+            autoComplete="off"
+            returnKeyType="done"
           />
-        )}
-        <TextField
-          control={form.control}
-          name="title"
-          label="Title"
-          placeholder="M62 at dawn"
-          maxGraphemes={titleLimit.max}
-          autoComplete="off"
-          returnKeyType="done"
-        />
-        <SegmentedControl
-          options={audienceOptions}
-          value={audience.value}
-          onChange={audience.onChange}
-        />
-        <AppText variant="secondary" color="onFill">
-          {audienceHints[audience.value]}
-        </AppText>
+          <SegmentedControl
+            options={audienceOptions}
+            value={audience.value}
+            onChange={audience.onChange}
+          />
+          <AppText variant="secondary" color="onFill">
+            {audienceHints[audience.value]}
+          </AppText>
+        </Card>
       </ScrollView>
       <SubmitButton
         label="Go live"
@@ -131,5 +134,5 @@ export function StreamSetup({ facing, onFlip, onCreate }: StreamSetupProps) {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
-  fields: { gap: spacing.md, paddingBottom: spacing.xs },
+  fields: { gap: spacing.md },
 });

@@ -14,7 +14,7 @@ function startPlayback() {
     return;
   }
   // The Content-Security-Policy allows no worker.
-  const player = new Hls({ enableWorker: false, liveMaxLatencyDurationCount: 7 });
+  const player = new Hls({ enableWorker: false, liveSyncDurationCount: 3, liveMaxLatencyDurationCount: 7 });
   player.on(Hls.Events.ERROR, (_event, { fatal }) => {
     if (fatal) {
       player.destroy();
