@@ -14,7 +14,7 @@ type QueryEntry = NonNullable<Queries[string]>;
 const maxTotalBytes = 700_000;
 const maxEntryCount = 150;
 
-const confidentialFieldPattern = /"(licenceNumber|number|token|\w+Token)":/;
+const confidentialFieldPattern = /"(licenceNumber|number|playlistUrl|token|\w+Token)":/;
 
 function keepFirstPage(data: unknown): unknown {
   if (typeof data !== 'object' || data === null || !('pageParams' in data)) return data;
