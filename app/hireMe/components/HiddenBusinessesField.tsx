@@ -18,6 +18,14 @@ const MAX_PAGE_COUNT = 20;
 
 export const hiddenPageMessages = { invalid: 'One of these is no longer listed. Remove it.' };
 
+/** The suggestions that can still see the card. */
+export function listOpenSuggestions(
+  suggestions: BusinessReference[],
+  hiddenPages: BusinessReference[],
+) {
+  return suggestions.filter((page) => !hiddenPages.some(({ id }) => id === page.id));
+}
+
 type HiddenBusinessesFieldProps<Values extends FieldValues> = FieldProps<
   Values,
   BusinessReference[]
@@ -37,7 +45,6 @@ export function HiddenBusinessesField<Values extends FieldValues>({
   const omitPage = (pageId: string) => pages.filter(({ id }) => id !== pageId);
   const addPage = (page: BusinessReference) =>
     field.onChange([...omitPage(page.id), { id: page.id, name: page.name }]);
-  const openSuggestions = suggestions.filter((page) => !pages.some(({ id }) => id === page.id));
 
   return (
     <FieldGroup label={label}>
@@ -57,7 +64,7 @@ export function HiddenBusinessesField<Values extends FieldValues>({
             }
           />
         ))}
-        {openSuggestions.map((page) => (
+        {listOpenSuggestions(suggestions, pages).map((page) => (
           <ListRow
             key={page.id}
             leading={<Avatar id={page.id} name={page.name} shape="square" size={40} />}

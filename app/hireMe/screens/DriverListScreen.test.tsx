@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import * as formatProfile from '@/app/profile/formatProfile';
 import { catalogueHandlers, saoPaulo } from '@/test/builders/catalogue';
 import { buildListing } from '@/test/builders/profile';
 import { buildEmployer } from '@/test/builders/user';
@@ -60,6 +61,37 @@ it('clears the filters from the empty state', async () => {
   await pressControl('Clear filters');
 
   expect(await screen.findByText('Night trunking wanted')).toBeOnTheScreen();
+});
+
+it('re-renders only the starred row, without a refetch', async () => {
+  const otherListing = buildListing({
+    driver: { ...listing.driver, id: 'driver-2', displayName: 'Tomasz Kowal' },
+    card: { ...listing.card, id: 'card-2' },
+    yearsExperience: 6,
+  });
+  const { api } = renderDrivers({
+    'GET /hire-me-cards': { items: [listing, otherListing], totalCount: 2 },
+    'PUT /shortlist/:id': null,
+  });
+  await screen.findByText('Shortlist (1)');
+  await screen.findByText('Tomasz Kowal');
+  api.setHandlers({ 'GET /shortlist': { items: [], totalCount: 2 } });
+  // Each render of a card formats its experience once.
+  const formatExperience = jest.spyOn(formatProfile, 'formatExperience');
+
+  await pressControl('Shortlist Tomasz Kowal');
+  await screen.findByText('Shortlist (2)');
+
+  await waitFor(() => expect(formatExperience.mock.calls).toEqual([[6]]));
+  expect(api.getRequests('GET /hire-me-cards')).toHaveLength(1);
+});
+
+it('marks a capped total', async () => {
+  renderDrivers({
+    'GET /hire-me-cards': { items: [listing], totalCount: 1000, isTotalCapped: true },
+  });
+
+  expect(await screen.findByText('1,000+ drivers · newest first')).toBeOnTheScreen();
 });
 
 it('marks a shortlisted driver without a card', async () => {

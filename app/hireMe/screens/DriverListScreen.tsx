@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import type { HireMeCardListing, HireMeCardListingPage } from '@/api/generated';
+import type { HireMeCardListingPage } from '@/api/generated';
 import { createCityRadius } from '@/app/city/CityRadiusSheet';
 import { AccountButton } from '@/app/navigation/AccountButton';
 import { NotificationBell } from '@/app/notifications/components/NotificationBell';
@@ -14,10 +13,8 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { addCalendarDays, getToday } from '@/utils/dates';
 import { formatCount } from '@/utils/text';
 
-import { DriverCard } from '../components/DriverCard';
-import { DriverCardActions } from '../components/DriverCardActions';
 import { DriverFilterBar, type DriverFilter } from '../components/DriverFilterBar';
-import { ShortlistStar } from '../components/ShortlistStar';
+import { ListingRow } from '../components/ListingRow';
 import { ShortlistView } from '../components/ShortlistView';
 import { useCardList, useShortlist } from '../hooks/pagedLists';
 
@@ -34,13 +31,14 @@ function formatShortlistLabel(count: number | undefined): string {
 }
 
 function formatMatchCount({ totalCount = 0, isTotalCapped }: HireMeCardListingPage): string {
-  const count = isTotalCapped ? `${totalCount}+ drivers` : formatCount(totalCount, 'driver');
+  const count = isTotalCapped
+    ? `${totalCount.toLocaleString('en')}+ drivers`
+    : formatCount(totalCount, 'driver');
   return `${count} · newest first`;
 }
 
 /** The employer's Drivers tab: active hire-me cards, and the shortlist. */
 export function DriverListScreen() {
-  const navigation = useNavigation();
   const { city, country } = useCurrentUser();
   const [segment, setSegment] = useState<'cards' | 'shortlist'>('cards');
   const [filter, setFilter] = useState<DriverFilter>({
@@ -60,19 +58,6 @@ export function DriverListScreen() {
     />
   );
 
-  function renderListing(listing: HireMeCardListing) {
-    const { driver, isShortlisted } = listing;
-    return (
-      <DriverCard
-        driver={driver}
-        listing={listing}
-        onPress={() => navigation.navigate('DriverProfile', { userId: driver.id })}
-        cornerAction={<ShortlistStar driver={driver} isShortlisted={isShortlisted} />}
-        footer={<DriverCardActions driver={driver} canInvite />}
-      />
-    );
-  }
-
   return (
     <Screen
       title="Drivers"
@@ -86,7 +71,7 @@ export function DriverListScreen() {
       ) : (
         <PagedList
           result={cards}
-          renderItem={renderListing}
+          renderItem={(listing) => <ListingRow listing={listing} />}
           keyExtractor={({ card }) => card.id}
           header={
             <>

@@ -1,23 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 
-import {
-  useGetHiddenBusinessesQuery,
-  useUpdateHiddenBusinessesMutation,
-  type HiddenBusinesses,
-} from '@/api/generated';
+import { useUpdateHiddenBusinessesMutation, type HiddenBusinesses } from '@/api/generated';
 import { EditorLoader } from '@/app/profile/components/EditorLoader';
 import { FormIntro } from '@/components/FormIntro';
 import { FormScreen } from '@/components/FormScreen';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 
 import { HiddenBusinessesField, hiddenPageMessages } from '../components/HiddenBusinessesField';
+import { useFreshHiddenBusinesses } from '../hooks/useFreshHiddenBusinesses';
 
 const TITLE = 'Hide your card';
 
 export function HiddenBusinessesScreen() {
   return (
-    <EditorLoader title={TITLE} query={useGetHiddenBusinessesQuery()}>
+    <EditorLoader title={TITLE} query={useFreshHiddenBusinesses()}>
       {(hidden) => <HiddenBusinessesForm hidden={hidden} />}
     </EditorLoader>
   );
@@ -43,7 +40,7 @@ function HiddenBusinessesForm({ hidden }: { hidden: HiddenBusinesses }) {
     <FormScreen title={TITLE} control={form.control} submission={submission} submitLabel="Save">
       <FormIntro
         title="Keep your search quiet"
-        message="These businesses won't see your current card or any that you post later. They aren't told."
+        message="These businesses won't see your cards, now or later, or when you can start. They aren't told."
       />
       <HiddenBusinessesField
         control={form.control}

@@ -6,7 +6,6 @@ import { z } from 'zod';
 
 import {
   useCreateHireMeCardMutation,
-  useGetHiddenBusinessesQuery,
   useGetOwnProfileQuery,
   type BusinessReference,
   type City,
@@ -33,7 +32,12 @@ import { createTextSchema } from '@/utils/validation';
 
 import { cardMessages } from '../cardMessages';
 import { DriverCard } from '../components/DriverCard';
-import { HiddenBusinessesField, hiddenPageMessages } from '../components/HiddenBusinessesField';
+import {
+  HiddenBusinessesField,
+  hiddenPageMessages,
+  listOpenSuggestions,
+} from '../components/HiddenBusinessesField';
+import { useFreshHiddenBusinesses } from '../hooks/useFreshHiddenBusinesses';
 
 const TITLE = 'New hire-me card';
 
@@ -49,7 +53,7 @@ const cardSchema = z.object({
 
 export function HireMeEditorScreen({ route }: ScreenProps<'HireMeEditor'>) {
   const profileQuery = useGetOwnProfileQuery();
-  const hiddenQuery = useGetHiddenBusinessesQuery();
+  const hiddenQuery = useFreshHiddenBusinesses();
 
   return (
     <EditorLoader title={TITLE} query={profileQuery}>
@@ -84,9 +88,9 @@ function CardForm({ profile, hidden, sourceCard }: CardFormProps) {
     },
   });
   const { control } = form;
-  const [headline, city, jobType, availableFrom] = useWatch({
+  const [headline, city, jobType, availableFrom, hiddenPages] = useWatch({
     control,
-    name: ['headline', 'city', 'jobType', 'availableFrom'],
+    name: ['headline', 'city', 'jobType', 'availableFrom', 'hiddenPages'],
   });
 
   const submission = useFormSubmit(form, {
@@ -120,6 +124,21 @@ function CardForm({ profile, hidden, sourceCard }: CardFormProps) {
 
   return (
     <FormScreen title={TITLE} control={control} submission={submission} submitLabel="Post card">
+      {/* "Post card" is in reach before the "Hide from" field has scrolled into view. */}
+      {listOpenSuggestions(hidden.suggestions, hiddenPages).map((page) => (
+        <Notice
+          key={page.id}
+          tone="warning"
+          icon="eye-outline"
+          title="Your employer?"
+          message={`${page.name} will see this card.`}
+          action={{
+            label: 'Hide it',
+            onPress: () =>
+              form.setValue('hiddenPages', [...hiddenPages, page], { shouldDirty: true }),
+          }}
+        />
+      ))}
       <FieldGroup label="What employers see">
         <DriverCard driver={profile.driver} listing={preview} />
       </FieldGroup>

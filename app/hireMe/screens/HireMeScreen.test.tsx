@@ -1,5 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
 
+import { useGetHiddenBusinessesQuery } from '@/api/generated';
+import { Button } from '@/components/Button';
 import { buildOwnCard, buildOwnProfile } from '@/test/builders/profile';
 import { buildProblem } from '@/test/mockApi';
 import { renderScreen } from '@/test/renderScreen';
@@ -72,6 +75,35 @@ it('posts the card together with the suggested hidden employer', async () => {
   await pressControl('Post card');
 
   await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Home'));
+  expect(api.getRequests('POST /me/hire-me-cards')[0].body.hiddenPageIds).toEqual(['page-1']);
+});
+
+it('warns above the form until the current employer is hidden', async () => {
+  renderWithCards(HireMeEditorScreen);
+  await screen.findByText(/Calder Chilled will see this card/);
+
+  await pressControl('Hide it');
+
+  expect(screen.queryByText(/will see this card/)).toBeNull();
+  expect(screen.getByRole('button', { name: 'Stop hiding from Calder Chilled' })).toBeVisible();
+});
+
+it('keeps a business hidden that the cached list lacks', async () => {
+  function EditorAfterCaching(props) {
+    const { isSuccess } = useGetHiddenBusinessesQuery();
+    const [isOpen, setIsOpen] = useState(false);
+    if (isOpen) return <HireMeEditorScreen {...props} />;
+    return isSuccess && <Button label="Open" onPress={() => setIsOpen(true)} />;
+  }
+  const { api } = renderWithCards(EditorAfterCaching);
+  await screen.findByText('Open');
+  api.setHandlers({ 'GET /me/hidden-businesses': { items: [employerPage], suggestions: [] } });
+  await pressControl('Open');
+  await enterText('Headline', 'Tanker shifts wanted');
+
+  await pressControl('Post card');
+
+  await waitFor(() => expect(api.getRequests('POST /me/hire-me-cards')).toHaveLength(1));
   expect(api.getRequests('POST /me/hire-me-cards')[0].body.hiddenPageIds).toEqual(['page-1']);
 });
 

@@ -126,7 +126,7 @@ function ProfileForm({ profile }: { profile: OwnProfile }) {
         name="availability"
         label="When can you start a new job?"
         options={createOptions(availabilityLabels)}
-        hint="Shown to employers who can see your hire-me card, that you've applied to or that you're connected with."
+        hint="Shown to employers who can see your hire-me card, that you've applied to or that you're connected with. Businesses that you hide from never see when you can start."
       />
     </FormScreen>
   );
