@@ -1,14 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
-import { useListFeedQuery, type FeedItem } from '@/api/generated';
+import { api, useListFeedQuery, type FeedItem } from '@/api/generated';
 import type { PagedResult } from '@/components/PagedList';
 import { useConnectivity } from '@/hooks/useConnectivity';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useAppDispatch } from '@/store/hooks';
 
 import { useFeedList } from './useFeedList';
 
-export const FEED_POLL_INTERVAL_MS = 45_000;
+const FEED_POLL_INTERVAL_MS = 45_000;
 
 function getCreationTime(item: FeedItem | undefined): number {
   return item ? Date.parse(item.createdAt) : 0;
@@ -24,6 +25,7 @@ function isWithheld(item: FeedItem, cutoffTime: number, userId: string): boolean
  * does not move what the user is reading. `result.refresh` reveals them.
  */
 export function useFeed(): { result: PagedResult<FeedItem>; hasNewItems: boolean } {
+  const dispatch = useAppDispatch();
   const userId = useCurrentUser().id;
   const isFocused = useIsFocused();
   const { isOffline } = useConnectivity();
@@ -57,6 +59,8 @@ export function useFeed(): { result: PagedResult<FeedItem>; hasNewItems: boolean
   function refresh() {
     list.refresh();
     void newestQuery.refetch();
+    // The queries of FeedHeader.
+    dispatch(api.util.invalidateTags(['Stream', 'CallRoom']));
   }
 
   return {

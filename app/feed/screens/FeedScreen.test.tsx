@@ -1,6 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { api as generatedApi } from '@/api/generated';
+import { buildCallRoom } from '@/test/builders/call';
 import { buildFeedPage, buildGroup, buildGroupPost, currentDriver } from '@/test/builders/group';
 import { buildDriver } from '@/test/builders/user';
 import { buildProblem, type Handlers } from '@/test/mockApi';
@@ -97,6 +99,18 @@ it("shows the user's own new post at once", async () => {
 
   expect(await screen.findByText('Newer')).toBeVisible();
   expect(screen.queryByText('New posts')).toBeNull();
+});
+
+it('refreshes the live header on pull to refresh', async () => {
+  const { api } = renderFeed({
+    'GET /traffic-rooms/:cityId': buildCallRoom({ participantCount: 2 }),
+  });
+  await screen.findByText('2 drivers talking now');
+  api.setHandlers({ 'GET /traffic-rooms/:cityId': buildCallRoom({ participantCount: 4 }) });
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByText('4 drivers talking now')).toBeVisible();
 });
 
 it('shows a like before the response, and rolls it back on failure', async () => {
