@@ -1,4 +1,4 @@
-import type { GroupDetail } from '@/api/generated';
+import type { BusinessReference, GroupDetail } from '@/api/generated';
 
 import {
   createDriver,
@@ -24,6 +24,17 @@ scene('feed with posts, online and offline', async ({ openApp, capture }) => {
   await setOffline(page);
   await expect(page.getByText("You're offline")).toBeVisible();
   await capture(page, 'feed-offline');
+});
+
+scene('feed with news', async ({ openApp, capture }) => {
+  const account = await createDriver();
+  const { items } = await account.api.get<{ items: [BusinessReference] }>(
+    '/business-pages?query=pennine',
+  );
+  await account.api.put(`/business-pages/${items[0].id}/follow`);
+  const page = await openApp({ account, path: '/feed' });
+  await expect(page.getByText('You follow this page').first()).toBeVisible();
+  await capture(page, 'feed-news');
 });
 
 scene('feed of a new driver', async ({ openApp, capture }) => {

@@ -1,16 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
-import type { GroupDetail, GroupSummary } from '@/api/generated';
+import type { GroupDetail, GroupPost, GroupSummary, JobSummary } from '@/api/generated';
 import { getButton } from '@/test/e2e/signUpSteps';
 
 import {
   createDriver,
   createEmployer,
   expect,
+  failRequests,
   scene,
   SEEDED_DRIVER_EMAIL,
   setOffline,
   signInAs,
+  stallRequests,
   type Account,
 } from './support';
 
@@ -94,6 +96,75 @@ scene('a driver without a group', async ({ openApp, capture }) => {
   await expect(page.getByText('This group no longer exists')).toBeVisible();
   await capture(page, 'group-not-found');
 });
+
+scene('sharing a job', async ({ openApp, capture }) => {
+  const account = await signInAs(SEEDED_DRIVER_EMAIL);
+  const [job] = (await account.api.get<{ items: [JobSummary] }>('/jobs')).items;
+  const page = await openApp({ account, path: `/j/${job.id}` });
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Share to a group').click();
+  await expect(getButton(page, /Night Shift Global/)).toBeVisible();
+  await capture(page, 'share-job');
+
+  await getButton(page, /Night Shift Global/).click();
+  await expect(page.getByLabel('Your comment (optional)')).toBeVisible();
+  await capture(page, 'share-job-editor');
+});
+
+scene('long and right-to-left text', async ({ openApp, capture }) => {
+  const author = await createDriver({ displayName: 'عبد الرحمن بن خالد الهاشمي' });
+  const account = await createDriver({
+    displayName: 'Maximiliana Oluwaseun Featherstonehaugh-Wojciechowska',
+  });
+  const group = await author.api.post<GroupDetail>('/groups', {
+    name: 'سائقو الشاحنات',
+    scope: 'global',
+  });
+  const post = await author.api.post<GroupPost>(`/groups/${group.id}/posts`, {
+    body: 'الطريق السريع مغلق عند المخرج 25، استخدموا الطريق البديل.',
+  });
+  await account.api.put(`/groups/${group.id}/membership`);
+  await account.api.post(`/group-posts/${post.id}/replies`, {
+    body: 'Thanks, going round by York.',
+  });
+  const page = await openApp({ account, path: `/posts/${post.id}` });
+  await expect(page.getByText('Thanks, going round by York.')).toBeVisible();
+  await capture(page, 'post-names');
+
+  await page.goto(`/groups/${group.id}/members`);
+  await expect(getButton(page, /^Connect/)).toBeVisible();
+  await capture(page, 'members-names');
+});
+
+const unknownId = randomUUID();
+const loadedScreens = [
+  { name: 'list', title: 'Groups', path: '/groups', apiPath: '/groups' },
+  { name: 'group', title: 'Group', path: `/groups/${unknownId}`, apiPath: `/groups/${unknownId}` },
+  {
+    name: 'post',
+    title: 'Post',
+    path: `/posts/${unknownId}`,
+    apiPath: `/group-posts/${unknownId}`,
+  },
+];
+
+for (const { name, title, path, apiPath } of loadedScreens) {
+  scene(`${name} while loading and after a failure`, async ({ openApp, capture }) => {
+    const account = await signInAs(SEEDED_DRIVER_EMAIL);
+    const page = await openApp({
+      account,
+      path,
+      beforeLoad: (page) => stallRequests(page, apiPath),
+    });
+    await expect(page.getByRole('heading', { name: title, exact: true })).toBeVisible();
+    await capture(page, `${name}-loading`);
+
+    await failRequests(page, apiPath);
+    await page.reload();
+    await expect(getButton(page, 'Retry')).toBeVisible();
+    await capture(page, `${name}-error`);
+  });
+}
 
 scene('an employer', async ({ openApp, capture }) => {
   const page = await openApp({ account: await createEmployer(), path: '/groups' });

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import type { OwnLicence, PublicLink } from '@/api/generated';
+import type { HireMeCardListingPage, OwnLicence, PublicLink } from '@/api/generated';
+import { DESKTOP_VIEWPORT } from '@/test/e2e/consoleSteps';
 
 import {
   createDriver,
@@ -14,6 +15,8 @@ import {
   stallRequests,
   stubRequests,
 } from './support';
+
+const LONG_NAME = 'Maximiliana Oluwaseun Featherstonehaugh-Wojciechowska';
 
 function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).click();
@@ -55,11 +58,15 @@ scene('share sheet and public page', async ({ openApp, capture }) => {
   await capture(page, '04-share');
   await page.goto((await account.api.put<PublicLink>('/me/public-link')).url);
   await capture(page, '09-public-page');
+  await page.setViewportSize(DESKTOP_VIEWPORT);
+  await capture(page, '09-public-page-desktop');
 });
 
 scene('new driver with a long name', async ({ openApp, capture }) => {
-  const displayName = 'Maximiliana Oluwaseun Featherstonehaugh-Wojciechowska';
-  const page = await openApp({ account: await createDriver({ displayName }), path: '/profile' });
+  const page = await openApp({
+    account: await createDriver({ displayName: LONG_NAME }),
+    path: '/profile',
+  });
   await expect(page.getByText('Looking for work?')).toBeVisible();
   await capture(page, '10-new-profile');
   await pressButton(page, /Looking for work/);
@@ -90,6 +97,11 @@ scene('hire-me card', async ({ openApp, capture }) => {
   const page = await openApp({ account: await signInAs(SEEDED_DRIVER_EMAIL), path: '/hire-me' });
   await expect(page.getByText('Earlier cards')).toBeVisible();
   await capture(page, '15-hire-me');
+  await pressButton(page, /Hide it from your employer/);
+  await pressButton(page, /^Hide from Northway/);
+  await capture(page, '15-hidden-businesses');
+  await pressButton(page, /^Stop hiding from Northway/);
+  await pressButton(page, 'Close');
   await pressButton(page, 'Post a new card');
   await expect(page.getByText('What employers see')).toBeVisible();
   await capture(page, '16-card-editor');
@@ -128,6 +140,24 @@ scene('drivers and shortlist', async ({ openApp, capture }) => {
   await expect(page.getByText('Note saved')).toBeHidden();
   await setOffline(page);
   await capture(page, '22-shortlist-offline');
+});
+
+scene('drivers with long and right-to-left names', async ({ openApp, capture }) => {
+  const account = await signInAs(SEEDED_EMPLOYER_EMAIL);
+  const { items } = await account.api.get<HireMeCardListingPage>('/hire-me-cards?limit=2');
+  const names = [LONG_NAME, 'عبد الرحمن بن خالد الهاشمي'];
+  const renamedItems = items.map((item, index) => ({
+    ...item,
+    driver: { ...item.driver, displayName: names[index] },
+  }));
+  const page = await openApp({
+    account,
+    path: '/drivers',
+    beforeLoad: (page) =>
+      stubRequests(page, '/hire-me-cards', { items: renamedItems, totalCount: 2 }),
+  });
+  await expect(page.getByText(LONG_NAME)).toBeVisible();
+  await capture(page, '19-drivers-names');
 });
 
 scene('loading, error and not found', async ({ openApp, capture }) => {
