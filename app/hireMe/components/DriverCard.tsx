@@ -65,4 +65,4 @@ function StartDateTag({ date }: { date: string }) {
   return <Tag tone="info" label={`From ${formatShortDate(date)}`} />;
 }
 
-const styles = StyleSheet.create({ identity: { paddingRight: spacing.xxl } });
+const styles = StyleSheet.create({ identity: { paddingRight: spacing.xxl + spacing.sm } });
