@@ -43,7 +43,8 @@ CREATE TABLE hire_me_cards (
 CREATE UNIQUE INDEX hire_me_cards_active_key ON hire_me_cards (driver_id) WHERE status = 'active';
 CREATE INDEX hire_me_cards_driver_id_idx ON hire_me_cards (driver_id, posted_at DESC, id DESC);
 CREATE INDEX hire_me_cards_posted_at_idx ON hire_me_cards (posted_at DESC, id DESC) WHERE status = 'active';
-CREATE INDEX hire_me_cards_city_id_idx ON hire_me_cards (city_id) WHERE status = 'active';
+CREATE INDEX hire_me_cards_city_id_idx ON hire_me_cards (city_id)
+    INCLUDE (id, driver_id, posted_at, expires_at) WHERE status = 'active';
 CREATE INDEX hire_me_cards_expires_at_idx ON hire_me_cards (expires_at) WHERE status = 'active';
 CREATE INDEX hire_me_cards_years_experience_idx ON hire_me_cards (years_experience, verified_until) WHERE status = 'active';
 CREATE INDEX hire_me_cards_licence_idx ON hire_me_cards USING gin (expanded_classes, credentials)

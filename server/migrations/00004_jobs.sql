@@ -57,7 +57,7 @@ CREATE TABLE job_listings (
     search_words text[] NOT NULL
 ) WITH (parallel_workers = 0);
 CREATE INDEX job_listings_newest_idx ON job_listings (published_at DESC, id DESC)
-    INCLUDE (closes_at, owner_id, city_id, pay_group, comparable_pay, job_type, vehicle_type, required_class, required_credentials);
+    INCLUDE (closes_at, owner_id, city_id, pay_group, comparable_pay, job_type, vehicle_type);
 CREATE INDEX job_listings_pay_idx ON job_listings (pay_group DESC, comparable_pay DESC, id DESC)
     INCLUDE (closes_at, owner_id, city_id, published_at);
 CREATE INDEX job_listings_city_id_idx ON job_listings (city_id, id)
@@ -66,8 +66,7 @@ CREATE INDEX job_listings_page_id_idx ON job_listings (page_id);
 CREATE INDEX job_listings_job_type_idx ON job_listings (job_type, vehicle_type)
     INCLUDE (id, closes_at, owner_id, city_id, published_at, pay_group, comparable_pay);
 CREATE INDEX job_listings_vehicle_type_idx ON job_listings (vehicle_type);
-CREATE INDEX job_listings_required_class_idx ON job_listings (required_class)
-    INCLUDE (id, closes_at, owner_id, city_id, published_at, pay_group, comparable_pay, required_credentials);
+CREATE INDEX job_listings_required_class_idx ON job_listings (required_class);
 CREATE INDEX job_listings_search_words_idx ON job_listings USING gin (search_words) WITH (fastupdate = off);
 
 -- Each city that has had an open job.

@@ -10,6 +10,7 @@ import (
 
 	"highbeam/server/internal/access"
 	"highbeam/server/internal/city"
+	"highbeam/server/internal/database"
 	"highbeam/server/internal/pagination"
 	"highbeam/server/internal/text"
 )
@@ -58,7 +59,11 @@ func (s *Service) SearchPages(ctx context.Context, viewer access.Viewer, params 
 }
 
 func (s *Service) selectMatchingPages(ctx context.Context, viewerID uuid.UUID, params SearchParams) *gorm.DB {
-	query := s.selectPageRows(s.db.WithContext(ctx), viewerID)
+	db := s.db.WithContext(ctx)
+	if params.Query != "" {
+		db = database.UseCustomPlans(db)
+	}
+	query := s.selectPageRows(db, viewerID)
 	for _, terms := range text.BuildQueryTerms(params.Query) {
 		query = query.Where("search_terms && ?", pq.StringArray(terms))
 	}

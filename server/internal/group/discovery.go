@@ -88,7 +88,7 @@ func (s *Service) ListSuggestions(ctx context.Context, viewer access.Viewer) (Gr
 }
 
 func (s *Service) selectGroups(ctx context.Context, viewerID uuid.UUID) *gorm.DB {
-	return s.db.WithContext(ctx).Table("groups").
+	return database.UseCustomPlans(s.db.WithContext(ctx)).Table("groups").
 		Select(`groups.id, groups.name, groups.scope, groups.city_id, groups.description, groups.member_count,
 			membership.role AS viewer_role, membership.created_at AS joined_at`).
 		Joins("LEFT JOIN group_members membership ON membership.group_id = groups.id AND membership.user_id = ?", viewerID)

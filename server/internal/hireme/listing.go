@@ -13,6 +13,7 @@ import (
 
 	"highbeam/server/internal/access"
 	"highbeam/server/internal/city"
+	"highbeam/server/internal/database"
 	"highbeam/server/internal/licence"
 	"highbeam/server/internal/model"
 	"highbeam/server/internal/pagination"
@@ -35,6 +36,9 @@ type listingRow struct {
 // ListCards returns the cards that employer can see and that match filter, newest first.
 func (s *Service) ListCards(ctx context.Context, employer access.Viewer, filter Filter, params pagination.Params) (HireMeCardListingPage, error) {
 	db, now := s.db.WithContext(ctx), s.clock.Now()
+	if filter != (Filter{}) {
+		db = database.UseCustomPlans(db)
+	}
 	key, err := pagination.DecodeCursor[pagination.TimeKey](params.Cursor)
 	if err != nil {
 		return HireMeCardListingPage{}, err

@@ -4,11 +4,13 @@ import (
 	"cmp"
 	"context"
 	"fmt"
+	"reflect"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"highbeam/server/internal/access"
+	"highbeam/server/internal/database"
 	"highbeam/server/internal/pagination"
 )
 
@@ -45,6 +47,9 @@ func (s *Service) SearchJobs(ctx context.Context, viewer access.Viewer, params S
 	wordLists, err := findQueryWords(db, params.Query)
 	if err != nil {
 		return JobSearchPage{}, err
+	}
+	if params.Sort != "newest" || params.PageID != uuid.Nil || !reflect.ValueOf(params.JobFilter).IsZero() {
+		db = database.UseCustomPlans(db)
 	}
 	matches := db.Table("job_listings AS jobs").Select(keyColumns).
 		Where("jobs.closes_at > ?", now).Where(access.IsVisibleUser(viewer.UserID, "jobs.owner_id"))

@@ -67,6 +67,7 @@ func TestNormalizeClasses_RejectsBadCodes(t *testing.T) {
 		"credential":           {[]string{"GB:CPC"}, "invalid"},
 		"blank free text":      {[]string{"BR: "}, "invalid"},
 		"long free text":       {[]string{"BR:" + strings.Repeat("x", maxFreeTextLength+1)}, "too_long"},
+		"oversized grapheme":   {[]string{"BR:x" + strings.Repeat("\u0301", maxFreeTextBytes)}, "too_long"},
 		"too many codes":       {slices.Repeat([]string{"GB:B"}, maxCodeCount+1), "too_long"},
 	} {
 		t.Run(name, func(t *testing.T) {

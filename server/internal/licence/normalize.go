@@ -12,6 +12,8 @@ import (
 const (
 	maxCodeCount      = 20
 	maxFreeTextLength = 40
+	// maxFreeTextBytes keeps a code below the size limit of an index entry, as a grapheme has no maximum size.
+	maxFreeTextBytes = 2000
 )
 
 // NormalizeClasses returns client-supplied class codes in their stored form,
@@ -55,7 +57,7 @@ func normalizeCode(tables map[string]table, field, code string) (string, error) 
 	if !city.IsCountryCode(jurisdiction) || localCode == "" {
 		return "", apperror.NewField(field, "invalid", "expected a code of the form <jurisdiction>:<text>")
 	}
-	if text.CountGraphemes(localCode) > maxFreeTextLength {
+	if text.CountGraphemes(localCode) > maxFreeTextLength || len(localCode) > maxFreeTextBytes {
 		return "", apperror.NewField(field, "too_long", fmt.Sprintf("expected at most %d graphemes of free text", maxFreeTextLength))
 	}
 	return joinCode(jurisdiction, localCode), nil
