@@ -71,12 +71,13 @@ test('the banner reports an unreachable server until it answers again', async ({
     account: await createDriver(),
     beforeLoad: (newPage) => abortRequests(newPage, /./),
   });
-  await expect(page.getByText("Can't reach Highbeam.")).toBeVisible();
+  const banner = page.getByText("Can't reach Highbeam.", { exact: true });
+  await expect(banner).toBeVisible();
 
   await page.unrouteAll();
 
   await expect(page.getByText('Join a group to see posts')).toBeVisible();
-  await expect(page.getByText("Can't reach Highbeam.")).toBeHidden();
+  await expect(banner).toBeHidden();
 });
 
 test('an offline sign-out revokes the session when the network returns', async ({ openApp }) => {
