@@ -7,6 +7,7 @@ import (
 	"slices"
 	"strings"
 	"unicode"
+	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"golang.org/x/net/idna"
@@ -98,7 +99,7 @@ func normalizeURL(value, insecureOrigin string) (normalized, errorCode string) {
 		return "", "not_https"
 	}
 	host, err := idna.Lookup.ToASCII(parsed.Hostname())
-	if err != nil || !isDomainName(host) {
+	if err != nil || !utf8.ValidString(parsed.Host) || !isDomainName(host) {
 		return "", "invalid"
 	}
 	if port := strings.TrimLeft(parsed.Port(), "0"); port != "" && port != "443" {
