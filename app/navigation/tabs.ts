@@ -51,7 +51,7 @@ export const tabs: Tab[] = [
   {
     name: 'Drivers',
     title: 'Drivers',
-    icon: 'card-account-details-outline',
+    icon: 'steering',
     path: 'drivers',
     role: 'employer',
     deniedMessage: 'Driver search is for employers only',
