@@ -13,7 +13,7 @@
     <footer class="cluster spread">
       {{if .WaitingCount}}
       <span class="secondary">Oldest: {{formatAge $.Data.Now .OldestAt}}</span>
-      <a class="button is-text is-small" href="{{.GetURL}}/{{.OldestID}}" aria-label="Open oldest in {{.Label}}">Open oldest{{template "icon" "chevron-right"}}</a>
+      <a class="button is-text is-small" href="{{.GetURL}}/{{.OldestID}}" aria-label="Open oldest in {{.Label}}">Open{{template "icon" "chevron-right"}}</a>
       {{else}}
       <span class="tag tone-success">{{template "icon" "check"}}All caught up</span>
       {{end}}
