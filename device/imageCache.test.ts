@@ -2,6 +2,14 @@ import { Image } from 'expo-image';
 
 import { imageCache } from './imageCache';
 
+const mockDelete = jest.fn();
+
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  Directory: function (...segments) {
+    return { exists: true, delete: () => mockDelete(segments.join('/')) };
+  },
+}));
 jest.mock('expo-image', () => ({
   Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() },
 }));
@@ -11,4 +19,13 @@ it('clears memory and disk', async () => {
 
   expect(Image.clearMemoryCache).toHaveBeenCalled();
   expect(Image.clearDiskCache).toHaveBeenCalled();
+});
+
+it('deletes picked photos', async () => {
+  await imageCache.clear();
+
+  expect(mockDelete.mock.calls).toEqual([
+    ['file:///cache/ImagePicker'],
+    ['file:///cache/ImageManipulator'],
+  ]);
 });

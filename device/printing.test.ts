@@ -9,6 +9,9 @@ jest.mock('expo-print', () => ({
 }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
+  Directory: function (...segments) {
+    return { create: jest.fn(), toString: () => segments.join('/') };
+  },
   File: function (...segments) {
     const uri = segments.join('/');
     return { uri, move: (destination, options) => mockMove(uri, destination.uri, options) };
@@ -28,6 +31,6 @@ it('prints on the requested paper', async () => {
 it('replaces an earlier file of the same name', async () => {
   const uri = await printing.createPdf(request);
 
-  expect(uri).toBe('file:///cache/CV.pdf');
+  expect(uri).toBe('file:///cache/shared/CV.pdf');
   expect(mockMove).toHaveBeenCalledWith('file:///cache/Print/random.pdf', uri, { overwrite: true });
 });

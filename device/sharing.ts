@@ -7,11 +7,12 @@ export interface SharingService {
   shareFile: (file: { uri: string; mimeType: string }) => Promise<void>;
   /** Shares `content` as a temporary file. On Android the receiver can read it after this resolves. */
   shareContent: (file: { name: string; content: string; mimeType: string }) => Promise<void>;
-  /** Deletes the files that `shareContent` wrote. */
+  /** Deletes the files that `shareContent` and the printing service wrote. */
   deleteTemporaryFiles: () => void;
 }
 
-function getTemporaryDirectory(): Directory {
+/** Returns the directory of the files to share, which is deleted at sign-out. */
+export function getTemporaryDirectory(): Directory {
   return new Directory(Paths.cache, 'shared');
 }
 
