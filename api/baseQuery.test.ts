@@ -8,9 +8,10 @@ import { buildProblem, gatewayFailure, networkFailure, timeoutFailure } from '@/
 
 import { baseApi } from './baseApi';
 
-const { getItem } = baseApi.injectEndpoints({
+const { getItem, deleteItem } = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getItem: build.query({ query: (params) => ({ url: '/item', params }) }),
+    deleteItem: build.mutation({ query: () => ({ url: '/item', method: 'DELETE' }) }),
   }),
 }).endpoints;
 
@@ -130,4 +131,14 @@ it('refetches once an unreachable server answers its health check', async () => 
   await jest.advanceTimersByTimeAsync(6_000);
 
   expect(getItem.select({})(store.getState()).data).toEqual({ id: 1 });
+});
+
+it('treats a repeated DELETE as a success', async () => {
+  const { store } = createTestContext({
+    handlers: { 'DELETE /item': buildProblem(404, 'not_found') },
+  });
+
+  const result = await store.dispatch(deleteItem.initiate(undefined));
+
+  expect(result.error).toBeUndefined();
 });

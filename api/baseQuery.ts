@@ -86,4 +86,12 @@ export async function sendRequest<Data>(
   return { error: convertToProblem(outcome, connectivity.isNetworkConnected) };
 }
 
-export const baseQuery: BaseQueryFn<RequestOptions, unknown, Problem> = sendRequest;
+/** A DELETE that finds nothing succeeds: on a retry, the first attempt has removed the resource. */
+export const baseQuery: BaseQueryFn<RequestOptions, unknown, Problem> = async (
+  options,
+  context,
+) => {
+  const result = await sendRequest(options, context);
+  const isAlreadyDeleted = options.method === 'DELETE' && result.error?.status === 404;
+  return isAlreadyDeleted ? { data: null } : result;
+};
