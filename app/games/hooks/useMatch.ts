@@ -44,6 +44,10 @@ export function useMatch(matchId: string, shouldJoin: boolean) {
     () => (shouldJoin ? () => sendWithoutAck('match:leave', { matchId }) : undefined),
     [matchId, sendWithoutAck, shouldJoin],
   );
+  // Only players receive events, so a driver whose slot was freed holds a stale snapshot.
+  useEffect(() => {
+    if (joinError) void refetch();
+  }, [joinError, refetch]);
 
   const fetchedSnapshot = currentData && { match: currentData, receiveTime: fulfilledTimeStamp };
   const snapshot = selectNewest(socketSnapshot, fetchedSnapshot);

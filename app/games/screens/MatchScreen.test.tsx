@@ -79,6 +79,24 @@ it('says that the match is full', async () => {
   expect(await screen.findByText('This match is full.')).toBeOnTheScreen();
 });
 
+it('does not open the game for a driver who lost their slot while disconnected', async () => {
+  let serverMatch = countdown;
+  const { server, api } = renderMatch(countdown, {
+    handlers: { 'GET /matches/:id': () => serverMatch },
+  });
+  await screen.findByText('Players · 2 of 8');
+  await server.waitForConnection();
+
+  serverMatch = { ...running, players: [players[1]] };
+  server.setHandlers({ 'match:join': () => buildErrorReply('match_started') });
+  server.drop();
+  await advanceTime(1000);
+
+  expect(await screen.findByText('This match has already started.')).toBeOnTheScreen();
+  await advanceTime(15_000);
+  expect(api.getRequests('POST /matches/:id/launch')).toHaveLength(0);
+});
+
 it('invites a connected driver', async () => {
   const employer = { ...rival, id: 'employer', role: 'employer', displayName: 'Helen Marsh' };
   const handlers = {
