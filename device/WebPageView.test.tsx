@@ -12,7 +12,7 @@ function renderWebView(onFailure = jest.fn()) {
   return screen.getByTestId('webview');
 }
 
-it('gives the page no files, location, camera, stored data or bridge', () => {
+it('gives the page no file URLs, location, camera, cookies or bridge', () => {
   const { props } = renderWebView();
 
   expect(props).toMatchObject({

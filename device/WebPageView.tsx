@@ -15,7 +15,10 @@ function loadWebViewModule(): typeof import('react-native-webview') {
   return require('react-native-webview');
 }
 
-/** Fills its parent with a page that has no stored data and no bridge into the app. */
+/**
+ * Fills its parent with a page that starts without cookies and has no bridge into the app.
+ * No prop disables the system picker of a file input: see "What a game can reach" in docs/games.md.
+ */
 export function WebPageView({ html, onFailure }: WebPageViewProps) {
   const { WebView } = loadWebViewModule();
 
