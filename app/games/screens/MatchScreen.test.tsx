@@ -57,7 +57,7 @@ it("opens the game when the server's countdown ends, without the driver's name",
 it('shares the name after consent', async () => {
   const { api } = renderMatch(countdown);
 
-  fireEvent(await screen.findByRole('switch'), 'valueChange', true);
+  fireEvent(await screen.findByLabelText('Share my name with this game'), 'valueChange', true);
   await advanceTime(15_000);
 
   await screen.findByTestId('web-page');
