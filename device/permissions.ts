@@ -1,10 +1,11 @@
-import { Camera } from 'expo-camera';
 import Constants from 'expo-constants';
 import * as ImagePicker from 'expo-image-picker';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
+
+import { loadCameraLibrary } from './cameraLibrary';
 
 export type PermissionName =
   'camera' | 'microphone' | 'photoLibrary' | 'location' | 'notifications';
@@ -21,10 +22,13 @@ export interface PermissionService {
 type PermissionCall = () => Promise<{ status: PermissionStatus }>;
 
 const callsByName: Record<PermissionName, { get: PermissionCall; request: PermissionCall }> = {
-  camera: { get: Camera.getCameraPermissionsAsync, request: Camera.requestCameraPermissionsAsync },
+  camera: {
+    get: () => loadCameraLibrary().Camera.getCameraPermissionsAsync(),
+    request: () => loadCameraLibrary().Camera.requestCameraPermissionsAsync(),
+  },
   microphone: {
-    get: Camera.getMicrophonePermissionsAsync,
-    request: Camera.requestMicrophonePermissionsAsync,
+    get: () => loadCameraLibrary().Camera.getMicrophonePermissionsAsync(),
+    request: () => loadCameraLibrary().Camera.requestMicrophonePermissionsAsync(),
   },
   photoLibrary: {
     get: ImagePicker.getMediaLibraryPermissionsAsync,
