@@ -1,6 +1,7 @@
-import type * as ExpoCamera from 'expo-camera';
 import type { ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
+
+import { loadCameraLibrary } from './cameraLibrary';
 
 export type CameraFacing = 'front' | 'back';
 
@@ -9,13 +10,8 @@ export type CameraPreviewProps = { facing: CameraFacing; onError: () => void };
 /** Covers its parent with the camera's picture, and holds the camera while it is mounted. */
 export type CameraPreviewComponent = ComponentType<CameraPreviewProps>;
 
-function loadLibrary(): typeof ExpoCamera {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- deferred load
-  return require('expo-camera');
-}
-
 export function CameraPreview({ facing, onError }: CameraPreviewProps) {
-  const library = loadLibrary();
+  const library = loadCameraLibrary();
 
   return (
     <library.CameraView facing={facing} onMountError={onError} style={StyleSheet.absoluteFill} />
