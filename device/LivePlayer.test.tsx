@@ -14,6 +14,10 @@ jest.mock('expo-video', () => ({
 
 const url = 'https://highbeam.example/hls/token/index.m3u8';
 
+function emitEvent(name, payload) {
+  mockPlayer.addListener.mock.calls.findLast(([eventName]) => eventName === name)[1](payload);
+}
+
 it('starts to play the playlist as HLS', () => {
   render(<LivePlayer url={url} onStatusChange={jest.fn()} />);
 
@@ -29,7 +33,21 @@ it.each([
   const onStatusChange = jest.fn();
   render(<LivePlayer url={url} onStatusChange={onStatusChange} />);
 
-  mockPlayer.addListener.mock.lastCall[1]({ status });
+  emitEvent('statusChange', { status });
 
   expect(onStatusChange).toHaveBeenCalledWith(expected);
+});
+
+it.each([
+  ['a pause by the system as loading', 'readyToPlay', false, [['loading']]],
+  ['resumed playback as playing', 'readyToPlay', true, [['playing']]],
+  ['no pause after an error', 'error', false, []],
+])('reports %s', (_description, status, isPlaying, expectedCalls) => {
+  const onStatusChange = jest.fn();
+  mockPlayer.status = status;
+  render(<LivePlayer url={url} onStatusChange={onStatusChange} />);
+
+  emitEvent('playingChange', { isPlaying });
+
+  expect(onStatusChange.mock.calls).toEqual(expectedCalls);
 });

@@ -33,10 +33,16 @@ export function LivePlayer({ url, onStatusChange }: LivePlayerProps) {
   const handleStatus = useEffectEvent(onStatusChange);
 
   useEffect(() => {
-    const subscription = player.addListener('statusChange', ({ status }) =>
-      handleStatus(statusByPlayerStatus[status]),
-    );
-    return () => subscription.remove();
+    const subscriptions = [
+      player.addListener('statusChange', ({ status }) =>
+        handleStatus(statusByPlayerStatus[status]),
+      ),
+      // After an audio interruption the player stays paused, with the status `readyToPlay`.
+      player.addListener('playingChange', ({ isPlaying }) => {
+        if (player.status !== 'error') handleStatus(isPlaying ? 'playing' : 'loading');
+      }),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   }, [player]);
 
   return (
