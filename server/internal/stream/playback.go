@@ -65,7 +65,8 @@ func (s *Service) readMediaFile(ctx context.Context, token, name string) ([]byte
 	if current == nil || !current.transcoder.IsReady() {
 		return nil, apperror.ErrNotFound
 	}
-	if err := current.viewers.recordRequest(claims.ViewerID, s.Clock.Now(), func() error { return s.authorizePlayback(ctx, claims) }); err != nil {
+	authorize := func() error { return s.authorizePlayback(ctx, claims) }
+	if err := current.viewers.recordRequest(claims.ViewerID, claims.SessionID, s.Clock.Now(), authorize); err != nil {
 		return nil, err
 	}
 	content, err := current.transcoder.ReadFile(name)

@@ -15,7 +15,10 @@ const (
 	authorizationLifetime = 5 * time.Second
 )
 
-type viewerActivity struct{ authorizedAt, requestedAt time.Time }
+type viewerActivity struct {
+	authorizedSessionID       uuid.UUID
+	authorizedAt, requestedAt time.Time
+}
 
 // viewerSet holds the players of one broadcast, in the app and on the web.
 type viewerSet struct {
@@ -23,16 +26,16 @@ type viewerSet struct {
 	activityByID map[uuid.UUID]viewerActivity
 }
 
-// recordRequest counts viewerID as watching. It calls authorize at most once in each authorizationLifetime.
-func (v *viewerSet) recordRequest(viewerID uuid.UUID, now time.Time, authorize func() error) error {
+// recordRequest counts viewerID as watching. It calls authorize unless sessionID passed it last, within authorizationLifetime.
+func (v *viewerSet) recordRequest(viewerID, sessionID uuid.UUID, now time.Time, authorize func() error) error {
 	v.mutex.Lock()
 	activity := v.activityByID[viewerID]
 	v.mutex.Unlock()
-	if now.Sub(activity.authorizedAt) >= authorizationLifetime {
+	if activity.authorizedSessionID != sessionID || now.Sub(activity.authorizedAt) >= authorizationLifetime {
 		if err := authorize(); err != nil {
 			return err
 		}
-		activity.authorizedAt = now
+		activity.authorizedSessionID, activity.authorizedAt = sessionID, now
 	}
 	activity.requestedAt = now
 
