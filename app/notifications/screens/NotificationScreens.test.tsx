@@ -57,7 +57,11 @@ describe('settings', () => {
         'POST /me/push-settings': () => new Promise((resolve) => (resolveSave = resolve)),
       },
     });
-    const getValue = () => screen.getByLabelText('Job alerts').props.value;
+    const getValue = () => {
+      // Android's native switch names the prop `on`.
+      const { value, on } = screen.getByLabelText('Job alerts').props;
+      return value ?? on;
+    };
     const control = await screen.findByLabelText('Job alerts');
 
     await act(async () => fireEvent(control, 'valueChange', false));
