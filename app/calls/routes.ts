@@ -26,6 +26,7 @@ export const callRoutes: FeatureRoutes<CallParamList> = {
       ...driversOnly,
       component: CallRoomScreen,
       path: 'calls/:roomId',
+      linkRefusalMessage: 'Leave the call first, then try again.',
       options: { animation: 'slide_from_bottom' },
     },
   },

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
-import { Text } from 'react-native';
+import { AccessibilityInfo, Text } from 'react-native';
 
 import { signedIn, signedOut, userUpdated } from '@/store/sessionSlice';
 import { buildDriver, buildEmployer } from '@/test/builders/user';
@@ -32,6 +32,11 @@ const features = [
         component: createTextScreen('employer steps'),
         stage: 'onboarding',
         role: 'employer',
+      },
+      Call: {
+        component: createTextScreen('call screen'),
+        path: 'call',
+        linkRefusalMessage: 'Leave the call first',
       },
       Group: {
         component: GroupScreen,
@@ -119,6 +124,17 @@ describe('deep links', () => {
     renderApp({ features, user: buildEmployer() }).openLink(url);
 
     expect(await screen.findByText('Groups are for drivers only')).toBeOnTheScreen();
+    expect(screen.queryByText('group 7')).toBeNull();
+  });
+
+  it('does not cover a screen that refuses links', async () => {
+    const { openLink } = renderApp({ features });
+    openLink('highbeam://call');
+    await screen.findByText('call screen');
+
+    openLink('highbeam://groups/7');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Leave the call first');
     expect(screen.queryByText('group 7')).toBeNull();
   });
 

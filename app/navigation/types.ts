@@ -44,6 +44,8 @@ export interface ScreenDefinition<Props = never> {
   role?: Role;
   /** What the other role sees, such as "Groups are for drivers only". */
   deniedMessage?: string;
+  /** While the screen is open, a link shows this message instead of covering it. */
+  linkRefusalMessage?: string;
   options?: NativeStackNavigationOptions;
   /** Lists the screen on the More tab. The screen must need no params. */
   moreTile?: MoreTileDefinition;

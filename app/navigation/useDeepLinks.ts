@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useDevice } from '@/device/DeviceContext';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/sessionSlice';
+import { notifyError } from '@/utils/toast';
 
 import { createLinkAction, parseLinkPath } from './deepLinks';
 import { linkHandled, linkReceived, selectPendingLink } from './pendingLinkSlice';
@@ -38,6 +39,11 @@ export function usePendingLink(
   useEffect(() => {
     if (!pendingPath || !isHomeMounted) return;
     dispatch(linkHandled());
-    navigationRef.dispatch(createLinkAction(pendingPath, routeTable, role));
+    const openNames = navigationRef.getRootState().routes.map(({ name }) => name);
+    const refusalMessage = routeTable.screens.find(
+      ({ name, linkRefusalMessage }) => linkRefusalMessage && openNames.includes(name),
+    )?.linkRefusalMessage;
+    if (refusalMessage) notifyError(refusalMessage);
+    else navigationRef.dispatch(createLinkAction(pendingPath, routeTable, role));
   }, [dispatch, isHomeMounted, navigationRef, pendingPath, role, routeTable]);
 }

@@ -17,6 +17,7 @@ export const streamRoutes: FeatureRoutes<StreamParamList> = {
       path: 'go-live',
       role: 'driver',
       deniedMessage: 'Going live is for drivers only',
+      linkRefusalMessage: 'Close Go live first, then try again.',
       options: { animation: 'slide_from_bottom' },
       moreTile: { label: 'Go live', icon: 'video-wireless-outline', order: 40 },
     },
