@@ -39,7 +39,7 @@ export function usePendingLink(
   useEffect(() => {
     if (!pendingPath || !isHomeMounted) return;
     dispatch(linkHandled());
-    const openNames = navigationRef.getRootState().routes.map(({ name }) => name);
+    const openNames = navigationRef.getRootState()?.routes.map(({ name }) => name) ?? [];
     const refusalMessage = routeTable.screens.find(
       ({ name, linkRefusalMessage }) => linkRefusalMessage && openNames.includes(name),
     )?.linkRefusalMessage;
