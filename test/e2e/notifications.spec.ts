@@ -24,7 +24,7 @@ test('a notification reaches the bell live, and opens its screen', async ({ open
 test('a category that is switched off in Settings stays off', async ({ openApp }) => {
   const driver = await createDriver();
   const page = await openApp({ account: driver, path: '/settings' });
-  await page.getByRole('button', { name: /Choose what reaches your phone/ }).click();
+  await page.getByRole('button', { name: 'Notifications', exact: true }).click();
 
   await page.getByRole('switch', { name: 'Job alerts' }).click();
 
