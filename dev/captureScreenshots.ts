@@ -1,4 +1,7 @@
-/** Runs the scenes in dev/screenshots/ and writes contact sheets. Usage: [feature...] [--small] */
+/**
+ * Runs the scenes in dev/screenshots/ and writes contact sheets.
+ * Usage: [feature...] [--small] [--large-text] [--long-names] [--theme light|dark]
+ */
 import { chromium } from '@playwright/test';
 import { spawnSync } from 'node:child_process';
 import { mkdirSync, readdirSync, rmSync } from 'node:fs';
@@ -8,7 +11,7 @@ import { parseArgs } from 'node:util';
 import { launchOptions } from '@/test/e2e/support/chromium';
 
 import { writeContactSheets } from './screenshots/support/contactSheets';
-import { getOutputDirectory } from './screenshots/support/settings';
+import { getOutputDirectory, setScreenshotOptions } from './screenshots/support/settings';
 
 const SCENE_DIRECTORY = 'dev/screenshots';
 
@@ -25,10 +28,15 @@ function selectFeatures(requestedFeatures: string[]): string[] {
 
 async function captureScreenshots(): Promise<void> {
   const { values, positionals } = parseArgs({
-    options: { small: { type: 'boolean' } },
+    options: {
+      small: { type: 'boolean' },
+      'large-text': { type: 'boolean' },
+      'long-names': { type: 'boolean' },
+      theme: { type: 'string' },
+    },
     allowPositionals: true,
   });
-  if (values.small) process.env.SCREENSHOT_SMALL = '1';
+  setScreenshotOptions(values);
   const features = selectFeatures(positionals);
   for (const directory of features.map(getOutputDirectory)) {
     rmSync(directory, { recursive: true, force: true });

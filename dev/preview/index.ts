@@ -6,11 +6,15 @@ import { App } from '@/app/App';
 import { setApiUrl } from '@/config/apiUrl';
 import { configuredApiUrl } from '@/config/environment';
 
+import { emulateFontScale } from './fontScale';
 import { previewServices } from './previewServices';
 import { getSetting } from './settings';
 
 // BottomSheetTextInput calls this on blur, and react-native-web does not define it.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+const fontScale = getSetting('fontScale');
+if (fontScale) emulateFontScale(Number(fontScale));
 
 setApiUrl(getSetting('apiUrl') ?? configuredApiUrl ?? 'http://localhost:8080');
 

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { COLOR_SCHEMES, getOutputDirectory, getViewport } from './settings';
+import { getColorSchemes, getOutputDirectory, getViewport } from './settings';
 
 const COLUMN_COUNT = 4;
 const SCREENS_PER_SHEET = 8;
@@ -34,7 +34,7 @@ function renderSheet(imagePaths: string[]): string {
 export async function writeContactSheets(page: Page, feature: string): Promise<string[]> {
   const directory = getOutputDirectory(feature);
   const sheetPaths = [];
-  for (const colorScheme of COLOR_SCHEMES) {
+  for (const colorScheme of getColorSchemes()) {
     const imagePaths = listInCaptureOrder(directory, `.${colorScheme}.png`);
     for (let sheetNumber = 1; imagePaths.length > 0; sheetNumber++) {
       const sheetPath = path.join(directory, `sheet-${colorScheme}-${sheetNumber}.png`);

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 import path from 'node:path';
 
-import { test } from '@/test/e2e/support';
+import { getStack, test } from '@/test/e2e/support';
 
-import { COLOR_SCHEMES, getOutputDirectory } from './settings';
+import { lengthenNames } from './longNames';
+import { getColorSchemes, getOutputDirectory, getScreenshotOptions } from './settings';
 
 export * from '@/test/e2e/support';
 
@@ -15,8 +16,26 @@ type SceneFixtures = {
   capture: (page: Page, name: string) => Promise<void>;
 };
 
+async function enableLargeText(page: Page): Promise<void> {
+  await page.addInitScript((previewUrl) => {
+    if (location.origin === previewUrl) localStorage.setItem('preview.fontScale', '2');
+  }, getStack().previewUrl);
+}
+
 /** Declares a scene: a Playwright test that opens screens and captures them. */
 export const scene = test.extend<SceneFixtures>({
+  openApp: async ({ openApp }, provide) => {
+    await provide((options) =>
+      openApp({
+        ...options,
+        beforeLoad: async (page) => {
+          if (getScreenshotOptions()['large-text']) await enableLargeText(page);
+          await options?.beforeLoad?.(page);
+        },
+      }),
+    );
+  },
+
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   capture: async ({}, provide, { file }) => {
     const outputDirectory = getOutputDirectory(path.basename(file, '.ts'));
@@ -25,10 +44,14 @@ export const scene = test.extend<SceneFixtures>({
       await page.waitForFunction(() =>
         [...document.images].every((image) => image.complete || !image.checkVisibility()),
       );
-      for (const colorScheme of COLOR_SCHEMES) {
+      for (const colorScheme of getColorSchemes()) {
         await page.emulateMedia({ colorScheme });
+        const restoreNames = getScreenshotOptions()['long-names']
+          ? await lengthenNames(page)
+          : null;
         await page.waitForTimeout(TRANSITION_DURATION_MS);
         await page.screenshot({ path: path.join(outputDirectory, `${name}.${colorScheme}.png`) });
+        await restoreNames?.();
       }
       await page.emulateMedia({ colorScheme: 'light' });
     });
