@@ -21,3 +21,19 @@ export const textStyles = {
 } as const;
 
 export type TextVariant = keyof typeof textStyles;
+
+/** The limit of the phone's text size setting. Headings grow less, as in the system's own apps. */
+export const maxFontScales = {
+  display: 1.3,
+  title: 1.5,
+  sheetTitle: 1.6,
+  header: 1.8,
+  heading: 2,
+  body: 2,
+  secondary: 2,
+  caption: 2,
+  tabLabel: 2,
+} as const satisfies Record<TextVariant, number>;
+
+/** The limit for a header, banner or other bar that does not scroll away. */
+export const MAX_PINNED_FONT_SCALE = 1.4;

@@ -3,6 +3,7 @@ import { Text, type TextProps } from 'react-native';
 import type { ColorName } from '@/constants/colors';
 import {
   fontFamilies,
+  maxFontScales,
   textStyles,
   type FontWeight,
   type TextVariant,
@@ -22,6 +23,7 @@ export function AppText({
   color = 'text',
   weight,
   align,
+  maxFontSizeMultiplier = maxFontScales[variant],
   style,
   ...textProps
 }: AppTextProps) {
@@ -29,7 +31,7 @@ export function AppText({
 
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...textProps}
       style={[
         textStyles[variant],

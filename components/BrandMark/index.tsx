@@ -30,7 +30,12 @@ export function BrandMark({ size = 28, hasName = false, isOnDark = false }: Bran
         />
       </Svg>
       {hasName && (
-        <AppText variant="sheetTitle" weight="semibold" color={isOnDark ? 'onFill' : 'text'}>
+        <AppText
+          variant="sheetTitle"
+          weight="semibold"
+          allowFontScaling={false}
+          color={isOnDark ? 'onFill' : 'text'}
+        >
           Highbeam
         </AppText>
       )}

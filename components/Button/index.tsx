@@ -33,6 +33,7 @@ export type ButtonProps = {
   requiresConnection?: boolean;
   /** Replaces `label` for screen readers, for example "Join Night Shift". */
   accessibilityLabel?: string;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -70,6 +71,7 @@ function BaseButton({
   isDisabled = false,
   accessibilityLabel = label,
   hint,
+  maxFontSizeMultiplier,
   style,
 }: ButtonProps & { hint?: string }) {
   const { colors } = useTheme();
@@ -100,6 +102,7 @@ function BaseButton({
           weight="semibold"
           color={labelColor}
           align="center"
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           style={styles.label}
         >
           {label}

@@ -47,7 +47,7 @@ export function Chip({
           variant="secondary"
           weight={isSelected ? 'semibold' : 'medium'}
           color={color}
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.label}
         >
           {label}
@@ -69,7 +69,8 @@ const createStyles = (colors: ThemeColors) =>
       minHeight: sizes.chip,
       minWidth: sizes.touchTarget,
       paddingHorizontal: spacing.md,
-      borderRadius: radii.full,
+      paddingVertical: 2,
+      borderRadius: radii.sheet,
       borderWidth: 1,
       borderColor: colors.border,
     },

@@ -56,9 +56,7 @@ export function CodeInput<Values extends FieldValues>({
                 fieldState.invalid && styles.invalid,
               ]}
             >
-              <AppText variant="title" maxFontSizeMultiplier={1.4}>
-                {code[index]}
-              </AppText>
+              <AppText variant="title">{code[index]}</AppText>
             </View>
           ))}
         </View>

@@ -5,6 +5,7 @@ import { Button, type ButtonAction } from '@/components/Button';
 import { Icon, type IconName } from '@/components/Icon';
 import { toneColors, type Tone } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 
 export type EmptyStateProps = {
@@ -19,11 +20,18 @@ export type EmptyStateProps = {
 export function EmptyState({ icon, title, message, action, tone = 'primary' }: EmptyStateProps) {
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
+  const isLargeText = useIsLargeText();
+  const circleSize = isLargeText ? 72 : 128;
 
   return (
-    <View style={styles.container}>
-      <View style={[styles.iconCircle, { backgroundColor: colors[background] }]}>
-        <Icon name={icon} size={64} color={foreground} />
+    <View style={[styles.container, isLargeText && styles.compact]}>
+      <View
+        style={[
+          styles.iconCircle,
+          { width: circleSize, height: circleSize, backgroundColor: colors[background] },
+        ]}
+      >
+        <Icon name={icon} size={circleSize / 2} color={foreground} />
       </View>
       <AppText role="heading" variant="sheetTitle" align="center" style={styles.text}>
         {title}
@@ -46,14 +54,13 @@ const styles = StyleSheet.create({
     paddingTop: 36,
     paddingBottom: spacing.lg,
   },
+  compact: { paddingHorizontal: 0, paddingTop: spacing.sm },
   iconCircle: {
-    width: 128,
-    height: 128,
     marginBottom: spacing.xs,
     borderRadius: radii.full,
     alignItems: 'center',
     justifyContent: 'center',
   },
   text: { width: '100%', maxWidth: 320 },
-  action: { minWidth: 180, marginTop: spacing.md },
+  action: { minWidth: 180, maxWidth: '100%', marginTop: spacing.md },
 });

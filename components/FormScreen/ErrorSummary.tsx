@@ -1,6 +1,7 @@
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 
 import { AppText } from '@/components/AppText';
+import { MAX_PINNED_FONT_SCALE } from '@/constants/textStyles';
 
 type ErrorSummaryProps<Values extends FieldValues> = {
   control: Control<Values, unknown, FieldValues>;
@@ -12,7 +13,12 @@ export function ErrorSummary<Values extends FieldValues>({ control }: ErrorSumma
   if (Object.keys(errors).length === 0) return null;
 
   return (
-    <AppText variant="caption" color="danger" align="center">
+    <AppText
+      variant="caption"
+      color="danger"
+      align="center"
+      maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+    >
       Check the marked fields above.
     </AppText>
   );

@@ -114,9 +114,6 @@ const createStyles = (colors: ThemeColors) =>
       minWidth: 0,
       minHeight: textStyles.body.lineHeight,
       padding: 0,
-      // FieldFrame shows the focus.
-      outlineStyle: 'solid',
-      outlineWidth: 0,
       fontFamily: textStyles.body.fontFamily,
       fontSize: textStyles.body.fontSize,
       color: colors.text,

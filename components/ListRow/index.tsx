@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { PressableArea } from '@/components/PressableArea';
 import { sizes, spacing } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 type ListRowProps = {
   title: string;
@@ -49,16 +50,29 @@ export function ListRow({
   isDisabled,
   style,
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
+  const contentStyle = [styles.content, isLargeText && styles.wideContent];
+  const valueText = value ? (
+    <AppText
+      variant="secondary"
+      color="textSecondary"
+      align={isLargeText ? 'left' : 'right'}
+      style={!isLargeText && styles.value}
+    >
+      {value}
+    </AppText>
+  ) : null;
+
   const content = (
     <>
       {leading}
-      {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} />}
+      {icon && !isLargeText && <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} />}
       <View style={styles.text}>
         <View style={styles.titleLine}>
           <AppText
             weight={leading ? 'semibold' : 'medium'}
             color={isDestructive ? 'danger' : 'text'}
-            numberOfLines={2}
+            numberOfLines={isLargeText ? 3 : 2}
             style={styles.title}
           >
             {title}
@@ -70,36 +84,37 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {isLargeText && valueText}
       </View>
-      {value ? (
-        <AppText variant="secondary" color="textSecondary" align="right" style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
+      {!isLargeText && valueText}
       {choice && (
         <Icon
           name={choiceIcons[choice.role][choice.isChecked ? 'checked' : 'unchecked']}
           color={choice.isChecked ? 'primary' : 'inputBorder'}
         />
       )}
-      {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
+      {hasChevron && !(isLargeText && leading) && (
+        <Icon name="chevron-right" color="textSecondary" />
+      )}
     </>
   );
 
   return (
-    <View style={[styles.row, isDisabled && styles.disabled, style]}>
+    <View
+      style={[styles.row, isLargeText && styles.wrappingRow, isDisabled && styles.disabled, style]}
+    >
       {onPress ? (
         <PressableArea
           role={choice?.role ?? 'button'}
           aria-checked={choice?.isChecked}
           disabled={isDisabled}
           onPress={onPress}
-          style={[styles.content, !leading && styles.menuContent]}
+          style={[contentStyle, !leading && styles.menuContent]}
         >
           {content}
         </PressableArea>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {trailing}
     </View>
@@ -108,6 +123,9 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  // With large text, a `trailing` that is wider than a switch moves under the content.
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: spacing.xs },
+  wideContent: { minWidth: '70%' },
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -6,6 +6,8 @@ import { Icon, type IconName } from '@/components/Icon';
 import { PressableArea } from '@/components/PressableArea';
 import { toneColors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
+import { MAX_PINNED_FONT_SCALE } from '@/constants/textStyles';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 
 const defaultIcons = {
@@ -25,6 +27,8 @@ type NoticeProps = {
   icon?: IconName;
   action?: { label: string; onPress: () => void };
   trailing?: ReactNode;
+  /** Limits the text size of a notice that does not scroll away. */
+  isPinned?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -36,21 +40,33 @@ export function Notice({
   icon = defaultIcons[tone],
   action,
   trailing,
+  isPinned = false,
   style,
 }: NoticeProps) {
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
+  const isLargeText = useIsLargeText();
+  const textProps = {
+    variant: 'secondary',
+    color: foreground,
+    maxFontSizeMultiplier: isPinned ? MAX_PINNED_FONT_SCALE : undefined,
+  } as const;
 
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
       aria-live="polite"
-      style={[styles.notice, { backgroundColor: colors[background] }, style]}
+      style={[
+        styles.notice,
+        isLargeText && styles.wrapping,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
     >
       <Icon name={icon} size={18} color={foreground} />
-      <AppText variant="secondary" color={foreground} style={styles.text}>
+      <AppText {...textProps} style={[styles.text, isLargeText && styles.wideText]}>
         {title && (
-          <AppText variant="secondary" weight="semibold" color={foreground}>
+          <AppText {...textProps} weight="semibold">
             {title}
           </AppText>
         )}
@@ -60,7 +76,7 @@ export function Notice({
       {trailing}
       {action && (
         <PressableArea onPress={action.onPress} style={styles.action}>
-          <AppText variant="secondary" weight="bold" color={foreground}>
+          <AppText {...textProps} weight="bold">
             {action.label}
           </AppText>
         </PressableArea>
@@ -73,11 +89,13 @@ const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radii.card,
   },
   text: { flex: 1, paddingVertical: 10 },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wideText: { minWidth: '65%' },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

@@ -24,6 +24,7 @@ export function OfflineBanner({ dataUpdatedAt, dataLabel = 'what was saved' }: O
       message={
         dataUpdatedAt ? `Showing ${dataLabel} from ${formatFetchTime(dataUpdatedAt)}.` : undefined
       }
+      isPinned
       style={styles.banner}
     />
   );

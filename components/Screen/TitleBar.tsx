@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import type { ThemeColors } from '@/constants/colors';
 import { sizes, spacing } from '@/constants/spacing';
+import { MAX_PINNED_FONT_SCALE } from '@/constants/textStyles';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
-
-const MAX_FONT_SCALE = 1.4;
 
 type TitleBarProps = { title: string; subtitle?: string; start: ReactNode; end: ReactNode };
 
@@ -15,24 +14,19 @@ export function TitleBar({ title, subtitle, start, end }: TitleBarProps) {
   const [startWidth, setStartWidth] = useState(0);
   const [endWidth, setEndWidth] = useState(0);
 
-  // The narrower side is padded to the wider one, so that the title is centred on the screen.
-  const titlePadding = {
-    paddingLeft: Math.max(endWidth - startWidth, 0),
-    paddingRight: Math.max(startWidth - endWidth, 0),
-  };
-
   return (
     <View style={styles.bar}>
       <View style={styles.side} onLayout={(event) => setStartWidth(event.nativeEvent.layout.width)}>
         {start}
       </View>
-      <View style={[styles.titles, titlePadding]}>
+      <View style={[styles.spacer, { maxWidth: Math.max(endWidth - startWidth, 0) }]} />
+      <View style={styles.titles}>
         <AppText
           role="heading"
           variant={subtitle ? 'heading' : 'header'}
           align="center"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         >
           {title}
         </AppText>
@@ -42,12 +36,13 @@ export function TitleBar({ title, subtitle, start, end }: TitleBarProps) {
             color="textSecondary"
             align="center"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
           >
             {subtitle}
           </AppText>
         ) : null}
       </View>
+      <View style={[styles.spacer, { maxWidth: Math.max(startWidth - endWidth, 0) }]} />
       <View style={styles.side} onLayout={(event) => setEndWidth(event.nativeEvent.layout.width)}>
         {end}
       </View>
@@ -60,12 +55,13 @@ const createStyles = (colors: ThemeColors) =>
     bar: {
       flexDirection: 'row',
       alignItems: 'center',
-      gap: spacing.xs,
       minHeight: sizes.header,
       paddingHorizontal: spacing.sm,
       borderBottomWidth: 1,
       borderBottomColor: colors.border,
     },
     side: { flexDirection: 'row', alignItems: 'center', minWidth: sizes.touchTarget },
-    titles: { flex: 1 },
+    // Widens the narrower side to centre the title, using only the width that the title leaves.
+    spacer: { flexGrow: 1000 },
+    titles: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
   });

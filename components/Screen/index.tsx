@@ -14,6 +14,9 @@ import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { OfflineBanner, type OfflineBannerProps } from './OfflineBanner';
 import { TitleBar } from './TitleBar';
 
+// Leaves room for the title in a 320 px header.
+const MAX_HEADER_BUTTON_FONT_SCALE = 1.2;
+
 const backLabels = { 'chevron-left': 'Back', close: 'Close', 'chevron-down': 'Close' } as const;
 
 export type ScreenProps = OfflineBannerProps & {
@@ -97,7 +100,15 @@ export function Screen({
 /** A text action for `actions`, such as "Save draft". */
 export function HeaderButton(props: ButtonProps) {
   const styles = useThemedStyles(createStyles);
-  return <Button variant="text" size="small" style={styles.headerButton} {...props} />;
+  return (
+    <Button
+      variant="text"
+      size="small"
+      maxFontSizeMultiplier={MAX_HEADER_BUTTON_FONT_SCALE}
+      style={styles.headerButton}
+      {...props}
+    />
+  );
 }
 
 const createStyles = (colors: ThemeColors) =>

@@ -27,10 +27,11 @@ const styles = StyleSheet.create({
   // The margins offset the title's padding, which makes room for the action's touch target.
   heading: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     marginTop: -7,
     marginBottom: -11,
   },
-  title: { flex: 1, paddingVertical: 11 },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: 11 },
 });

@@ -4,6 +4,7 @@ import { AppText } from '@/components/AppText';
 import { PressableArea } from '@/components/PressableArea';
 import type { ThemeColors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
 const TRACK_PADDING = 3;
@@ -21,9 +22,10 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
 
   return (
-    <View role="tablist" style={styles.track}>
+    <View role="tablist" style={[styles.track, isLargeText && styles.wrappingTrack]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -32,7 +34,7 @@ export function SegmentedControl<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, isLargeText ? styles.labelWidth : styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
@@ -54,7 +56,10 @@ export function SegmentedControl<Value extends string>({
 const createStyles = (colors: ThemeColors) =>
   StyleSheet.create({
     track: { flexDirection: 'row', borderRadius: radii.card, backgroundColor: colors.surfaceMuted },
-    target: { flex: 1, minHeight: sizes.touchTarget, padding: TRACK_PADDING },
+    wrappingTrack: { flexWrap: 'wrap' },
+    target: { minHeight: sizes.touchTarget, padding: TRACK_PADDING },
+    equalWidth: { flex: 1 },
+    labelWidth: { flexGrow: 1, maxWidth: '100%' },
     segment: {
       flexGrow: 1,
       justifyContent: 'center',

@@ -3,6 +3,7 @@ import type { ComponentType, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { useIsInsideSheet } from '@/components/Sheet/SheetContext';
+import { maxFontScales } from '@/constants/textStyles';
 import { useTheme } from '@/hooks/useTheme';
 
 type SheetAwareInputProps = TextInputProps & { ref?: Ref<TextInput> };
@@ -20,7 +21,7 @@ export function SheetAwareInput(props: SheetAwareInputProps) {
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       keyboardAppearance={isDark ? 'dark' : 'light'}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScales.body}
       {...props}
     />
   );

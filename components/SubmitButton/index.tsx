@@ -21,6 +21,7 @@ export function SubmitButton({ submission, ...buttonProps }: SubmitButtonProps) 
       {failure && (
         <Notice
           tone="danger"
+          isPinned
           message={failure.message}
           action={canRetry ? { label: 'Retry', onPress: submit } : undefined}
         />

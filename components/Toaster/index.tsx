@@ -30,7 +30,12 @@ function ToastMessage({ tone, message }: { tone: 'success' | 'danger'; message?:
   const { colors } = useTheme();
 
   return (
-    <Notice tone={tone} title={message} style={[styles.toast, { borderColor: colors[tone] }]} />
+    <Notice
+      tone={tone}
+      title={message}
+      isPinned
+      style={[styles.toast, { borderColor: colors[tone] }]}
+    />
   );
 }
 

@@ -18,6 +18,7 @@ export function ExistingAccountView({ contact, chosenRole, onContinue }: Existin
   return (
     <Screen
       title="Sign in"
+      isScrollable
       footer={<Button label={`Continue as ${roleNames[accountRole]}`} onPress={onContinue} />}
     >
       <EmptyState

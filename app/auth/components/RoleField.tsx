@@ -7,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { PressableArea } from '@/components/PressableArea';
 import type { ThemeColors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
 const roleOptions = [
@@ -21,10 +22,11 @@ const roleOptions = [
 
 export function RoleField({ control }: { control: Control<SignInValues, unknown, FieldValues> }) {
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const { field } = useController({ control, name: 'role' });
 
   return (
-    <View role="radiogroup" aria-label="I am" style={styles.row}>
+    <View role="radiogroup" aria-label="I am" style={[styles.options, !isLargeText && styles.row]}>
       {roleOptions.map(({ role, icon, label, hint }) => {
         const isSelected = field.value === role;
         return (
@@ -35,7 +37,7 @@ export function RoleField({ control }: { control: Control<SignInValues, unknown,
             aria-checked={isSelected}
             accessibilityHint={hint}
             onPress={() => field.onChange(role)}
-            style={[styles.option, isSelected && styles.selected]}
+            style={[styles.option, !isLargeText && styles.column, isSelected && styles.selected]}
           >
             <Icon name={icon} size={28} color={isSelected ? 'primary' : 'textSecondary'} />
             <AppText variant="heading">{label}</AppText>
@@ -51,9 +53,10 @@ export function RoleField({ control }: { control: Control<SignInValues, unknown,
 
 const createStyles = (colors: ThemeColors) =>
   StyleSheet.create({
-    row: { flexDirection: 'row', gap: spacing.md },
+    options: { gap: spacing.md },
+    row: { flexDirection: 'row' },
+    column: { flex: 1 },
     option: {
-      flex: 1,
       gap: spacing.sm,
       padding: spacing.card,
       borderRadius: radii.card,

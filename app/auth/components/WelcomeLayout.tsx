@@ -33,7 +33,7 @@ export function WelcomeLayout({ children }: { children: ReactNode }) {
       <View style={[styles.hero, { paddingTop: insets.top + spacing.xl }]}>
         <RoadScene />
         <BrandMark hasName isOnDark />
-        <AppText role="heading" variant="display" color="onFill" maxFontSizeMultiplier={1.3}>
+        <AppText role="heading" variant="display" color="onFill">
           {'Get seen. Get hired.\nNever drive alone.'}
         </AppText>
       </View>

@@ -4,14 +4,17 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
 import { spacing } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 export type Tile = { label: string; icon: IconName; onPress: () => void };
 
 export function TileGrid({ tiles }: { tiles: Tile[] }) {
+  const width = useIsLargeText() ? '100%' : '50%';
+
   return (
     <View style={styles.grid}>
       {tiles.map(({ label, icon, onPress }) => (
-        <View key={label} style={styles.cell}>
+        <View key={label} style={[styles.cell, { width }]}>
           <Card label={label} onPress={onPress} style={styles.tile}>
             <Icon name={icon} size={28} color="primary" />
             <AppText weight="semibold" align="center">
@@ -26,7 +29,7 @@ export function TileGrid({ tiles }: { tiles: Tile[] }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.md / 2 },
-  cell: { width: '50%', padding: spacing.md / 2 },
+  cell: { padding: spacing.md / 2 },
   tile: {
     flexGrow: 1,
     minHeight: 88,

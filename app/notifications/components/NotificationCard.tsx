@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import type { ThemeColors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { formatRelativeTime } from '@/utils/dates';
 
@@ -18,12 +19,17 @@ type NotificationCardProps = { notification: InboxNotification; onPress: () => v
 
 export function NotificationCard({ notification, onPress }: NotificationCardProps) {
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const { actor, category, title, body, isRead } = notification;
   const time = formatRelativeTime(notification.createdAt);
   const label = [!isRead && 'Unread', title, body, time].filter(Boolean).join(', ');
 
   return (
-    <Card label={label} onPress={onPress} style={[styles.card, !isRead && styles.unreadCard]}>
+    <Card
+      label={label}
+      onPress={onPress}
+      style={[!isLargeText && styles.row, !isRead && styles.unreadCard]}
+    >
       {actor?.role === 'driver' ? (
         <Avatar
           id={actor.id}
@@ -37,8 +43,8 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
           <Icon name={categories[category]?.icon ?? 'bell-outline'} size={22} color="primary" />
         </View>
       )}
-      <View style={styles.text}>
-        <AppText weight={isRead ? 'medium' : 'semibold'} numberOfLines={3}>
+      <View style={[styles.text, !isLargeText && styles.rowText]}>
+        <AppText weight={isRead ? 'medium' : 'semibold'} numberOfLines={isLargeText ? 6 : 3}>
           {title}
         </AppText>
         {body ? (
@@ -50,14 +56,14 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
           {time}
         </AppText>
       </View>
-      {!isRead && <View style={styles.unreadDot} />}
+      {!isRead && <View style={[styles.unreadDot, isLargeText && styles.cornerDot]} />}
     </Card>
   );
 }
 
 const createStyles = (colors: ThemeColors) =>
   StyleSheet.create({
-    card: { flexDirection: 'row', gap: spacing.md },
+    row: { flexDirection: 'row', gap: spacing.md },
     unreadCard: { borderColor: colors.primarySurface, backgroundColor: colors.primarySurface },
     iconFrame: {
       width: AVATAR_SIZE,
@@ -68,7 +74,9 @@ const createStyles = (colors: ThemeColors) =>
       backgroundColor: colors.primarySurface,
     },
     unreadIconFrame: { backgroundColor: colors.surface },
-    text: { flex: 1, gap: 2 },
+    text: { gap: 2 },
+    rowText: { flex: 1 },
+    cornerDot: { position: 'absolute', top: spacing.card, right: spacing.card },
     unreadDot: {
       width: spacing.sm,
       height: spacing.sm,
