@@ -26,13 +26,13 @@ type Config struct {
 
 // Open connects to PostgreSQL. GORM fills CreatedAt and UpdatedAt from timeSource.
 func Open(config Config, timeSource clock.Clock, logger *slog.Logger) (*gorm.DB, error) {
-	db, err := gorm.Open(postgres.Open(config.URL), &gorm.Config{
+	dialector := redactingDialector{postgres.Dialector{Config: &postgres.Config{DSN: config.URL}}}
+	db, err := gorm.Open(dialector, &gorm.Config{
 		NowFunc:                timeSource.Now,
 		SkipDefaultTransaction: true,
 		Logger: gormlogger.NewSlogLogger(logger, gormlogger.Config{
 			LogLevel:                  gormlogger.Warn,
 			SlowThreshold:             time.Second,
-			ParameterizedQueries:      true,
 			IgnoreRecordNotFoundError: true,
 		}),
 	})
