@@ -26,6 +26,8 @@ export function useCallMembership(roomId: string, onEnd: (reason: CallEndReason)
   const [joinId] = useState(createId);
   const [state, setState] = useState<CallState>();
   const unusedGrantRef = useRef<MediaGrant>(undefined);
+  // A ref, because `joinRoom` must keep its identity.
+  const isRejoinRef = useRef(false);
   const [hasJoined, setHasJoined] = useState(false);
   useBackgroundConnection();
 
@@ -35,14 +37,16 @@ export function useCallMembership(roomId: string, onEnd: (reason: CallEndReason)
   );
 
   const joinRoom = useCallback(async () => {
-    const ack = await sendRequest('room:join', { roomId, joinId }).catch((error: unknown) => {
+    const request = { roomId, joinId, isRejoin: isRejoinRef.current };
+    const ack = await sendRequest('room:join', request).catch((error: unknown) => {
       if (getErrorCode(error) === 'not_found') onEnd('closed');
       throw error;
     });
     if (!ack.state || !ack.media) {
-      onEnd('full');
-      throw new Error(`room ${roomId} is full`);
+      onEnd(ack.status === 'replaced' ? 'replaced' : 'full');
+      throw new Error(`room:join for room ${roomId} was acked with status ${ack.status}`);
     }
+    isRejoinRef.current = true;
     applyState(ack.state);
     return ack.media;
   }, [applyState, joinId, onEnd, roomId, sendRequest]);

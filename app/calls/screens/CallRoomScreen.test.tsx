@@ -103,7 +103,8 @@ describe('joining', () => {
     await advanceTime(1000);
 
     const [first, second] = server.getRequests('room:join');
-    expect(second).toEqual(first);
+    expect(first.isRejoin).toBe(false);
+    expect(second).toEqual({ ...first, isRejoin: true });
     expect(device.webRtc.createPeerConnection).toHaveBeenCalledTimes(1);
   });
 });
@@ -289,6 +290,16 @@ describe('ending', () => {
     const { navigation } = renderCall({ join: () => buildErrorReply('not_found') });
 
     await expectClosed(navigation, 'This call has been closed.');
+  });
+
+  it('closes when another phone has joined during a disconnect', async () => {
+    const { navigation, server } = await joinCall();
+
+    server.setHandlers({ 'room:join': () => ({ status: 'replaced' }) });
+    server.drop();
+    await advanceTime(1000);
+
+    await expectClosed(navigation, 'You joined a call on another phone.');
   });
 
   it('closes when the driver joins on another phone', async () => {

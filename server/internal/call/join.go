@@ -24,13 +24,18 @@ const (
 	removalSilent = ""
 )
 
-var errRoomFull = errors.New("the room is full")
+var (
+	errRoomFull     = errors.New("the room is full")
+	errJoinReplaced = errors.New("the user's slot has another join_id")
+)
 
 func (s *Service) handleJoin(ctx context.Context, conn *realtime.Conn, request JoinCallRequest) (JoinCallAck, error) {
 	viewer := access.GetViewer(ctx)
-	elsewhere := gorm.Expr("user_id = ? AND room_id <> ?", viewer.UserID, request.RoomID)
-	if err := s.removeParticipants(ctx, elsewhere, removalReplaced); err != nil {
-		return JoinCallAck{}, err
+	if !request.IsRejoin {
+		elsewhere := gorm.Expr("user_id = ? AND room_id <> ?", viewer.UserID, request.RoomID)
+		if err := s.removeParticipants(ctx, elsewhere, removalReplaced); err != nil {
+			return JoinCallAck{}, err
+		}
 	}
 	var room model.CallRoom
 	var states map[uuid.UUID]CallState
@@ -40,10 +45,12 @@ func (s *Service) handleJoin(ctx context.Context, conn *realtime.Conn, request J
 		}
 		return err
 	})
-	if errors.Is(err, errRoomFull) {
+	switch {
+	case errors.Is(err, errRoomFull):
 		return JoinCallAck{Status: "full"}, nil
-	}
-	if err != nil {
+	case errors.Is(err, errJoinReplaced):
+		return JoinCallAck{Status: "replaced"}, nil
+	case err != nil:
 		return JoinCallAck{}, err
 	}
 
@@ -84,12 +91,29 @@ func (s *Service) admitParticipant(tx *gorm.DB, viewer access.Viewer, request Jo
 	if room.NodeURL == s.nodeURL || !room.NodeExpiresAt.After(now) {
 		room.NodeURL, room.NodeExpiresAt = s.nodeURL, now.Add(nodeLease)
 	}
-	for _, row := range []any{&room, &joining} {
-		if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(row).Error; err != nil {
-			return room, fmt.Errorf("admit user %s to room %s: %w", viewer.UserID, room.ID, err)
+	if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&room).Error; err != nil {
+		return room, fmt.Errorf("save room %s: %w", room.ID, err)
+	}
+	return room, saveParticipant(tx, joining, request.IsRejoin)
+}
+
+// saveParticipant inserts or replaces the user's only row. With isRejoin, it returns errJoinReplaced
+// if that row has another join_id or room. The upsert checks this, because tx locks only one room.
+func saveParticipant(tx *gorm.DB, participant model.CallParticipant, isRejoin bool) error {
+	upsert := clause.OnConflict{UpdateAll: true}
+	if isRejoin {
+		upsert.Where.Exprs = []clause.Expression{
+			gorm.Expr("call_participants.join_id = excluded.join_id AND call_participants.room_id = excluded.room_id"),
 		}
 	}
-	return room, nil
+	result := tx.Clauses(upsert).Create(&participant)
+	if result.Error != nil {
+		return fmt.Errorf("admit user %s to room %s: %w", participant.UserID, participant.RoomID, result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return errJoinReplaced
+	}
+	return nil
 }
 
 func (s *Service) handleLeave(ctx context.Context, conn *realtime.Conn, request LeaveCallRequest) (realtime.Empty, error) {

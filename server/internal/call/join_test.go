@@ -73,6 +73,44 @@ func TestJoin_ReplacesTheCallOnAnotherPhone(t *testing.T) {
 	assert.Equal(t, 1, getRoom(t, firstPhone.Client, leedsRoomID).ParticipantCount)
 }
 
+func TestRejoin_LeavesTheCallWithTheSecondPhone(t *testing.T) {
+	t.Parallel()
+	roomIDs := map[string]uuid.UUID{"same room": leedsRoomID, "another room": call.GetTrafficRoomID(apitest.Bradford)}
+	for name, secondRoomID := range roomIDs {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			server := apitest.NewServer(t)
+			firstPhone := createCall(t, server, 1)[0]
+			firstPhone.socket.Close()
+			secondPhone := connectCaller(t, firstPhone.Client)
+			secondPhone.join(t, secondRoomID)
+			secondPhone.socket.AwaitEvent(t, "room:removed") // For the first phone's joinId.
+
+			ack := firstPhone.rejoin(t, leedsRoomID)
+
+			assert.Equal(t, call.JoinCallAck{Status: "replaced"}, ack)
+			assert.Equal(t, 1, server.CountRows(t, "call_participants", "join_id = ?", secondPhone.joinID))
+			secondPhone.socket.AssertNoEvent(t, "room:removed")
+		})
+	}
+}
+
+func TestRejoin_KeepsItsOwnSlot(t *testing.T) {
+	t.Parallel()
+	dropped := createCall(t, apitest.NewServer(t), 1)[0]
+	dropped.socket.Close()
+
+	assert.Equal(t, "joined", dropped.rejoin(t, leedsRoomID).Status)
+}
+
+func TestRejoin_TakesANewSlotAfterItsOwnWasRemoved(t *testing.T) {
+	t.Parallel()
+	removed := createCall(t, apitest.NewServer(t), 1)[0]
+	removed.leave(t)
+
+	assert.Equal(t, "joined", removed.rejoin(t, leedsRoomID).Status)
+}
+
 func TestJoin_LeavesThePreviousRoom(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

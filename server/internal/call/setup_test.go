@@ -47,6 +47,12 @@ func (c caller) join(t *testing.T, roomID uuid.UUID) call.JoinCallAck {
 	return apitest.DecodeFrame[call.JoinCallAck](t, c.requestJoin(t, roomID))
 }
 
+// rejoin repeats the caller's join on a new socket, as the app does after a reconnect.
+func (c caller) rejoin(t *testing.T, roomID uuid.UUID) call.JoinCallAck {
+	request := call.JoinCallRequest{RoomID: roomID, JoinID: c.joinID, IsRejoin: true}
+	return apitest.DecodeFrame[call.JoinCallAck](t, c.ConnectSocket(t).Request(t, "room:join", request))
+}
+
 func (c caller) leave(t *testing.T) {
 	require.Empty(t, c.socket.Request(t, "room:leave", call.LeaveCallRequest{JoinID: c.joinID}).ErrorCode())
 }
