@@ -1,13 +1,9 @@
-import type { StreamAudience, StreamState, UserSummary } from '@/api/generated';
+import type { StreamAudience, StreamState } from '@/api/generated';
 
 export const audienceLabels: Record<StreamAudience, string> = {
   drivers: 'Drivers only',
   public: 'Public',
 };
-
-export function getFirstName({ displayName }: UserSummary): string {
-  return displayName.replace(/\s.*/u, '');
-}
 
 /** Returns the time on air. A stream whose end is not yet confirmed counts until `now`. */
 export function formatStreamDuration({ startedAt, endedAt }: StreamState, now: number): string {

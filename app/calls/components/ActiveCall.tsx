@@ -15,7 +15,7 @@ import { useScreenAwake } from '@/hooks/useScreenAwake';
 import { useCallCamera } from '../hooks/useCallCamera';
 import type { CallEndReason } from '../hooks/useCallMembership';
 import { useCurrentAlerts } from '../hooks/useCurrentAlerts';
-import { useIsOnScreen } from '../hooks/useIsOnScreen';
+import { useIsOnScreen } from '@/hooks/useIsOnScreen';
 import { getTileCount } from '../selectTiles';
 import { AlertBanner } from './AlertBanner';
 import { CallControls } from './CallControls';
@@ -83,11 +83,17 @@ export function ActiveCall({ room, state, getGrant, isCameraDenied, onEnd }: Act
     >
       <View style={styles.body}>
         {relay.status === 'reconnecting' && (
-          <Notice tone="neutral" icon="signal-cellular-1" message="Weak signal. Reconnecting…" />
+          <Notice
+            tone="neutral"
+            isPinned
+            icon="signal-cellular-1"
+            message="Weak signal. Reconnecting…"
+          />
         )}
         {isCameraDenied && (
           <Notice
             tone="neutral"
+            isPinned
             icon="video-off-outline"
             message="Camera access is off."
             action={{ label: 'Open Settings', onPress: () => void permissions.openSettings() }}

@@ -5,10 +5,17 @@ import { Icon } from '@/components/Icon';
 import { PressableArea } from '@/components/PressableArea';
 import type { ThemeColors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
+import { MAX_PINNED_FONT_SCALE } from '@/constants/textStyles';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
 import { alertKinds } from '../alertKinds';
 import type { CurrentAlert } from '../hooks/useCurrentAlerts';
+
+const textProps = {
+  variant: 'secondary',
+  color: 'warning',
+  maxFontSizeMultiplier: MAX_PINNED_FONT_SCALE,
+} as const;
 
 type AlertBannerProps = { alerts: readonly CurrentAlert[]; onPress: () => void };
 
@@ -26,13 +33,13 @@ export function AlertBanner({ alerts, onPress }: AlertBannerProps) {
       style={styles.banner}
     >
       <Icon name={alertKinds[alert.kind].icon} size={20} color="warning" />
-      <AppText variant="secondary" color="warning" numberOfLines={2} style={styles.text}>
-        <AppText variant="secondary" weight="semibold" color="warning">
+      <AppText {...textProps} numberOfLines={2} style={styles.text}>
+        <AppText {...textProps} weight="semibold">
           {alertKinds[alert.kind].label}
         </AppText>
         {alert.note ? ` · ${alert.note}` : ''}
       </AppText>
-      <AppText variant="secondary" color="warning">
+      <AppText {...textProps}>
         {alert.ageLabel}
         {olderAlerts.length > 0 ? ` · +${olderAlerts.length}` : ''}
       </AppText>

@@ -5,6 +5,7 @@ import type { RelayState } from '@/app/relay/RelayConnection';
 import { AppText } from '@/components/AppText';
 import { IconAction } from '@/components/IconAction';
 import { spacing } from '@/constants/spacing';
+import { MAX_PINNED_FONT_SCALE } from '@/constants/textStyles';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
 import type { CallCamera } from '../hooks/useCallCamera';
@@ -94,7 +95,12 @@ export function SpeakerGrid(props: SpeakerGridProps) {
         )}
       </View>
       {others.length === 0 && (
-        <AppText variant="secondary" color="textSecondary" align="center">
+        <AppText
+          variant="secondary"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        >
           {"You're the first here. Drivers nearby can see this call and join you."}
         </AppText>
       )}

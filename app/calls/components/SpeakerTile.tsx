@@ -9,6 +9,7 @@ import type { ThemeColors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
 import { useDevice } from '@/device/DeviceContext';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
+import { getFirstName } from '@/utils/names';
 
 const AVATAR_SIZE = 64;
 const MAX_FONT_SCALE = 1.3;
@@ -54,7 +55,7 @@ export function SpeakerTile(props: SpeakerTileProps) {
       )}
       <NameBadge
         icon={isMuted ? 'microphone-off' : 'microphone'}
-        text={label ?? user.displayName.split(/\s/)[0]}
+        text={label ?? getFirstName(user.displayName)}
       />
       {isSpeaking && <View style={styles.speakingBorder} />}
     </>
@@ -92,7 +93,7 @@ export function OverflowTile({ count, onPress }: { count: number; onPress: () =>
   );
 }
 
-function NameBadge({ icon, text }: { icon: IconName; text: string | undefined }) {
+function NameBadge({ icon, text }: { icon: IconName; text: string }) {
   const styles = useThemedStyles(createStyles);
 
   return (

@@ -1,17 +1,15 @@
-import { StackActions, useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { useGetCallRoomQuery, type CallRoomSummary } from '@/api/generated';
 import type { ScreenProps } from '@/app/navigation/types';
+import { DarkTheme } from '@/components/DarkTheme';
 import { EmptyState } from '@/components/EmptyState';
 import { PermissionPrompt } from '@/components/PermissionPrompt';
 import { getAccessibleData, QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { useCapturePermissions } from '@/hooks/useCapturePermissions';
 import { useOfflineExit } from '@/hooks/useOfflineExit';
-import { ThemeProvider } from '@/hooks/useTheme';
-import { notifyError } from '@/utils/toast';
+import { useRouteRemoval } from '@/hooks/useRouteRemoval';
 
 import { ActiveCall } from '../components/ActiveCall';
 import { JoiningCall } from '../components/JoiningCall';
@@ -25,31 +23,21 @@ const messagesByEndReason: Partial<Record<CallEndReason, string>> = {
   microphone: "We couldn't use your microphone. End any other call and join again.",
 };
 
-export function CallRoomScreen(props: ScreenProps<'CallRoom'>) {
-  const isFocused = useIsFocused();
-
+export function CallRoomScreen({ route: { params } }: ScreenProps<'CallRoom'>) {
   return (
-    <ThemeProvider preference="dark">
-      {isFocused && <StatusBar style="light" />}
-      <RoomLoader key={props.route.params.roomId} {...props} />
-    </ThemeProvider>
+    <DarkTheme>
+      <RoomLoader key={params.roomId} roomId={params.roomId} />
+    </DarkTheme>
   );
 }
 
-function RoomLoader({ navigation, route }: ScreenProps<'CallRoom'>) {
-  const query = useGetCallRoomQuery(route.params);
+function RoomLoader({ roomId }: { roomId: string }) {
+  const query = useGetCallRoomQuery({ roomId });
   const room = getAccessibleData(query);
   const [endReason, setEndReason] = useState<CallEndReason>();
+  const shouldClose = endReason !== undefined && endReason !== 'full';
   useOfflineExit(() => setEndReason('offline'));
-
-  useEffect(() => {
-    if (endReason === undefined || endReason === 'full') return;
-    const message = messagesByEndReason[endReason];
-    if (message) notifyError(message);
-    // This removes the call's own route, even from under a profile or a report.
-    const target = navigation.getState().key;
-    navigation.dispatch({ ...StackActions.pop(), source: route.key, target });
-  }, [endReason, navigation, route.key]);
+  useRouteRemoval(shouldClose, endReason && messagesByEndReason[endReason]);
 
   if (!room) {
     return (

@@ -8,6 +8,7 @@ import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { IconAction } from '@/components/IconAction';
 import { Tag, TagGroup } from '@/components/Tag';
 import { spacing } from '@/constants/spacing';
+import { MAX_PINNED_FONT_SCALE } from '@/constants/textStyles';
 import type { CameraFacing } from '@/device/CameraPreview';
 import { useDevice } from '@/device/DeviceContext';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
@@ -76,6 +77,7 @@ export function HostView({ hosted, room, facing, onFlip, onEnd, onFailure }: Hos
         <Button
           label="End stream"
           variant="danger"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
           onPress={() => setIsEndSheetOpen(true)}
           style={styles.endButton}
         />

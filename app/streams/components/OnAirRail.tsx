@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { useListLiveStreamsQuery } from '@/api/generated';
-import { useIsOnScreen } from '@/app/calls/hooks/useIsOnScreen';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsOnScreen } from '@/hooks/useIsOnScreen';
 import { AppText } from '@/components/AppText';
 import { Section } from '@/components/Section';
 import { spacing } from '@/constants/spacing';
@@ -16,6 +17,7 @@ const POLL_INTERVAL_MS = 30_000;
 export function OnAirRail() {
   const navigation = useNavigation();
   const { isOffline } = useConnectivity();
+  const cardStyle = useIsLargeText() ? styles.wideCard : styles.card;
   const isOnScreen = useIsOnScreen();
   const { data, isError } = useListLiveStreamsQuery(
     {},
@@ -39,16 +41,16 @@ export function OnAirRail() {
       }}
     >
       {data?.items.length ? (
-        <ScrollView
+        <FlatList
           horizontal
+          data={data.items}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <StreamCard stream={item} style={cardStyle} />}
+          initialNumToRender={3}
           showsHorizontalScrollIndicator={false}
           style={styles.rail}
           contentContainerStyle={styles.cards}
-        >
-          {data.items.map((stream) => (
-            <StreamCard key={stream.id} stream={stream} style={styles.card} />
-          ))}
-        </ScrollView>
+        />
       ) : (
         <AppText variant="secondary" color="textSecondary">
           {isError ? "We couldn't check who is live. We'll keep trying." : emptyText}
@@ -62,4 +64,5 @@ const styles = StyleSheet.create({
   rail: { marginHorizontal: -spacing.page },
   cards: { gap: spacing.md, paddingHorizontal: spacing.page },
   card: { width: 160 },
+  wideCard: { width: 260 },
 });

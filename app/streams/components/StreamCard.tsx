@@ -8,8 +8,7 @@ import { RemoteImage } from '@/components/RemoteImage';
 import { RoadScene } from '@/components/RoadScene';
 import { Tag } from '@/components/Tag';
 import { radii, spacing } from '@/constants/spacing';
-
-import { getFirstName } from '../streamText';
+import { getFirstName } from '@/utils/names';
 
 type StreamCardProps = { stream: StreamSummary; style?: StyleProp<ViewStyle> };
 
@@ -42,7 +41,7 @@ export function StreamCard({ stream, style }: StreamCardProps) {
       </AppText>
       <View style={styles.details}>
         <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.name}>
-          {getFirstName(host)}
+          {getFirstName(host.displayName)}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           · {viewerCount} watching

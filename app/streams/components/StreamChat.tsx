@@ -6,15 +6,13 @@ import type { StreamDetail, StreamMessage, UserSummary } from '@/api/generated';
 import { getErrorMessage } from '@/api/problem';
 import { useRealtime } from '@/api/realtime';
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
-import { AppText } from '@/components/AppText';
-import { Avatar } from '@/components/Avatar';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { PressableArea } from '@/components/PressableArea';
-import { sizes, spacing } from '@/constants/spacing';
+import { sizes } from '@/constants/spacing';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { getFirstName } from '@/utils/names';
 import { notifyError, notifySuccess } from '@/utils/toast';
 
-import { getFirstName } from '../streamText';
+import { StreamChatRow } from './StreamChatRow';
 
 const VISIBLE_ROW_COUNT = 4.5;
 
@@ -46,7 +44,7 @@ export function StreamChat({ stream, messages }: StreamChatProps) {
   function banUser(user: UserSummary) {
     setUserToBan(undefined);
     sendRequest('stream:ban', { streamId: stream.id, userId: user.id }).then(
-      () => notifySuccess(`${getFirstName(user)} was removed from the chat`),
+      () => notifySuccess(`${getFirstName(user.displayName)} was removed from the chat`),
       (error: unknown) => notifyError(getErrorMessage(error)),
     );
   }
@@ -59,26 +57,12 @@ export function StreamChat({ stream, messages }: StreamChatProps) {
         keyExtractor={({ id }) => id}
         showsVerticalScrollIndicator={false}
         style={styles.list}
-        renderItem={({ item: { author, body } }) => (
-          <PressableArea
-            aria-label={`${author.displayName}: ${body}`}
-            disabled={author.id === userId}
-            onPress={() => setSelectedUser(author)}
-            style={styles.row}
-          >
-            <Avatar id={author.id} name={author.displayName} imageUrl={author.photoUrl} size={28} />
-            <AppText variant="secondary" color="onFill" style={styles.text}>
-              <AppText
-                variant="secondary"
-                weight="bold"
-                color={author.id === stream.host.id ? 'brandAccent' : 'onFill'}
-              >
-                {getFirstName(author)}
-                {author.id === stream.host.id && ' (host)'}
-              </AppText>{' '}
-              {body}
-            </AppText>
-          </PressableArea>
+        renderItem={({ item }) => (
+          <StreamChatRow
+            message={item}
+            isFromHost={item.author.id === stream.host.id}
+            onSelectAuthor={setSelectedUser}
+          />
         )}
       />
       <ActionSheet
@@ -103,12 +87,4 @@ export function StreamChat({ stream, messages }: StreamChatProps) {
 
 const styles = StyleSheet.create({
   list: { flexGrow: 0, maxHeight: sizes.touchTarget * VISIBLE_ROW_COUNT },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: sizes.touchTarget,
-    paddingVertical: spacing.xs,
-  },
-  text: { flex: 1 },
 });

@@ -1,14 +1,15 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { textLimits } from '@/api/generatedLimits';
 import { getErrorMessage } from '@/api/problem';
 import { useRealtime } from '@/api/realtime';
 import { AppText } from '@/components/AppText';
 import { IconAction } from '@/components/IconAction';
+import { SheetAwareInput } from '@/components/SheetAwareInput';
 import type { ThemeColors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
-import { textStyles } from '@/constants/textStyles';
+import { MAX_PINNED_FONT_SCALE, textStyles } from '@/constants/textStyles';
 import { useConnectivity } from '@/hooks/useConnectivity';
 import { useTheme } from '@/hooks/useTheme';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
@@ -67,7 +68,13 @@ export function StreamComposer({ streamId, isBanned = false, actions }: StreamCo
   if (isBanned) {
     return (
       <View style={styles.row}>
-        <AppText role="status" variant="secondary" color="onFill" style={styles.notice}>
+        <AppText
+          role="status"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          variant="secondary"
+          color="onFill"
+          style={styles.notice}
+        >
           The host removed you from this chat.
         </AppText>
         {actions}
@@ -78,12 +85,18 @@ export function StreamComposer({ streamId, isBanned = false, actions }: StreamCo
   return (
     <>
       {errorText ? (
-        <AppText role="alert" variant="secondary" color="danger" style={styles.error}>
+        <AppText
+          role="alert"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          variant="secondary"
+          color="danger"
+          style={styles.error}
+        >
           {errorText}
         </AppText>
       ) : null}
       <View style={styles.row}>
-        <TextInput
+        <SheetAwareInput
           aria-label="Chat message"
           placeholder="Say something"
           placeholderTextColor={colors.onFill}
@@ -93,7 +106,7 @@ export function StreamComposer({ streamId, isBanned = false, actions }: StreamCo
           submitBehavior="submit"
           returnKeyType="send"
           autoComplete="off"
-          keyboardAppearance="dark"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
           style={styles.input}
         />
         {draft.text === '' ? (

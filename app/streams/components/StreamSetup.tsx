@@ -7,9 +7,10 @@ import { z } from 'zod';
 
 import { useCreateStreamMutation, type HostedStream } from '@/api/generated';
 import { textLimits } from '@/api/generatedLimits';
-import { useIsOnScreen } from '@/app/calls/hooks/useIsOnScreen';
+import { useIsOnScreen } from '@/hooks/useIsOnScreen';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { DiscardGuard } from '@/components/FormScreen/DiscardGuard';
 import { IconAction } from '@/components/IconAction';
 import { Notice } from '@/components/Notice';
 import { ParkedSheet } from '@/components/ParkedSheet';
@@ -127,6 +128,7 @@ export function StreamSetup({ facing, onFlip, onCreate }: StreamSetupProps) {
         onConfirm={submission.submit}
         onClose={() => setIsParkedSheetOpen(false)}
       />
+      <DiscardGuard control={form.control} isSaved={submission.isSaved} />
     </VideoLayout>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { StreamDetail } from '@/api/generated';
-import { useIsOnScreen } from '@/app/calls/hooks/useIsOnScreen';
+import { useIsOnScreen } from '@/hooks/useIsOnScreen';
 import { IconAction } from '@/components/IconAction';
 import { getApiUrl } from '@/config/apiUrl';
 import { useDevice } from '@/device/DeviceContext';

@@ -1,20 +1,12 @@
-import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
-import { notifyError } from '@/utils/toast';
+import { useRouteRemoval } from '@/hooks/useRouteRemoval';
 
-/** Removes the screen's own route, even from under a report, after a render with `isClosing`. */
+/** `closeWithMessage` removes the screen's route after a render with `isClosing`. */
 export function useCloseWithMessage() {
-  const navigation = useNavigation();
-  const route = useRoute();
   const [message, setMessage] = useState<string>();
+  const isClosing = message !== undefined;
+  useRouteRemoval(isClosing, message);
 
-  useEffect(() => {
-    if (message === undefined) return;
-    notifyError(message);
-    const target = navigation.getState()?.key;
-    navigation.dispatch({ ...StackActions.pop(), source: route.key, target });
-  }, [message, navigation, route.key]);
-
-  return { isClosing: message !== undefined, closeWithMessage: setMessage };
+  return { isClosing, closeWithMessage: setMessage };
 }

@@ -75,6 +75,15 @@ it.each([
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('M62 at dawn');
 });
 
+it('asks before discarding a typed title', async () => {
+  renderScreen(GoLiveScreen);
+  await enterText('Title', 'M62 at dawn');
+
+  await pressControl('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 it('releases the preview before WebRTC takes the camera', async () => {
   const { device } = await submitForm();
 

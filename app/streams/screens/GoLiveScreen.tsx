@@ -7,7 +7,7 @@ import type { CameraFacing } from '@/device/CameraPreview';
 import { useCapturePermissions } from '@/hooks/useCapturePermissions';
 import { useOfflineExit } from '@/hooks/useOfflineExit';
 
-import { DarkTheme } from '../components/DarkTheme';
+import { DarkTheme } from '@/components/DarkTheme';
 import { HostView } from '../components/HostView';
 import { StreamSetup } from '../components/StreamSetup';
 import { StreamSummary } from '../components/StreamSummary';

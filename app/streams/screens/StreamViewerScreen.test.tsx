@@ -1,12 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getApiUrl } from '@/config/apiUrl';
+import { buildCaller } from '@/test/builders/call';
 import { buildStream, buildStreamMessage, buildStreamState } from '@/test/builders/stream';
 import { buildDriver } from '@/test/builders/user';
 import { buildProblem } from '@/test/mockApi';
 import { buildErrorReply, startRealtimeServer } from '@/test/realtimeServer';
 import { renderScreen } from '@/test/renderScreen';
 import { enterText, pressControl } from '@/test/userActions';
+import * as names from '@/utils/names';
 import { notifyError } from '@/utils/toast';
 
 import { StreamViewerScreen } from './StreamViewerScreen';
@@ -58,6 +60,30 @@ it('shows a message as it arrives', async () => {
   server.emit('stream:chat', buildStreamMessage('What a sky'));
 
   expect(await screen.findByLabelText(/What a sky$/)).toBeOnTheScreen();
+});
+
+describe('render counts', () => {
+  // Each render of a chat row shortens its author's name once.
+  const spyOnRowRenders = () => jest.spyOn(names, 'getFirstName').mockClear();
+
+  it('renders only the row of a new message', async () => {
+    const { server } = await watchStream();
+    const getFirstName = spyOnRowRenders();
+
+    server.emit('stream:chat', { ...buildStreamMessage('What a sky'), author: buildCaller('Joy') });
+    await screen.findByLabelText(/What a sky$/);
+
+    expect(getFirstName.mock.calls).toEqual([['Joy']]);
+  });
+
+  it('renders no row for a keystroke', async () => {
+    await watchStream();
+    const getFirstName = spyOnRowRenders();
+
+    await enterText('Chat message', 'H');
+
+    expect(getFirstName).not.toHaveBeenCalled();
+  });
 });
 
 it('keeps a refused message, with the reason', async () => {

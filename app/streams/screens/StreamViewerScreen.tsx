@@ -7,7 +7,7 @@ import { getAccessibleData, QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 
-import { DarkTheme } from '../components/DarkTheme';
+import { DarkTheme } from '@/components/DarkTheme';
 import { ReportStreamAction } from '../components/ReportStreamAction';
 import { ViewerView } from '../components/ViewerView';
 import { useStreamRoom } from '../hooks/useStreamRoom';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { ThemeProvider } from '@/hooks/useTheme';
 
-/** A screen of video is dark in both themes. */
+/** A screen of video or of a photo is dark in both themes. */
 export function DarkTheme({ children }: { children: ReactNode }) {
   const isFocused = useIsFocused();
 

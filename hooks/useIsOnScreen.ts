@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 
-import { useIsInForeground } from '@/hooks/useIsInForeground';
+import { useIsInForeground } from './useIsInForeground';
 
 /** False while the app is in the background, the phone is locked or another screen is on top. */
 export function useIsOnScreen(): boolean {
