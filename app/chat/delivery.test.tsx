@@ -7,6 +7,7 @@ import { buildErrorReply, noReply } from '@/test/realtimeServer';
 import { listMessageBodies, renderChat, settleRequests } from '@/test/renderChat';
 import { enterText, pressControl } from '@/test/userActions';
 
+import * as chatBody from './components/ChatBody';
 import * as messageText from './components/MessageText';
 
 const historyRoute = 'GET /conversations/:id/messages';
@@ -74,6 +75,31 @@ it('keeps a refused message until Retry sends it', async () => {
   await pressControl('Retry');
 
   expect(await screen.findByText(/· Sent$/)).toBeOnTheScreen();
+});
+
+it('keeps the order of stopped messages when a later one is retried', async () => {
+  const { server, messages, storeMessage } = await renderChat();
+  server.setHandlers({ 'message:send': () => buildErrorReply('unavailable') });
+  await sendText('First');
+  await sendText('Second');
+
+  server.setHandlers({ 'message:send': storeMessage });
+  const [latestRetryButton] = screen.getAllByRole('button', { name: 'Retry' });
+  fireEvent.press(latestRetryButton);
+
+  await waitFor(() => expect(messages.map(({ body }) => body)).toEqual(['First', 'Second']));
+  await settleRequests();
+});
+
+it('shows an unsent message when the history has failed to load', async () => {
+  const { server } = await renderChat({
+    handlers: { [historyRoute]: buildProblem(500, 'internal') },
+  });
+  server.setHandlers({ 'message:send': () => noReply });
+
+  await sendText('On my way');
+
+  expect(listMessageBodies()).toEqual(['On my way']);
 });
 
 it('retries a failed photo upload, then sends the photo with its text', async () => {
@@ -151,4 +177,17 @@ it('renders only the row of a new message', async () => {
 
   expect(renderText.mock.calls.map(([props]) => props.body)).toEqual(['Message 9']);
   renderText.mockRestore();
+});
+
+it('renders nothing above the composer for a keystroke', async () => {
+  const renderBody = jest.spyOn(chatBody, 'ChatBody');
+  await renderChat({ messages: buildMessages(1, 8) });
+  expect(renderBody).toHaveBeenCalled();
+  renderBody.mockClear();
+
+  await enterText('Message', 'O');
+  await settleRequests();
+
+  expect(renderBody).not.toHaveBeenCalled();
+  renderBody.mockRestore();
 });

@@ -25,6 +25,12 @@ function isTransient(errorCode: string | undefined): boolean {
   return errorCode !== undefined && transientErrorCodes.includes(errorCode);
 }
 
+function clearTransientErrors(messages: OutgoingMessage[]): void {
+  for (const message of messages) {
+    if (isTransient(message.errorCode)) delete message.errorCode;
+  }
+}
+
 const outboxSlice = createSlice({
   name: 'chatOutbox',
   initialState: { messages: [] as OutgoingMessage[] },
@@ -46,17 +52,19 @@ const outboxSlice = createSlice({
         if (message.recipientId === failed.recipientId) message.errorCode ??= payload.errorCode;
       }
     },
+    /** The chat's other transient failures are queued again too, so that they keep their order. */
     sendRetried(state, { payload: messageId }: PayloadAction<string>) {
       const message = state.messages.find(({ id }) => id === messageId);
       if (!message) return;
       // The server deletes an unused upload after a day.
       if (message.errorCode === 'validation_failed') delete message.imageId;
       delete message.errorCode;
+      clearTransientErrors(
+        state.messages.filter(({ recipientId }) => recipientId === message.recipientId),
+      );
     },
     socketConnected(state) {
-      for (const message of state.messages) {
-        if (isTransient(message.errorCode)) delete message.errorCode;
-      }
+      clearTransientErrors(state.messages);
     },
     messageDequeued(state, { payload: messageId }: PayloadAction<string>) {
       const index = state.messages.findIndex(({ id }) => id === messageId);

@@ -8,18 +8,26 @@ import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { Tag } from '@/components/Tag';
 import { spacing } from '@/constants/spacing';
+import { MAX_PINNED_FONT_SCALE } from '@/constants/textStyles';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatShortDate, getCalendarDate } from '@/utils/dates';
+
+const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_PINNED_FONT_SCALE };
 
 /** The latest application between the viewer and `userId`, if there is one. */
 export function ApplicationBanner({ userId }: { userId: string }) {
   const navigation = useNavigation();
   const isDriver = useCurrentUser().role === 'driver';
+  const isLargeText = useIsLargeText();
   const application = useGetConversationContextQuery({ userId }).currentData?.application;
   if (!application) return null;
 
   const { id, jobId, jobTitle, business, status, createdAt } = application;
   const { label, tone } = applicationStatusTags[status];
+  const statusLabel = isDriver ? label : getApplicantStatusLabel(status);
+  const dateLabel = isDriver ? 'You applied on' : 'Applied on';
+  const date = formatShortDate(getCalendarDate(createdAt));
 
   function openApplication() {
     if (isDriver) navigation.navigate('ApplicationDetail', { applicationId: id });
@@ -38,17 +46,18 @@ export function ApplicationBanner({ userId }: { userId: string }) {
             size={36}
           />
           <View style={styles.text}>
-            <AppText variant="secondary" weight="semibold" numberOfLines={1}>
+            <AppText {...lineProps} variant="secondary" weight="semibold">
               {jobTitle}
             </AppText>
-            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-              {isDriver ? 'You applied' : 'Applied'} on{' '}
-              {formatShortDate(getCalendarDate(createdAt))}
+            <AppText {...lineProps} variant="caption" color="textSecondary">
+              {isLargeText ? `${statusLabel} · ${date}` : `${dateLabel} ${date}`}
             </AppText>
           </View>
-          <View>
-            <Tag label={isDriver ? label : getApplicantStatusLabel(status)} tone={tone} />
-          </View>
+          {!isLargeText && (
+            <View>
+              <Tag label={statusLabel} tone={tone} />
+            </View>
+          )}
         </View>
       </Card>
     </View>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import type { Contact } from '@/api/generated';
+import type { Contact, MessageHistory } from '@/api/generated';
 import { LoadFailureNotice } from '@/components/LoadFailure';
 import { QueryView } from '@/components/QueryView';
 import { Skeleton } from '@/components/Skeleton';
@@ -17,33 +18,45 @@ import { MessageList } from './MessageList';
 
 type ChatBodyProps = { contact: Contact; history: ReturnType<typeof useMessageHistory> };
 
+const emptyHistory: MessageHistory = { messages: [], peerReadSequence: 0 };
+
 export function ChatBody({ contact, history }: ChatBodyProps) {
   const { user } = contact;
   const { query, pagingStatus, fetchEarlierPage } = history;
   const outbox = useAppSelector(selectOutbox);
-  useReadReceipt(user.id, query.currentData?.messages ?? []);
+  const isKeyboardOpen = useKeyboardState(({ isVisible }) => isVisible);
+  const loadedHistory = query.currentData ?? emptyHistory;
+  const rows = buildTimeline(user.id, loadedHistory, outbox);
+  useReadReceipt(user.id, loadedHistory.messages);
+
+  // An unsent message shows even while the history is loading or has failed to load.
+  const shownRows = query.currentData || rows.length > 0 ? rows : undefined;
 
   return (
     <>
-      <ApplicationBanner userId={user.id} />
-      {query.isError && query.currentData && (
+      {!isKeyboardOpen && <ApplicationBanner userId={user.id} />}
+      {query.isError && shownRows && (
         <View style={styles.notice}>
           <LoadFailureNotice message="Couldn't check for new messages." onRetry={query.refetch} />
         </View>
       )}
-      <QueryView query={query} isScrollable={false} skeleton={<ChatSkeleton />}>
-        {(loaded) => {
-          const rows = buildTimeline(user.id, loaded, outbox);
-          if (rows.length === 0) return <ContactIntro contact={contact} />;
-          return (
+      <QueryView
+        query={{ ...query, currentData: shownRows }}
+        isScrollable={false}
+        skeleton={<ChatSkeleton />}
+      >
+        {() =>
+          rows.length === 0 ? (
+            <ContactIntro contact={contact} />
+          ) : (
             <MessageList
               peer={user}
               rows={rows}
               pagingStatus={pagingStatus}
               onFetchEarlier={fetchEarlierPage}
             />
-          );
-        }}
+          )
+        }
       </QueryView>
     </>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { Contact } from '@/api/generated';
+import { canViewProfile } from '@/app/connections/canViewProfile';
 import {
   ConfirmActionSheet,
   type ConfirmedAction,
@@ -10,14 +11,14 @@ import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import { IconAction } from '@/components/IconAction';
 
 /** The header's menu: profile, remove, report and block. */
-export function ChatMenu({ contact: { user, state, city } }: { contact: Contact }) {
+export function ChatMenu({ contact }: { contact: Contact }) {
+  const { user, state } = contact;
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const [confirmedAction, setConfirmedAction] = useState<ConfirmedAction>();
   const actions: SheetAction[] = [];
 
-  // The server sends a city only to a viewer who may see the user's details.
-  if (user.role === 'driver' && city) {
+  if (canViewProfile(contact)) {
     actions.push({
       label: 'View profile',
       icon: 'account-outline',

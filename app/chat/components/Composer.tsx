@@ -1,18 +1,16 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { textLimits } from '@/api/generatedLimits';
 import { ImageOriginSheet } from '@/app/media/ImageOriginSheet';
 import { useImagePicker } from '@/app/media/useImagePicker';
 import { AppText } from '@/components/AppText';
+import { ComposerInput } from '@/components/ComposerInput';
 import { IconAction } from '@/components/IconAction';
-import { SheetAwareInput } from '@/components/SheetAwareInput';
-import type { ThemeColors } from '@/constants/colors';
-import { sizes, spacing } from '@/constants/spacing';
-import { textStyles } from '@/constants/textStyles';
+import { spacing } from '@/constants/spacing';
+import { MAX_PINNED_FONT_SCALE } from '@/constants/textStyles';
 import type { LocalImage } from '@/device/imagePicker';
 import { useConnectivity } from '@/hooks/useConnectivity';
-import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { createId } from '@/utils/ids';
 import { formatCount, getGraphemeCount, normalizeText } from '@/utils/text';
@@ -22,11 +20,7 @@ import { useTypingSignal } from '../hooks/useTyping';
 import { maxOutboxSize, messageQueued, selectOutbox } from '../outboxSlice';
 import { ImageAttachment } from './ImageAttachment';
 
-const MAX_INPUT_HEIGHT = 132;
-const INPUT_PADDING = 11;
-
 export function Composer({ userId }: { userId: string }) {
-  const styles = useThemedStyles(createStyles);
   const dispatch = useAppDispatch();
   const { isOffline } = useConnectivity();
   const draft = useAppSelector((state) => selectDraft(state, userId));
@@ -35,8 +29,6 @@ export function Composer({ userId }: { userId: string }) {
   const isOutboxFull = useAppSelector((state) => selectOutbox(state).length >= maxOutboxSize);
   const picker = useImagePicker(setImage);
   const signalTyping = useTypingSignal(userId);
-  const { fontScale } = useWindowDimensions();
-  const emptyInputHeight = textStyles.body.lineHeight * fontScale + 2 * INPUT_PADDING;
   const body = normalizeText(text);
 
   function getRefusal(): string | undefined {
@@ -68,7 +60,14 @@ export function Composer({ userId }: { userId: string }) {
     <>
       {image && <ImageAttachment image={image} onRemove={() => setImage(undefined)} />}
       {refusal ? (
-        <AppText role="alert" variant="caption" weight="medium" color="warning" align="center">
+        <AppText
+          role="alert"
+          variant="caption"
+          weight="medium"
+          color="warning"
+          align="center"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        >
           {refusal}
         </AppText>
       ) : null}
@@ -80,14 +79,7 @@ export function Composer({ userId }: { userId: string }) {
           onPress={picker.openSheet}
           style={styles.attach}
         />
-        <SheetAwareInput
-          aria-label="Message"
-          placeholder="Message"
-          multiline
-          value={text}
-          onChangeText={changeText}
-          style={[styles.input, text === '' && { height: emptyInputHeight }]}
-        />
+        <ComposerInput label="Message" value={text} onChangeText={changeText} />
         <IconAction
           icon="send"
           label="Send"
@@ -101,22 +93,7 @@ export function Composer({ userId }: { userId: string }) {
   );
 }
 
-const createStyles = (colors: ThemeColors) =>
-  StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-    attach: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
-    input: {
-      ...textStyles.body,
-      flex: 1,
-      minHeight: sizes.touchTarget,
-      maxHeight: MAX_INPUT_HEIGHT,
-      paddingHorizontal: spacing.card,
-      paddingTop: INPUT_PADDING,
-      paddingBottom: INPUT_PADDING,
-      borderRadius: sizes.touchTarget / 2,
-      outlineStyle: 'solid',
-      outlineWidth: 0,
-      color: colors.text,
-      backgroundColor: colors.surfaceMuted,
-    },
-  });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  attach: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
+});

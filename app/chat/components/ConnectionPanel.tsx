@@ -2,6 +2,7 @@ import type { Contact } from '@/api/generated';
 import { ActionButton } from '@/app/connections/components/ActionButton';
 import { ContactButton } from '@/app/connections/components/ContactButton';
 import { AppText } from '@/components/AppText';
+import { MAX_PINNED_FONT_SCALE } from '@/constants/textStyles';
 
 import { describeState } from '../describeState';
 
@@ -9,7 +10,12 @@ import { describeState } from '../describeState';
 export function ConnectionPanel({ contact }: { contact: Contact }) {
   return (
     <>
-      <AppText variant="secondary" color="textSecondary" align="center">
+      <AppText
+        variant="secondary"
+        color="textSecondary"
+        align="center"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+      >
         {describeState(contact)}
       </AppText>
       {contact.state !== 'declined' && <ContactButton contact={contact} />}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +9,7 @@ import { Avatar } from '@/components/Avatar';
 import { appendUnreadCount, CountBadge } from '@/components/CountBadge';
 import { PressableArea } from '@/components/PressableArea';
 import { spacing } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useAppSelector } from '@/store/hooks';
 import { formatTime, getCalendarDate, getToday } from '@/utils/dates';
 
@@ -22,6 +24,11 @@ function describeLastMessage({ preview, hasImage, isOwnMessage }: ConversationSu
 
 type ConversationRowProps = { conversation: ConversationSummary };
 
+/** Compares by value, because a refetch that reorders the list copies every moved conversation. */
+function arePropsEqual(previous: ConversationRowProps, next: ConversationRowProps): boolean {
+  return copyWithStructuralSharing(previous, next) === previous;
+}
+
 export const ConversationRow = memo(function ConversationRow(props: ConversationRowProps) {
   const { peer, businessName, lastMessageAt, unreadCount } = props.conversation;
   const navigation = useNavigation();
@@ -29,6 +36,7 @@ export const ConversationRow = memo(function ConversationRow(props: Conversation
   const hasFailedMessage = useAppSelector((state) =>
     selectOutbox(state).some(({ recipientId, errorCode }) => recipientId === peer.id && errorCode),
   );
+  const lineCount = useIsLargeText() ? 2 : 1;
   const isUnread = unreadCount > 0;
   const date = getCalendarDate(lastMessageAt);
   const time = date === getToday() ? formatTime(lastMessageAt) : formatDay(date);
@@ -52,7 +60,7 @@ export const ConversationRow = memo(function ConversationRow(props: Conversation
       <Avatar id={peer.id} name={peer.displayName} imageUrl={peer.photoUrl} size={52} />
       <View style={styles.lines}>
         <View style={styles.line}>
-          <AppText weight="semibold" numberOfLines={1} style={styles.text}>
+          <AppText weight="semibold" numberOfLines={lineCount} style={styles.text}>
             {peer.displayName}
           </AppText>
           <AppText variant="caption" color={isUnread ? 'primary' : 'textSecondary'}>
@@ -69,7 +77,7 @@ export const ConversationRow = memo(function ConversationRow(props: Conversation
             variant="secondary"
             weight={isUnread ? 'semibold' : undefined}
             color={preview.color}
-            numberOfLines={1}
+            numberOfLines={lineCount}
             style={styles.text}
           >
             {preview.text}
@@ -79,7 +87,7 @@ export const ConversationRow = memo(function ConversationRow(props: Conversation
       </View>
     </PressableArea>
   );
-});
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xs },

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { UserSummary } from '@/api/generated';
 import { LoadFailureNotice } from '@/components/LoadFailure';
@@ -29,6 +30,7 @@ type MessageListProps = {
 export function MessageList({ peer, rows, pagingStatus, onFetchEarlier }: MessageListProps) {
   const navigation = useNavigation();
   const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlatList<TimelineRow>>(null);
   const [menuMessage, setMenuMessage] = useState<TimelineMessage>();
   const lastUnsentKey = rows.findLast(
@@ -36,8 +38,8 @@ export function MessageList({ peer, rows, pagingStatus, onFetchEarlier }: Messag
   )?.key;
 
   useEffect(() => {
-    if (lastUnsentKey) listRef.current?.scrollToOffset({ offset: 0 });
-  }, [lastUnsentKey]);
+    if (lastUnsentKey) listRef.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced });
+  }, [isMotionReduced, lastUnsentKey]);
 
   const openImage = useCallback(
     (url: string) => navigation.navigate('ChatImage', { url }),

@@ -5,6 +5,8 @@ import { useDevice } from '@/device/DeviceContext';
 import { useAppDispatch } from '@/store/hooks';
 import { notifyError, notifySuccess } from '@/utils/toast';
 
+import { useOpenLink } from '../hooks/useOpenLink';
+import { splitLinks } from '../messageLinks';
 import { messageDequeued } from '../outboxSlice';
 import { isStored, type TimelineMessage } from '../timeline';
 
@@ -14,6 +16,7 @@ export function MessageMenu({ message, peerId, onClose }: MessageMenuProps) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { clipboard } = useDevice();
+  const openLink = useOpenLink();
   const actions: SheetAction[] = [];
 
   function copyBody() {
@@ -24,6 +27,11 @@ export function MessageMenu({ message, peerId, onClose }: MessageMenuProps) {
   }
 
   if (message.body) actions.push({ label: 'Copy text', icon: 'content-copy', onPress: copyBody });
+  // A screen reader reads a bubble as one element, and reaches its links only here.
+  for (const [text, url] of new Map(splitLinks(message.body).map(({ text, url }) => [text, url]))) {
+    if (!url) continue;
+    actions.push({ label: `Open ${text}`, icon: 'open-in-new', onPress: () => openLink(url) });
+  }
   if (isStored(message) && message.senderId === peerId) {
     actions.push({
       label: 'Report message',

@@ -1,27 +1,20 @@
-import { tokenize } from 'linkifyjs';
 import { StyleSheet, Text } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { useDevice } from '@/device/DeviceContext';
-import { notifyError } from '@/utils/toast';
 
-const openableUrlPattern = /^(https?:\/\/|mailto:)/i;
+import { useOpenLink } from '../hooks/useOpenLink';
+import { splitLinks } from '../messageLinks';
 
 type MessageTextProps = { body: string; isOwn: boolean; onLongPress: () => void };
 
 /** The text of a message, with its web and email addresses as links. */
 export function MessageText({ body, isOwn, onLongPress }: MessageTextProps) {
-  const { links } = useDevice();
-
-  function openLink(url: string) {
-    links.openUrl(url).catch(() => notifyError("We couldn't open that link."));
-  }
+  const openLink = useOpenLink();
 
   return (
     <AppText color={isOwn ? 'onFill' : 'text'}>
-      {tokenize(body).map((token, index) => {
-        const url = token.isLink ? token.toHref('https') : '';
-        if (!openableUrlPattern.test(url)) return token.toString();
+      {splitLinks(body).map(({ text, url }, index) => {
+        if (!url) return text;
         return (
           <Text
             key={index}
@@ -30,7 +23,7 @@ export function MessageText({ body, isOwn, onLongPress }: MessageTextProps) {
             onPress={() => openLink(url)}
             onLongPress={onLongPress}
           >
-            {token.toString()}
+            {text}
           </Text>
         );
       })}

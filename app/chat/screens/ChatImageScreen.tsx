@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import type { ScreenProps } from '@/app/navigation/types';
+import { DarkTheme } from '@/components/DarkTheme';
 import { RemoteImage } from '@/components/RemoteImage';
 import { Screen } from '@/components/Screen';
 
@@ -45,24 +46,26 @@ export function ChatImageScreen({ route }: ScreenProps<'ChatImage'>) {
   });
 
   return (
-    <Screen title="Photo" backIcon="close">
-      <GestureDetector gesture={gesture}>
-        <View
-          collapsable={false}
-          style={styles.fill}
-          onLayout={({ nativeEvent }) => viewport.set(nativeEvent.layout)}
-        >
-          <Animated.View style={[styles.fill, zoomStyle]}>
-            <RemoteImage
-              url={route.params.url}
-              label="Photo from the chat"
-              contentFit="contain"
-              style={styles.fill}
-            />
-          </Animated.View>
-        </View>
-      </GestureDetector>
-    </Screen>
+    <DarkTheme>
+      <Screen title="Photo" backIcon="close">
+        <GestureDetector gesture={gesture}>
+          <View
+            collapsable={false}
+            style={styles.fill}
+            onLayout={({ nativeEvent }) => viewport.set(nativeEvent.layout)}
+          >
+            <Animated.View style={[styles.fill, zoomStyle]}>
+              <RemoteImage
+                url={route.params.url}
+                label="Photo from the chat"
+                contentFit="contain"
+                style={styles.fill}
+              />
+            </Animated.View>
+          </View>
+        </GestureDetector>
+      </Screen>
+    </DarkTheme>
   );
 }
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { buildContact, buildConversation, buildMessage, peer } from '@/test/builders/chat';
 import { buildEmployer } from '@/test/builders/user';
@@ -102,6 +103,38 @@ it('opens a listed conversation when the connection state fails to load', async 
   expect(screen.getByText('Message 1')).toBeOnTheScreen();
 });
 
+describe('the related application', () => {
+  const application = {
+    id: 'application-1',
+    jobId: 'job-1',
+    jobTitle: 'Class 1 night trunker',
+    business: { id: 'page-1', name: 'Pennine Freight' },
+    status: 'shortlisted',
+    createdAt: '2026-01-08T12:00:00Z',
+  };
+  const handlers = { 'GET /conversations/:id/context': { application } };
+
+  it('opens from the top of the chat', async () => {
+    const { navigation } = await renderChat({ handlers });
+
+    await pressControl(/Class 1 night trunker/);
+
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'ApplicationDetail',
+      params: { applicationId: 'application-1' },
+    });
+  });
+
+  it('gives its space to the messages while the keyboard is open', async () => {
+    const renderOpenChat = () => renderChat({ handlers, messages: [buildMessage(1)] });
+
+    await jest.mocked(useKeyboardState).withImplementation(() => true, renderOpenChat);
+
+    expect(screen.getByText('Message 1')).toBeOnTheScreen();
+    expect(screen.queryByText('Class 1 night trunker')).toBeNull();
+  });
+});
+
 it('refuses a message over the length limit', async () => {
   await renderChat();
 
@@ -138,6 +171,15 @@ it('links web addresses and no other scheme', async () => {
   fireEvent.press(screen.getByRole('link'));
 
   expect(device.links.openUrl).toHaveBeenCalledWith('https://example.com/gates');
+});
+
+it("opens a link from the message's menu", async () => {
+  const { device } = await renderChat({ messages: [buildMessage(1, { body: 'example.com/a' })] });
+
+  fireEvent(screen.getByRole('link'), 'longPress');
+  await pressControl('Open example.com/a');
+
+  expect(device.links.openUrl).toHaveBeenCalledWith('https://example.com/a');
 });
 
 it('copies a message', async () => {

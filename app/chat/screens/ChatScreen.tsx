@@ -42,6 +42,7 @@ function Chat({ userId, shouldAcceptRequest }: ScreenProps<'Chat'>['route']['par
     <Screen
       title={user?.displayName ?? 'Chat'}
       subtitle={contact?.description}
+      dataLabel="messages"
       dataUpdatedAt={history.query.fulfilledTimeStamp}
       leading={
         user && <Avatar id={user.id} name={user.displayName} imageUrl={user.photoUrl} size={32} />

@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { buildContact, buildConversation, buildMessage } from '@/test/builders/chat';
+import { buildContact, buildConversation, buildMessage, peer } from '@/test/builders/chat';
 import { startRealtimeServer } from '@/test/realtimeServer';
+import { settleRequests } from '@/test/renderChat';
 import { renderScreen } from '@/test/renderScreen';
 import { pressControl } from '@/test/userActions';
+import * as dates from '@/utils/dates';
 
 import { ChatListener } from '../components/ChatListener';
 import { useInboxBadgeCount } from '../hooks/useInboxBadgeCount';
@@ -37,6 +39,29 @@ it('updates the list and the tab badge when a message arrives', async () => {
 
   expect(await screen.findByLabelText(/^Tomasz Kowal, 2 unread, M62 is shut/)).toBeOnTheScreen();
   expect(await screen.findByText('Badge 3')).toBeOnTheScreen();
+});
+
+it('renders only the row that a new message moves to the top', async () => {
+  const server = startRealtimeServer();
+  const first = buildConversation({ peer: { ...peer, id: 'priya', displayName: 'Priya Sandhu' } });
+  const { api } = renderScreen(MessagesTab, {
+    handlers: {
+      'GET /conversations': { items: [first, buildConversation()] },
+      'GET /connections/:id': buildContact(),
+    },
+  });
+  await server.waitForConnection();
+  await settleRequests();
+  // Each render of a row reads the date of its last message once.
+  const getCalendarDate = jest.spyOn(dates, 'getCalendarDate');
+
+  const moved = buildConversation({ preview: 'Open again', lastMessageAt: '2026-05-01T09:00:00Z' });
+  api.setHandlers({ 'GET /conversations': { items: [moved, first] } });
+  server.emit('message:new', buildMessage(2));
+  await screen.findByText('Open again');
+
+  expect(getCalendarDate.mock.calls).toEqual([[moved.lastMessageAt]]);
+  getCalendarDate.mockRestore();
 });
 
 it('leads to the waiting requests', async () => {

@@ -28,6 +28,7 @@ export function ConversationListScreen() {
       title="Messages"
       leading={<AccountButton />}
       actions={<NotificationBell />}
+      dataLabel="messages"
       dataUpdatedAt={result.updatedAt}
     >
       <PagedList

@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ListRow';
 import { spacing } from '@/constants/spacing';
 import { formatCount } from '@/utils/text';
 
+import { canViewProfile } from '../canViewProfile';
 import { ActionButton } from './ActionButton';
 import { ContactButton } from './ContactButton';
 
@@ -24,8 +25,7 @@ export function ContactRow({ contact }: { contact: Contact }) {
   const { user, state } = contact;
 
   function openContact() {
-    // The server sends a city only to a viewer who may see the user's details.
-    const canOpenProfile = user.role === 'driver' && contact.city && state !== 'incoming';
+    const canOpenProfile = canViewProfile(contact) && state !== 'incoming';
     navigation.navigate(canOpenProfile ? 'DriverProfile' : 'Chat', { userId: user.id });
   }
 
