@@ -1,10 +1,9 @@
 import { api, type GroupPost } from '@/api/generated';
 import { getErrorMessage } from '@/api/problem';
-import { useFeedList } from '@/app/feed/hooks/useFeedList';
 import type { AppThunk } from '@/store/types';
 import { notifyError } from '@/utils/toast';
 
-import { usePostList } from './hooks/pagedLists';
+import { useFeedList, usePostList } from './hooks/pagedLists';
 
 /** The user's latest choice for each post that has a request in flight. */
 const pendingLikesByPostId = new Map<string, boolean>();

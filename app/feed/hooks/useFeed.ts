@@ -2,12 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
 import { api, useListFeedQuery, type FeedItem } from '@/api/generated';
+import { useFeedList } from '@/app/groups/hooks/pagedLists';
 import type { PagedResult } from '@/components/PagedList';
 import { useConnectivity } from '@/hooks/useConnectivity';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useAppDispatch } from '@/store/hooks';
-
-import { useFeedList } from './useFeedList';
 
 const FEED_POLL_INTERVAL_MS = 45_000;
 

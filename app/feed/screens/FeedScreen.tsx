@@ -1,6 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { FeedItem } from '@/api/generated';
 import { AccountButton } from '@/app/navigation/AccountButton';
@@ -18,10 +19,11 @@ import { useFeed } from '../hooks/useFeed';
 export function FeedScreen() {
   const { result, hasNewItems } = useFeed();
   const listRef = useRef<FlashListRef<FeedItem>>(null);
+  const isMotionReduced = useReducedMotion();
   useScrollToTop(listRef);
 
   function showNewItems() {
-    listRef.current?.scrollToOffset({ offset: 0, animated: true });
+    listRef.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced });
     result.refresh();
   }
 

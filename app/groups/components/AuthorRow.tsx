@@ -8,12 +8,14 @@ import { Avatar } from '@/components/Avatar';
 import { Icon } from '@/components/Icon';
 import { PressableArea } from '@/components/PressableArea';
 import { sizes, spacing } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 type AuthorRowProps = { author: UserSummary; caption: string; menu: ReactNode };
 
 /** The top of a post or reply. It opens the author's profile. */
 export function AuthorRow({ author, caption, menu }: AuthorRowProps) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.row}>
@@ -25,14 +27,14 @@ export function AuthorRow({ author, caption, menu }: AuthorRowProps) {
         <Avatar id={author.id} name={author.displayName} imageUrl={author.photoUrl} size={40} />
         <View style={styles.text}>
           <View style={styles.nameLine}>
-            <AppText weight="semibold" numberOfLines={1} style={styles.name}>
+            <AppText weight="semibold" numberOfLines={isLargeText ? 2 : 1} style={styles.name}>
               {author.displayName}
             </AppText>
             {author.isVerified && (
               <Icon name="check-decagram" size={16} color="primary" label="Verified" />
             )}
           </View>
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+          <AppText variant="caption" color="textSecondary">
             {caption}
           </AppText>
         </View>

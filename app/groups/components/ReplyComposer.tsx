@@ -6,17 +6,14 @@ import { z } from 'zod';
 
 import { useCreateGroupReplyMutation } from '@/api/generated';
 import { textLimits } from '@/api/generatedLimits';
+import { ComposerInput } from '@/components/ComposerInput';
 import { FieldError } from '@/components/FieldError';
 import { DiscardGuard } from '@/components/FormScreen/DiscardGuard';
 import { IconAction } from '@/components/IconAction';
-import { SheetAwareInput } from '@/components/SheetAwareInput';
-import type { ThemeColors } from '@/constants/colors';
-import { radii, sizes, spacing } from '@/constants/spacing';
-import { textStyles } from '@/constants/textStyles';
+import { sizes, spacing } from '@/constants/spacing';
 import { useConnectivity } from '@/hooks/useConnectivity';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useTheme } from '@/hooks/useTheme';
-import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { createId } from '@/utils/ids';
 import { createTextSchema } from '@/utils/validation';
 
@@ -27,7 +24,6 @@ const replySchema = z.object({
 });
 
 export function ReplyComposer({ postId }: { postId: string }) {
-  const styles = useThemedStyles(createStyles);
   const { colors } = useTheme();
   const { isOffline } = useConnectivity();
   const [createReply] = useCreateGroupReplyMutation();
@@ -48,14 +44,11 @@ export function ReplyComposer({ postId }: { postId: string }) {
   return (
     <View>
       <View style={styles.row}>
-        <SheetAwareInput
-          aria-label="Write a reply"
-          placeholder="Write a reply"
-          multiline
+        <ComposerInput
+          label="Write a reply"
           value={field.value}
           // Text typed during the request would be lost when the field is cleared.
           onChangeText={submission.isSubmitting ? undefined : field.onChange}
-          style={styles.input}
         />
         {submission.isSubmitting ? (
           <ActivityIndicator aria-label="Sending" color={colors.primary} style={styles.progress} />
@@ -78,19 +71,7 @@ export function ReplyComposer({ postId }: { postId: string }) {
   );
 }
 
-const createStyles = (colors: ThemeColors) =>
-  StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-    input: {
-      ...textStyles.body,
-      flex: 1,
-      minHeight: sizes.touchTarget,
-      maxHeight: 132,
-      paddingHorizontal: spacing.lg,
-      paddingVertical: 11,
-      borderRadius: radii.sheet,
-      color: colors.text,
-      backgroundColor: colors.surfaceMuted,
-    },
-    progress: { width: sizes.touchTarget, height: sizes.touchTarget },
-  });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  progress: { width: sizes.touchTarget, height: sizes.touchTarget },
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 
 import { useDeleteGroupReplyMutation, type GroupReply } from '@/api/generated';
 import { AppText } from '@/components/AppText';
@@ -11,7 +12,7 @@ import { OptionsMenu } from './OptionsMenu';
 
 type ReplyRowProps = { reply: GroupReply; isGroupOwner: boolean };
 
-export function ReplyRow({ reply, isGroupOwner }: ReplyRowProps) {
+export const ReplyRow = memo(function ReplyRow({ reply, isGroupOwner }: ReplyRowProps) {
   const navigation = useNavigation();
   const isAuthor = useCurrentUser().id === reply.author.id;
   const [deleteReply] = useDeleteGroupReplyMutation();
@@ -47,4 +48,4 @@ export function ReplyRow({ reply, isGroupOwner }: ReplyRowProps) {
       <AppText selectable>{reply.body}</AppText>
     </Card>
   );
-}
+});

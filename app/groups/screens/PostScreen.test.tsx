@@ -5,6 +5,7 @@ import { buildDriver } from '@/test/builders/user';
 import { buildProblem, type Handlers } from '@/test/mockApi';
 import { renderScreen } from '@/test/renderScreen';
 import { enterText, pressControl } from '@/test/userActions';
+import * as dates from '@/utils/dates';
 
 import { PostScreen } from './PostScreen';
 
@@ -45,6 +46,17 @@ it('keeps a failed reply, and retries it with the same id', async () => {
   const [firstRequest, secondRequest] = api.getRequests(createReplyRoute);
   expect(secondRequest?.body).toEqual(firstRequest?.body);
   expect(screen.getByLabelText('Write a reply')).toHaveDisplayValue('Try the next exit.');
+});
+
+it('renders neither the post nor a reply for a keystroke', async () => {
+  renderPost({ 'GET /group-posts/:id/replies': { items: [buildGroupReply()] } });
+  await screen.findByText('Try the next exit.');
+  // Each render of a post or reply formats its time once.
+  const formatRelativeTime = jest.spyOn(dates, 'formatRelativeTime');
+
+  await enterText('Write a reply', 'T');
+
+  expect(formatRelativeTime).not.toHaveBeenCalled();
 });
 
 it('disables sending while offline', async () => {
