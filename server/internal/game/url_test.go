@@ -15,6 +15,7 @@ func TestNormalizeURL_AcceptsUsualSpellings(t *testing.T) {
 		"games.example.com":                         "https://games.example.com/",
 		"HTTPS://Games.Example.COM:443/Rally?map=2": "https://games.example.com/Rally?map=2",
 		"https://spiele.münchen.de:8443/#":          "https://spiele.xn--mnchen-3ya.de:8443/",
+		"games.example.com:065535":                  "https://games.example.com:65535/",
 		devOrigin + "/?track=sprint":                devOrigin + "/?track=sprint",
 	} {
 		normalized, errorCode := normalizeURL(input, devOrigin)
@@ -35,6 +36,8 @@ func TestNormalizeURL_NamesTheCause(t *testing.T) {
 		"https://192.0.2.1/":              "invalid",
 		"https://*.example.com/":          "invalid",
 		"https://games.example.com/a b":   "invalid",
+		"https://games.example.com:65536": "invalid",
+		"https://games.example.com:0":     "invalid",
 		"://":                             "invalid",
 	} {
 		_, errorCode := normalizeURL(input, devOrigin)

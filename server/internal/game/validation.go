@@ -1,10 +1,12 @@
 package game
 
 import (
+	"cmp"
 	"errors"
 	"net"
 	"net/url"
 	"slices"
+	"strconv"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -102,8 +104,12 @@ func normalizeURL(value, insecureOrigin string) (normalized, errorCode string) {
 	if err != nil || !utf8.ValidString(parsed.Host) || !isDomainName(host) {
 		return "", "invalid"
 	}
-	if port := strings.TrimLeft(parsed.Port(), "0"); port != "" && port != "443" {
-		host = net.JoinHostPort(host, port)
+	port, err := strconv.ParseUint(cmp.Or(parsed.Port(), "443"), 10, 16)
+	if err != nil || port == 0 {
+		return "", "invalid"
+	}
+	if port != 443 {
+		host = net.JoinHostPort(host, strconv.FormatUint(port, 10))
 	}
 	parsed.Host = host
 	return parsed.String(), ""
