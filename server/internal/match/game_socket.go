@@ -5,6 +5,7 @@ import (
 	"fmt"
 
 	"github.com/go-json-experiment/json/jsontext"
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"highbeam/server/internal/access"
@@ -18,7 +19,7 @@ const maxMessageBytes = 1024
 var (
 	errMessageTooLarge = apperror.New(apperror.TooLarge, "message_too_large", fmt.Sprintf("data exceeds %d bytes", maxMessageBytes))
 	errInvalidMessage  = apperror.NewField("data", "invalid", "data is not JSON text")
-	errNotJoined       = apperror.New(apperror.Conflict, "not_joined", "the socket has not sent game:join, or the match has finished")
+	errNotJoined       = apperror.New(apperror.Conflict, "not_joined", "the socket has not sent game:join, the player has left, or the match has finished")
 	errWrongMatch      = apperror.New(apperror.Forbidden, "wrong_match", "the token belongs to another match")
 )
 
@@ -54,13 +55,19 @@ func (s *Service) handleJoinGame(ctx context.Context, conn *realtime.Conn, reque
 		}
 		return s.updatePlayer(tx, r, identity.UserID, map[string]any{"has_loaded": true})
 	})
-	if err != nil || r.getStatus() == model.MatchFinished {
+	if err != nil || !r.canRelayMessages(identity.UserID) {
 		conn.Unsubscribe(topic)
 	}
 	if err != nil {
 		return GameSession{}, err
 	}
 	return GameSession{PlayerID: identity.Alias, State: s.buildGameState(r)}, nil
+}
+
+// canRelayMessages reports whether the game page of userID may exchange messages with the other players.
+func (r *roster) canRelayMessages(userID uuid.UUID) bool {
+	player, isPlayer := r.findPlayer(userID)
+	return isPlayer && !player.HasLeft && r.getStatus() != model.MatchFinished
 }
 
 func (s *Service) handleGetClock(context.Context, *realtime.Conn, realtime.Empty) (GameClock, error) {

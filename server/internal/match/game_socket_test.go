@@ -79,6 +79,25 @@ func TestSendMessage_RefusesFlood(t *testing.T) {
 	assert.Equal(t, "rate_limited", socket.AwaitEvent(t, "error").ErrorCode())
 }
 
+func TestSendMessage_RefusesPlayerWhoLeft(t *testing.T) {
+	f := createRunningMatch(t)
+	socket, _ := f.openGame(t, f.amara, false)
+
+	apitest.DecodeFrame[struct{}](t, f.amaraSocket.Request(t, "match:leave", f.match))
+
+	assert.Equal(t, "not_joined", socket.Request(t, "game:send", apitest.Object{"data": "1"}).ErrorCode())
+}
+
+func TestSendMessage_RefusesPlayerWhoLeftAndJoinedAgain(t *testing.T) {
+	f := createRunningMatch(t)
+	socket, _ := f.openGame(t, f.amara, false)
+	apitest.DecodeFrame[struct{}](t, socket.Request(t, "game:exit", apitest.Object{}))
+
+	apitest.DecodeFrame[match.GameSession](t, socket.Request(t, "game:join", f.match))
+
+	assert.Equal(t, "not_joined", socket.Request(t, "game:send", apitest.Object{"data": "1"}).ErrorCode())
+}
+
 func TestRemoveGame_EndsItsMatchAndRelay(t *testing.T) {
 	f := createRunningMatch(t)
 	socket, _ := f.openGame(t, f.amara, false)

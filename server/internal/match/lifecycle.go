@@ -70,8 +70,8 @@ func (s *Service) publishRoster(r *roster, isStartScheduled bool) {
 	if detail.Status != model.MatchWaiting {
 		s.stateChanged.PublishToTopic(s.buildGameState(r), topic)
 	}
-	if detail.Status == model.MatchFinished {
-		for _, userID := range userIDs {
+	for _, userID := range userIDs {
+		if !r.canRelayMessages(userID) {
 			s.gameHub.UnsubscribeUser(userID, topic)
 		}
 	}
