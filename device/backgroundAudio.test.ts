@@ -1,5 +1,5 @@
 import notifee from '@notifee/react-native';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { backgroundAudio } from './backgroundAudio';
 
@@ -14,6 +14,8 @@ jest.mock('@notifee/react-native', () => ({
     stopForegroundService: jest.fn(),
   },
 }));
+
+jest.mock('./crashReports', () => ({ crashReports: { captureError: jest.fn() } }));
 
 const serviceCount = Platform.select({ android: 1, ios: 0 });
 
@@ -38,4 +40,42 @@ it('finishes the service task when it stops', async () => {
 
   expect(await Promise.all(tasks)).toHaveLength(serviceCount);
   expect(notifee.stopForegroundService).toHaveBeenCalledTimes(serviceCount);
+});
+
+describe('in the background', () => {
+  const listeners = new Set();
+
+  async function enterForeground() {
+    listeners.forEach((listener) => listener('active'));
+    await new Promise(setImmediate);
+  }
+
+  beforeEach(() => {
+    AppState.currentState = 'background';
+    AppState.addEventListener.mockImplementation((_type, listener) => {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    });
+  });
+  afterEach(() => {
+    AppState.currentState = 'active';
+  });
+
+  it('starts the service once the app returns to the foreground', async () => {
+    await backgroundAudio.start('Leeds traffic room');
+    expect(notifee.displayNotification).not.toHaveBeenCalled();
+
+    await enterForeground();
+
+    expect(notifee.displayNotification).toHaveBeenCalledTimes(serviceCount);
+  });
+
+  it('starts no service for a call that has ended meanwhile', async () => {
+    await backgroundAudio.start('Leeds traffic room');
+    await backgroundAudio.stop();
+
+    await enterForeground();
+
+    expect(notifee.displayNotification).not.toHaveBeenCalled();
+  });
 });

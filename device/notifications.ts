@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import type { LocalNotice, RegisterPushTokenRequest } from '@/api/generated';
 import { lightColors } from '@/constants/colors';
+import { escapeHtml } from '@/utils/html';
 
 export type NotificationTap = Pick<LocalNotice, 'id' | 'linkPath'>;
 
@@ -101,7 +102,3 @@ export const notifications: NotificationService = {
     };
   },
 };
-
-function escapeHtml(text: string): string {
-  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
-}

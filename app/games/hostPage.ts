@@ -1,8 +1,5 @@
 import type { GameLaunch } from '@/api/generated';
-
-function escapeHtml(value: string): string {
-  return value.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
-}
+import { escapeHtml } from '@/utils/html';
 
 /**
  * Returns the page that holds a game in a sandboxed frame, so that the browser engine confines it.
