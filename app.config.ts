@@ -52,6 +52,8 @@ const config: ExpoConfig = {
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     blockedPermissions: [
       'android.permission.ACCESS_FINE_LOCATION',
+      // Notifee requests it for scheduled notices, which the app does not use.
+      'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
     intentFilters: linkHosts.map((host) => ({
@@ -96,7 +98,8 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: lightColors.primary }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-    'expo-localization',
+    // The interface is in English, so a right-to-left system language must not mirror it.
+    ['expo-localization', { supportsRTL: false }],
     'expo-video',
     '@react-native-community/datetimepicker',
     // Uploads source maps with SENTRY_ORG, SENTRY_PROJECT and SENTRY_AUTH_TOKEN.
