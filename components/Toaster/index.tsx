@@ -6,11 +6,11 @@ import { Notice } from '@/components/Notice';
 import { sizes, spacing } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
 
-type ToastContent = { text1?: string };
+type ToastRendererProps = { text1?: string };
 
 const toastRenderers = {
-  success: ({ text1 }: ToastContent) => <ToastMessage tone="success" message={text1} />,
-  error: ({ text1 }: ToastContent) => <ToastMessage tone="danger" message={text1} />,
+  success: ({ text1 }: ToastRendererProps) => <ToastMessage tone="success" message={text1} />,
+  error: ({ text1 }: ToastRendererProps) => <ToastMessage tone="danger" message={text1} />,
 };
 
 /** Shows the toasts of utils/toast. Render it once, last in the root, so that it covers sheets. */
