@@ -5,11 +5,13 @@ import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { spacing } from '@/constants/spacing';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 type RankingRowProps = { rank?: number; user: UserSummary; result: string };
 
 export function RankingRow({ rank, user, result }: RankingRowProps) {
   const isOwn = useCurrentUser().id === user.id;
+  const isLargeText = useIsLargeText();
 
   return (
     <View role="listitem" accessible style={styles.row}>
@@ -17,12 +19,18 @@ export function RankingRow({ rank, user, result }: RankingRowProps) {
         {rank ?? '–'}
       </AppText>
       <Avatar id={user.id} name={user.displayName} imageUrl={user.photoUrl} size={32} />
-      <AppText weight={isOwn ? 'semibold' : undefined} numberOfLines={1} style={styles.name}>
-        {user.displayName}
-      </AppText>
-      <AppText variant="secondary" color="textSecondary" style={styles.result}>
-        {result}
-      </AppText>
+      <View style={[styles.text, !isLargeText && styles.textRow]}>
+        <AppText
+          weight={isOwn ? 'semibold' : undefined}
+          numberOfLines={isLargeText ? 2 : 1}
+          style={styles.name}
+        >
+          {user.displayName}
+        </AppText>
+        <AppText variant="secondary" color="textSecondary" style={styles.result}>
+          {result}
+        </AppText>
+      </View>
     </View>
   );
 }
@@ -30,6 +38,13 @@ export function RankingRow({ rank, user, result }: RankingRowProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 44 },
   rank: { minWidth: 22 },
-  name: { flex: 1 },
+  text: { flex: 1 },
+  textRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  name: { flexShrink: 1 },
   result: { fontVariant: ['tabular-nums'] },
 });
