@@ -25,6 +25,7 @@ export interface DeviceServices {
   audioRouting: AudioRoutingService;
   backgroundAudio: BackgroundAudioService;
   CameraPreview: CameraPreviewComponent;
+  canIsolateWebPages: () => boolean;
   clipboard: ClipboardService;
   crashReports: CrashReportService;
   DatePicker: DatePickerComponent;

@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
-import { WebPageView } from './WebPageView';
+import { canIsolateWebPages, WebPageView } from './WebPageView';
 
 jest.mock('react-native-webview', () => {
   const { View } = require('react-native');
@@ -40,4 +41,16 @@ it.each(['error', 'renderProcessGone', 'contentProcessDidTerminate'])('reports %
   fireEvent(renderWebView(onFailure), event);
 
   expect(onFailure).toHaveBeenCalled();
+});
+
+it.each([
+  ['17.7.2', false],
+  ['18.3.2', false],
+  ['18.4', true],
+  ['18.10', true],
+  ['26.0', true],
+])('isolates pages on every Android version, and on iOS %s: %s', (version, expectedOnIos) => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+
+  expect(canIsolateWebPages()).toBe(Platform.select({ ios: expectedOnIos, android: true }));
 });

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { Platform } from 'react-native';
 
 export interface WebPageViewProps {
   /** A complete page. It decides what it may frame, through its Content-Security-Policy. */
@@ -9,6 +10,13 @@ export interface WebPageViewProps {
 
 export type WebPageViewComponent = ComponentType<WebPageViewProps>;
 
+/** False before iOS 18.4, where an app cannot stop a page from opening the system's file picker. */
+export function canIsolateWebPages(): boolean {
+  if (Platform.OS !== 'ios') return true;
+  const [major = 0, minor = 0] = Platform.Version.split('.').map(Number);
+  return major > 18 || (major === 18 && minor >= 4);
+}
+
 /** Loaded on first use, to keep the library out of the app's start-up. */
 function loadWebViewModule(): typeof import('react-native-webview') {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- a lazy import
@@ -17,7 +25,7 @@ function loadWebViewModule(): typeof import('react-native-webview') {
 
 /**
  * Fills its parent with a page that starts without cookies and has no bridge into the app.
- * No prop disables the system picker of a file input: see "What a game can reach" in docs/games.md.
+ * The library's patch in patches/ cancels the picker of a file input, if `canIsolateWebPages()`.
  */
 export function WebPageView({ html, onFailure }: WebPageViewProps) {
   const { WebView } = loadWebViewModule();

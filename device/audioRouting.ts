@@ -25,9 +25,9 @@ export const audioRouting: AudioRoutingService = {
       // After a refusal the call works without Bluetooth.
       await PermissionsAndroid.request('android.permission.BLUETOOTH_CONNECT');
     }
-    // The video mode defaults to the loudspeaker, and also keeps the screen on.
+    // The video mode defaults to the loudspeaker. The library's patch in patches/ leaves the screen
+    // timeout to `keepAwake`, which sets the same system flag.
     InCallManager.start({ media: 'video' });
-    InCallManager.setKeepScreenOn(false);
   },
   selectRoute(route) {
     InCallManager.setForceSpeakerphoneOn(forceSpeakerByRoute[route] as boolean);

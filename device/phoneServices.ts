@@ -18,13 +18,14 @@ import { permissions } from './permissions';
 import { printing } from './printing';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
-import { WebPageView } from './WebPageView';
+import { canIsolateWebPages, WebPageView } from './WebPageView';
 import { VideoSurface, webRtc } from './webRtc';
 
 export const phoneServices: DeviceServices = {
   audioRouting,
   backgroundAudio,
   CameraPreview,
+  canIsolateWebPages,
   clipboard,
   crashReports,
   DatePicker,

@@ -1,5 +1,6 @@
 import type { FeatureRoutes } from '@/app/navigation/types';
 
+import { withIosRequirement } from './components/withIosRequirement';
 import { GameLobbyScreen } from './screens/GameLobbyScreen';
 import { GamesScreen } from './screens/GamesScreen';
 import { MatchScreen } from './screens/MatchScreen';
@@ -17,15 +18,20 @@ export const gameRoutes: FeatureRoutes<GameParamList> = {
   screens: {
     Games: {
       ...driversOnly,
-      component: GamesScreen,
+      component: withIosRequirement(GamesScreen),
       path: 'games',
       moreTile: { label: 'Games', icon: 'gamepad-variant-outline', order: 60 },
     },
-    GameLobby: { ...driversOnly, component: GameLobbyScreen, path: 'games/:gameId' },
+    GameLobby: {
+      ...driversOnly,
+      component: withIosRequirement(GameLobbyScreen),
+      path: 'games/:gameId',
+    },
     Match: {
       ...driversOnly,
-      component: MatchScreen,
+      component: withIosRequirement(MatchScreen),
       path: 'matches/:matchId',
+      linkRefusalMessage: 'Close the match first, then try again.',
       // Steering near the left edge must not start the swipe that goes back.
       options: { gestureEnabled: false },
     },

@@ -17,13 +17,14 @@ import { permissions } from './permissions';
 import { printing } from './printing';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
-import { WebPageView } from './WebPageView';
+import { canIsolateWebPages, WebPageView } from './WebPageView';
 import { VideoSurface, webRtc } from './webRtc';
 
 export const previewServices: DeviceServices = {
   audioRouting,
   backgroundAudio,
   CameraPreview,
+  canIsolateWebPages,
   clipboard,
   crashReports,
   DatePicker,

@@ -4,11 +4,12 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { checkAppBundles, checkServerBinary } from './artifacts';
+import { checkPatches } from './patches';
 import { checkPermissions } from './permissions';
 
 process.env.EXPO_OFFLINE = '1';
 
-for (const runCheck of [checkPermissions, checkServerBinary, checkAppBundles]) {
+for (const runCheck of [checkPatches, checkPermissions, checkServerBinary, checkAppBundles]) {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'highbeam-release-'));
   try {
     runCheck(outputDirectory);

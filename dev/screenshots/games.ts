@@ -118,6 +118,17 @@ scene('empty hub and loading lobby', async ({ openApp, capture }) => {
   await capture(page, 'lobby-loading');
 });
 
+scene('iPhone that is too old for games', async ({ openApp, capture }) => {
+  const page = await openApp({
+    account: await signInAs(SEEDED_DRIVER_EMAIL),
+    path: '/games',
+    beforeLoad: (app) =>
+      app.addInitScript(() => localStorage.setItem('preview.canIsolateWebPages', 'false')),
+  });
+  await expect(page.getByText('Update iOS to play')).toBeVisible();
+  await capture(page, 'update-ios');
+});
+
 scene('race and results', async ({ openApp, capture }) => {
   scene.setTimeout(180_000);
   const matchId = insertMatch(RIVAL_NAMES, 600);

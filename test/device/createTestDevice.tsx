@@ -22,6 +22,7 @@ function createDefaultServices(): DeviceServices {
     audioRouting: { start: jest.fn(async () => {}), selectRoute: jest.fn(), stop: jest.fn() },
     backgroundAudio: { start: jest.fn(async () => {}), stop: jest.fn(async () => {}) },
     CameraPreview: (props) => <View testID="camera-preview" {...props} />,
+    canIsolateWebPages: () => true,
     clipboard: { copyText: jest.fn(async () => {}) },
     crashReports: { captureError: jest.fn() },
     DatePicker,

@@ -31,7 +31,7 @@ afterEach(() => jest.useRealTimers());
 
 it('asks an invited driver whether they are parked before joining', async () => {
   const { server } = renderMatch(buildMatch({ players: [players[1]] }), {
-    isParked: 'true',
+    isParked: false,
     joinReply: countdown,
   });
 

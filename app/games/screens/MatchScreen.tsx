@@ -20,17 +20,11 @@ import { WaitingRoom } from '../components/WaitingRoom';
 import { useMatch } from '../hooks/useMatch';
 import { matchMessagesByCode } from '../labels';
 
-export function MatchScreen(props: ScreenProps<'Match'>) {
-  // An invitation to another match changes the params of this route, and must reset its state.
-  return <MatchFlow key={props.route.params.matchId} {...props} />;
-}
-
 /** Shows the waiting room, then the game, then the results. */
-function MatchFlow({ navigation, route }: ScreenProps<'Match'>) {
-  const { matchId } = route.params;
+export function MatchScreen({ navigation, route }: ScreenProps<'Match'>) {
+  const { matchId, isParked = false } = route.params;
   const userId = useCurrentUser().id;
-  // The params of a deep link are strings, so a link cannot skip the parked question.
-  const [shouldJoin, setShouldJoin] = useState(route.params.isParked === true);
+  const [shouldJoin, setShouldJoin] = useState(isParked);
   const [openSheet, setOpenSheet] = useState<'parked' | 'invite'>();
   const {
     query,

@@ -1,0 +1,40 @@
+import { screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+
+import { buildMatch } from '@/test/builders/games';
+import { renderApp } from '@/test/renderApp';
+import { notifyError } from '@/utils/toast';
+
+import { gameRoutes } from './routes';
+
+jest.mock('@/utils/toast');
+
+function FeedScreen() {
+  return <Text>feed screen</Text>;
+}
+
+const features = [{ screens: {}, tabs: { Feed: { component: FeedScreen } } }, gameRoutes];
+
+it.each(['games', 'games/game-1', 'matches/match-1'])(
+  'asks for an iOS update instead of opening %s on a phone that cannot isolate a game',
+  async (path) => {
+    const { openLink } = renderApp({ features, device: { canIsolateWebPages: () => false } });
+    await screen.findByText('feed screen');
+
+    openLink(`highbeam://${path}`);
+
+    expect(await screen.findByText('Update iOS to play')).toBeOnTheScreen();
+  },
+);
+
+it('refuses an invitation while a match is open', async () => {
+  const { api, openLink } = renderApp({ features, handlers: { 'GET /matches/:id': buildMatch() } });
+  await screen.findByText('feed screen');
+  openLink('highbeam://matches/match-1');
+  await screen.findByText('Waiting for 1 more driver');
+
+  openLink('highbeam://matches/match-2');
+
+  expect(notifyError).toHaveBeenCalledWith('Close the match first, then try again.');
+  expect(api.getRequests('GET /matches/:id')).toHaveLength(1);
+});
