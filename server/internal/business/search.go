@@ -46,7 +46,8 @@ func (s *Service) SearchPages(ctx context.Context, viewer access.Viewer, params 
 			query = query.Where("(sort_name, id) > (?, ?)", key.SortName, key.ID)
 		}
 		var partRows []pageRow
-		if err := query.Order("sort_name, id").Limit(params.Limit + 1 - len(rows)).Find(&partRows).Error; err != nil {
+		// With a limit of only the missing rows, PostgreSQL would scan the name index even for a rare keyword.
+		if err := query.Order("sort_name, id").Limit(params.Limit + 1).Find(&partRows).Error; err != nil {
 			return pagination.Page[BusinessListing]{}, fmt.Errorf("search business pages: %w", err)
 		}
 		rows = append(rows, partRows...)

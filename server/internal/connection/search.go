@@ -20,8 +20,8 @@ const maxQueryWords = 6
 // splitQuerySQL returns the words of a query with the rarest first, because the first one drives the index scan.
 const splitQuerySQL = `
 	SELECT prefix FROM (SELECT prefix FROM split_name_words(?) prefix LIMIT ?) prefixes
-	ORDER BY (SELECT count(*) FROM (SELECT FROM driver_name_words
-		WHERE word >= prefix AND word < prefix || chr(1114111) ORDER BY word LIMIT 200) sampled), length(prefix) DESC, prefix`
+	ORDER BY CASE WHEN count(*) OVER () > 1 THEN (SELECT count(*) FROM (SELECT FROM driver_name_words
+		WHERE word >= prefix AND word < prefix || chr(1114111) ORDER BY word LIMIT 1000) sampled) END, length(prefix) DESC, prefix`
 
 // SearchParams are the query parameters of searchDrivers.
 type SearchParams struct {
@@ -90,7 +90,8 @@ func selectNameMatches(db *gorm.DB, prefixes []string) *gorm.DB {
 		Where("matched.word >= ? AND matched.word < ?", indexPrefix, indexPrefix+string(unicode.MaxRune)).
 		Where("(SELECT bool_and(word < ? OR word >= matched.word) FROM driver_name_words WHERE user_id = matched.user_id)", indexPrefix)
 	for _, prefix := range prefixes {
-		query = query.Where("(SELECT bool_or(starts_with(word, ?)) FROM driver_name_words WHERE user_id = matched.user_id)", prefix)
+		query = query.Where("strpos(matched.word_starts, ' ' || left(?, 3)) > 0", prefix).
+			Where("(SELECT bool_or(starts_with(word, ?)) FROM driver_name_words WHERE user_id = matched.user_id)", prefix)
 	}
 	return query
 }

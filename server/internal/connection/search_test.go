@@ -26,6 +26,7 @@ func TestSearchDrivers_MatchesNamesAsPeopleTypeThem(t *testing.T) {
 		"ann":         {"Ann Annan", "Anna Kowalska"},
 		"kowal":       {"Tomasz Kowal", "Anna Kowalska"},
 		"kowal, tom.": {"Tomasz Kowal"},
+		"tom kowalsk": nil,
 		"amara":       nil,
 		`%_\`:         nil,
 	} {

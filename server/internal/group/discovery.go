@@ -26,6 +26,8 @@ const (
 	popularityOrder       = "groups.member_count DESC, groups.id DESC"
 )
 
+var isGlobal = gorm.Expr("groups.scope = ?", model.GroupGlobal)
+
 // ListGroupsInput selects groups. The joined ones are listed by join time, any others by size.
 type ListGroupsInput struct {
 	pagination.Params
@@ -55,34 +57,31 @@ func (s *Service) GetGroup(ctx context.Context, viewerID, groupID uuid.UUID) (Gr
 
 // ListGroups returns one page of the groups that match input.
 func (s *Service) ListGroups(ctx context.Context, viewer access.Viewer, input ListGroupsInput) (pagination.Page[GroupSummary], error) {
-	query := s.selectGroups(ctx, viewer.UserID)
+	var conditions []clause.Expression
 	for _, terms := range text.BuildQueryTerms(input.Query) {
-		query = query.Where("groups.search_terms && ?", pq.StringArray(terms))
+		conditions = append(conditions, gorm.Expr("groups.search_terms && ?", pq.StringArray(terms)))
 	}
-	findPage := findMostPopular
+	findPage := s.findMostPopular
 	switch input.Filter {
 	case "joined":
-		findPage = findJoined
+		findPage = s.findJoined
 	case "nearby":
-		query = query.Where(isNearby(viewer.CityID))
+		conditions = append(conditions, isNearby(viewer.CityID))
 	case "global":
-		query = query.Where("groups.scope = ?", model.GroupGlobal)
+		conditions = append(conditions, isGlobal)
 	}
-	page, err := findPage(query, input.Params)
+	page, err := findPage(ctx, viewer.UserID, input.Params, conditions...)
 	return pagination.MapPage(page, buildSummary), err
 }
 
 // ListSuggestions returns the largest nearby groups, then the largest global ones, that viewer has not joined.
 func (s *Service) ListSuggestions(ctx context.Context, viewer access.Viewer) (GroupSuggestions, error) {
-	findUnjoined := func(condition clause.Expr, limit int) (pagination.Page[groupRow], error) {
-		query := s.selectGroups(ctx, viewer.UserID).Where("membership.user_id IS NULL").Where(condition)
-		return findMostPopular(query, pagination.Params{Limit: limit})
-	}
-	page, err := findUnjoined(isNearby(viewer.CityID), nearbySuggestionCount)
+	isUnjoined := gorm.Expr("NOT EXISTS (SELECT FROM group_members WHERE group_id = groups.id AND user_id = ?)", viewer.UserID)
+	page, err := s.findMostPopular(ctx, viewer.UserID, pagination.Params{Limit: nearbySuggestionCount}, isUnjoined, isNearby(viewer.CityID))
 	if err != nil {
 		return GroupSuggestions{}, err
 	}
-	globalPage, err := findUnjoined(gorm.Expr("groups.scope = ?", model.GroupGlobal), suggestionCount-len(page.Items))
+	globalPage, err := s.findMostPopular(ctx, viewer.UserID, pagination.Params{Limit: suggestionCount - len(page.Items)}, isUnjoined, isGlobal)
 	page.Items = append(page.Items, globalPage.Items...)
 	return GroupSuggestions{Items: pagination.MapPage(page, buildSummary).Items}, err
 }
@@ -98,21 +97,28 @@ func isNearby(cityID int32) clause.Expr {
 	return gorm.Expr("groups.city_id = ANY(?)", pq.Int32Array(city.FindIDsWithin(cityID, nearbyRadiusKm)))
 }
 
-func findJoined(query *gorm.DB, params pagination.Params) (pagination.Page[groupRow], error) {
-	return pagination.FindNewest(query.Where("membership.user_id IS NOT NULL"), params, "membership.created_at", "groups.id",
+func (s *Service) findJoined(
+	ctx context.Context, viewerID uuid.UUID, params pagination.Params, conditions ...clause.Expression,
+) (pagination.Page[groupRow], error) {
+	query := s.selectGroups(ctx, viewerID).Clauses(conditions...).Where("membership.user_id IS NOT NULL")
+	return pagination.FindNewest(query, params, "membership.created_at", "groups.id",
 		func(row groupRow) pagination.TimeKey { return pagination.TimeKey{Time: row.JoinedAt, ID: row.ID} })
 }
 
-func findMostPopular(query *gorm.DB, params pagination.Params) (pagination.Page[groupRow], error) {
+// findMostPopular selects the page's ids first, which an index can do without reading the groups that it skips.
+func (s *Service) findMostPopular(
+	ctx context.Context, viewerID uuid.UUID, params pagination.Params, conditions ...clause.Expression,
+) (pagination.Page[groupRow], error) {
 	key, err := pagination.DecodeCursor[popularityKey](params.Cursor)
 	if err != nil {
 		return pagination.Page[groupRow]{}, err
 	}
+	pageIDs := s.db.Table("groups").Select("id").Clauses(conditions...).Order(popularityOrder).Limit(params.Limit + 1)
 	if key != nil {
-		query = query.Where("(groups.member_count, groups.id) < (?, ?)", key.MemberCount, key.ID)
+		pageIDs = pageIDs.Where("(groups.member_count, groups.id) < (?, ?)", key.MemberCount, key.ID)
 	}
 	var rows []groupRow
-	if err := query.Order(popularityOrder).Limit(params.Limit + 1).Find(&rows).Error; err != nil {
+	if err := s.selectGroups(ctx, viewerID).Where("groups.id = ANY (ARRAY(?))", pageIDs).Order(popularityOrder).Find(&rows).Error; err != nil {
 		return pagination.Page[groupRow]{}, fmt.Errorf("list groups by member_count: %w", err)
 	}
 	return pagination.BuildPage(rows, params.Limit, func(row groupRow) popularityKey {

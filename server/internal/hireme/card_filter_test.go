@@ -23,6 +23,36 @@ func TestListCards_FiltersByProfileEditedAfterPosting(t *testing.T) {
 	assert.Empty(t, listCards(t, employer, "credential=GB:HIAB").Items)
 }
 
+func postCardWithCredentials(t *testing.T, server *apitest.Server, name, class string, credentials ...string) {
+	t.Helper()
+	driver := server.CreateDriver(t, apitest.UserOptions{Name: name, LicenceClasses: []string{class}})
+	driver.PutProfile(t, apitest.Object{"credentials": credentials}).RequireOK(t)
+	driver.CreateCard(t)
+}
+
+func TestListCards_ListsHolderOfTwoMeetingCredentialsOnce(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	employer := server.CreateEmployer(t)
+	postCardWithCredentials(t, server, "Hazmat", "US:A", "US:H")
+	postCardWithCredentials(t, server, "Both", "US:A", "US:H", "US:X")
+	postCardWithCredentials(t, server, "Combined", "US:A", "US:X")
+	postCardWithCredentials(t, server, "Tanker", "US:A", "US:N")
+
+	assert.Equal(t, []string{"Combined", "Both", "Hazmat"}, listDriverNames(t, employer, "credential=US:H"))
+	assert.Equal(t, 3, listCards(t, employer, "credential=US:H").TotalCount)
+}
+
+func TestListCards_CombinesClassAndCredential(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	postCardWithCredentials(t, server, "Both", "US:A", "US:X")
+	postCardWithCredentials(t, server, "Class only", "US:A", "US:P")
+	postCardWithCredentials(t, server, "Credential only", "US:C", "US:H")
+
+	assert.Equal(t, []string{"Both"}, listDriverNames(t, server.CreateEmployer(t), "licenceClass=US:B&credential=US:H"))
+}
+
 func TestListCards_CapsTotalAndPagesLargeResult(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -43,15 +43,19 @@ func (s *Service) ListCards(ctx context.Context, employer access.Viewer, filter 
 	if err != nil {
 		return HireMeCardListingPage{}, err
 	}
-	matches, err := applyFilter(queryVisibleCards(db, employer.UserID, now).Select("id, posted_at"), filter, now)
+	matches, err := filter.selectMatches(db, employer.UserID, now)
 	if err != nil {
 		return HireMeCardListingPage{}, err
 	}
-	matches = matches.Session(&gorm.Session{})
 	selectPage := func(query *gorm.DB) *gorm.DB {
 		return query.Where(pagination.IsOlder(key, "posted_at", "id")).Order("posted_at DESC, id DESC").Limit(params.Limit + 1)
 	}
-	keys := selectPage(db.Table("(?) AS candidates", pagination.SelectCandidates(matches, selectPage(matches))))
+	indexedPages := make([]*gorm.DB, len(matches))
+	for index, part := range matches {
+		indexedPages[index] = selectPage(part)
+	}
+	candidates := pagination.SelectCandidates(pagination.UnionAll(matches), pagination.UnionAll(indexedPages))
+	keys := selectPage(db.Table("(?) AS candidates", candidates))
 	query := db.Table("(?) AS page_keys", keys).Joins("JOIN hire_me_cards ON hire_me_cards.id = page_keys.id")
 	var rows []listingRow
 	err = selectListing(query, employer.UserID, ", match_count").Order("page_keys.posted_at DESC, page_keys.id DESC").Find(&rows).Error
@@ -71,7 +75,7 @@ func (s *Service) ListCards(ctx context.Context, employer access.Viewer, filter 
 // FindListings returns the cards of driverIDs that employer can see, by driver id.
 func FindListings(tx *gorm.DB, employer access.Viewer, driverIDs []uuid.UUID, now time.Time) (map[uuid.UUID]*HireMeCardListing, error) {
 	var rows []listingRow
-	err := selectListing(queryVisibleCards(tx, employer.UserID, now), employer.UserID, "").
+	err := selectListing(tx.Table("hire_me_cards").Where(access.IsVisibleCard(employer.UserID, now)), employer.UserID, "").
 		Where("hire_me_cards.driver_id IN ?", driverIDs).Find(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("find cards by driver: %w", err)
@@ -99,10 +103,6 @@ func OpenCard(tx *gorm.DB, employerID, driverID uuid.UUID, now time.Time) (*Hire
 	return new(BuildContent(card)), nil
 }
 
-func queryVisibleCards(tx *gorm.DB, employerID uuid.UUID, now time.Time) *gorm.DB {
-	return tx.Table("hire_me_cards").Where(access.IsVisibleCard(employerID, now))
-}
-
 // selectListing selects listingRow from a query on hire_me_cards. extraColumns is constant SQL that starts with a comma.
 func selectListing(query *gorm.DB, employerID uuid.UUID, extraColumns string) *gorm.DB {
 	return query.Joins("JOIN users ON users.id = hire_me_cards.driver_id").
@@ -111,42 +111,6 @@ func selectListing(query *gorm.DB, employerID uuid.UUID, extraColumns string) *g
 			hire_me_cards.available_from, hire_me_cards.posted_at, users.display_name, users.photo_id, users.verified_until,
 			driver_profiles.years_experience, driver_profiles.licence_classes, driver_profiles.credentials,
 			EXISTS (SELECT FROM shortlist_entries WHERE employer_id = ? AND driver_id = users.id) AS is_shortlisted`+extraColumns, employerID)
-}
-
-func applyFilter(query *gorm.DB, filter Filter, now time.Time) (*gorm.DB, error) {
-	if filter.CityID != 0 {
-		if _, err := city.Validate("cityId", filter.CityID); err != nil {
-			return nil, err
-		}
-		query = query.Where("hire_me_cards.city_id = ANY (?)", pq.Int32Array(city.FindIDsWithin(filter.CityID, filter.RadiusKm)))
-	}
-	if filter.LicenceClass != "" {
-		codes, err := licence.NormalizeClasses("licenceClass", []string{filter.LicenceClass})
-		if err != nil {
-			return nil, err
-		}
-		query = query.Where("hire_me_cards.expanded_classes @> ?", pq.StringArray(codes))
-	}
-	if filter.Credential != "" {
-		codes, err := licence.NormalizeCredentials("credential", []string{filter.Credential})
-		if err != nil {
-			return nil, err
-		}
-		query = query.Where("hire_me_cards.credentials && ?", pq.StringArray(licence.ListCredentialsMeeting(codes[0])))
-	}
-	if filter.JobType != "" {
-		query = query.Where("hire_me_cards.job_type = ?", filter.JobType)
-	}
-	if filter.MinYearsExperience > 0 {
-		query = query.Where("hire_me_cards.years_experience >= ?", filter.MinYearsExperience)
-	}
-	if filter.AvailableBy != "" {
-		query = query.Where("hire_me_cards.available_from <= ?", filter.AvailableBy)
-	}
-	if filter.IsVerified {
-		query = query.Where("hire_me_cards.verified_until >= ?", model.GetDate(now))
-	}
-	return query, nil
 }
 
 func (r listingRow) build(originID int32, now time.Time) HireMeCardListing {

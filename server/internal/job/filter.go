@@ -53,7 +53,7 @@ func (f *JobFilter) Normalize() error {
 }
 
 // Matches reports whether a search with the filter by the driver of profile finds job.
-// It is the in-memory form of apply; a property test keeps the two equal.
+// It is the in-memory form of apply and applyCredentials; a property test keeps the two equal.
 func (f JobFilter) Matches(job model.Job, profile model.DriverProfile, now time.Time) bool {
 	jobTerms := text.ExpandSearchWords(job.SearchWords...)
 	for _, terms := range text.BuildQueryTerms(f.Query) {
@@ -69,11 +69,11 @@ func (f JobFilter) Matches(job model.Job, profile model.DriverProfile, now time.
 		(!f.FitsLicence || requirement.Match(job, profile, now).FitsLicence())
 }
 
-// apply adds the filter's conditions to a query on job_listings, whose alias is jobs.
+// apply adds the filter's conditions to a query on job_listings, whose alias is jobs, except that of applyCredentials.
 // wordLists is the result of findQueryWords for f.Query. profile is nil for an employer.
 func (f JobFilter) apply(query *gorm.DB, wordLists [][]string, profile *model.DriverProfile, now time.Time) *gorm.DB {
 	for _, words := range wordLists {
-		query = query.Where("jobs.search_words && ?", pq.StringArray(words))
+		query = query.Where("jobs.search_vector @@ ?::tsquery", formatAnyWord(words))
 	}
 	if f.CityID != 0 {
 		query = query.Where("jobs.city_id = ANY(?)", pq.Int32Array(city.FindIDsWithin(f.CityID, f.RadiusKm)))
@@ -89,8 +89,15 @@ func (f JobFilter) apply(query *gorm.DB, wordLists [][]string, profile *model.Dr
 		query = query.Where("jobs.pay_group = ? AND jobs.comparable_pay >= ?", payGroup, comparablePay)
 	}
 	if f.FitsLicence && profile != nil {
-		query = query.Where("jobs.required_class IN ? AND jobs.required_credentials <@ ?",
-			append(requirement.ListMetClasses(*profile, now), ""), pq.StringArray(licence.ExpandCredentials(profile.Credentials)))
+		query = query.Where("jobs.required_class IN ?", append(requirement.ListMetClasses(*profile, now), ""))
 	}
 	return query
+}
+
+// applyCredentials adds the half of FitsLicence that needs the table row, because an array can exceed the size of an index entry.
+func (f JobFilter) applyCredentials(query *gorm.DB, profile *model.DriverProfile) *gorm.DB {
+	if !f.FitsLicence || profile == nil {
+		return query
+	}
+	return query.Where("jobs.required_credentials <@ ?", pq.StringArray(licence.ExpandCredentials(profile.Credentials)))
 }

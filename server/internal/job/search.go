@@ -8,14 +8,15 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"highbeam/server/internal/access"
 	"highbeam/server/internal/database"
 	"highbeam/server/internal/pagination"
 )
 
-// keyColumns are the columns of job_listings that any sort needs.
-const keyColumns = "jobs.id, jobs.city_id, jobs.published_at, jobs.pay_group, jobs.comparable_pay"
+// keyColumns are the columns of job_listings that any sort and the visibility check need.
+const keyColumns = "jobs.id, jobs.owner_id, jobs.city_id, jobs.published_at, jobs.pay_group, jobs.comparable_pay"
 
 // SearchParams are the query parameters of a job search.
 type SearchParams struct {
@@ -25,12 +26,15 @@ type SearchParams struct {
 	Sort   string    `query:"sort" enum:"newest,nearest,pay" default:"newest"`
 }
 
-// search is one search request. matches is a reusable query of the keyColumns of every job that it finds.
+// search is one search request. Its queries are reusable, and select the keyColumns.
 type search struct {
 	summarizer
-	db      *gorm.DB
+	db *gorm.DB
+	// matches holds every job that the search finds.
 	matches *gorm.DB
-	params  SearchParams
+	// prefiltered is matches without JobFilter.applyCredentials and without the visibility check.
+	prefiltered *gorm.DB
+	params      SearchParams
 }
 
 // SearchJobs lists the open jobs that match params. Without a filter it lists every open job.
@@ -51,13 +55,17 @@ func (s *Service) SearchJobs(ctx context.Context, viewer access.Viewer, params S
 	if params.Sort != "newest" || params.PageID != uuid.Nil || !reflect.ValueOf(params.JobFilter).IsZero() {
 		db = database.UseCustomPlans(db)
 	}
-	matches := db.Table("job_listings AS jobs").Select(keyColumns).
-		Where("jobs.closes_at > ?", now).Where(access.IsVisibleUser(viewer.UserID, "jobs.owner_id"))
+	query := db.Table("job_listings AS jobs").Select(keyColumns).Where("jobs.closes_at > ?", now)
 	if params.PageID != uuid.Nil {
-		matches = matches.Where("jobs.page_id = ?", params.PageID)
+		query = query.Where("jobs.page_id = ?", params.PageID)
 	}
-	matches = params.apply(matches, wordLists, summarizer.profile, now).Session(&gorm.Session{})
-	return search{summarizer: summarizer, db: db, matches: matches, params: params}.run()
+	prefiltered := params.apply(query, wordLists, summarizer.profile, now).Session(&gorm.Session{})
+	matches := params.applyCredentials(prefiltered, summarizer.profile).Where(isVisibleListing(viewer.UserID)).Session(&gorm.Session{})
+	return search{summarizer: summarizer, db: db, matches: matches, prefiltered: prefiltered, params: params}.run()
+}
+
+func isVisibleListing(viewerID uuid.UUID) clause.Expr {
+	return access.IsVisibleUser(viewerID, "jobs.owner_id")
 }
 
 func (s search) run() (JobSearchPage, error) {
@@ -73,7 +81,7 @@ func (s search) run() (JobSearchPage, error) {
 		return JobSearchPage{}, err
 	}
 	order := "sort_rank, " + sort.tieOrder
-	keys := s.db.Table("(?) AS jobs", pagination.SelectCandidates(s.matches, sort.indexedPage)).
+	keys := s.db.Table("(?) AS jobs", pagination.SelectCandidates(s.selectCountedMatches(), sort.indexedPage)).
 		Select("jobs.id, match_count, ? AS sort_rank", sort.rank).Where(sort.isAfterCursor).Order(order).Limit(s.params.Limit + 1)
 	query := s.db.Table("(?) AS page_keys", keys).Joins("JOIN jobs ON jobs.id = page_keys.id")
 	var rows []summaryRow

@@ -3,6 +3,7 @@ package job
 import (
 	"fmt"
 	"slices"
+	"strings"
 
 	"github.com/lib/pq"
 	"gorm.io/gorm"
@@ -60,4 +61,19 @@ func findQueryWords(tx *gorm.DB, query string) ([][]string, error) {
 		wordLists[index] = slices.Compact(words)
 	}
 	return wordLists, nil
+}
+
+var lexemeEscaper = strings.NewReplacer(`'`, `''`, `\`, `\\`)
+
+// formatAnyWord returns a tsquery that matches a job with any of words, and no job if words is empty.
+// It nests them as a balanced tree, because PostgreSQL recurses once for each level.
+func formatAnyWord(words []string) string {
+	switch len(words) {
+	case 0:
+		return ""
+	case 1:
+		return "'" + lexemeEscaper.Replace(words[0]) + "'"
+	}
+	middle := len(words) / 2
+	return "(" + formatAnyWord(words[:middle]) + "|" + formatAnyWord(words[middle:]) + ")"
 }

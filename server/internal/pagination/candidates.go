@@ -28,6 +28,17 @@ func SelectCandidates(matches, indexedPage *gorm.DB) clause.Expr {
 	return gorm.Expr(candidatesSQL, matches, indexedPage)
 }
 
+// UnionAll returns a query of the rows of each of queries, which must not be empty. Materializing them keeps
+// PostgreSQL from running them in parallel, so a later one does not start if the earlier ones fill a limit.
+func UnionAll(queries []*gorm.DB) *gorm.DB {
+	union := queries[0]
+	for _, query := range queries[1:] {
+		union = query.Session(&gorm.Session{NewDB: true}).
+			Raw("WITH earlier AS MATERIALIZED (?), later AS MATERIALIZED (?) TABLE earlier UNION ALL TABLE later", union, query)
+	}
+	return union
+}
+
 // IsOlder is true for the rows after key in a list ordered by timeColumn and idColumn descending, and for every row if key is nil.
 func IsOlder(key *TimeKey, timeColumn, idColumn string) clause.Expr {
 	if key == nil {

@@ -1,0 +1,51 @@
+package job
+
+import (
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"highbeam/server/internal/pagination"
+)
+
+// A keyword is common if it matches one in commonKeywordInterval of the newest probeJobCount jobs. The newest
+// scanJobCount jobs then hold pagination.MaxMatchCount matches, even if the true share is half of that.
+const (
+	commonKeywordInterval = 8
+	probeJobCount         = 200
+	scanJobCount          = 2 * commonKeywordInterval * pagination.MaxMatchCount
+)
+
+// scanFirstSQL takes the matches of the scan, those of the probe, and all matches. It returns each match once
+// whatever the probe finds, so a misleading probe costs time but changes no result.
+var scanFirstSQL = fmt.Sprintf(`
+	WITH scanned AS MATERIALIZED (SELECT * FROM (?) scan WHERE (SELECT count(*) FROM (?) probe) >= %d)
+	TABLE scanned UNION ALL SELECT * FROM (?) every_match WHERE id NOT IN (SELECT id FROM scanned)`,
+	probeJobCount/commonKeywordInterval)
+
+// selectCountedMatches returns the rows of s.matches, the cheapest first, because the count stops at pagination.MaxMatchCount.
+func (s search) selectCountedMatches() *gorm.DB {
+	filtered := s.params.applyCredentials(s.prefiltered, s.profile).Session(&gorm.Session{})
+	var rows *gorm.DB
+	switch {
+	case s.params.CityID != 0 || s.params.PageID != uuid.Nil:
+		return s.matches
+	case s.params.Query != "":
+		// The GIN index collects every match before it returns one, which for a common keyword is slower than a scan.
+		rows = s.db.Raw(scanFirstSQL, s.limitToNewest(filtered, scanJobCount), s.limitToNewest(filtered, probeJobCount), filtered)
+	case s.params.FitsLicence:
+		// job_listings_no_credentials_idx answers the first part without the table.
+		rows = pagination.UnionAll([]*gorm.DB{
+			s.prefiltered.Where("jobs.required_credentials = '{}'"), filtered.Where("jobs.required_credentials <> '{}'"),
+		})
+	default:
+		return s.matches
+	}
+	return s.db.Table("(?) AS jobs", rows).Where(isVisibleListing(s.viewerID))
+}
+
+// limitToNewest makes query read the newest jobCount listings instead of all.
+func (s search) limitToNewest(query *gorm.DB, jobCount int) *gorm.DB {
+	return query.Table("(?) AS jobs", s.db.Table("job_listings").Order("published_at DESC, id DESC").Limit(jobCount))
+}
