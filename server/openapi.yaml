@@ -16,6 +16,9 @@ components:
         phone:
           maxLength: 64
           type: string
+        shouldReplace:
+          description: Replaces the account's contact of the same type, if it has one
+          type: boolean
       required:
         - code
       type: object
@@ -527,6 +530,9 @@ components:
         phone:
           maxLength: 64
           type: string
+        shouldReplace:
+          description: Replaces the account's contact of the same type, if it has one
+          type: boolean
       type: object
     ConversationContext:
       additionalProperties: false
@@ -7382,7 +7388,7 @@ paths:
           description: Error
       security:
         - bearer: []
-      summary: Add a second email address or phone number
+      summary: Add or replace an email address or phone number
       tags:
         - CurrentUser
       x-audience: signed_in
@@ -7414,7 +7420,7 @@ paths:
           description: Error
       security:
         - bearer: []
-      summary: Send a code to a second email address or phone number
+      summary: Send a code to a new email address or phone number
       x-audience: signed_in
       x-max-body-bytes: 131072
       x-rate-limit:

@@ -6,6 +6,7 @@ export const contactTypes = {
   email: {
     label: 'Email address',
     addLabel: 'Add an email address',
+    changeLabel: 'Change email address',
     icon: 'email-outline',
     inputMode: 'email',
     requiredMessage: 'Enter an email address, like name@example.com.',
@@ -14,6 +15,7 @@ export const contactTypes = {
   phone: {
     label: 'Mobile number',
     addLabel: 'Add a mobile number',
+    changeLabel: 'Change mobile number',
     icon: 'phone-outline',
     inputMode: 'tel',
     requiredMessage: 'Enter your mobile number.',
@@ -37,6 +39,7 @@ export function createContactSchema(type: keyof typeof contactTypes) {
 
 export const contactMessages = {
   contact_already_set: 'You already added one on another device. Go back to see it.',
+  contact_unchanged: 'You already sign in with this. Enter a different one.',
   contact_in_use:
     'Another account signs in with these details. Delete that account first, or go back and use different ones.',
 };

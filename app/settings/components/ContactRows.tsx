@@ -6,7 +6,7 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 
 import { contactTypes } from '../contactForm';
 
-/** The user's email address and phone number, or a row that adds the missing one. */
+/** The user's email address and phone number, each in a row that adds or changes it. */
 export function ContactRows() {
   const navigation = useNavigation();
   const user = useCurrentUser();
@@ -15,15 +15,14 @@ export function ContactRows() {
 
   return types.map((type) => {
     const { label, addLabel, icon } = contactTypes[type];
-    return user[type] ? (
-      <ListRow key={type} icon={icon} title={label} subtitle={user[type]} />
-    ) : (
+    const isEditable = type === 'email' || isPhoneEnabled;
+    return (
       <ListRow
         key={type}
         icon={icon}
-        title={addLabel}
-        subtitle="A second way to sign in"
-        onPress={() => navigation.navigate('AddContact', { type })}
+        title={user[type] ? label : addLabel}
+        subtitle={user[type] ?? 'A second way to sign in'}
+        onPress={isEditable ? () => navigation.navigate('AddContact', { type }) : undefined}
       />
     );
   });

@@ -48,6 +48,7 @@ it.each([
 
 it.each([
   [/Add a mobile number/, 'AddContact'],
+  [/Email address/, 'AddContact'],
   ['Signed-in devices', 'DeviceList'],
   ['Notifications', 'NotificationSettings'],
   ['Blocked users', 'BlockedUsers'],

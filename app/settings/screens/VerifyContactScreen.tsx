@@ -14,30 +14,36 @@ import { userUpdated } from '@/store/sessionSlice';
 import { contactMessages, contactTypes } from '../contactForm';
 
 export function VerifyContactScreen({ navigation, route }: ScreenProps<'VerifyContact'>) {
-  const { destination } = route.params;
-  const { label, addLabel } = contactTypes[destination.email ? 'email' : 'phone'];
+  const { destination, retryAfterSeconds, shouldReplace } = route.params;
+  const { label, addLabel, changeLabel } = contactTypes[destination.email ? 'email' : 'phone'];
+  const contactCodeRequest = { ...destination, shouldReplace };
   const dispatch = useAppDispatch();
   const [requestCode] = useRequestContactCodeMutation();
   const [addContact] = useAddContactMutation();
 
   const form = useForm({ resolver: zodResolver(codeSchema), defaultValues: { code: '' } });
   const submission = useFormSubmit(form, {
-    onSubmit: ({ code }) => addContact({ addContactRequest: { ...destination, code } }).unwrap(),
+    onSubmit: ({ code }) =>
+      addContact({ addContactRequest: { ...contactCodeRequest, code } }).unwrap(),
     onSuccess: (user) => {
       dispatch(userUpdated(user));
       navigation.popTo('Settings');
     },
-    successMessage: `${label} added`,
+    successMessage: `${label} ${shouldReplace ? 'changed' : 'added'}`,
     messagesByCode: { ...verifyCodeMessages, ...contactMessages },
     fieldNames: { invalid_code: 'code' },
   });
 
   return (
-    <FormLayout title={addLabel} footer={<SubmitButton label="Confirm" submission={submission} />}>
+    <FormLayout
+      title={shouldReplace ? changeLabel : addLabel}
+      footer={<SubmitButton label="Confirm" submission={submission} />}
+    >
       <CodeEntry
-        {...route.params}
+        destination={destination}
+        retryAfterSeconds={retryAfterSeconds}
         form={form}
-        requestCode={() => requestCode({ contactCodeRequest: destination })}
+        requestCode={() => requestCode({ contactCodeRequest })}
         onComplete={submission.submit}
       />
     </FormLayout>

@@ -6,6 +6,7 @@ import (
 	"crypto/hmac"
 	"crypto/sha256"
 	"fmt"
+	"log/slog"
 	"strings"
 
 	"github.com/google/uuid"
@@ -33,13 +34,14 @@ type Service struct {
 	config         Config
 	mailSender     mail.Sender
 	smsSender      sms.Sender
+	logger         *slog.Logger
 	tokenKey       []byte
 	revokeHandlers []func(ctx context.Context, sessionIDs []uuid.UUID)
 }
 
 // NewService returns a Service. With a nil smsSender it offers email only.
-func NewService(db *gorm.DB, timeSource clock.Clock, config Config, mailSender mail.Sender, smsSender sms.Sender) *Service {
-	service := &Service{db: db, clock: timeSource, config: config, mailSender: mailSender, smsSender: smsSender}
+func NewService(db *gorm.DB, timeSource clock.Clock, config Config, mailSender mail.Sender, smsSender sms.Sender, logger *slog.Logger) *Service {
+	service := &Service{db: db, clock: timeSource, config: config, mailSender: mailSender, smsSender: smsSender, logger: logger}
 	service.tokenKey = service.ComputeHMAC("session-token-key")
 	return service
 }
