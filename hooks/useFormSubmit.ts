@@ -14,7 +14,10 @@ const genericMessagesByFieldCode: Partial<Record<string, string>> = {
 type FormSubmitOptions<Values extends FieldValues, Output, Result> = {
   /** Sends the validated values. A rejection shows on the form, and the input stays. */
   onSubmit: (values: Output) => Promise<Result>;
-  /** Runs after the save. Leaving the screen from here does not ask about discarding changes. */
+  /**
+   * Runs after the save, unless the user has left the form meanwhile. Leaving the screen from here
+   * does not ask about discarding changes.
+   */
   onSuccess?: (result: Result, values: Output) => void;
   successMessage?: string;
   /** The user's words for the server's error codes and field error codes. */
@@ -54,6 +57,14 @@ export function useFormSubmit<Values extends FieldValues, Output, Result>(
   // Refs, because a second tap and a navigation can both happen before the next render.
   const isRunningRef = useRef(false);
   const isSavedRef = useRef(false);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   useEffect(() => {
     const callback = () => {
@@ -92,7 +103,8 @@ export function useFormSubmit<Values extends FieldValues, Output, Result>(
     const result = await onSubmit(values);
     isSavedRef.current = true;
     if (successMessage) notifySuccess(successMessage);
-    onSuccess?.(result, values);
+    // A late `goBack` or `replace` would remove the screen that the user has opened since.
+    if (isMountedRef.current) onSuccess?.(result, values);
   }
 
   async function submit() {

@@ -72,6 +72,21 @@ it('ignores a second tap while it saves', async () => {
   expect(onSubmit).toHaveBeenCalledTimes(1);
 });
 
+it('leaves the next screen open when a slow save ends after the form was closed', async () => {
+  let resolveSave;
+  const { navigation } = renderForm({
+    onSubmit: jest.fn(() => new Promise((resolve) => (resolveSave = resolve))),
+  });
+  await saveTitle();
+  act(() => navigation.goBack());
+  await pressControl('Discard');
+  act(() => navigation.navigate('Settings'));
+
+  await act(async () => resolveSave());
+
+  expect(navigation.getCurrentRoute().name).toBe('Settings');
+});
+
 it('keeps the input after a failed save and sends it again on Retry', async () => {
   const { onSubmit } = renderForm({ onSubmit: jest.fn().mockRejectedValue({ code: 'timeout' }) });
 
