@@ -11,14 +11,24 @@ import {
   test,
 } from './support';
 
-async function listSeriousViolations(page: Page): Promise<string[]> {
+/** The dark theme changes only colours, so its scan runs only this rule. */
+const darkThemeRules = ['color-contrast'];
+
+async function listSeriousViolations(page: Page, runOnly?: string[]): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode() // Runs in the page itself: openApp's context admits no second page.
-    .options({ resultTypes: ['violations'] })
+    .options({ resultTypes: ['violations'], runOnly })
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);
+}
+
+/** A media query reports its change in the next frame, and React renders it by the one after. */
+function waitForPaint(page: Page): Promise<unknown> {
+  return page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
 }
 
 async function scanPaths(page: Page, paths: string[]): Promise<void> {
@@ -27,6 +37,11 @@ async function scanPaths(page: Page, paths: string[]): Promise<void> {
     await expect(page.getByRole('heading').first()).toBeVisible();
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
     expect.soft(await listSeriousViolations(page), path).toEqual([]);
+
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await waitForPaint(page);
+    expect.soft(await listSeriousViolations(page, darkThemeRules), `${path} (dark)`).toEqual([]);
+    await page.emulateMedia({ colorScheme: 'light' });
   }
 }
 
