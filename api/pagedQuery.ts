@@ -23,6 +23,12 @@ interface ListDefinition {
   providesTags?: never[];
 }
 
+/** Keeps a query's cache entry, and refetches it, as a mounted hook does. */
+export interface QuerySubscription {
+  refetch: () => unknown;
+  unsubscribe: () => void;
+}
+
 function getDefinition(endpointName: string): ListDefinition {
   let definition: unknown;
   baseApi.enhanceEndpoints({
@@ -119,5 +125,10 @@ export function createPagedQuery<Args extends { cursor?: string }, Response exte
       .find(isMatch);
   }
 
-  return Object.assign(usePagedQuery, { patchItem, selectItem });
+  /** Fetches the first page without a component. */
+  function subscribe(args: Omit<Args, 'cursor'>): AppThunk<QuerySubscription> {
+    return pagedApi.endpoints[endpointName].initiate(args);
+  }
+
+  return Object.assign(usePagedQuery, { patchItem, selectItem, subscribe });
 }

@@ -1,6 +1,7 @@
-import type { NewsPostSummary } from '@/api/generated';
+import { api, type NewsPostSummary } from '@/api/generated';
 import type { FeatureRoutes } from '@/app/navigation/types';
 
+import { useBusinessList } from './hooks/useBusinessList';
 import { BusinessJobsScreen } from './screens/BusinessJobsScreen';
 import { BusinessPageScreen } from './screens/BusinessPageScreen';
 import { DirectoryScreen } from './screens/DirectoryScreen';
@@ -23,7 +24,10 @@ export const businessRoutes: FeatureRoutes<BusinessParamList> = {
     NewsEditor: { component: NewsEditorScreen, role: 'employer' },
   },
   tabs: {
-    Directory: { component: DirectoryScreen },
-    Pages: { component: OwnPageListScreen },
+    Directory: { component: DirectoryScreen, prefetchList: () => useBusinessList.subscribe({}) },
+    Pages: {
+      component: OwnPageListScreen,
+      prefetchList: () => api.endpoints.listOwnPages.initiate(),
+    },
   },
 };

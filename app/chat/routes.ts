@@ -1,6 +1,7 @@
 import type { FeatureRoutes } from '@/app/navigation/types';
 
 import { ChatListener } from './components/ChatListener';
+import { useConversationList } from './hooks/useConversationList';
 import { useInboxBadgeCount } from './hooks/useInboxBadgeCount';
 import { ChatImageScreen } from './screens/ChatImageScreen';
 import { ChatScreen } from './screens/ChatScreen';
@@ -17,6 +18,12 @@ export const chatRoutes: FeatureRoutes<ChatParamList> = {
     Chat: { component: ChatScreen, path: 'chat/:userId' },
     ChatImage: { component: ChatImageScreen, options: { animation: 'fade' } },
   },
-  tabs: { Messages: { component: ConversationListScreen, useBadgeCount: useInboxBadgeCount } },
+  tabs: {
+    Messages: {
+      component: ConversationListScreen,
+      useBadgeCount: useInboxBadgeCount,
+      prefetchList: () => useConversationList.subscribe({}),
+    },
+  },
   SignedInComponent: ChatListener,
 };

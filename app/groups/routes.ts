@@ -1,5 +1,6 @@
 import type { FeatureRoutes } from '@/app/navigation/types';
 
+import { useGroupList } from './hooks/pagedLists';
 import { GroupEditorScreen } from './screens/GroupEditorScreen';
 import { GroupListScreen } from './screens/GroupListScreen';
 import { GroupMembersScreen } from './screens/GroupMembersScreen';
@@ -34,5 +35,10 @@ export const groupRoutes: FeatureRoutes<GroupParamList> = {
     GroupPostEditor: { component: PostEditorScreen, ...driversOnly },
     ShareJobToGroup: { component: ShareJobScreen, ...driversOnly },
   },
-  tabs: { Groups: { component: GroupListScreen } },
+  tabs: {
+    Groups: {
+      component: GroupListScreen,
+      prefetchList: () => useGroupList.subscribe({ filter: 'joined' }),
+    },
+  },
 };

@@ -1,5 +1,7 @@
 import type { FeatureRoutes } from '@/app/navigation/types';
 
+import { useOwnJobList } from './jobLists';
+import { prefetchJobList } from './prefetchJobList';
 import { InviteDriverScreen } from './screens/InviteDriverScreen';
 import { JobDetailScreen } from './screens/JobDetailScreen';
 import { JobEditorScreen } from './screens/JobEditorScreen';
@@ -34,5 +36,8 @@ export const jobRoutes: FeatureRoutes<JobParamList> = {
       deniedMessage: deniedToDrivers,
     },
   },
-  tabs: { Jobs: { component: JobListScreen }, MyJobs: { component: MyJobsScreen } },
+  tabs: {
+    Jobs: { component: JobListScreen, prefetchList: prefetchJobList },
+    MyJobs: { component: MyJobsScreen, prefetchList: () => useOwnJobList.subscribe({}) },
+  },
 };

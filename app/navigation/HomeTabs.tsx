@@ -1,11 +1,12 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useEffect } from 'react';
+import { Fragment, useEffect } from 'react';
 
 import { createTabIcon, TabBar } from '@/components/TabBar';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
 import { isRoleAllowed } from './access';
 import { useRouteTable } from './routeTable';
+import { TabPrefetcher } from './TabPrefetcher';
 import type { TabParamList } from './types';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -22,16 +23,19 @@ function BadgeUpdater({ navigation, useBadgeCount }: BadgeUpdaterProps) {
   return null;
 }
 
-function TabBarWithBadges(props: BottomTabBarProps) {
+function HomeTabBar(props: BottomTabBarProps) {
   const { tabs } = useRouteTable();
   return (
     <>
       {Object.values(props.descriptors).map(({ route, navigation }) => {
-        const useBadgeCount = tabs.find(({ name }) => name === route.name)?.useBadgeCount;
+        const { useBadgeCount, prefetchList } = tabs.find(({ name }) => name === route.name) ?? {};
         return (
-          useBadgeCount && (
-            <BadgeUpdater key={route.key} navigation={navigation} useBadgeCount={useBadgeCount} />
-          )
+          <Fragment key={route.key}>
+            {useBadgeCount && (
+              <BadgeUpdater navigation={navigation} useBadgeCount={useBadgeCount} />
+            )}
+            {prefetchList && <TabPrefetcher navigation={navigation} prefetchList={prefetchList} />}
+          </Fragment>
         );
       })}
       <TabBar {...props} />
@@ -46,7 +50,7 @@ export function HomeTabs() {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBarWithBadges {...props} />}
+      tabBar={(props) => <HomeTabBar {...props} />}
     >
       {tabs.map(({ name, component, title, icon }) => (
         <Tabs.Screen

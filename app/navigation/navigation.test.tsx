@@ -8,6 +8,7 @@ import { renderApp } from '@/test/renderApp';
 
 import { createLinkAction, parseLinkPath } from './deepLinks';
 import { createRouteTable } from './routeTable';
+import { PREFETCH_DELAY_MS } from './TabPrefetcher';
 
 function createTextScreen(text) {
   return function TextScreen() {
@@ -176,5 +177,50 @@ describe('deep links', () => {
       }),
       { seed: 1 },
     );
+  });
+});
+
+describe('the list of an unvisited tab', () => {
+  async function renderTabs() {
+    const subscription = { refetch: jest.fn(), unsubscribe: jest.fn() };
+    const prefetchList = jest.fn(() => () => subscription);
+    const tabs = {
+      Feed: { component: createTextScreen('feed screen') },
+      Jobs: { component: createTextScreen('jobs screen'), prefetchList },
+    };
+    renderApp({ features: [{ screens: {}, tabs }], user: buildDriver() });
+    await screen.findByText('feed screen');
+    return { prefetchList, subscription };
+  }
+
+  const elapseDelay = () => act(() => jest.advanceTimersByTimeAsync(PREFETCH_DELAY_MS));
+  const openJobsTab = () => fireEvent.press(screen.getByRole('tab', { name: 'Jobs' }));
+
+  it('is prefetched once', async () => {
+    const { prefetchList } = await renderTabs();
+
+    await elapseDelay();
+
+    expect(prefetchList).toHaveBeenCalledTimes(1);
+  });
+
+  it('is not prefetched after a visit', async () => {
+    const { prefetchList } = await renderTabs();
+
+    openJobsTab();
+    await elapseDelay();
+
+    expect(prefetchList).not.toHaveBeenCalled();
+  });
+
+  it('is refreshed and released on the first visit', async () => {
+    const { subscription } = await renderTabs();
+    await elapseDelay();
+
+    openJobsTab();
+    await screen.findByText('jobs screen');
+
+    expect(subscription.refetch).toHaveBeenCalledTimes(1);
+    expect(subscription.unsubscribe).toHaveBeenCalledTimes(1);
   });
 });

@@ -5,7 +5,9 @@ import type {
 } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
+import type { QuerySubscription } from '@/api/pagedQuery';
 import type { IconName } from '@/components/Icon';
+import type { AppThunk } from '@/store/types';
 
 import type { FeatureParamList } from './features';
 import type { TabName } from './tabs';
@@ -51,9 +53,13 @@ export interface ScreenDefinition<Props = never> {
   moreTile?: MoreTileDefinition;
 }
 
+export type ListPrefetch = () => AppThunk<QuerySubscription>;
+
 export interface TabDefinition {
   component: ComponentType;
   useBadgeCount?: () => number | undefined;
+  /** Subscribes to the list that the tab opens with, so that it shows offline before any visit. */
+  prefetchList?: ListPrefetch;
 }
 
 export interface RegisteredFeature {
