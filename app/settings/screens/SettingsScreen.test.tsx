@@ -63,7 +63,7 @@ it.each([
 it('offers no mobile number when the server cannot send texts', async () => {
   renderSettings({ handlers: { 'GET /auth/options': { isPhoneEnabled: false } } });
 
-  await waitFor(() => expect(screen.queryByText('Add a mobile number')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Add a mobile number')).not.toBeOnTheScreen());
 });
 
 describe('the public link', () => {
