@@ -136,3 +136,5 @@ require (
 )
 
 require github.com/santhosh-tekuri/jsonschema/v6 v6.0.3
+
+require github.com/vgarvardt/pgx-google-uuid/v5 v5.6.0

@@ -14,10 +14,12 @@ import (
 // The conditions in this file are GORM expressions: pass one to Where, or as a ? argument of Raw.
 // userIDColumn is SQL and must be a table-qualified constant, such as "posts.author_id".
 
+// isInactiveSQL is a condition on the users alias inactive. It matches the predicate of users_inactive_idx.
+const isInactiveSQL = "(inactive.suspended_at IS NOT NULL OR inactive.deleted_at IS NOT NULL)"
+
 // IsActiveUser is true if the user in userIDColumn is neither suspended nor deleted.
 func IsActiveUser(userIDColumn string) clause.Expr {
-	return gorm.Expr(`NOT EXISTS (SELECT FROM users inactive WHERE inactive.id = ` + userIDColumn +
-		` AND (inactive.suspended_at IS NOT NULL OR inactive.deleted_at IS NOT NULL))`)
+	return gorm.Expr(`NOT EXISTS (SELECT FROM users inactive WHERE inactive.id = ` + userIDColumn + ` AND ` + isInactiveSQL + `)`)
 }
 
 // IsUnblockedUser is true if neither viewerID nor the user in userIDColumn blocks the other.

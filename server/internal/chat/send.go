@@ -3,9 +3,9 @@ package chat
 import (
 	"cmp"
 	"context"
+	"database/sql"
 	"errors"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -26,14 +26,15 @@ var (
 
 // insertMessageSQL authorizes, numbers and stores a message in one statement. The conversation's row lock orders
 // concurrent senders, and a failed insert rolls the counters back, so sequence numbers have no gaps.
-const insertMessageSQL = `
-	WITH conversation AS (
+var insertMessageSQL = `
+	WITH input (id, sender_id, recipient_id, body, image_id, conversation_id, sent_at) AS NOT MATERIALIZED (
+		SELECT $1::uuid, $2::uuid, $3::uuid, $4::text, $5::uuid, $6::uuid, $7::timestamptz),
+	conversation AS (
 		INSERT INTO conversations AS existing
 			(id, low_user_id, high_user_id, last_sequence, last_message_at, low_unread_count, high_unread_count)
-		SELECT @conversationID, least(sender_id, recipient_id), greatest(sender_id, recipient_id), 1, @now,
+		SELECT conversation_id, least(sender_id, recipient_id), greatest(sender_id, recipient_id), 1, sent_at,
 			(recipient_id < sender_id)::integer, (recipient_id > sender_id)::integer
-		FROM (SELECT CAST(@senderID AS uuid) AS sender_id, CAST(@recipientID AS uuid) AS recipient_id) pair
-		WHERE @canMessage
+		FROM input WHERE ` + access.CanMessage("$2", "$3") + `
 		ON CONFLICT (low_user_id, high_user_id) DO UPDATE SET
 			last_sequence = existing.last_sequence + 1,
 			last_message_at = greatest(existing.last_message_at, excluded.last_message_at),
@@ -41,7 +42,7 @@ const insertMessageSQL = `
 			high_unread_count = existing.high_unread_count + excluded.high_unread_count
 		RETURNING id, last_sequence, last_message_at)
 	INSERT INTO messages (id, conversation_id, sequence, sender_id, body, image_id, created_at)
-	SELECT @id, id, last_sequence, @senderID, @body, @imageID, last_message_at FROM conversation
+	SELECT input.id, conversation.id, last_sequence, sender_id, body, image_id, last_message_at FROM input, conversation
 	RETURNING sequence, created_at`
 
 // SendMessage commits a message, then delivers it. A repeated request.ID returns the stored message.
@@ -93,25 +94,19 @@ func (s *Service) storeMessage(ctx context.Context, senderID uuid.UUID, request 
 	return buildMessage(row, request.RecipientID), err
 }
 
+// insertMessage runs on the connection of db without GORM's statement builder, because the recipient waits for it.
 func (s *Service) insertMessage(db *gorm.DB, senderID uuid.UUID, request SendMessageRequest) (messageRow, error) {
-	var inserted struct {
-		Sequence  int64
-		CreatedAt time.Time
-	}
-	result := db.Raw(insertMessageSQL, map[string]any{
-		"id": request.ID, "senderID": senderID, "recipientID": request.RecipientID, "body": request.Body,
-		"imageID": request.ImageID, "conversationID": model.NewID(), "now": s.clock.Now(),
-		"canMessage": access.CanMessage(senderID, "pair.recipient_id"),
-	}).Scan(&inserted)
-	if result.Error != nil {
-		return messageRow{}, fmt.Errorf("insert message %s: %w", request.ID, result.Error)
-	}
-	if result.RowsAffected == 0 {
+	message := model.Message{ID: request.ID, SenderID: senderID, Body: request.Body}
+	err := db.Statement.ConnPool.QueryRowContext(db.Statement.Context, insertMessageSQL,
+		request.ID, senderID, request.RecipientID, request.Body, request.ImageID, model.NewID(), s.clock.Now(),
+	).Scan(&message.Sequence, &message.CreatedAt)
+	if errors.Is(err, sql.ErrNoRows) {
 		return messageRow{}, errNotConnected
 	}
-	return messageRow{Message: model.Message{
-		ID: request.ID, SenderID: senderID, Body: request.Body, Sequence: inserted.Sequence, CreatedAt: inserted.CreatedAt,
-	}}, nil
+	if err != nil {
+		return messageRow{}, fmt.Errorf("insert message %s: %w", request.ID, err)
+	}
+	return messageRow{Message: message}, nil
 }
 
 // getSentMessage returns the message that an earlier attempt of request stored, or notFoundError.

@@ -58,8 +58,8 @@ func (s *Service) SignalTyping(ctx context.Context, viewerID, peerID uuid.UUID) 
 
 func (s *Service) canMessage(ctx context.Context, senderID, recipientID uuid.UUID) (bool, error) {
 	var isAllowed bool
-	err := s.db.WithContext(ctx).Raw("SELECT ? FROM (SELECT ?::uuid AS id) recipient",
-		access.CanMessage(senderID, "recipient.id"), recipientID).Scan(&isAllowed).Error
+	err := s.db.WithContext(ctx).Raw("SELECT "+access.CanMessage("pair.sender_id", "pair.recipient_id")+
+		" FROM (SELECT ?::uuid AS sender_id, ?::uuid AS recipient_id) pair", senderID, recipientID).Scan(&isAllowed).Error
 	if err != nil {
 		return false, fmt.Errorf("check connection with user %s: %w", recipientID, err)
 	}

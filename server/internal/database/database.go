@@ -8,8 +8,11 @@ import (
 	"log/slog"
 	"time"
 
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	gormlogger "gorm.io/gorm/logger"
@@ -26,7 +29,9 @@ type Config struct {
 
 // Open connects to PostgreSQL. GORM fills CreatedAt and UpdatedAt from timeSource.
 func Open(config Config, timeSource clock.Clock, logger *slog.Logger) (*gorm.DB, error) {
-	dialector := redactingDialector{postgres.Dialector{Config: &postgres.Config{DSN: config.URL}}}
+	dialector := redactingDialector{postgres.Dialector{Config: &postgres.Config{
+		DSN: config.URL, OptionOpenDB: []stdlib.OptionOpenDB{stdlib.OptionAfterConnect(RegisterTypes)},
+	}}}
 	db, err := gorm.Open(dialector, &gorm.Config{
 		NowFunc:                timeSource.Now,
 		SkipDefaultTransaction: true,
@@ -46,6 +51,12 @@ func Open(config Config, timeSource clock.Clock, logger *slog.Logger) (*gorm.DB,
 	pool.SetMaxOpenConns(config.PoolSize)
 	pool.SetMaxIdleConns(config.PoolSize)
 	return db, nil
+}
+
+// RegisterTypes makes conn bind a uuid.UUID directly. By default pgx formats it as text and parses it again.
+func RegisterTypes(_ context.Context, conn *pgx.Conn) error {
+	pgxuuid.Register(conn.TypeMap())
+	return nil
 }
 
 // Close closes the connection pool of db.

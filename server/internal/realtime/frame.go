@@ -24,11 +24,18 @@ const maxFrameFieldBytes = 64
 // Empty is the payload of a request, ack or event that carries no data.
 type Empty struct{}
 
-// frame is the unit of the protocol, in both directions.
+// frame is the unit of the protocol, as it is received.
 type frame struct {
 	Type    string         `json:"type"`
 	ID      string         `json:"id,omitempty"`
 	Payload jsontext.Value `json:"payload"`
+}
+
+// outboundFrame is a frame whose payload is not encoded yet.
+type outboundFrame struct {
+	Type    string `json:"type"`
+	ID      string `json:"id,omitempty"`
+	Payload any    `json:"payload"`
 }
 
 // closeStatus is the content of a WebSocket close frame.
@@ -72,9 +79,9 @@ func parseFrame(data []byte) (frame, error) {
 }
 
 func encodeFrame(frameType, id string, payload any) ([]byte, error) {
-	encodedPayload, err := json.Marshal(payload)
+	data, err := json.Marshal(outboundFrame{Type: frameType, ID: id, Payload: payload})
 	if err != nil {
 		return nil, fmt.Errorf("encode payload of %q frame: %w", frameType, err)
 	}
-	return json.Marshal(frame{Type: frameType, ID: id, Payload: encodedPayload})
+	return data, nil
 }
