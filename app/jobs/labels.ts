@@ -1,4 +1,4 @@
-import type { HomeTime, JobStatus, Shift } from '@/api/generated';
+import type { ApplicationStatus, HomeTime, JobStatus, Shift } from '@/api/generated';
 import type { TagProps } from '@/components/Tag';
 
 export const homeTimeLabels: Record<HomeTime, string> = {
@@ -20,4 +20,14 @@ export const jobStatusTags: Record<JobStatus, TagProps> = {
   draft: { label: 'Draft', tone: 'warning' },
   open: { label: 'Open', tone: 'success' },
   closed: { label: 'Closed', tone: 'neutral' },
+};
+
+/** An application's status in the driver's words. */
+export const applicationStatusTags: Record<ApplicationStatus, Required<TagProps>> = {
+  submitted: { label: 'Sent', tone: 'neutral', icon: 'send-check-outline' },
+  viewed: { label: 'Viewed', tone: 'info', icon: 'eye-outline' },
+  shortlisted: { label: 'Shortlisted', tone: 'primary', icon: 'star-outline' },
+  rejected: { label: 'Not selected', tone: 'neutral', icon: 'close' },
+  hired: { label: 'Hired', tone: 'success', icon: 'check' },
+  withdrawn: { label: 'Withdrawn', tone: 'neutral', icon: 'undo-variant' },
 };

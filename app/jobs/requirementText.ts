@@ -1,4 +1,5 @@
 import type { RequirementItem, RequirementMatch, VehicleType } from '@/api/generated';
+import { formatClass } from '@/app/licence/qualificationText';
 import type { TagProps } from '@/components/Tag';
 import { vehicleTypeLabels } from '@/constants/labels';
 import { formatCount } from '@/utils/text';
@@ -12,12 +13,7 @@ const unmetLicenceTexts = {
   licence_expired: 'Licence expired',
 };
 
-/** "Class C+E" for a code, and a class that is already a name unchanged. */
-export function formatClass(label = ''): string {
-  return /^[A-Z0-9+]{1,5}$/.test(label) ? `Class ${label}` : label;
-}
-
-export function formatExperience(yearCount: number): string {
+export function formatRequiredExperience(yearCount: number): string {
   return `${formatCount(yearCount, "year's", "years'")} experience`;
 }
 
@@ -28,7 +24,7 @@ export function describeRequirement(item: RequirementItem, vehicleType: VehicleT
     case 'credential':
       return item.label ?? '';
     case 'experience':
-      return formatExperience(item.requiredYears ?? 0);
+      return formatRequiredExperience(item.requiredYears ?? 0);
     case 'vehicle':
       return vehicleTypeLabels[vehicleType];
   }

@@ -6,11 +6,6 @@ import { formatCount } from '@/utils/text';
 
 import { completenessSteps } from './labels';
 
-/** "11 yrs", or "Under 1 yr". */
-export function formatExperience(yearCount: number): string {
-  return yearCount === 0 ? 'Under 1 yr' : formatCount(yearCount, 'yr');
-}
-
 /** "Mar 2021 – now · 5 yrs 11 mos". The first and the last month both count. */
 export function formatWorkPeriod({ from, to }: Pick<WorkEntry, 'from' | 'to'>, today = getToday()) {
   const monthCount =

@@ -6,6 +6,7 @@ import {
   type Applicant,
   type VehicleType,
 } from '@/api/generated';
+import { formatExperience } from '@/app/licence/qualificationText';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
@@ -13,7 +14,6 @@ import { Icon } from '@/components/Icon';
 import { IconAction } from '@/components/IconAction';
 import { spacing } from '@/constants/spacing';
 import { formatRelativeTime } from '@/utils/dates';
-import { formatCount } from '@/utils/text';
 
 import { MatchButton } from './MatchButton';
 import { StatusControl } from './StatusControl';
@@ -88,7 +88,7 @@ export function ApplicantCard({ applicant, vehicleType }: ApplicantCardProps) {
 function formatFacts({ licenceClasses, yearsExperience, createdAt }: Applicant): string {
   const classes = licenceClasses.map(({ label }) => label).join(', ');
   const time = formatRelativeTime(createdAt).replace(/^\D/, (letter) => letter.toLowerCase());
-  return `${classes} · ${formatCount(yearsExperience, 'yr')} · applied ${time}`;
+  return `${classes} · ${formatExperience(yearsExperience)} · applied ${time}`;
 }
 
 const styles = StyleSheet.create({

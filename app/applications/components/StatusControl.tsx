@@ -6,7 +6,8 @@ import {
   type ApplicationStatusRequest,
 } from '@/api/generated';
 import { getErrorMessage } from '@/api/problem';
-import { applicationStatusTags, getApplicantStatusLabel } from '@/app/applications/labels';
+import { getApplicantStatusLabel } from '@/app/applications/labels';
+import { applicationStatusTags } from '@/app/jobs/labels';
 import { Chip } from '@/components/Chip';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { OptionSheet } from '@/components/OptionSheet';

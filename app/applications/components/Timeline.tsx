@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { ApplicationStatus, TimelineEvent } from '@/api/generated';
-import { applicationStatusTags } from '@/app/applications/labels';
+import { applicationStatusTags } from '@/app/jobs/labels';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import type { ThemeColors } from '@/constants/colors';

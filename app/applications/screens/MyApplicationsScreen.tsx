@@ -1,9 +1,9 @@
 import { api, type OwnApplication } from '@/api/generated';
 import { createPagedQuery } from '@/api/pagedQuery';
-import { applicationStatusTags } from '@/app/applications/labels';
 import { CardStatusRow } from '@/app/jobs/components/CardStatusRow';
 import { JobHeading } from '@/app/jobs/components/JobHeading';
 import { PayText } from '@/app/jobs/components/PayText';
+import { applicationStatusTags } from '@/app/jobs/labels';
 import type { ScreenProps } from '@/app/navigation/types';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';

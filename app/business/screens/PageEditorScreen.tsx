@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 
 import { useGetBusinessPageQuery } from '@/api/generated';
 import type { ScreenProps } from '@/app/navigation/types';
-import { EditorLoader } from '@/app/profile/components/EditorLoader';
+import { EditorLoader } from '@/components/EditorLoader';
 
 import { PageForm } from '../components/PageForm';
 

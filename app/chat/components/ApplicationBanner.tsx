@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { useGetConversationContextQuery } from '@/api/generated';
-import { applicationStatusTags, getApplicantStatusLabel } from '@/app/applications/labels';
+import { getApplicantStatusLabel } from '@/app/applications/labels';
+import { applicationStatusTags } from '@/app/jobs/labels';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { useWithdrawHireMeCardMutation, type OwnHireMeCard } from '@/api/generated';
 import { getErrorMessage } from '@/api/problem';
-import { ButtonRow } from '@/app/profile/components/ButtonRow';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { notifySuccess } from '@/utils/toast';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { HireMeCardListing, UserSummary } from '@/api/generated';
-import { formatExperience } from '@/app/profile/formatProfile';
+import { formatExperience } from '@/app/licence/qualificationText';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';

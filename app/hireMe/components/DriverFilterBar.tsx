@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useGetLicenceCatalogueQuery, type JobType } from '@/api/generated';
 import { CityRadiusSheet, formatCityRadius, type CityRadius } from '@/app/city/CityRadiusSheet';
+import { formatClass } from '@/app/licence/qualificationText';
 import { Chip } from '@/components/Chip';
 import { ChipBar } from '@/components/ChipBar';
 import { OptionSheet, type Option } from '@/components/OptionSheet';
@@ -59,7 +60,7 @@ export function DriverFilterBar({ filter, onChange }: DriverFilterBarProps) {
     const isClass = name === 'licenceClass';
     const options = (isClass ? catalogue.classes : catalogue.credentials).map((entry) => ({
       value: entry.code,
-      label: isClass ? `Class ${entry.label}` : entry.label,
+      label: isClass ? formatClass(entry.label) : entry.label,
       description: entry.description,
     }));
     const message = isClass ? 'Includes drivers whose higher class covers it.' : undefined;

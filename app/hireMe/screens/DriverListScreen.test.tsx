@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import * as formatProfile from '@/app/profile/formatProfile';
+import * as qualificationText from '@/app/licence/qualificationText';
 import { catalogueHandlers, saoPaulo } from '@/test/builders/catalogue';
 import { buildListing } from '@/test/builders/profile';
 import { buildEmployer } from '@/test/builders/user';
@@ -43,6 +43,15 @@ it('filters by licence class around the home city', async () => {
   );
 });
 
+it('lists a class that has a name without the word "Class"', async () => {
+  const classes = [{ code: 'AE:HT', label: 'Heavy truck' }];
+  renderDrivers({ 'GET /licence-catalogue': { jurisdiction: 'AE', classes, credentials: [] } });
+
+  await pressControl('Licence');
+
+  expect(screen.getByRole('radio', { name: 'Heavy truck' })).toBeOnTheScreen();
+});
+
 it('takes a typed class outside the catalogue', async () => {
   const { getLastQuery } = renderDrivers({}, buildEmployer({ city: saoPaulo, country: 'BR' }));
 
@@ -77,7 +86,7 @@ it('re-renders only the starred row, without a refetch', async () => {
   await screen.findByText('Tomasz Kowal');
   api.setHandlers({ 'GET /shortlist': { items: [], totalCount: 2 } });
   // Each render of a card formats its experience once.
-  const formatExperience = jest.spyOn(formatProfile, 'formatExperience');
+  const formatExperience = jest.spyOn(qualificationText, 'formatExperience');
 
   await pressControl('Shortlist Tomasz Kowal');
   await screen.findByText('Shortlist (2)');

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 
 import { useUpdateHiddenBusinessesMutation, type HiddenBusinesses } from '@/api/generated';
-import { EditorLoader } from '@/app/profile/components/EditorLoader';
+import { EditorLoader } from '@/components/EditorLoader';
 import { FormIntro } from '@/components/FormIntro';
 import { FormScreen } from '@/components/FormScreen';
 import { useFormSubmit } from '@/hooks/useFormSubmit';

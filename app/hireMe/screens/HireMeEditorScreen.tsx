@@ -17,9 +17,9 @@ import {
 import { textLimits } from '@/api/generatedLimits';
 import { CityField } from '@/app/city/CityField';
 import type { ScreenProps } from '@/app/navigation/types';
-import { EditorLoader } from '@/app/profile/components/EditorLoader';
 import { ChipField } from '@/components/ChipField';
 import { DateField } from '@/components/DateField';
+import { EditorLoader } from '@/components/EditorLoader';
 import { FieldGroup } from '@/components/FieldGroup';
 import { FormScreen } from '@/components/FormScreen';
 import { Notice } from '@/components/Notice';

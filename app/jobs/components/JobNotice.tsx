@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { JobDetail } from '@/api/generated';
-import { applicationStatusTags } from '@/app/applications/labels';
+import { applicationStatusTags } from '@/app/jobs/labels';
 import { Notice } from '@/components/Notice';
 
 /** Where the viewer stands with a job: applied, invited, or still drafting it. */

@@ -1,5 +1,6 @@
 import type { JobDetail, JobSummary } from '@/api/generated';
-import { formatClass, formatExperience } from '@/app/jobs/requirementText';
+import { formatRequiredExperience } from '@/app/jobs/requirementText';
+import { formatClass } from '@/app/licence/qualificationText';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Section } from '@/components/Section';
@@ -43,6 +44,6 @@ function listRequirementLabels({ requiredClass, requiredCredentials, requiredYea
   return [
     ...(requiredClass ? [formatClass(requiredClass.label)] : []),
     ...requiredCredentials.map(({ label }) => label),
-    ...(requiredYears > 0 ? [formatExperience(requiredYears)] : []),
+    ...(requiredYears > 0 ? [formatRequiredExperience(requiredYears)] : []),
   ];
 }

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { useGetJobQuery, useRecordJobViewMutation } from '@/api/generated';
-import { ApplyBar } from '@/app/applications/components/ApplyBar';
+import { ApplyBar } from '@/app/jobs/components/ApplyBar';
 import { JobHeaderActions } from '@/app/jobs/components/JobHeaderActions';
 import { JobNotice } from '@/app/jobs/components/JobNotice';
 import { JobOverview } from '@/app/jobs/components/JobOverview';

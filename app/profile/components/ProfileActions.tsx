@@ -6,9 +6,8 @@ import { BlockSheet } from '@/app/connections/components/BlockSheet';
 import { ConnectButton } from '@/app/connections/components/ConnectButton';
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { IconAction } from '@/components/IconAction';
-
-import { ButtonRow } from './ButtonRow';
 
 type ProfileFooterProps = { driver: UserSummary; canInvite: boolean | undefined };
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Availability, HireMeCardContent, ProfileDetails } from '@/api/generated';
+import { formatExperience } from '@/app/licence/qualificationText';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { CardSkeleton } from '@/components/CardSkeleton';
@@ -9,7 +10,7 @@ import { StatStrip } from '@/components/StatStrip';
 import { Tag, TagGroup } from '@/components/Tag';
 import { radii, spacing } from '@/constants/spacing';
 
-import { formatExperience, formatStartDate } from '../formatProfile';
+import { formatStartDate } from '../formatProfile';
 import { availabilityLabels, licenceStatusLabels } from '../labels';
 
 const AVATAR_SIZE = 76;

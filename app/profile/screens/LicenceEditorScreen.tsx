@@ -6,12 +6,11 @@ import { useGetOwnLicenceQuery, useUpdateLicenceMutation, type OwnLicence } from
 import { createFormImage, resolveMediaId } from '@/app/media/formImage';
 import { LicenceFields } from '@/app/onboarding/components/LicenceFields';
 import { driverSchema, onboardingMessages } from '@/app/onboarding/onboardingForms';
+import { EditorLoader } from '@/components/EditorLoader';
 import { FormScreen } from '@/components/FormScreen';
 import { Notice } from '@/components/Notice';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
-
-import { EditorLoader } from '../components/EditorLoader';
 
 const TITLE = 'Edit licence';
 

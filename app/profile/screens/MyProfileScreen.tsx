@@ -5,6 +5,7 @@ import { useGetOwnProfileQuery, type OwnProfile } from '@/api/generated';
 import { HireMeBanner } from '@/app/hireMe/components/HireMeBanner';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { IconAction } from '@/components/IconAction';
 import { ListRow } from '@/components/ListRow';
@@ -14,7 +15,6 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 
-import { ButtonRow } from '../components/ButtonRow';
 import { ProfileSkeleton, ProfileSummary } from '../components/ProfileSummary';
 import { ShareSheet } from '../components/ShareSheet';
 import { SkillSections } from '../components/SkillSections';

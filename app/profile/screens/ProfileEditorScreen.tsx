@@ -8,13 +8,13 @@ import { CredentialField } from '@/app/licence/CredentialField';
 import { resolveMediaId } from '@/app/media/formImage';
 import { ImageField } from '@/app/media/ImageField';
 import { ChipField } from '@/components/ChipField';
+import { EditorLoader } from '@/components/EditorLoader';
 import { FormScreen } from '@/components/FormScreen';
 import { SelectField } from '@/components/SelectField';
 import { TextField } from '@/components/TextField';
 import { createOptions, vehicleTypeOptions } from '@/constants/labels';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 
-import { EditorLoader } from '../components/EditorLoader';
 import { TextListField } from '../components/TextListField';
 import { availabilityLabels } from '../labels';
 import { createProfileValues, profileLimits, profileSchema } from '../profileForms';

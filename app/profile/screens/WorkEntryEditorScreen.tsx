@@ -13,6 +13,7 @@ import { getErrorMessage } from '@/api/problem';
 import type { ScreenProps } from '@/app/navigation/types';
 import { CheckboxField } from '@/components/CheckboxField';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { EditorLoader } from '@/components/EditorLoader';
 import { FormScreen } from '@/components/FormScreen';
 import { IconAction } from '@/components/IconAction';
 import { TextField } from '@/components/TextField';
@@ -20,7 +21,6 @@ import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { createId } from '@/utils/ids';
 import { notifySuccess } from '@/utils/toast';
 
-import { EditorLoader } from '../components/EditorLoader';
 import { MonthField } from '../components/MonthField';
 import {
   createWorkEntryValues,

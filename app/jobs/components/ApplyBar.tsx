@@ -6,7 +6,6 @@ import { z } from 'zod';
 
 import { useCreateApplicationMutation, type JobSummary } from '@/api/generated';
 import { textLimits } from '@/api/generatedLimits';
-import { SaveJobButton } from '@/app/jobs/components/SaveJobButton';
 import { useNotificationPrompt } from '@/app/notifications/hooks/useNotificationPrompt';
 import { Button } from '@/components/Button';
 import { DiscardGuard } from '@/components/FormScreen/DiscardGuard';
@@ -17,6 +16,8 @@ import { spacing } from '@/constants/spacing';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { createId } from '@/utils/ids';
 import { createOptionalTextSchema } from '@/utils/validation';
+
+import { SaveJobButton } from './SaveJobButton';
 
 const noteLimit = textLimits.CreateApplicationRequest.note;
 const schema = z.object({ note: createOptionalTextSchema(noteLimit) });
