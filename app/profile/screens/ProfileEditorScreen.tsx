@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
 import { useGetOwnProfileQuery, useUpdateProfileMutation, type OwnProfile } from '@/api/generated';
 import { CityField } from '@/app/city/CityField';
 import { CredentialField } from '@/app/licence/CredentialField';
+import { getJurisdiction } from '@/app/licence/licenceCodes';
 import { resolveMediaId } from '@/app/media/formImage';
 import { ImageField } from '@/app/media/ImageField';
 import { ChipField } from '@/components/ChipField';
@@ -49,7 +50,7 @@ function ProfileForm({ profile }: { profile: OwnProfile }) {
     defaultValues: createProfileValues(profile),
   });
   const { control } = form;
-  const selectedCity = useWatch({ control, name: 'city' });
+  const [jurisdiction] = profile.licenceClasses.map(({ code }) => getJurisdiction(code));
 
   const submission = useFormSubmit(form, {
     onSubmit: async ({ photo, city, yearsExperience, availability, ...fields }) => {
@@ -106,7 +107,8 @@ function ProfileForm({ profile }: { profile: OwnProfile }) {
         control={control}
         name="credentials"
         label="Credentials"
-        cityId={selectedCity?.id}
+        cityId={profile.city.id}
+        jurisdiction={jurisdiction}
       />
       <TextListField
         control={control}

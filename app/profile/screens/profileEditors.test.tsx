@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { catalogueHandlers } from '@/test/builders/catalogue';
+import { catalogueHandlers, leeds } from '@/test/builders/catalogue';
 import { buildOwnLicence, buildOwnProfile } from '@/test/builders/profile';
 import { renderScreen } from '@/test/renderScreen';
 import { enterText, pressControl } from '@/test/userActions';
@@ -15,10 +15,10 @@ const rejectedLicence = buildOwnLicence({
   rejectionReason: 'The photo is blurred.',
 });
 
-function renderEditor(component, params?) {
+function renderEditor(component, params?, profile = buildOwnProfile()) {
   const handlers = {
     ...catalogueHandlers,
-    'GET /me/profile': buildOwnProfile(),
+    'GET /me/profile': profile,
     'GET /me/licence': rejectedLicence,
     'PUT /me/profile': null,
     'PUT /me/licence': null,
@@ -44,6 +44,17 @@ it('saves typed and suggested languages', async () => {
     languages: ['Igbo', 'English'],
     yearsExperience: 11,
   });
+});
+
+it("takes credentials in the licence's jurisdiction, not the city's", async () => {
+  const profile = buildOwnProfile({ city: leeds, licenceClasses: [{ code: 'BR:E', label: 'E' }] });
+  const { api, navigation } = renderEditor(ProfileEditorScreen, undefined, profile);
+
+  await enterText('Credentials', 'MOPP');
+  await pressControl('Save profile');
+
+  await waitForHome(navigation);
+  expect(api.getRequests('PUT /me/profile')[0].body).toMatchObject({ credentials: ['BR:MOPP'] });
 });
 
 it('refuses an end before the start', async () => {
