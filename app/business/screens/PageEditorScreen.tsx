@@ -3,12 +3,15 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useGetBusinessPageQuery } from '@/api/generated';
 import type { ScreenProps } from '@/app/navigation/types';
 import { EditorLoader } from '@/components/EditorLoader';
+import { freshQueryOptions, useFreshResult } from '@/hooks/useFreshResult';
 
 import { PageForm } from '../components/PageForm';
 
 export function PageEditorScreen({ route }: ScreenProps<'PageEditor'>) {
   const pageId = route.params?.pageId;
-  const query = useGetBusinessPageQuery(pageId ? { pageId } : skipToken);
+  const query = useFreshResult(
+    useGetBusinessPageQuery(pageId ? { pageId } : skipToken, freshQueryOptions),
+  );
 
   if (!pageId) return <PageForm />;
 

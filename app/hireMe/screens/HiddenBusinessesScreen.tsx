@@ -1,20 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 
-import { useUpdateHiddenBusinessesMutation, type HiddenBusinesses } from '@/api/generated';
+import {
+  useGetHiddenBusinessesQuery,
+  useUpdateHiddenBusinessesMutation,
+  type HiddenBusinesses,
+} from '@/api/generated';
 import { EditorLoader } from '@/components/EditorLoader';
 import { FormIntro } from '@/components/FormIntro';
 import { FormScreen } from '@/components/FormScreen';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { freshQueryOptions, useFreshResult } from '@/hooks/useFreshResult';
 
 import { HiddenBusinessesField, hiddenPageMessages } from '../components/HiddenBusinessesField';
-import { useFreshHiddenBusinesses } from '../hooks/useFreshHiddenBusinesses';
 
 const TITLE = 'Hide your card';
 
 export function HiddenBusinessesScreen() {
+  const query = useFreshResult(useGetHiddenBusinessesQuery(undefined, freshQueryOptions));
+
   return (
-    <EditorLoader title={TITLE} query={useFreshHiddenBusinesses()}>
+    <EditorLoader title={TITLE} query={query}>
       {(hidden) => <HiddenBusinessesForm hidden={hidden} />}
     </EditorLoader>
   );

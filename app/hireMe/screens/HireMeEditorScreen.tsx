@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import {
   useCreateHireMeCardMutation,
+  useGetHiddenBusinessesQuery,
   useGetOwnProfileQuery,
   type BusinessReference,
   type City,
@@ -26,6 +27,7 @@ import { Notice } from '@/components/Notice';
 import { TextField } from '@/components/TextField';
 import { jobTypeOptions } from '@/constants/labels';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { freshQueryOptions, useFreshResult } from '@/hooks/useFreshResult';
 import { getToday, type CalendarDate } from '@/utils/dates';
 import { createId } from '@/utils/ids';
 import { createTextSchema } from '@/utils/validation';
@@ -37,7 +39,6 @@ import {
   hiddenPageMessages,
   listOpenSuggestions,
 } from '../components/HiddenBusinessesField';
-import { useFreshHiddenBusinesses } from '../hooks/useFreshHiddenBusinesses';
 
 const TITLE = 'New hire-me card';
 
@@ -53,7 +54,7 @@ const cardSchema = z.object({
 
 export function HireMeEditorScreen({ route }: ScreenProps<'HireMeEditor'>) {
   const profileQuery = useGetOwnProfileQuery();
-  const hiddenQuery = useFreshHiddenBusinesses();
+  const hiddenQuery = useFreshResult(useGetHiddenBusinessesQuery(undefined, freshQueryOptions));
 
   return (
     <EditorLoader title={TITLE} query={profileQuery}>

@@ -7,6 +7,7 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
+import { freshQueryOptions, useFreshResult } from '@/hooks/useFreshResult';
 
 const actionsByStatus = { draft: 'publish', open: 'saveOpen', closed: 'saveClosed' } as const;
 
@@ -14,7 +15,7 @@ export function JobEditorScreen({ navigation, route }: ScreenProps<'JobEditor'>)
   const { jobId, pageId, mode } = route.params ?? {};
   const pagesQuery = useListOwnPagesQuery();
   const countriesQuery = useListCountriesQuery();
-  const jobQuery = useGetJobQuery(jobId ? { jobId } : skipToken);
+  const jobQuery = useFreshResult(useGetJobQuery(jobId ? { jobId } : skipToken, freshQueryOptions));
   const pages = pagesQuery.data?.items;
   const countries = countriesQuery.data?.items;
   const job = jobQuery.currentData;

@@ -11,14 +11,17 @@ import { FormScreen } from '@/components/FormScreen';
 import { Notice } from '@/components/Notice';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { freshQueryOptions, useFreshResult } from '@/hooks/useFreshResult';
 
 const TITLE = 'Edit licence';
 
 const licenceSchema = driverSchema.pick({ city: true, licence: true });
 
 export function LicenceEditorScreen() {
+  const query = useFreshResult(useGetOwnLicenceQuery(undefined, freshQueryOptions));
+
   return (
-    <EditorLoader title={TITLE} query={useGetOwnLicenceQuery()}>
+    <EditorLoader title={TITLE} query={query}>
       {(licence) => <LicenceForm savedLicence={licence} />}
     </EditorLoader>
   );

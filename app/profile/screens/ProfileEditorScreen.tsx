@@ -15,6 +15,7 @@ import { SelectField } from '@/components/SelectField';
 import { TextField } from '@/components/TextField';
 import { createOptions, vehicleTypeOptions } from '@/constants/labels';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { freshQueryOptions, useFreshResult } from '@/hooks/useFreshResult';
 
 import { TextListField } from '../components/TextListField';
 import { availabilityLabels } from '../labels';
@@ -35,8 +36,10 @@ const skillSuggestions = [
 const languageSuggestions = ['English', 'Spanish', 'Polish', 'French', 'German', 'Arabic', 'Hindi'];
 
 export function ProfileEditorScreen() {
+  const query = useFreshResult(useGetOwnProfileQuery(undefined, freshQueryOptions));
+
   return (
-    <EditorLoader title={TITLE} query={useGetOwnProfileQuery()}>
+    <EditorLoader title={TITLE} query={query}>
       {(profile) => <ProfileForm profile={profile} />}
     </EditorLoader>
   );

@@ -18,6 +18,7 @@ import { FormScreen } from '@/components/FormScreen';
 import { IconAction } from '@/components/IconAction';
 import { TextField } from '@/components/TextField';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { freshQueryOptions, useFreshResult } from '@/hooks/useFreshResult';
 import { createId } from '@/utils/ids';
 import { notifySuccess } from '@/utils/toast';
 
@@ -33,8 +34,10 @@ export function WorkEntryEditorScreen({ route }: ScreenProps<'WorkEntryEditor'>)
   const entryId = route.params?.entryId;
   const title = entryId ? 'Edit job' : 'Add a job';
 
+  const query = useFreshResult(useGetOwnProfileQuery(undefined, freshQueryOptions));
+
   return (
-    <EditorLoader title={title} query={useGetOwnProfileQuery()}>
+    <EditorLoader title={title} query={query}>
       {({ workHistory }) => (
         <WorkEntryForm title={title} entry={workHistory.find(({ id }) => id === entryId)} />
       )}

@@ -1,5 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
 
+import { useGetOwnProfileQuery } from '@/api/generated';
+import { Button } from '@/components/Button';
 import { catalogueHandlers, leeds } from '@/test/builders/catalogue';
 import { buildOwnLicence, buildOwnProfile } from '@/test/builders/profile';
 import { renderScreen } from '@/test/renderScreen';
@@ -55,6 +58,22 @@ it("takes credentials in the licence's jurisdiction, not the city's", async () =
 
   await waitForHome(navigation);
   expect(api.getRequests('PUT /me/profile')[0].body).toMatchObject({ credentials: ['BR:MOPP'] });
+});
+
+it('starts from the stored profile, not from a cached one', async () => {
+  function EditorAfterCaching() {
+    const { isSuccess } = useGetOwnProfileQuery();
+    const [isOpen, setIsOpen] = useState(false);
+    if (isOpen) return <ProfileEditorScreen />;
+    return isSuccess && <Button label="Open" onPress={() => setIsOpen(true)} />;
+  }
+  const { api } = renderEditor(EditorAfterCaching);
+  await screen.findByText('Open');
+  api.setHandlers({ 'GET /me/profile': buildOwnProfile({ headline: 'Tanker driver' }) });
+
+  await pressControl('Open');
+
+  expect(await screen.findByLabelText('Headline')).toHaveDisplayValue('Tanker driver');
 });
 
 it('refuses an end before the start', async () => {
