@@ -1,14 +1,12 @@
 import { useState } from 'react';
 
 import { useCloseJobMutation, type OwnJob } from '@/api/generated';
-import { getErrorMessage } from '@/api/problem';
 import { CloseJobSheet } from '@/app/jobs/components/CloseJobSheet';
 import { countUndecided, describeRejection } from '@/app/jobs/ownJobText';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { notifySuccess } from '@/utils/toast';
+import { RequestSheet } from '@/components/RequestSheet';
 
 /** Once every opening is filled, offers to close the job and to reject the undecided applicants. */
 export function FilledJobOffer({ job }: { job: OwnJob }) {
@@ -42,26 +40,16 @@ function getOfferLabel(job: OwnJob): string | undefined {
 
 /** For a job that closed before it was filled. */
 function RejectRestSheet({ job, onClose }: { job: OwnJob; onClose: () => void }) {
-  const [closeJob, { isLoading, error }] = useCloseJobMutation();
-
-  async function rejectRest() {
-    const result = await closeJob({ jobId: job.id, closeJobRequest: { shouldRejectRest: true } });
-    if (result.error) return;
-    notifySuccess('Applicants told');
-    onClose();
-  }
+  const [closeJob] = useCloseJobMutation();
 
   return (
-    <ConfirmSheet
+    <RequestSheet
       isOpen
       title="Tell the rest?"
       message={describeRejection(job)}
       confirmLabel="Tell them"
-      isDestructive
-      requiresConnection
-      isLoading={isLoading}
-      errorMessage={error && getErrorMessage(error)}
-      onConfirm={() => void rejectRest()}
+      sendRequest={() => closeJob({ jobId: job.id, closeJobRequest: { shouldRejectRest: true } })}
+      successMessage="Applicants told"
       onClose={onClose}
     />
   );

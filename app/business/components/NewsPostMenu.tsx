@@ -2,10 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { type NewsPostSummary, useDeleteNewsPostMutation } from '@/api/generated';
-import { getErrorMessage } from '@/api/problem';
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { notifySuccess } from '@/utils/toast';
+import { RequestSheet } from '@/components/RequestSheet';
 
 type NewsPostMenuProps = {
   post: NewsPostSummary;
@@ -55,26 +53,17 @@ export function NewsPostMenu({ post, isOwn, isOpen, onClose }: NewsPostMenuProps
 }
 
 function DeletePostSheet({ postId, onClose }: { postId: string; onClose: () => void }) {
-  const [deletePost, { isLoading, error }] = useDeleteNewsPostMutation();
-
-  async function handleConfirm() {
-    if ((await deletePost({ postId })).error) return;
-    notifySuccess('Post deleted');
-    onClose();
-  }
+  const [deletePost] = useDeleteNewsPostMutation();
 
   return (
-    <ConfirmSheet
+    <RequestSheet
       isOpen
       onClose={onClose}
       title="Delete this post?"
       message="It disappears from your page and from your followers' Feeds. You can't undo this."
       confirmLabel="Delete"
-      onConfirm={handleConfirm}
-      isDestructive
-      isLoading={isLoading}
-      requiresConnection
-      errorMessage={error && getErrorMessage(error)}
+      sendRequest={() => deletePost({ postId })}
+      successMessage="Post deleted"
     />
   );
 }

@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { type BusinessPageDetail, useDeleteBusinessPageMutation } from '@/api/generated';
-import { getErrorMessage } from '@/api/problem';
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { IconAction } from '@/components/IconAction';
+import { RequestSheet } from '@/components/RequestSheet';
 import { useDevice } from '@/device/DeviceContext';
-import { notifyError, notifySuccess } from '@/utils/toast';
+import { notifyError } from '@/utils/toast';
 
 const deletionMessages = {
   last_page: 'This is your only page, so it has to stay. You can edit it instead.',
@@ -19,23 +18,14 @@ export function PageActions({ page, isOwn }: { page: BusinessPageDetail; isOwn: 
   const navigation = useNavigation();
   const { sharing } = useDevice();
   const [openSheet, setOpenSheet] = useState<'menu' | 'delete'>();
-  const [deletePage, deletion] = useDeleteBusinessPageMutation();
+  const [deletePage] = useDeleteBusinessPageMutation();
 
-  function closeSheet() {
-    setOpenSheet(undefined);
-    deletion.reset();
-  }
+  const closeSheet = () => setOpenSheet(undefined);
 
   function sharePage() {
     sharing
       .shareLink({ url: page.shareUrl, message: `${page.name} on Highbeam` })
       .catch(() => notifyError("We couldn't open sharing."));
-  }
-
-  async function handleDelete() {
-    if ((await deletePage({ pageId: page.id })).error) return;
-    notifySuccess('Page deleted');
-    navigation.goBack();
   }
 
   const ownerActions: SheetAction[] = [
@@ -73,17 +63,16 @@ export function PageActions({ page, isOwn }: { page: BusinessPageDetail; isOwn: 
         onClose={closeSheet}
         actions={isOwn ? ownerActions : visitorActions}
       />
-      <ConfirmSheet
+      <RequestSheet
         isOpen={openSheet === 'delete'}
         onClose={closeSheet}
         title={`Delete ${page.name}?`}
         message="Its news, followers, past jobs and their applications go with it. You can't undo this."
         confirmLabel="Delete"
-        onConfirm={handleDelete}
-        isDestructive
-        isLoading={deletion.isLoading}
-        requiresConnection
-        errorMessage={deletion.error && getErrorMessage(deletion.error, deletionMessages)}
+        sendRequest={() => deletePage({ pageId: page.id })}
+        successMessage="Page deleted"
+        messagesByCode={deletionMessages}
+        onSuccess={() => navigation.goBack()}
       />
     </>
   );

@@ -1,11 +1,9 @@
 import { useState } from 'react';
 
 import { useWithdrawHireMeCardMutation, type OwnHireMeCard } from '@/api/generated';
-import { getErrorMessage } from '@/api/problem';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { notifySuccess } from '@/utils/toast';
+import { RequestSheet } from '@/components/RequestSheet';
 
 import { HireMeBanner } from './HireMeBanner';
 import { RenewButton } from './RenewButton';
@@ -13,13 +11,7 @@ import { RenewButton } from './RenewButton';
 /** The driver's active card, with Renew and Withdraw. */
 export function ActiveCardPanel({ card }: { card: OwnHireMeCard }) {
   const [isWithdrawOpen, setIsWithdrawOpen] = useState(false);
-  const [withdrawCard, withdrawal] = useWithdrawHireMeCardMutation();
-
-  async function confirmWithdrawal() {
-    if ((await withdrawCard({ cardId: card.id })).error) return;
-    setIsWithdrawOpen(false);
-    notifySuccess('Card withdrawn');
-  }
+  const [withdrawCard] = useWithdrawHireMeCardMutation();
 
   return (
     <>
@@ -35,16 +27,13 @@ export function ActiveCardPanel({ card }: { card: OwnHireMeCard }) {
           onPress={() => setIsWithdrawOpen(true)}
         />
       </ButtonRow>
-      <ConfirmSheet
+      <RequestSheet
         isOpen={isWithdrawOpen}
         title="Withdraw your card?"
         message="Employers will stop seeing it straight away. You can post a new one at any time."
         confirmLabel="Withdraw card"
-        isDestructive
-        requiresConnection
-        isLoading={withdrawal.isLoading}
-        errorMessage={withdrawal.error && getErrorMessage(withdrawal.error)}
-        onConfirm={confirmWithdrawal}
+        sendRequest={() => withdrawCard({ cardId: card.id })}
+        successMessage="Card withdrawn"
         onClose={() => setIsWithdrawOpen(false)}
       />
     </>

@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useDeleteJobAlertMutation, useListJobAlertsQuery, type JobAlert } from '@/api/generated';
-import { getErrorMessage } from '@/api/problem';
 import { describeCriteria, getAlertCriteria } from '@/app/jobs/search/criteria';
 import { criteriaChanged } from '@/app/jobs/search/searchSlice';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { EmptyState } from '@/components/EmptyState';
 import { IconAction } from '@/components/IconAction';
 import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
+import { RequestSheet } from '@/components/RequestSheet';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useAppDispatch } from '@/store/hooks';
 
@@ -40,18 +39,13 @@ function JobAlertRow({ alert, onOpen }: { alert: JobAlert; onOpen: () => void })
   const dispatch = useAppDispatch();
   const { country } = useCurrentUser();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [deleteJobAlert, { isLoading, error }] = useDeleteJobAlertMutation();
+  const [deleteJobAlert] = useDeleteJobAlertMutation();
   const criteria = getAlertCriteria(alert);
   const { title, subtitle } = describeCriteria(criteria, country);
 
   function openSearch() {
     dispatch(criteriaChanged(criteria));
     onOpen();
-  }
-
-  async function deleteAlert() {
-    const result = await deleteJobAlert({ alertId: alert.id });
-    if (!result.error) setIsConfirming(false);
   }
 
   return (
@@ -70,16 +64,13 @@ function JobAlertRow({ alert, onOpen }: { alert: JobAlert; onOpen: () => void })
           />
         }
       />
-      <ConfirmSheet
+      <RequestSheet
         isOpen={isConfirming}
         title="Delete this alert?"
         message="You won't hear about new jobs for this search."
         confirmLabel="Delete"
-        isDestructive
-        requiresConnection
-        isLoading={isLoading}
-        errorMessage={error && getErrorMessage(error)}
-        onConfirm={() => void deleteAlert()}
+        sendRequest={() => deleteJobAlert({ alertId: alert.id })}
+        successMessage="Alert deleted"
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -2,11 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useDeleteDraftJobMutation, type JobStatus, type OwnJob } from '@/api/generated';
-import { getErrorMessage } from '@/api/problem';
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { IconAction } from '@/components/IconAction';
-import { notifySuccess } from '@/utils/toast';
+import { RequestSheet } from '@/components/RequestSheet';
 
 import { CloseJobSheet } from './CloseJobSheet';
 
@@ -14,7 +12,7 @@ import { CloseJobSheet } from './CloseJobSheet';
 export function OwnJobMenu({ job }: { job: OwnJob }) {
   const navigation = useNavigation();
   const [openSheet, setOpenSheet] = useState<'menu' | 'close' | 'delete'>();
-  const [deleteDraftJob, deletion] = useDeleteDraftJobMutation();
+  const [deleteDraftJob] = useDeleteDraftJobMutation();
   const jobId = job.id;
   const closeSheet = () => setOpenSheet(undefined);
   const openEditor = (mode?: 'duplicate' | 'reopen') =>
@@ -50,13 +48,6 @@ export function OwnJobMenu({ job }: { job: OwnJob }) {
     statusActions[job.status],
   ];
 
-  async function deleteDraft() {
-    const { error } = await deleteDraftJob({ jobId });
-    if (error) return;
-    notifySuccess('Draft deleted');
-    closeSheet();
-  }
-
   return (
     <>
       <IconAction
@@ -71,16 +62,13 @@ export function OwnJobMenu({ job }: { job: OwnJob }) {
         onClose={closeSheet}
       />
       {openSheet === 'close' && <CloseJobSheet job={job} onClose={closeSheet} />}
-      <ConfirmSheet
+      <RequestSheet
         isOpen={openSheet === 'delete'}
         title="Delete this draft?"
         message="You can't get it back."
         confirmLabel="Delete"
-        isDestructive
-        requiresConnection
-        isLoading={deletion.isLoading}
-        errorMessage={deletion.error && getErrorMessage(deletion.error)}
-        onConfirm={() => void deleteDraft()}
+        sendRequest={() => deleteDraftJob({ jobId })}
+        successMessage="Draft deleted"
         onClose={closeSheet}
       />
     </>

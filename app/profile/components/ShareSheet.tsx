@@ -8,12 +8,11 @@ import {
   useEnablePublicLinkMutation,
   type OwnProfile,
 } from '@/api/generated';
-import { getErrorMessage } from '@/api/problem';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { IconAction } from '@/components/IconAction';
 import { LoadFailure } from '@/components/LoadFailure';
+import { RequestSheet } from '@/components/RequestSheet';
 import { Sheet } from '@/components/Sheet';
 import { Skeleton } from '@/components/Skeleton';
 import { qrCodeColors, type ThemeColors } from '@/constants/colors';
@@ -41,19 +40,12 @@ export function ShareSheet({ profile, onClose }: ShareSheetProps) {
   const [isConfirming, setIsConfirming] = useState(false);
   const [isInitiallyOff] = useState(!profile.publicUrl);
   const [enableLink, enabling] = useEnablePublicLinkMutation();
-  const [disableLink, disabling] = useDisablePublicLinkMutation();
+  const [disableLink] = useDisablePublicLinkMutation();
   const url = profile.publicUrl ?? enabling.data?.url;
 
   useEffect(() => {
     if (isInitiallyOff) void enableLink();
   }, [enableLink, isInitiallyOff]);
-
-  async function turnLinkOff() {
-    if ((await disableLink()).error) return;
-    onClose();
-    dispatch(setPublicUrl(undefined));
-    notifySuccess('Your link is off');
-  }
 
   function renderContent() {
     if (url) {
@@ -74,16 +66,14 @@ export function ShareSheet({ profile, onClose }: ShareSheetProps) {
       >
         {renderContent()}
       </Sheet>
-      <ConfirmSheet
+      <RequestSheet
         isOpen={isConfirming}
         title="Turn this link off?"
         message="The link and its QR code stop working for everyone. If you share again, you get a new link."
         confirmLabel="Turn off"
-        isDestructive
-        requiresConnection
-        isLoading={disabling.isLoading}
-        errorMessage={disabling.error && getErrorMessage(disabling.error)}
-        onConfirm={turnLinkOff}
+        sendRequest={() => disableLink()}
+        successMessage="Your link is off"
+        onSuccess={() => dispatch(setPublicUrl(undefined))}
         onClose={onClose}
       />
     </>

@@ -9,18 +9,16 @@ import {
   useSaveWorkEntryMutation,
   type WorkEntry,
 } from '@/api/generated';
-import { getErrorMessage } from '@/api/problem';
 import type { ScreenProps } from '@/app/navigation/types';
 import { CheckboxField } from '@/components/CheckboxField';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { EditorLoader } from '@/components/EditorLoader';
 import { FormScreen } from '@/components/FormScreen';
 import { IconAction } from '@/components/IconAction';
+import { RequestSheet } from '@/components/RequestSheet';
 import { TextField } from '@/components/TextField';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { freshQueryOptions, useFreshResult } from '@/hooks/useFreshResult';
 import { createId } from '@/utils/ids';
-import { notifySuccess } from '@/utils/toast';
 
 import { MonthField } from '../components/MonthField';
 import {
@@ -52,7 +50,7 @@ function WorkEntryForm({ title, entry }: { title: string; entry: WorkEntry | und
   // A deleted entry has no changes left to discard.
   const isDeletedRef = useRef(false);
   const [saveEntry] = useSaveWorkEntryMutation();
-  const [deleteEntry, deletion] = useDeleteWorkEntryMutation();
+  const [deleteEntry] = useDeleteWorkEntryMutation();
   const form = useForm({
     resolver: zodResolver(workEntrySchema),
     defaultValues: createWorkEntryValues(entry),
@@ -67,11 +65,8 @@ function WorkEntryForm({ title, entry }: { title: string; entry: WorkEntry | und
     messagesByCode: workEntryMessages,
   });
 
-  async function confirmDeletion() {
-    if ((await deleteEntry({ entryId })).error) return;
+  function leaveDeletedEntry() {
     isDeletedRef.current = true;
-    setIsDeleteOpen(false);
-    notifySuccess('Job deleted');
     navigation.goBack();
   }
 
@@ -118,16 +113,14 @@ function WorkEntryForm({ title, entry }: { title: string; entry: WorkEntry | und
         autoComplete="off"
         multiline
       />
-      <ConfirmSheet
+      <RequestSheet
         isOpen={isDeleteOpen}
         title="Delete this job?"
         message="It will be removed from your profile and your CV."
         confirmLabel="Delete"
-        isDestructive
-        requiresConnection
-        isLoading={deletion.isLoading}
-        errorMessage={deletion.error && getErrorMessage(deletion.error)}
-        onConfirm={confirmDeletion}
+        sendRequest={() => deleteEntry({ entryId })}
+        successMessage="Job deleted"
+        onSuccess={leaveDeletedEntry}
         onClose={() => setIsDeleteOpen(false)}
       />
     </FormScreen>
