@@ -5,8 +5,7 @@ import { type BusinessPageDetail, useDeleteBusinessPageMutation } from '@/api/ge
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import { IconAction } from '@/components/IconAction';
 import { RequestSheet } from '@/components/RequestSheet';
-import { useDevice } from '@/device/DeviceContext';
-import { notifyError } from '@/utils/toast';
+import { useShareLink } from '@/hooks/useShareLink';
 
 const deletionMessages = {
   last_page: 'This is your only page, so it has to stay. You can edit it instead.',
@@ -16,17 +15,13 @@ const deletionMessages = {
 /** The header actions of a business page. */
 export function PageActions({ page, isOwn }: { page: BusinessPageDetail; isOwn: boolean }) {
   const navigation = useNavigation();
-  const { sharing } = useDevice();
+  const shareLink = useShareLink();
   const [openSheet, setOpenSheet] = useState<'menu' | 'delete'>();
   const [deletePage] = useDeleteBusinessPageMutation();
 
   const closeSheet = () => setOpenSheet(undefined);
 
-  function sharePage() {
-    sharing
-      .shareLink({ url: page.shareUrl, message: `${page.name} on Highbeam` })
-      .catch(() => notifyError("We couldn't open sharing."));
-  }
+  const sharePage = () => shareLink({ url: page.shareUrl, message: `${page.name} on Highbeam` });
 
   const ownerActions: SheetAction[] = [
     {

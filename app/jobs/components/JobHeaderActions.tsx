@@ -4,13 +4,13 @@ import { useState } from 'react';
 import type { JobDetail } from '@/api/generated';
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import { IconAction } from '@/components/IconAction';
-import { useDevice } from '@/device/DeviceContext';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useShareLink } from '@/hooks/useShareLink';
 
 /** Share, and for another user's job a menu with Report. */
 export function JobHeaderActions({ job }: { job: JobDetail }) {
   const navigation = useNavigation();
-  const { sharing } = useDevice();
+  const shareLink = useShareLink();
   const { role } = useCurrentUser();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
@@ -34,7 +34,7 @@ export function JobHeaderActions({ job }: { job: JobDetail }) {
       <IconAction
         icon="share-variant-outline"
         label="Share job"
-        onPress={() => void sharing.shareLink({ url: job.shareUrl, message })}
+        onPress={() => shareLink({ url: job.shareUrl, message })}
       />
       {!job.isOwn && (
         <IconAction

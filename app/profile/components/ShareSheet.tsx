@@ -18,6 +18,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { qrCodeColors, type ThemeColors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
 import { useDevice } from '@/device/DeviceContext';
+import { useShareLink } from '@/hooks/useShareLink';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { useAppDispatch } from '@/store/hooks';
 import { notifySuccess } from '@/utils/toast';
@@ -84,7 +85,8 @@ type LinkDetailsProps = { url: string; name: string; onTurnOff: () => void };
 
 function LinkDetails({ url, name, onTurnOff }: LinkDetailsProps) {
   const styles = useThemedStyles(createStyles);
-  const { clipboard, sharing } = useDevice();
+  const { clipboard } = useDevice();
+  const shareLink = useShareLink();
 
   async function copyLink() {
     await clipboard.copyText(url);
@@ -110,7 +112,7 @@ function LinkDetails({ url, name, onTurnOff }: LinkDetailsProps) {
       <Button
         label="Share link"
         icon="share-variant-outline"
-        onPress={() => sharing.shareLink({ url, message: `${name}'s driver profile on Highbeam` })}
+        onPress={() => shareLink({ url, message: `${name}'s driver profile on Highbeam` })}
       />
       <Button label="Turn this link off" variant="text" color="textSecondary" onPress={onTurnOff} />
     </>
