@@ -6,7 +6,7 @@ import { buildEmployer } from '@/test/builders/user';
 import { createTestContext } from '@/test/createTestContext';
 import { buildProblem } from '@/test/mockApi';
 
-import { selectPendingStars, setShortlisted } from './shortlistToggle';
+import { shortlistToggle } from './shortlistToggle';
 
 const driverId = buildDriverProfile().driver.id;
 const { getDriverProfile } = generatedApi.endpoints;
@@ -26,9 +26,10 @@ async function createStarContext() {
   await loadProfile();
 
   const isStarShown = () =>
-    selectPendingStars(store.getState())[driverId] ??
+    shortlistToggle.selectPendingValue(store.getState(), driverId) ??
     getDriverProfile.select({ userId: driverId })(store.getState()).data.isShortlisted;
-  const tapStar = () => store.dispatch(setShortlisted({ driverId, isShortlisted: !isStarShown() }));
+  const tapStar = () =>
+    store.dispatch(shortlistToggle.setValue({ id: driverId, isOn: !isStarShown() }));
   return { api, server, loadProfile, isStarShown, tapStar };
 }
 

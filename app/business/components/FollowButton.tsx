@@ -1,17 +1,17 @@
 import type { BusinessListing } from '@/api/generated';
+import { followToggle } from '@/app/business/followToggle';
 import { Button } from '@/components/Button';
-
-import { useFollowToggle } from '../hooks/useFollowToggle';
+import { useToggle } from '@/hooks/useToggle';
 
 export function FollowButton({ page }: { page: BusinessListing }) {
-  const toggleFollow = useFollowToggle(page);
+  const [isFollowed, toggleFollow] = useToggle(followToggle, page.id, page.isFollowed);
 
   return (
     <Button
-      label={page.isFollowed ? 'Following' : 'Follow'}
-      icon={page.isFollowed ? 'check' : 'plus'}
-      variant={page.isFollowed ? 'outline' : 'primary'}
-      onPress={() => void toggleFollow()}
+      label={isFollowed ? 'Following' : 'Follow'}
+      icon={isFollowed ? 'check' : 'plus'}
+      variant={isFollowed ? 'outline' : 'primary'}
+      onPress={toggleFollow}
       requiresConnection
     />
   );

@@ -1,23 +1,13 @@
-import { selectionAsync } from 'expo-haptics';
-
 import type { UserSummary } from '@/api/generated';
+import { shortlistToggle } from '@/app/hireMe/shortlistToggle';
 import { IconAction } from '@/components/IconAction';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-
-import { selectPendingStars, setShortlisted } from '../shortlistToggle';
+import { useToggle } from '@/hooks/useToggle';
 
 type ShortlistStarProps = { driver: UserSummary; isShortlisted: boolean };
 
 export function ShortlistStar({ driver, isShortlisted }: ShortlistStarProps) {
-  const dispatch = useAppDispatch();
-  const isStarred =
-    useAppSelector((state) => selectPendingStars(state)[driver.id]) ?? isShortlisted;
+  const [isStarred, toggleStar] = useToggle(shortlistToggle, driver.id, isShortlisted);
   const name = driver.displayName;
-
-  function toggleStar() {
-    void selectionAsync();
-    void dispatch(setShortlisted({ driverId: driver.id, isShortlisted: !isStarred }));
-  }
 
   return (
     <IconAction

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { PayText } from '@/app/jobs/components/PayText';
 import { catalogueHandlers } from '@/test/builders/catalogue';
@@ -107,6 +107,20 @@ it('shows a bookmark at once, and rolls it back when the save fails', async () =
   resolve(buildProblem(500, 'internal'));
 
   expect(await screen.findByRole('button', { name: 'Save Class 1 night trunker' })).toBeVisible();
+});
+
+it('shows no bookmark after a save and an unsave that both fail', async () => {
+  const { promise, resolve } = createDeferred();
+  renderJobList({
+    'PUT /me/saved-jobs/:id': () => promise,
+    'DELETE /me/saved-jobs/:id': () => promise,
+  });
+  await pressControl('Save Class 1 night trunker');
+  await pressControl('Unsave Class 1 night trunker');
+
+  await act(async () => resolve(buildProblem(500, 'internal')));
+
+  expect(screen.getByRole('button', { name: 'Save Class 1 night trunker' })).toBeVisible();
 });
 
 it('renders only the row of the job that is saved', async () => {
