@@ -6,12 +6,11 @@ import { getErrorMessage } from '@/api/problem';
 import { CityRow } from '@/app/city/CityRow';
 import { CitySuggestionRow } from '@/app/city/CitySuggestionRow';
 import { CardSkeleton } from '@/components/CardSkeleton';
+import { DebouncedSearchBar } from '@/components/DebouncedSearchBar';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
-import { SearchBar } from '@/components/SearchBar';
 import { Sheet } from '@/components/Sheet';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
 type CitySearchProps = {
   /** Restricts the search to one country. */
@@ -48,13 +47,13 @@ export function CityPickerSheet({
 function CitySearch({ country, onSelect }: CitySearchProps) {
   const user = useCurrentUser();
   const [text, setText] = useState('');
-  const query = useDebouncedValue(text.trim());
+  const query = text.trim();
   // An empty query lists the biggest cities, which are useful only in the user's own country.
   const searchedCountry = query === '' ? (country ?? user.country) : country;
 
   return (
     <>
-      <SearchBar value={text} onChangeText={setText} placeholder="Search for a city" />
+      <DebouncedSearchBar query={text} onSearch={setText} placeholder="Search for a city" />
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         {query === '' && <CitySuggestionRow onSelect={onSelect} />}
         <CityResults query={query} country={searchedCountry} onSelect={onSelect} />

@@ -1,15 +1,24 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { BusinessHeading } from '@/app/business/components/BusinessHeading';
 import { buildBusinessPage } from '@/test/builders/business';
 import type { RecordedRequest } from '@/test/mockApi';
 import { renderScreen } from '@/test/renderScreen';
-import { pressControl } from '@/test/userActions';
+import { enterText, pressControl } from '@/test/userActions';
 
 import { DirectoryScreen } from './DirectoryScreen';
 
+// Each row has one BusinessHeading, so its calls count the rows' renders.
+jest.mock('@/app/business/components/BusinessHeading', () => ({
+  BusinessHeading: jest.fn(
+    jest.requireActual('@/app/business/components/BusinessHeading').BusinessHeading,
+  ),
+}));
+
 const handlers = {
   'GET /business-pages': ({ query }: RecordedRequest) => ({
-    items: query.category === 'repair' || query.isFollowed ? [] : [buildBusinessPage()],
+    items:
+      query.category === 'repair' || query.query || query.isFollowed ? [] : [buildBusinessPage()],
   }),
 };
 
@@ -28,4 +37,24 @@ it('explains an empty Following list', async () => {
   await pressControl('Following', 'checkbox');
 
   expect(await screen.findByText("You don't follow any businesses yet")).toBeVisible();
+});
+
+it('empties the search bar together with the filters', async () => {
+  renderScreen(DirectoryScreen, { handlers });
+  await enterText('Business name or city', 'zeppelin');
+
+  await pressControl('Clear filters');
+
+  await screen.findByText('Pennine Freight');
+  expect(screen.getByLabelText('Business name or city')).toHaveDisplayValue('');
+});
+
+it('re-renders no row on a keystroke', async () => {
+  renderScreen(DirectoryScreen, { handlers });
+  await screen.findByText('Pennine Freight');
+  jest.mocked(BusinessHeading).mockClear();
+
+  fireEvent.changeText(screen.getByLabelText('Business name or city'), 'p');
+
+  expect(BusinessHeading).not.toHaveBeenCalled();
 });

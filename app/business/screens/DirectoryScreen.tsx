@@ -5,12 +5,11 @@ import { AccountButton } from '@/app/navigation/AccountButton';
 import { NotificationBell } from '@/app/notifications/components/NotificationBell';
 import { Chip } from '@/components/Chip';
 import { ChipBar } from '@/components/ChipBar';
+import { DebouncedSearchBar } from '@/components/DebouncedSearchBar';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
-import { SearchBar } from '@/components/SearchBar';
 import { businessCategoryOptions } from '@/constants/labels';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
 import { BusinessCard } from '../components/BusinessCard';
 import { useBusinessList } from '../hooks/useBusinessList';
@@ -19,7 +18,7 @@ export function DirectoryScreen() {
   const [searchText, setSearchText] = useState('');
   const [category, setCategory] = useState<BusinessCategory>();
   const [isFollowed, setIsFollowed] = useState(false);
-  const query = useDebouncedValue(searchText.trim()) || undefined;
+  const query = searchText.trim() || undefined;
   const result = useBusinessList({ query, category, isFollowed: isFollowed || undefined });
 
   function clearFilters() {
@@ -73,9 +72,9 @@ export function DirectoryScreen() {
         keyExtractor={({ id }) => id}
         header={
           <>
-            <SearchBar
-              value={searchText}
-              onChangeText={setSearchText}
+            <DebouncedSearchBar
+              query={searchText}
+              onSearch={setSearchText}
               placeholder="Business name or city"
             />
             <ChipBar>

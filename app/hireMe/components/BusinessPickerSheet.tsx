@@ -5,14 +5,13 @@ import { StyleSheet } from 'react-native';
 import { useListBusinessPagesQuery, type BusinessReference } from '@/api/generated';
 import { Avatar } from '@/components/Avatar';
 import { CardSkeleton } from '@/components/CardSkeleton';
+import { DebouncedSearchBar } from '@/components/DebouncedSearchBar';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
 import { LoadFailure } from '@/components/LoadFailure';
-import { SearchBar } from '@/components/SearchBar';
 import { Sheet } from '@/components/Sheet';
 import { businessCategoryLabels } from '@/constants/labels';
 import { spacing } from '@/constants/spacing';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
 type BusinessSearchProps = { onSelect: (page: BusinessReference) => void };
 
@@ -35,7 +34,7 @@ export function BusinessPickerSheet({ isOpen, onSelect, onClose }: BusinessPicke
 function BusinessSearch({ onSelect }: BusinessSearchProps) {
   const [text, setText] = useState('');
   const { data, error, refetch } = useListBusinessPagesQuery({
-    query: useDebouncedValue(text.trim()),
+    query: text.trim(),
   });
 
   function renderResults() {
@@ -66,7 +65,7 @@ function BusinessSearch({ onSelect }: BusinessSearchProps) {
 
   return (
     <>
-      <SearchBar value={text} onChangeText={setText} placeholder="Business name" />
+      <DebouncedSearchBar query={text} onSearch={setText} placeholder="Business name" />
       <BottomSheetScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.results}

@@ -2,38 +2,32 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
 
 import {
   useCreateHireMeCardMutation,
   useGetHiddenBusinessesQuery,
   useGetOwnProfileQuery,
-  type BusinessReference,
-  type City,
   type HiddenBusinesses,
-  type JobType,
   type OwnHireMeCard,
   type OwnProfile,
 } from '@/api/generated';
-import { textLimits } from '@/api/generatedLimits';
 import { CityField } from '@/app/city/CityField';
+import { cardSchema, headlineLimit } from '@/app/hireMe/cardSchema';
+import { CardPreview } from '@/app/hireMe/components/CardPreview';
 import type { ScreenProps } from '@/app/navigation/types';
 import { ChipField } from '@/components/ChipField';
 import { DateField } from '@/components/DateField';
 import { EditorLoader } from '@/components/EditorLoader';
-import { FieldGroup } from '@/components/FieldGroup';
 import { FormScreen } from '@/components/FormScreen';
 import { Notice } from '@/components/Notice';
 import { TextField } from '@/components/TextField';
 import { jobTypeOptions } from '@/constants/labels';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { freshQueryOptions, useFreshResult } from '@/hooks/useFreshResult';
-import { getToday, type CalendarDate } from '@/utils/dates';
+import { getToday } from '@/utils/dates';
 import { createId } from '@/utils/ids';
-import { createTextSchema } from '@/utils/validation';
 
 import { cardMessages } from '../cardMessages';
-import { DriverCard } from '../components/DriverCard';
 import {
   HiddenBusinessesField,
   hiddenPageMessages,
@@ -41,16 +35,6 @@ import {
 } from '../components/HiddenBusinessesField';
 
 const TITLE = 'New hire-me card';
-
-const headlineLimit = textLimits.CreateHireMeCardRequest.headline;
-
-const cardSchema = z.object({
-  headline: createTextSchema(headlineLimit, "Say what work you're looking for."),
-  city: z.custom<City>(),
-  jobType: z.custom<JobType>(),
-  availableFrom: z.custom<CalendarDate>(),
-  hiddenPages: z.array(z.custom<BusinessReference>()),
-});
 
 export function HireMeEditorScreen({ route }: ScreenProps<'HireMeEditor'>) {
   const profileQuery = useGetOwnProfileQuery();
@@ -89,10 +73,7 @@ function CardForm({ profile, hidden, sourceCard }: CardFormProps) {
     },
   });
   const { control } = form;
-  const [headline, city, jobType, availableFrom, hiddenPages] = useWatch({
-    control,
-    name: ['headline', 'city', 'jobType', 'availableFrom', 'hiddenPages'],
-  });
+  const hiddenPages = useWatch({ control, name: 'hiddenPages' });
 
   const submission = useFormSubmit(form, {
     onSubmit: (values) => {
@@ -114,15 +95,6 @@ function CardForm({ profile, hidden, sourceCard }: CardFormProps) {
     fieldNames: { cityId: 'city', hiddenPageIds: 'hiddenPages' },
   });
 
-  const previewHeadline = headline.trim() || 'Your headline goes here';
-  const preview = {
-    card: { id: '', headline: previewHeadline, city, jobType, availableFrom },
-    yearsExperience: profile.yearsExperience,
-    classLabels: profile.licenceClasses.map(({ label }) => label),
-    credentialLabels: profile.credentials.map(({ label }) => label),
-    distanceKm: 0,
-  };
-
   return (
     <FormScreen title={TITLE} control={control} submission={submission} submitLabel="Post card">
       {/* "Post card" is in reach before the "Hide from" field has scrolled into view. */}
@@ -140,9 +112,7 @@ function CardForm({ profile, hidden, sourceCard }: CardFormProps) {
           }}
         />
       ))}
-      <FieldGroup label="What employers see">
-        <DriverCard driver={profile.driver} listing={preview} />
-      </FieldGroup>
+      <CardPreview control={control} profile={profile} />
       <TextField
         control={control}
         name="headline"

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { useGetHiddenBusinessesQuery } from '@/api/generated';
+import { CityField } from '@/app/city/CityField';
 import { Button } from '@/components/Button';
 import { buildOwnCard, buildOwnProfile } from '@/test/builders/profile';
 import { buildProblem } from '@/test/mockApi';
@@ -10,6 +11,10 @@ import { enterText, pressControl } from '@/test/userActions';
 
 import { HireMeEditorScreen } from './HireMeEditorScreen';
 import { HireMeScreen } from './HireMeScreen';
+
+jest.mock('@/app/city/CityField', () => ({
+  CityField: jest.fn(jest.requireActual('@/app/city/CityField').CityField),
+}));
 
 const employerPage = { id: 'page-1', name: 'Calder Chilled' };
 
@@ -65,6 +70,16 @@ it('previews the headline while it is typed', async () => {
   await enterText('Headline', 'Tanker shifts wanted');
 
   expect(screen.getByText('Tanker shifts wanted')).toBeOnTheScreen();
+});
+
+it('re-renders no other field on a keystroke in the headline', async () => {
+  renderWithCards(HireMeEditorScreen);
+  await enterText('Headline', 'T');
+  jest.mocked(CityField).mockClear();
+
+  await enterText('Headline', 'Ta');
+
+  expect(CityField).not.toHaveBeenCalled();
 });
 
 it('posts the card together with the suggested hidden employer', async () => {

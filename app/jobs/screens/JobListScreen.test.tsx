@@ -1,6 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { PayText } from '@/app/jobs/components/PayText';
+import { FilterBar } from '@/app/jobs/search/FilterBar';
 import { catalogueHandlers } from '@/test/builders/catalogue';
 import { buildJob } from '@/test/builders/job';
 import { buildProblem, type Handlers } from '@/test/mockApi';
@@ -12,6 +13,10 @@ import { JobListScreen } from './JobListScreen';
 // Each row has one PayText, so its calls count the rows' renders.
 jest.mock('@/app/jobs/components/PayText', () => ({
   PayText: jest.fn(jest.requireActual('@/app/jobs/components/PayText').PayText),
+}));
+
+jest.mock('@/app/jobs/search/FilterBar', () => ({
+  FilterBar: jest.fn(jest.requireActual('@/app/jobs/search/FilterBar').FilterBar),
 }));
 
 function renderJobList(handlers: Handlers = {}) {
@@ -133,6 +138,18 @@ it('renders only the row of the job that is saved', async () => {
   await waitFor(() => expect(api.getRequests('PUT /me/saved-jobs/2')).toHaveLength(1));
 
   expect(jest.mocked(PayText).mock.calls.map(([{ job }]) => job)).toMatchObject([{ id: '2' }]);
+});
+
+it('re-renders neither the filters nor a row on a keystroke', async () => {
+  renderJobList();
+  await screen.findByText('Class 1 night trunker');
+  jest.mocked(FilterBar).mockClear();
+  jest.mocked(PayText).mockClear();
+
+  fireEvent.changeText(screen.getByLabelText('Job title or company'), 't');
+
+  expect(FilterBar).not.toHaveBeenCalled();
+  expect(PayText).not.toHaveBeenCalled();
 });
 
 function createDeferred() {

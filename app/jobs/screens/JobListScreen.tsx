@@ -10,13 +10,12 @@ import { ResultBar } from '@/app/jobs/search/ResultBar';
 import { criteriaChanged, selectJobSearch, sortChanged } from '@/app/jobs/search/searchSlice';
 import { AccountButton } from '@/app/navigation/AccountButton';
 import { NotificationBell } from '@/app/notifications/components/NotificationBell';
+import { DebouncedSearchBar } from '@/components/DebouncedSearchBar';
 import { EmptyState } from '@/components/EmptyState';
 import { FieldError } from '@/components/FieldError';
 import { IconAction } from '@/components/IconAction';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
-import { SearchBar } from '@/components/SearchBar';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { createTextSchema } from '@/utils/validation';
 
@@ -26,17 +25,16 @@ export function JobListScreen() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { criteria, sort } = useAppSelector(selectJobSearch);
-  const query = useDebouncedValue(criteria.query);
-  const queryError = querySchema.safeParse(query).error?.issues[0]?.message;
-  const filter = createJobFilter({ ...criteria, query });
+  const queryError = querySchema.safeParse(criteria.query).error?.issues[0]?.message;
+  const filter = createJobFilter(criteria);
   const result = useJobList(queryError ? skipToken : { ...filter, sort });
 
   const header = (
     <>
-      <SearchBar
+      <DebouncedSearchBar
         placeholder="Job title or company"
-        value={criteria.query}
-        onChangeText={(text) => dispatch(criteriaChanged({ query: text }))}
+        query={criteria.query}
+        onSearch={(query) => dispatch(criteriaChanged({ query }))}
       />
       {queryError && <FieldError message={queryError} />}
       <FilterBar criteria={criteria} onChange={(change) => dispatch(criteriaChanged(change))} />
