@@ -11,7 +11,7 @@ type CityFieldProps<Values extends FieldValues> = FieldProps<Values, City | null
   /** Restricts the search to one country. */
   country?: string;
   hint?: string;
-  onChange?: (city: City) => void;
+  onChange?: (city: City, previousCity: City | null) => void;
 };
 
 /** A city, held in the form as the whole `City`. Requests take its `id`. */
@@ -43,7 +43,7 @@ export function CityField<Values extends FieldValues>({
         country={country}
         onSelect={(selectedCity) => {
           field.onChange(selectedCity);
-          onChange?.(selectedCity);
+          onChange?.(selectedCity, city);
         }}
         onClose={() => setIsOpen(false)}
       />

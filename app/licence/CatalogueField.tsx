@@ -57,7 +57,10 @@ export function CatalogueField<Values extends FieldValues>({
     );
   }
 
-  if (catalogue.isFreeText) return <FreeTextCodeField {...fieldProps} catalogue={catalogue} />;
+  if (catalogue.isFreeText) {
+    // The key discards text that was typed for another jurisdiction.
+    return <FreeTextCodeField key={catalogue.jurisdiction} {...fieldProps} catalogue={catalogue} />;
+  }
 
   // A code from another jurisdiction stays listed, so that the user can see and remove it.
   const unlistedCodes = [field.value ?? []]

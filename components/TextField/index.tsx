@@ -1,21 +1,25 @@
-import { useController, type FieldValues } from 'react-hook-form';
+import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 
 import type { FieldProps } from '@/components/FieldFrame/types';
 import { LabelledInput, type LabelledInputProps } from '@/components/LabelledInput';
 
 type TextFieldProps<Values extends FieldValues> = FieldProps<Values, string> &
-  Omit<LabelledInputProps, 'ref' | 'value' | 'errorMessage' | 'onChangeText' | 'onBlur'>;
+  Omit<LabelledInputProps, 'ref' | 'value' | 'errorMessage' | 'onChangeText' | 'onBlur'> & {
+    /** A field whose error depends on this value, and is checked again when this one changes. */
+    dependentName?: FieldPath<Values>;
+  };
 
 /** A LabelledInput bound to a form. A keystroke re-renders this field only. */
 export function TextField<Values extends FieldValues>({
   control,
   name,
+  dependentName,
   ...inputProps
 }: TextFieldProps<Values>) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps: dependentName } });
 
   return (
     <LabelledInput

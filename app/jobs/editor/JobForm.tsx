@@ -7,6 +7,7 @@ import {
   useCreateJobMutation,
   useUpdateJobMutation,
   type BusinessSummary,
+  type City,
   type Country,
   type JobStatus,
 } from '@/api/generated';
@@ -86,6 +87,25 @@ export function JobForm({ title, jobId, action, defaultValues, pages, countries 
     submission.submit();
   }
 
+  /** The currency and the licence codes belong to a country. */
+  function resetCountryValues(city: City, previousCity: City | null) {
+    if (city.country === previousCity?.country) return;
+    form.setValue('currency', getLocalCurrency(city, countries));
+    form.setValue('requiredClass', null);
+    form.setValue('requiredCredentials', []);
+  }
+
+  const { failure } = submission;
+  const mainSubmission = {
+    ...submission,
+    submit: () => submitWithStatus(mainAction.status),
+    // Retry repeats `submit`, which would publish a job that failed to save as a draft.
+    failure:
+      failure && form.getValues('status') === 'draft'
+        ? { ...failure, isRetryable: false }
+        : failure,
+  };
+
   return (
     <FormScreen
       title={title}
@@ -100,7 +120,7 @@ export function JobForm({ title, jobId, action, defaultValues, pages, countries 
         )
       }
       control={control}
-      submission={{ ...submission, submit: () => submitWithStatus(mainAction.status) }}
+      submission={mainSubmission}
       submitLabel={mainAction.label}
     >
       {pages.length > 1 && (
@@ -118,12 +138,7 @@ export function JobForm({ title, jobId, action, defaultValues, pages, countries 
         autoComplete="off"
         returnKeyType="next"
       />
-      <CityField
-        control={control}
-        name="city"
-        label="City"
-        onChange={(city) => form.setValue('currency', getLocalCurrency(city, countries))}
-      />
+      <CityField control={control} name="city" label="City" onChange={resetCountryValues} />
       <ChipField control={control} name="jobType" label="Job type" options={jobTypeOptions} />
       <SelectField
         control={control}

@@ -37,7 +37,7 @@ export function PayFields({ control, countries }: PayFieldsProps) {
     <>
       <FieldGroup label="Pay">
         <View style={styles.amounts}>
-          <TextField {...amountProps} name="payMin" label="From" />
+          <TextField {...amountProps} name="payMin" dependentName="payMax" label="From" />
           <TextField {...amountProps} name="payMax" label="To" />
         </View>
         <FieldError

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { FieldFrame } from '@/components/FieldFrame';
 import { catalogueHandlers } from '@/test/builders/catalogue';
 import { buildJob } from '@/test/builders/job';
 import { buildEmployer } from '@/test/builders/user';
@@ -9,6 +10,11 @@ import { enterText, pressControl } from '@/test/userActions';
 import { getToday } from '@/utils/dates';
 
 import { JobEditorScreen } from './JobEditorScreen';
+
+// Each field has one FieldFrame, so its calls count the fields' renders.
+jest.mock('@/components/FieldFrame', () => ({
+  FieldFrame: jest.fn(jest.requireActual('@/components/FieldFrame').FieldFrame),
+}));
 
 const closedJob = buildJob({ status: 'closed', closingDate: '2020-01-31' });
 
@@ -86,4 +92,63 @@ it("shows the server's field error in the user's words", async () => {
   await pressControl('Reopen job');
 
   expect(await screen.findByText('Choose a date within the next year.')).toBeVisible();
+});
+
+it('offers no Retry that would publish a draft whose save failed', async () => {
+  renderEditor(
+    { jobId: closedJob.id, mode: 'duplicate' },
+    { 'POST /jobs': buildProblem(503, 'unavailable') },
+  );
+
+  await pressControl('Save draft');
+
+  await screen.findByText(/unavailable right now/);
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
+it('clears the pay range error when the minimum is lowered', async () => {
+  renderEditor({ jobId: closedJob.id });
+  await enterText('To', '400');
+  await pressControl('Save changes');
+  await screen.findByText(/Maximum pay must be/);
+
+  await enterText('From', '300');
+
+  expect(screen.queryByText(/Maximum pay must be/)).toBeNull();
+});
+
+it('keeps the chosen currency for a city of the same country', async () => {
+  const getBody = renderEditor(
+    { jobId: closedJob.id },
+    { 'GET /jobs/:id': { ...closedJob, currency: 'BRL' } },
+  );
+
+  await pressControl(/^City/);
+  await pressControl(/^Leeds/);
+  await pressControl('Save changes');
+
+  expect(getBody('PUT /jobs/:id')).toMatchObject({ currency: 'BRL' });
+});
+
+it('drops the required class for a city of another country', async () => {
+  const getBody = renderEditor({ jobId: closedJob.id });
+
+  await pressControl(/^City/);
+  await enterText('Search for a city', 'sao paulo');
+  await pressControl(/São Paulo/);
+  await pressControl('Save changes');
+
+  expect(getBody('PUT /jobs/:id')).not.toHaveProperty('requiredClass');
+});
+
+it.each(['Job title', 'From'])('re-renders no other field on a keystroke in %s', async (label) => {
+  renderEditor({ jobId: closedJob.id });
+  await screen.findByRole('button', { name: /^Licence class/ });
+  await enterText(label, '100');
+  jest.mocked(FieldFrame).mockClear();
+
+  await enterText(label, '1000');
+
+  const renderedLabels = jest.mocked(FieldFrame).mock.calls.map(([props]) => props.label);
+  expect(new Set(renderedLabels)).toEqual(new Set([label]));
 });
