@@ -3,9 +3,11 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { NewsPostSummary } from '@/api/generated';
+import { getThumbnailUrl } from '@/app/media/imageUrl';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { IconAction } from '@/components/IconAction';
+import { PressableArea } from '@/components/PressableArea';
 import { RemoteImage } from '@/components/RemoteImage';
 import { TagGroup } from '@/components/Tag';
 import { radii, spacing } from '@/constants/spacing';
@@ -51,9 +53,7 @@ export function NewsPostCard({ post, context = 'feed', openJobCount = 0 }: NewsP
           <BusinessHeading page={post.page} caption={captionParts.filter(Boolean).join(' · ')} />
         </View>
         <AppText numberOfLines={isInFeed ? 8 : undefined}>{post.body}</AppText>
-        {post.imageUrl ? (
-          <RemoteImage url={post.imageUrl} label="Photo in this post" style={styles.image} />
-        ) : null}
+        {post.imageUrl ? <PostPhoto url={post.imageUrl} canEnlarge={!isInFeed} /> : null}
         {openJobCount > 0 && (
           <TagGroup>
             <OpenJobsTag jobCount={openJobCount} />
@@ -67,6 +67,23 @@ export function NewsPostCard({ post, context = 'feed', openJobCount = 0 }: NewsP
         onClose={() => setIsMenuOpen(false)}
       />
     </>
+  );
+}
+
+function PostPhoto({ url, canEnlarge }: { url: string; canEnlarge: boolean }) {
+  const navigation = useNavigation();
+  const thumbnail = (
+    <RemoteImage url={getThumbnailUrl(url)} label="Photo in this post" style={styles.image} />
+  );
+  if (!canEnlarge) return thumbnail;
+
+  return (
+    <PressableArea
+      aria-label="Enlarge photo"
+      onPress={() => navigation.navigate('ChatImage', { url })}
+    >
+      {thumbnail}
+    </PressableArea>
   );
 }
 
