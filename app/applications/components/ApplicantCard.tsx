@@ -10,8 +10,8 @@ import { formatExperience } from '@/app/licence/qualificationText';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
 import { IconAction } from '@/components/IconAction';
+import { ListRow } from '@/components/ListRow';
 import { spacing } from '@/constants/spacing';
 import { formatRelativeTime } from '@/utils/dates';
 
@@ -58,22 +58,15 @@ export function ApplicantCard({ applicant, vehicleType }: ApplicantCardProps) {
         </View>
       }
     >
-      <View style={styles.heading}>
-        <Avatar id={driver.id} name={driver.displayName} imageUrl={driver.photoUrl} size={44} />
-        <View style={styles.text}>
-          <View style={styles.nameRow}>
-            <AppText variant="heading" numberOfLines={1} style={styles.name}>
-              {driver.displayName}
-            </AppText>
-            {driver.isVerified && (
-              <Icon name="check-decagram" size={16} color="primary" label="Licence verified" />
-            )}
-          </View>
-          <AppText variant="secondary" color="textSecondary">
-            {formatFacts(applicant)}
-          </AppText>
-        </View>
-      </View>
+      <ListRow
+        leading={
+          <Avatar id={driver.id} name={driver.displayName} imageUrl={driver.photoUrl} size={44} />
+        }
+        title={driver.displayName}
+        isVerified={driver.isVerified}
+        subtitle={formatFacts(applicant)}
+        style={styles.heading}
+      />
       {note && (
         <Card variant="muted" style={styles.note}>
           <AppText variant="secondary" color="textSecondary">
@@ -92,15 +85,7 @@ function formatFacts({ licenceClasses, yearsExperience, createdAt }: Applicant):
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingRight: spacing.xl,
-  },
-  text: { flex: 1 },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  name: { flexShrink: 1 },
+  heading: { paddingRight: spacing.xxl },
   note: { padding: spacing.sm },
   footer: {
     flexDirection: 'row',

@@ -5,13 +5,15 @@ import { jobStatusTags } from '@/app/jobs/labels';
 import { countApplications, formatClosingSuffix, formatFilledCount } from '@/app/jobs/ownJobText';
 import { AppText } from '@/components/AppText';
 import { StatStrip } from '@/components/StatStrip';
-import { Tag } from '@/components/Tag';
+import { Tag, TagGroup } from '@/components/Tag';
 import { spacing } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { FilledJobOffer } from './FilledJobOffer';
 
 /** A job's title and counts, and the offer to close it once every opening is filled. */
 export function HiringSummary({ job }: { job: OwnJob }) {
+  const isLargeText = useIsLargeText();
   const { hired, shortlisted } = job.applicationCounts;
   const stats = Object.entries({
     Views: job.viewCount,
@@ -22,8 +24,8 @@ export function HiringSummary({ job }: { job: OwnJob }) {
 
   return (
     <>
-      <View style={styles.heading}>
-        <View style={styles.text}>
+      <View style={isLargeText ? styles.stackedHeading : styles.heading}>
+        <View style={!isLargeText && styles.text}>
           <AppText role="heading" variant="heading">
             {job.title}
           </AppText>
@@ -32,9 +34,9 @@ export function HiringSummary({ job }: { job: OwnJob }) {
             {formatClosingSuffix(job)} · {formatFilledCount(job)}
           </AppText>
         </View>
-        <View>
+        <TagGroup>
           <Tag {...jobStatusTags[job.status]} />
-        </View>
+        </TagGroup>
       </View>
       <StatStrip stats={stats} />
       <FilledJobOffer job={job} />
@@ -44,5 +46,6 @@ export function HiringSummary({ job }: { job: OwnJob }) {
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedHeading: { gap: spacing.sm },
   text: { flex: 1 },
 });

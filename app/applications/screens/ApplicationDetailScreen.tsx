@@ -20,14 +20,11 @@ export function ApplicationDetailScreen({ navigation, route }: ScreenProps<'Appl
     application && application.status !== 'rejected' && application.status !== 'withdrawn';
 
   const footer = isActive && (
-    <>
-      <Button
-        label="Message employer"
-        icon="message-outline"
-        onPress={() => navigation.navigate('Chat', { userId: application.employerId })}
-      />
-      <WithdrawButton applicationId={applicationId} />
-    </>
+    <Button
+      label="Message employer"
+      icon="message-outline"
+      onPress={() => navigation.navigate('Chat', { userId: application.employerId })}
+    />
   );
 
   return (
@@ -60,6 +57,7 @@ export function ApplicationDetailScreen({ navigation, route }: ScreenProps<'Appl
                 </Card>
               </Section>
             )}
+            {isActive && <WithdrawButton applicationId={applicationId} />}
           </>
         )}
       </QueryView>

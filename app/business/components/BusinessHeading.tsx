@@ -6,6 +6,7 @@ import { Avatar } from '@/components/Avatar';
 import { Icon } from '@/components/Icon';
 import { businessCategoryLabels } from '@/constants/labels';
 import { spacing } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 type BusinessHeadingProps = {
   page: BusinessSummary;
@@ -17,8 +18,10 @@ type BusinessHeadingProps = {
 
 /** A business's logo, name and verified badge. */
 export function BusinessHeading({ page, caption, isLarge }: BusinessHeadingProps) {
+  const isLargeText = useIsLargeText();
+
   return (
-    <View style={styles.row}>
+    <View style={isLargeText ? styles.column : styles.row}>
       <Avatar
         id={page.id}
         name={page.name}
@@ -26,7 +29,7 @@ export function BusinessHeading({ page, caption, isLarge }: BusinessHeadingProps
         shape="square"
         size={isLarge ? 72 : 44}
       />
-      <View style={styles.text}>
+      <View style={!isLargeText && styles.text}>
         <View style={styles.nameLine}>
           <AppText
             variant={isLarge ? 'sheetTitle' : 'heading'}
@@ -54,6 +57,7 @@ export function BusinessHeading({ page, caption, isLarge }: BusinessHeadingProps
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  column: { gap: spacing.sm },
   text: { flex: 1 },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flexShrink: 1 },

@@ -52,6 +52,11 @@ export function HireMeBanner({ card, onPress }: HireMeBannerProps) {
 }
 
 const styles = StyleSheet.create({
-  topLine: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
+  topLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   overline: { letterSpacing: 1 },
 });

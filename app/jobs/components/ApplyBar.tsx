@@ -13,6 +13,7 @@ import { Sheet } from '@/components/Sheet';
 import { SubmitButton } from '@/components/SubmitButton';
 import { TextField } from '@/components/TextField';
 import { spacing } from '@/constants/spacing';
+import { MAX_PINNED_FONT_SCALE } from '@/constants/textStyles';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { createId } from '@/utils/ids';
 import { createOptionalTextSchema } from '@/utils/validation';
@@ -59,6 +60,7 @@ export function ApplyBar({ job }: { job: JobSummary }) {
           label={blockedLabel ?? 'Apply with my profile'}
           isDisabled={blockedLabel !== undefined}
           requiresConnection={blockedLabel === undefined}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
           onPress={() => setIsSheetOpen(true)}
         />
       </View>

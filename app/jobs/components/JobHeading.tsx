@@ -4,6 +4,7 @@ import type { JobSummary } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { spacing } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 type JobHeadingProps = {
   job: JobSummary;
@@ -16,12 +17,13 @@ type JobHeadingProps = {
 /** The logo, title, business and location that start a card about a job. */
 export function JobHeading({ job, location = job.city.name, hasCornerAction }: JobHeadingProps) {
   const { id, name, logoUrl } = job.business;
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={[styles.row, hasCornerAction && styles.besideCornerAction]}>
-      <Avatar id={id} name={name} imageUrl={logoUrl} shape="square" size={44} />
+      {!isLargeText && <Avatar id={id} name={name} imageUrl={logoUrl} shape="square" size={44} />}
       <View style={styles.text}>
-        <AppText variant="heading" numberOfLines={2}>
+        <AppText variant="heading" numberOfLines={isLargeText ? 3 : 2}>
           {job.title}
         </AppText>
         <AppText variant="secondary" color="textSecondary">

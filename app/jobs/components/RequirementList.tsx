@@ -5,6 +5,7 @@ import { describeRequirement, describeResult, type MatchSubject } from '@/app/jo
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { spacing } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 type RequirementListProps = {
   match: RequirementMatch;
@@ -14,6 +15,8 @@ type RequirementListProps = {
 
 /** Each requirement of a job, with its result for one driver. */
 export function RequirementList({ match, vehicleType, subject }: RequirementListProps) {
+  const isLargeText = useIsLargeText();
+
   return (
     <View style={styles.list}>
       {match.items.map((item) => (
@@ -23,10 +26,16 @@ export function RequirementList({ match, vehicleType, subject }: RequirementList
           ) : (
             <Icon name="alert-circle-outline" size={20} color="warning" label="Not met" />
           )}
-          <AppText style={styles.requirement}>{describeRequirement(item, vehicleType)}</AppText>
-          <AppText variant="secondary" color="textSecondary" align="right" style={styles.result}>
-            {describeResult(item, subject)}
-          </AppText>
+          <View style={[styles.text, !isLargeText && styles.columns]}>
+            <AppText style={styles.requirement}>{describeRequirement(item, vehicleType)}</AppText>
+            <AppText
+              variant="secondary"
+              color="textSecondary"
+              style={!isLargeText && styles.result}
+            >
+              {describeResult(item, subject)}
+            </AppText>
+          </View>
         </View>
       ))}
     </View>
@@ -36,6 +45,8 @@ export function RequirementList({ match, vehicleType, subject }: RequirementList
 const styles = StyleSheet.create({
   list: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  requirement: { flex: 1 },
-  result: { maxWidth: '45%' },
+  text: { flex: 1 },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  requirement: { flexGrow: 1, flexShrink: 1 },
+  result: { maxWidth: '50%', textAlign: 'right' },
 });

@@ -9,6 +9,7 @@ import { SelectField } from '@/components/SelectField';
 import { TextField } from '@/components/TextField';
 import { payPeriodOptions } from '@/constants/labels';
 import { spacing } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { getCurrencySymbol } from '@/utils/currency';
 
 import type { JobFormValues } from './jobSchema';
@@ -19,6 +20,7 @@ type PayFieldsProps = {
 };
 
 export function PayFields({ control, countries }: PayFieldsProps) {
+  const isLargeText = useIsLargeText();
   const currency = useWatch({ control, name: 'currency' });
   const { errors } = useFormState({ control, name: ['payMin', 'payMax'] });
   const currencyOptions = [...new Set(countries.map((country) => country.currency))]
@@ -30,13 +32,13 @@ export function PayFields({ control, countries }: PayFieldsProps) {
     keyboardType: 'decimal-pad',
     returnKeyType: 'next',
     isErrorTextHidden: true,
-    style: styles.amount,
+    style: !isLargeText && styles.amount,
   } as const;
 
   return (
     <>
       <FieldGroup label="Pay">
-        <View style={styles.amounts}>
+        <View style={[styles.amounts, !isLargeText && styles.row]}>
           <TextField {...amountProps} name="payMin" dependentName="payMax" label="From" />
           <TextField {...amountProps} name="payMax" label="To" />
         </View>
@@ -64,6 +66,7 @@ export function PayFields({ control, countries }: PayFieldsProps) {
 }
 
 const styles = StyleSheet.create({
-  amounts: { flexDirection: 'row', gap: spacing.md },
+  amounts: { gap: spacing.md },
+  row: { flexDirection: 'row' },
   amount: { flex: 1 },
 });

@@ -68,6 +68,7 @@ function formatTotal(totalCount: number): string {
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     marginVertical: -spacing.md,

@@ -9,6 +9,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { StatStrip } from '@/components/StatStrip';
 import { Tag, TagGroup } from '@/components/Tag';
 import { radii, spacing } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { formatStartDate } from '../formatProfile';
 import { availabilityLabels, licenceStatusLabels } from '../labels';
@@ -21,6 +22,7 @@ type ProfileSummaryProps = {
 
 /** Photo, name, headline, badge and the key figures. */
 export function ProfileSummary({ profile }: ProfileSummaryProps) {
+  const isLargeText = useIsLargeText();
   const { driver, card, availability } = profile;
   const { title, tone, icon } = licenceStatusLabels.verified;
   const start = card ? formatStartDate(card) : availability && availabilityLabels[availability];
@@ -32,7 +34,7 @@ export function ProfileSummary({ profile }: ProfileSummaryProps) {
 
   return (
     <>
-      <View style={styles.identity}>
+      <View style={isLargeText ? styles.stackedIdentity : styles.identity}>
         <Avatar
           id={driver.id}
           name={driver.displayName}
@@ -77,6 +79,7 @@ export function ProfileSkeleton() {
 
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1, gap: spacing.xs },
+  stackedIdentity: { gap: spacing.sm },
+  text: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
   skeleton: { gap: spacing.md },
 });
