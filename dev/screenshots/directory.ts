@@ -10,11 +10,12 @@ import {
   signInAs,
   stallRequests,
 } from './support';
+import { scrollToRow } from './support/scrollToRow';
 
 scene('directory and business page of a driver', async ({ openApp, capture }) => {
   const page = await openApp({ account: await signInAs(SEEDED_DRIVER_EMAIL), path: '/directory' });
   const result = page.getByRole('button', { name: /Pennine Freight Verified.*Logistics/ });
-  await expect(result).toBeVisible();
+  await scrollToRow(result);
   await capture(page, 'directory');
 
   await page.getByLabel('Business name or city').fill('zeppelin');
@@ -22,21 +23,23 @@ scene('directory and business page of a driver', async ({ openApp, capture }) =>
   await capture(page, 'directory-no-match');
 
   await page.getByRole('button', { name: 'Clear filters' }).click();
+  await scrollToRow(result);
   await result.click();
   await expect(page.getByText('Runs this page')).toBeVisible();
   await capture(page, 'page');
 
-  await page.getByText('Our new Daventry yard').last().scrollIntoViewIfNeeded();
+  const newsPost = page.getByText('Our new Daventry yard').filter({ visible: true });
+  await scrollToRow(newsPost);
+  await newsPost.scrollIntoViewIfNeeded();
   await setOffline(page);
   await capture(page, 'page-news-offline');
 });
 
 scene('news of a followed page in the Feed', async ({ openApp, capture }) => {
   const page = await openApp({ account: await signInAs(SEEDED_DRIVER_EMAIL) });
-  await page
-    .getByText(/^\d+ open jobs$/)
-    .first()
-    .scrollIntoViewIfNeeded();
+  const jobsTag = page.getByText(/^\d+ open jobs$/).first();
+  await scrollToRow(jobsTag);
+  await jobsTag.scrollIntoViewIfNeeded();
   await capture(page, 'feed-news');
 });
 

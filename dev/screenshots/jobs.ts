@@ -4,6 +4,7 @@ import type { JobDetail } from '@/api/generated';
 import { getStack } from '@/test/e2e/support/stack';
 
 import {
+  createDriver,
   expect,
   failRequests,
   runSql,
@@ -16,6 +17,7 @@ import {
   stubEmptyList,
   stubRequests,
 } from './support';
+import { scrollToRow } from './support/scrollToRow';
 
 function getJobId(title: string): string {
   return runSql(`SELECT id FROM jobs WHERE title = :'title'`, { title });
@@ -29,9 +31,13 @@ function waitForText(page: Page, text: string | RegExp) {
   return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 }
 
+function waitForRow(page: Page, text: string) {
+  return scrollToRow(page.getByText(text).filter({ visible: true }).first());
+}
+
 scene('job search', async ({ openApp, capture }) => {
   const page = await openApp({ account: await signInAs(SEEDED_DRIVER_EMAIL), path: '/jobs' });
-  await waitForText(page, 'Class 1 night trunker');
+  await waitForRow(page, 'Class 1 night trunker');
   await capture(page, 'list');
 
   await setOffline(page);
@@ -133,24 +139,42 @@ scene('job detail and applying', async ({ openApp, capture }) => {
 
 scene('saved jobs, alerts and applications', async ({ openApp, capture }) => {
   const page = await openApp({ account: await signInAs(SEEDED_DRIVER_EMAIL), path: '/saved-jobs' });
-  await waitForText(page, 'Christmas relief driver');
+  await waitForRow(page, 'Christmas relief driver');
   await capture(page, 'saved');
   await page.getByText('Alerts', { exact: true }).click();
   await waitForText(page, 'Fits my licence');
   await capture(page, 'alerts');
 
   await page.goto('/applications');
-  await waitForText(page, 'ADR tanker driver');
+  await waitForRow(page, 'ADR tanker driver');
   await capture(page, 'applications');
   await pressButton(page, /^ADR tanker driver/);
   await waitForText(page, 'Progress');
   await capture(page, 'application');
 });
 
+scene('a new driver without saved jobs or applications', async ({ openApp, capture }) => {
+  const page = await openApp({ account: await createDriver(), path: '/saved-jobs' });
+  await waitForText(page, 'No saved jobs yet');
+  await capture(page, 'saved-empty');
+
+  await page.goto('/applications');
+  await waitForText(page, 'No applications yet');
+  await capture(page, 'applications-empty');
+});
+
 scene('My Jobs and the editor', async ({ openApp, capture }) => {
   const page = await openApp({ account: await signInAs(SEEDED_EMPLOYER_EMAIL), path: '/my-jobs' });
-  await waitForText(page, 'Class 1 night trunker');
+  await waitForRow(page, 'Class 1 night trunker');
   await capture(page, 'my-jobs');
+
+  await pressButton(page, 'Options for Class 1 night trunker');
+  await waitForText(page, 'Duplicate');
+  await capture(page, 'my-job-menu');
+  await pressButton(page, 'View and share');
+  await waitForText(page, 'Requirements');
+  await capture(page, 'own-detail');
+  await pressButton(page, 'Back');
 
   await pressButton(page, 'Post a job');
   await page.getByLabel('Job title').fill('Class 2 day driver');
@@ -182,20 +206,28 @@ scene('applicants and invitations', async ({ openApp, capture }) => {
     account,
     path: `/my-jobs/${getJobId('Class 1 night trunker')}/applicants`,
   });
-  await waitForText(page, 'Sam Moyo');
+  await waitForRow(page, 'Sam Moyo');
   await capture(page, 'applicants');
+  await page
+    .getByRole('button', { name: /^Meets/ })
+    .first()
+    .click();
+  await waitForText(page, 'A guide from their profile.');
+  await capture(page, 'applicant-match');
+  await pressButton(page, 'Done');
+
   await pressButton(page, 'New');
   await waitForText(page, 'The driver sees each change.');
   await capture(page, 'applicant-status');
 
   await page.goto(`/my-jobs/${getJobId('Class 2 day driver')}/applicants`);
-  await waitForText(page, 'Callum Reid');
+  await waitForRow(page, 'Callum Reid');
   await capture(page, 'applicants-filled');
   await pressButton(page, 'Close and tell the rest');
   await waitForText(page, 'Close this job?');
   await capture(page, 'close-job');
 
   await page.goto(`/invite/${(await signInAs('tomasz@example.com')).user.id}`);
-  await waitForText(page, 'Has applied');
+  await waitForRow(page, 'Has applied');
   await capture(page, 'invite');
 });

@@ -15,6 +15,7 @@ import {
   stallRequests,
   stubRequests,
 } from './support';
+import { scrollToRow } from './support/scrollToRow';
 
 const LONG_NAME = 'Maximiliana Oluwaseun Featherstonehaugh-Wojciechowska';
 
@@ -35,6 +36,10 @@ scene('own profile and its editors', async ({ openApp, capture }) => {
   await pressButton(page, 'Edit profile');
   await expect(page.getByLabel('Headline')).toBeVisible();
   await capture(page, '05-profile-editor');
+  await pressButton(page, 'Add profile photo');
+  await expect(page.getByText('Take a photo')).toBeVisible();
+  await capture(page, '05-photo-origin');
+  await pressButton(page, 'Cancel');
   await page.getByRole('radio', { name: 'Not looking' }).scrollIntoViewIfNeeded();
   await capture(page, '06-profile-editor-end');
   await pressButton(page, 'Close');
@@ -115,7 +120,7 @@ scene('hire-me card', async ({ openApp, capture }) => {
 
 scene('drivers and shortlist', async ({ openApp, capture }) => {
   const page = await openApp({ account: await signInAs(SEEDED_EMPLOYER_EMAIL), path: '/drivers' });
-  await expect(page.getByText('Tomasz Kowal')).toBeVisible();
+  await scrollToRow(page.getByText('Tomasz Kowal'));
   await capture(page, '19-drivers');
   await pressButton(page, /Tramper, happy/);
   await expect(page.getByText('Work history')).toBeVisible();
@@ -134,6 +139,7 @@ scene('drivers and shortlist', async ({ openApp, capture }) => {
   await capture(page, '21-drivers-empty');
 
   await page.getByRole('tab', { name: /^Shortlist/ }).click();
+  await scrollToRow(page.getByRole('button', { name: 'Edit note on Amara Okafor' }));
   await pressButton(page, 'Edit note on Amara Okafor');
   await capture(page, '23-shortlist-note');
   await pressButton(page, 'Save note');
