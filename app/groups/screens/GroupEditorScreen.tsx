@@ -11,8 +11,8 @@ import {
 } from '@/api/generated';
 import { CityField } from '@/app/city/CityField';
 import type { ScreenProps } from '@/app/navigation/types';
-import { EditorLoader } from '@/app/profile/components/EditorLoader';
 import { ChipField } from '@/components/ChipField';
+import { EditorLoader } from '@/components/EditorLoader';
 import { FormScreen } from '@/components/FormScreen';
 import { TextField } from '@/components/TextField';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
