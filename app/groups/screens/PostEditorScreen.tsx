@@ -16,7 +16,7 @@ import { textLimits } from '@/api/generatedLimits';
 import { createFormImage, formImageSchema, resolveMediaId } from '@/app/media/formImage';
 import { ImageField } from '@/app/media/ImageField';
 import type { ScreenProps } from '@/app/navigation/types';
-import { EditorLoader } from '@/app/profile/components/EditorLoader';
+import { EditorLoader } from '@/components/EditorLoader';
 import { FormScreen } from '@/components/FormScreen';
 import { TextField } from '@/components/TextField';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
