@@ -40,9 +40,12 @@ export const scene = test.extend<SceneFixtures>({
   capture: async ({}, provide, { file }) => {
     const outputDirectory = getOutputDirectory(path.basename(file, '.ts'));
     await provide(async (page, name) => {
-      // A lazy image on a covered screen, such as the Feed under a deep link, never loads.
+      // A lazy image far outside the viewport, or on a covered screen, would never load.
       await page.waitForFunction(() =>
-        [...document.images].every((image) => image.complete || !image.checkVisibility()),
+        [...document.images].every((image) => {
+          image.loading = 'eager';
+          return image.complete;
+        }),
       );
       for (const colorScheme of getColorSchemes()) {
         await page.emulateMedia({ colorScheme });
