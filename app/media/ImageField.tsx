@@ -17,6 +17,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { RemoteImage } from '@/components/RemoteImage';
 import type { ThemeColors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
 const PREVIEW_SIZE = 72;
@@ -35,12 +36,14 @@ export function ImageField<Values extends FieldValues>({
   hint,
 }: ImageFieldProps<Values>) {
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const { field, fieldState } = useController({ control, name });
   const { uploadState, startUpload, removeImage } = useImageUpload(purpose, field.onChange);
   const picker = useImagePicker(startUpload);
 
   const image = field.value as FormImage | null;
   const actionLabel = `${image ? 'Change' : 'Add'} ${label.toLowerCase()}`;
+  const caption = uploadState.status === 'uploading' ? 'Uploading…' : hint;
   const previewStyle = [styles.preview, purpose === 'avatar' && styles.round];
 
   return (
@@ -68,9 +71,11 @@ export function ImageField<Values extends FieldValues>({
             <AppText weight="semibold" color="primary">
               {actionLabel}
             </AppText>
-            <AppText variant="secondary" color="textSecondary">
-              {uploadState.status === 'uploading' ? 'Uploading…' : hint}
-            </AppText>
+            {!isLargeText && (
+              <AppText variant="secondary" color="textSecondary">
+                {caption}
+              </AppText>
+            )}
           </View>
         </PressableArea>
         {image && (
@@ -96,7 +101,7 @@ export function ImageField<Values extends FieldValues>({
           style={styles.status}
         />
       )}
-      <FieldError message={fieldState.error?.message} />
+      <FieldError message={fieldState.error?.message} hint={isLargeText ? caption : undefined} />
       <ImageOriginSheet title={label} picker={picker} />
     </View>
   );

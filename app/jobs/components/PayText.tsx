@@ -3,6 +3,8 @@ import { AppText } from '@/components/AppText';
 import { payPeriodSuffixes } from '@/constants/labels';
 import { formatPayRange } from '@/utils/money';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 type PayTextProps = { job: JobSummary; variant?: 'header' | 'sheetTitle' };
 
 export function PayText({ job, variant = 'header' }: PayTextProps) {
@@ -13,7 +15,7 @@ export function PayText({ job, variant = 'header' }: PayTextProps) {
     <AppText variant={variant} weight="bold">
       {amount}{' '}
       <AppText variant="secondary" color="textSecondary">
-        {payPeriodSuffixes[job.payPeriod]}
+        {payPeriodSuffixes[job.payPeriod].replace(' ', NO_BREAK_SPACE)}
       </AppText>
     </AppText>
   );

@@ -104,7 +104,13 @@ function LinkDetails({ url, name, onTurnOff }: LinkDetailsProps) {
         />
       </View>
       <View style={styles.link}>
-        <AppText variant="secondary" selectable style={styles.linkText}>
+        <AppText
+          variant="secondary"
+          selectable
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          style={styles.linkText}
+        >
           {url.replace(/^https?:\/\//, '')}
         </AppText>
         <IconAction icon="content-copy" label="Copy link" color="primary" onPress={copyLink} />

@@ -13,6 +13,7 @@ import { RemoteImage } from '@/components/RemoteImage';
 import { Screen } from '@/components/Screen';
 import { toneColors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 import { formatDate, getCalendarDate } from '@/utils/dates';
 
@@ -41,6 +42,7 @@ export function LicenceScreen() {
 
 function LicenceDetails({ licence }: { licence: OwnLicence }) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { title, message, tone, icon } = licenceStatusLabels[licence.status];
   const backgroundColor = colors[toneColors[tone].background];
 
@@ -60,7 +62,7 @@ function LicenceDetails({ licence }: { licence: OwnLicence }) {
           {message}
         </AppText>
       </Card>
-      <Card style={styles.details}>
+      <Card style={!isLargeText && styles.details}>
         <ListRow title="Classes" value={licence.classes.map(({ label }) => label).join(', ')} />
         <ListRow title="Number" value={licence.number} />
         <ListRow title="Expiry date" value={formatDate(licence.expiry)} />
