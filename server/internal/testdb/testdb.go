@@ -1,50 +1,117 @@
-// Package testdb gives each test a migrated, throwaway PostgreSQL database.
+// Package testdb gives each test exclusive use of an empty, migrated PostgreSQL database.
+// Databases are reused across tests and runs, because deleting rows is far cheaper than CREATE DATABASE.
 package testdb
 
 import (
 	"cmp"
 	"context"
-	"database/sql"
+	"crypto/sha256"
+	_ "embed" // Required by go:embed.
+	"fmt"
+	"io/fs"
 	"net/url"
 	"os"
-	"strconv"
 	"testing"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/peterldowns/pgtestdb"
-	"github.com/peterldowns/pgtestdb/migrators/common"
+	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"highbeam/server/internal/database"
 	"highbeam/server/migrations"
 )
 
-type migrator struct{}
+// advisoryLockClass is the first key of the advisory lock on a pool index.
+const advisoryLockClass = 0x7e57
 
-func (migrator) Hash() (string, error) {
-	return common.HashDirs(migrations.Files, "*.sql", ".")
-}
+var (
+	//go:embed delete_rows.sql
+	deleteRowsSQL string
 
-func (migrator) Migrate(ctx context.Context, _ *sql.DB, config pgtestdb.Config) error {
-	return database.Migrate(ctx, config.URL())
-}
+	//go:embed mark_reusable.sql
+	markReusableSQL string
+)
 
-// Create returns the URL of a new database on the server of DATABASE_URL.
-// It connects as that URL's user, because peer authentication admits no other.
+// Create returns the URL of an empty, migrated database on the server of DATABASE_URL.
+// No other test, in any process, uses that database until t ends.
 func Create(t testing.TB) string {
 	t.Helper()
-	server, err := pgx.ParseConfig(cmp.Or(os.Getenv("DATABASE_URL"), "postgres:///postgres"))
+	server := connect(t, buildURL(t, "postgres"))
+	t.Cleanup(func() { assert.NoError(t, server.Close(context.Background())) })
+
+	name := fmt.Sprintf("highbeam_test_%s_%d", hashMigrations(t), lockPoolIndex(t, server))
+	databaseURL := buildURL(t, name)
+	if isReusable(t, server, name) {
+		executeScript(t, databaseURL, deleteRowsSQL)
+		return databaseURL
+	}
+	for _, statement := range []string{"DROP DATABASE IF EXISTS %s WITH (FORCE)", "CREATE DATABASE %s"} {
+		_, err := server.Exec(t.Context(), fmt.Sprintf(statement, name))
+		require.NoError(t, err)
+	}
+	require.NoError(t, database.Migrate(t.Context(), databaseURL))
+	executeScript(t, databaseURL, markReusableSQL)
+	return databaseURL
+}
+
+// lockPoolIndex returns the lowest free index, which stays locked until server is closed.
+func lockPoolIndex(t testing.TB, server *pgx.Conn) int {
+	t.Helper()
+	for index := 0; ; index++ {
+		var isLocked bool
+		row := server.QueryRow(t.Context(), "SELECT pg_try_advisory_lock($1, $2)", advisoryLockClass, index)
+		require.NoError(t, row.Scan(&isLocked))
+		if isLocked {
+			return index
+		}
+	}
+}
+
+// isReusable reports whether the database exists and has the comment that mark_reusable.sql sets.
+func isReusable(t testing.TB, server *pgx.Conn, name string) bool {
+	t.Helper()
+	const query = `SELECT EXISTS (
+		SELECT FROM pg_database WHERE datname = $1 AND shobj_description(oid, 'pg_database') = 'reusable')`
+	var hasComment bool
+	require.NoError(t, server.QueryRow(t.Context(), query, name).Scan(&hasComment))
+	return hasComment
+}
+
+func hashMigrations(t testing.TB) string {
+	t.Helper()
+	paths, err := fs.Glob(migrations.Files, "*.sql")
 	require.NoError(t, err)
-	options := url.Values{"host": {server.Host}, "synchronous_commit": {"off"}}
-	return pgtestdb.Custom(t, pgtestdb.Config{
-		DriverName:                "pgx",
-		Host:                      "localhost",
-		Port:                      strconv.Itoa(int(server.Port)),
-		User:                      server.User,
-		Password:                  server.Password,
-		Database:                  "postgres",
-		Options:                   options.Encode(),
-		TestRole:                  &pgtestdb.Role{Username: server.User, Password: server.Password},
-		ForceTerminateConnections: true,
-	}, migrator{}).URL()
+	hash := sha256.New()
+	for _, path := range paths {
+		content, err := fs.ReadFile(migrations.Files, path)
+		require.NoError(t, err)
+		hash.Write(content)
+	}
+	return fmt.Sprintf("%.6x", hash.Sum(nil))
+}
+
+// buildURL returns DATABASE_URL, by default the local socket, with its database replaced by name.
+func buildURL(t testing.TB, name string) string {
+	t.Helper()
+	parsed, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), "postgres:///"))
+	require.NoError(t, err)
+	query := parsed.Query()
+	query.Set("synchronous_commit", "off")
+	parsed.Path, parsed.RawQuery = "/"+name, query.Encode()
+	return parsed.String()
+}
+
+func connect(t testing.TB, databaseURL string) *pgx.Conn {
+	t.Helper()
+	connection, err := pgx.Connect(t.Context(), databaseURL)
+	require.NoError(t, err)
+	return connection
+}
+
+func executeScript(t testing.TB, databaseURL, script string) {
+	t.Helper()
+	connection := connect(t, databaseURL)
+	defer func() { assert.NoError(t, connection.Close(t.Context())) }()
+	_, err := connection.Exec(t.Context(), script)
+	require.NoError(t, err)
 }
