@@ -39,7 +39,7 @@ func Create(t testing.TB) string {
 	server := connect(t, buildURL(t, "postgres"))
 	t.Cleanup(func() { assert.NoError(t, server.Close(context.Background())) })
 
-	name := fmt.Sprintf("highbeam_test_%s_%d", hashMigrations(t), lockPoolIndex(t, server))
+	name := fmt.Sprintf("highbeam_test_%s_%d", hashSchema(t), lockPoolIndex(t, server))
 	databaseURL := buildURL(t, name)
 	if isReusable(t, server, name) {
 		executeScript(t, databaseURL, deleteRowsSQL)
@@ -77,11 +77,13 @@ func isReusable(t testing.TB, server *pgx.Conn, name string) bool {
 	return hasComment
 }
 
-func hashMigrations(t testing.TB) string {
+// hashSchema identifies the SQL that a database is created with.
+func hashSchema(t testing.TB) string {
 	t.Helper()
 	paths, err := fs.Glob(migrations.Files, "*.sql")
 	require.NoError(t, err)
 	hash := sha256.New()
+	hash.Write([]byte(markReusableSQL))
 	for _, path := range paths {
 		content, err := fs.ReadFile(migrations.Files, path)
 		require.NoError(t, err)

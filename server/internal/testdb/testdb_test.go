@@ -30,7 +30,7 @@ func TestIsReusable_IsFalseAfterSchemaChange(t *testing.T) {
 	name := connection.Config().Database
 	require.True(t, isReusable(t, connection, name))
 
-	_, err := connection.Exec(t.Context(), "ALTER TABLE users RENAME TO accounts")
+	_, err := connection.Exec(t.Context(), "DROP SCHEMA public CASCADE")
 	require.NoError(t, err)
 
 	assert.False(t, isReusable(t, connection, name))
