@@ -2,38 +2,32 @@ package httpapi
 
 import (
 	"bytes"
-	"errors"
-	"fmt"
 	"io"
-	"io/fs"
 
 	"github.com/gofiber/fiber/v3"
-	"github.com/valyala/fasthttp"
-
-	"highbeam/server/internal/apperror"
 )
 
-const (
-	// maxMultipartBytes is the limit of the largest request, an image upload.
-	maxMultipartBytes = 12 << 20
-	// maxBufferedBytes is the limit of any other body. No Operation.MaxBodyBytes of a JSON body can exceed it.
-	maxBufferedBytes = 512 << 10
-)
+// maxBufferedBytes is the limit of a body that is not a multipart form. No Operation.MaxBodyBytes of a JSON body can exceed it.
+const maxBufferedBytes = 256 << 10
 
 // receiveBody is middleware that takes the whole body off the connection before the handler's deadline starts.
-// The files of a multipart form go to temporary files, so a slow upload holds no more memory than a small one.
 func receiveBody(c fiber.Ctx) error {
 	request := c.Request()
-	stream := request.BodyStream()
-	if stream == nil || request.Header.ContentLength() == 0 {
+	if request.BodyStream() == nil || request.Header.ContentLength() == 0 {
 		return c.Next()
 	}
+	receive := bufferBody
 	if c.IsMultipart() {
-		if _, err := c.MultipartForm(); err != nil {
-			return convertMultipartError(err)
-		}
-		return c.Next()
+		receive = receiveMultipartForm
 	}
+	if err := receive(c); err != nil {
+		return err
+	}
+	return c.Next()
+}
+
+func bufferBody(c fiber.Ctx) error {
+	stream := c.Request().BodyStream()
 	body, err := io.ReadAll(io.LimitReader(stream, maxBufferedBytes+1))
 	if err != nil {
 		return fiber.ErrBadRequest
@@ -43,16 +37,6 @@ func receiveBody(c fiber.Ctx) error {
 		_, _ = io.CopyN(io.Discard, stream, maxMultipartBytes)
 		return fiber.ErrRequestEntityTooLarge
 	}
-	request.SetBodyStream(bytes.NewReader(body), len(body))
-	return c.Next()
-}
-
-func convertMultipartError(err error) error {
-	if errors.Is(err, fasthttp.ErrBodyTooLarge) {
-		return fiber.ErrRequestEntityTooLarge
-	}
-	if _, isFileError := errors.AsType[*fs.PathError](err); isFileError {
-		return fmt.Errorf("%w: write the upload to a temporary file: %w", apperror.ErrUnavailable, err)
-	}
-	return fiber.ErrBadRequest
+	c.Request().SetBodyStream(bytes.NewReader(body), len(body))
+	return nil
 }

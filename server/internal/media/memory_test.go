@@ -29,12 +29,13 @@ func measureHeapBytes() int {
 	return int(stats.HeapAlloc)
 }
 
-// It measures the process's heap, so it does not run in parallel.
-func TestUploadMedia_KeepsUnfinishedUploadsOutOfMemory(t *testing.T) {
+// The tests that call it measure the process's heap, so they do not run in parallel.
+func assertUnfinishedUploadsHoldNoMemory(t *testing.T, contentParameters string, expectedStatus int) {
+	t.Helper()
 	const uploadCount = 12
-	const prefix = "--b\r\nContent-Disposition: form-data; name=purpose\r\n\r\npost\r\n" +
-		"--b\r\nContent-Disposition: form-data; name=file; filename=a.png\r\n\r\n"
 	const suffix = "\r\n--b--\r\n"
+	prefix := "--b\r\nContent-Disposition: form-data; name=purpose\r\n\r\npost\r\n" +
+		"--b\r\nContent-Disposition: form-data; " + contentParameters + "\r\n\r\n"
 	account := createAccount(t)
 	content := make([]byte, media.MaxFileBytes)
 	copy(content, buildImageFile(t))
@@ -60,8 +61,16 @@ func TestUploadMedia_KeepsUnfinishedUploadsOutOfMemory(t *testing.T) {
 		response, err := http.ReadResponse(bufio.NewReader(connection), nil)
 		require.NoError(t, err)
 		require.NoError(t, response.Body.Close())
-		assert.Equal(t, http.StatusCreated, response.StatusCode)
+		assert.Equal(t, expectedStatus, response.StatusCode)
 	}
+}
+
+func TestUploadMedia_KeepsUnfinishedFilesOutOfMemory(t *testing.T) {
+	assertUnfinishedUploadsHoldNoMemory(t, "name=file; filename=a.png", http.StatusCreated)
+}
+
+func TestUploadMedia_KeepsUnfinishedTextFieldsOutOfMemory(t *testing.T) {
+	assertUnfinishedUploadsHoldNoMemory(t, "name=note", http.StatusRequestEntityTooLarge)
 }
 
 // hookReader calls itself on Read, and is empty.
