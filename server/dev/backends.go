@@ -16,6 +16,7 @@ import (
 
 	"highbeam/server/internal/clock"
 	"highbeam/server/internal/database"
+	"highbeam/server/internal/redisclient"
 )
 
 const databaseHelp = `cannot use PostgreSQL: %w
@@ -34,7 +35,7 @@ func prepareDatabase(ctx context.Context, config database.Config, logger *slog.L
 }
 
 // connectRedis connects to REDIS_URL or, without one, to an in-process miniredis.
-func connectRedis(ctx context.Context) (*redis.Client, error) {
+func connectRedis(ctx context.Context, logger *slog.Logger) (*redis.Client, error) {
 	url := os.Getenv("REDIS_URL")
 	if url == "" {
 		server, err := miniredis.Run()
@@ -44,12 +45,7 @@ func connectRedis(ctx context.Context) (*redis.Client, error) {
 		go expireKeys(ctx, server)
 		url = "redis://" + server.Addr()
 	}
-	options, err := redis.ParseURL(url)
-	if err != nil {
-		return nil, fmt.Errorf("parse REDIS_URL: %w", err)
-	}
-	options.ContextTimeoutEnabled = true
-	return redis.NewClient(options), nil
+	return redisclient.New(url, logger)
 }
 
 // expireKeys advances miniredis, whose keys expire only through FastForward.

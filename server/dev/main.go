@@ -45,7 +45,7 @@ func runServer() error {
 	if err != nil {
 		return err
 	}
-	redisClient, err := connectRedis(ctx)
+	redisClient, err := connectRedis(ctx, logger)
 	if err != nil {
 		return err
 	}

@@ -3,12 +3,10 @@ package main
 import (
 	"context"
 	"errors"
-	"fmt"
 	"log/slog"
 	"os"
 
 	"github.com/caarlos0/env/v11"
-	"github.com/redis/go-redis/v9"
 
 	"highbeam/server/internal/app"
 	"highbeam/server/internal/clock"
@@ -16,6 +14,7 @@ import (
 	"highbeam/server/internal/mail"
 	"highbeam/server/internal/media"
 	"highbeam/server/internal/push"
+	"highbeam/server/internal/redisclient"
 	"highbeam/server/internal/sms"
 )
 
@@ -46,12 +45,10 @@ func runWithApp(ctx context.Context, run func(*app.App) error) error {
 	if err != nil {
 		return err
 	}
-	redisOptions, err := redis.ParseURL(backends.RedisURL)
+	redisClient, err := redisclient.New(backends.RedisURL, logger)
 	if err != nil {
-		return fmt.Errorf("parse REDIS_URL: %w", err)
+		return err
 	}
-	redisOptions.ContextTimeoutEnabled = true
-	redisClient := redis.NewClient(redisOptions)
 	bucket, err := media.OpenBucket(ctx, backends.Media)
 	if err != nil {
 		return err

@@ -3,7 +3,9 @@ package httpapi
 import (
 	"context"
 	"errors"
+	"fmt"
 	"log/slog"
+	"runtime/debug"
 	"time"
 
 	"github.com/gofiber/fiber/v3"
@@ -57,7 +59,7 @@ func NewRouter(config RouterConfig, logger *slog.Logger, observers ...RequestObs
 			return writeProblem(c, BuildProblem(c.Context(), logger, err))
 		},
 	})
-	router.Use(buildRequestLogger(logger, observers), recover.New(recover.Config{EnableStackTrace: true}))
+	router.Use(buildRequestLogger(logger, observers), recover.New(recover.Config{PanicHandler: convertPanic}))
 	router.Use(receiveBody, setDeadline, compress.New(compress.Config{Level: compress.LevelBestSpeed}))
 	return router
 }
@@ -85,6 +87,11 @@ func buildRequestLogger(logger *slog.Logger, observers []RequestObserver) fiber.
 			slog.Int("status", status), slog.Duration("duration", duration))
 		return err
 	}
+}
+
+// convertPanic puts the stack into the error, which the request's failure log then carries.
+func convertPanic(_ fiber.Ctx, recovered any) error {
+	return fmt.Errorf("recovered panic: %v\n%s", recovered, debug.Stack())
 }
 
 func setDeadline(c fiber.Ctx) error {
