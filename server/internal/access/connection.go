@@ -14,11 +14,6 @@ func IsConnectedUser(viewerID uuid.UUID, userIDColumn string) clause.Expr {
 	return gorm.Expr(buildConnectionCondition("?::uuid", userIDColumn), viewerID, viewerID)
 }
 
-// IsBlockedByViewer is true if viewerID blocks the user in userIDColumn.
-func IsBlockedByViewer(viewerID uuid.UUID, userIDColumn string) clause.Expr {
-	return gorm.Expr(`EXISTS (SELECT FROM blocks WHERE blocker_id = ? AND blocked_id = `+userIDColumn+`)`, viewerID)
-}
-
 // IsListedChatPeer is IsVisibleUser, except that it admits a deleted user, whose messages stay readable.
 func IsListedChatPeer(viewerID uuid.UUID, userIDColumn string) clause.Expr {
 	return gorm.Expr(`(NOT EXISTS (SELECT FROM users suspended WHERE suspended.id = `+userIDColumn+

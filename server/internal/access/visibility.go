@@ -11,7 +11,7 @@ import (
 	"highbeam/server/internal/model"
 )
 
-// The conditions in this file are GORM expressions: pass one to Where, or as a ? argument of Raw.
+// The conditions in this package are GORM expressions: pass one to Where, or as a ? argument of Raw.
 // userIDColumn is SQL and must be a table-qualified constant, such as "posts.author_id".
 
 // isInactiveSQL is a condition on the users alias inactive. It matches the predicate of users_inactive_idx.
@@ -20,13 +20,6 @@ const isInactiveSQL = "(inactive.suspended_at IS NOT NULL OR inactive.deleted_at
 // IsActiveUser is true if the user in userIDColumn is neither suspended nor deleted.
 func IsActiveUser(userIDColumn string) clause.Expr {
 	return gorm.Expr(`NOT EXISTS (SELECT FROM users inactive WHERE inactive.id = ` + userIDColumn + ` AND ` + isInactiveSQL + `)`)
-}
-
-// IsUnblockedUser is true if neither viewerID nor the user in userIDColumn blocks the other.
-func IsUnblockedUser(viewerID uuid.UUID, userIDColumn string) clause.Expr {
-	return gorm.Expr(userIDColumn+` NOT IN (
-		SELECT blocked_id FROM blocks WHERE blocker_id = ?
-		UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ?)`, viewerID, viewerID)
 }
 
 // IsVisibleUser is true if viewerID can see the user in userIDColumn, and so that user's content.
@@ -46,15 +39,4 @@ func GetVisibleUser(tx *gorm.DB, viewerID, userID uuid.UUID) (model.User, error)
 		return user, apperror.ErrNotFound
 	}
 	return user, nil
-}
-
-// ListBlockedUserIDs returns the users that userID blocks or is blocked by.
-func ListBlockedUserIDs(tx *gorm.DB, userID uuid.UUID) ([]uuid.UUID, error) {
-	var userIDs []uuid.UUID
-	err := tx.Raw(`SELECT blocked_id FROM blocks WHERE blocker_id = ?
-		UNION SELECT blocker_id FROM blocks WHERE blocked_id = ?`, userID, userID).Scan(&userIDs).Error
-	if err != nil {
-		return nil, fmt.Errorf("list blocks of user %s: %w", userID, err)
-	}
-	return userIDs, nil
 }

@@ -52,9 +52,8 @@ func (s *Service) GetOwnJob(ctx context.Context, ownerID, jobID uuid.UUID) (OwnJ
 }
 
 func (s summarizer) selectOwnRows(db *gorm.DB) *gorm.DB {
-	const countsColumn = `, (SELECT jsonb_object_agg(counts.status, counts.application_count)
-		FROM application_counts counts WHERE counts.job_id = jobs.id) AS application_counts`
-	return s.selectRows(db.Table("jobs"), countsColumn).Where("jobs.owner_id = ? AND jobs.removed_at IS NULL", s.viewerID)
+	return s.selectRows(db.Table("jobs"), ", ? AS application_counts", countVisibleApplications(s.viewerID)).
+		Where("jobs.owner_id = ? AND jobs.removed_at IS NULL", s.viewerID)
 }
 
 func (s summarizer) buildOwnJob(row ownJobRow) OwnJob {

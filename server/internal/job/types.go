@@ -87,7 +87,7 @@ type JobSearchPage struct {
 	TotalCount int `json:"totalCount,omitzero" doc:"On the first page only; at most 1,000"`
 }
 
-// ApplicationCounts is the number of a job's applications in each status.
+// ApplicationCounts is the number of a job's applications in each status, as the list of applicants shows them.
 type ApplicationCounts struct {
 	Submitted   int `json:"submitted"`
 	Viewed      int `json:"viewed"`

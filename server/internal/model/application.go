@@ -26,7 +26,7 @@ func (ApplicationStatus) Schema(registry huma.Registry) *huma.Schema {
 		ApplicationShortlisted, ApplicationRejected, ApplicationHired, ApplicationWithdrawn)
 }
 
-// Application is a driver's one application to a job. A trigger keeps application_counts in step with it.
+// Application is a driver's one application to a job. Triggers maintain application_counts and its column is_driver_inactive.
 type Application struct {
 	ID        uuid.UUID
 	JobID     uuid.UUID

@@ -5,6 +5,7 @@ import (
 
 	"github.com/danielgtaylor/huma/v2"
 	"github.com/google/uuid"
+	"github.com/lib/pq"
 )
 
 // ReportTargetType is the kind of content that a report is about.
@@ -54,6 +55,8 @@ type ReportSnapshot struct {
 	Context string
 	// ContextOwnerID is the author of Context, if that can be someone other than the owner and the reporter.
 	ContextOwnerID *uuid.UUID
+	// NamedUserIDs are the users whose names or text Body holds, if it has several authors.
+	NamedUserIDs pq.StringArray `gorm:"type:uuid[]"`
 }
 
 // Report asks a moderator to review content.

@@ -61,7 +61,7 @@ func QuerySnapshot(tx *gorm.DB, query string, arguments ...any) (model.ReportSna
 	return snapshot, nil
 }
 
-// DeleteUserData deletes the reports by and about userID, and their text in the context of other reports.
+// DeleteUserData deletes the reports by and about userID, and the parts of other reports that name or quote them.
 func DeleteUserData(tx *gorm.DB, userID uuid.UUID) error {
 	if err := tx.Delete(&model.Report{}, "reporter_id = ? OR owner_id = ?", userID, userID).Error; err != nil {
 		return fmt.Errorf("delete reports of user %s: %w", userID, err)
@@ -70,6 +70,10 @@ func DeleteUserData(tx *gorm.DB, userID uuid.UUID) error {
 		Updates(map[string]any{"context": "", "context_owner_id": nil}).Error
 	if err != nil {
 		return fmt.Errorf("clear report context of user %s: %w", userID, err)
+	}
+	err = tx.Exec("UPDATE reports SET body = '', named_user_ids = NULL WHERE named_user_ids @> ARRAY[?::uuid]", userID).Error
+	if err != nil {
+		return fmt.Errorf("clear reports that name user %s: %w", userID, err)
 	}
 	return nil
 }
