@@ -95,6 +95,9 @@ func (s *Service) DeletePage(ctx context.Context, ownerID, pageID uuid.UUID) err
 		if err != nil {
 			return err
 		}
+		if !slices.Contains(pageIDs, pageID) {
+			return database.CheckDeleted(tx, &model.BusinessPage{}, pageID)
+		}
 		if _, err := lockOwnPage(tx, ownerID, pageID); err != nil {
 			return err
 		}

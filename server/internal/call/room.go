@@ -105,11 +105,15 @@ func insertRoom(tx *gorm.DB, room model.CallRoom) error {
 	return nil
 }
 
-// DeleteRoom returns ErrNotFound unless userID created roomID.
+// DeleteRoom deletes a room that userID created. It succeeds if the room is gone.
 func (s *Service) DeleteRoom(ctx context.Context, userID, roomID uuid.UUID) error {
 	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
-		if err := tx.Take(&model.CallRoom{}, "id = ? AND created_by = ?", roomID, userID).Error; err != nil {
-			return database.ReplaceNotFound(err, apperror.ErrNotFound)
+		own := tx.Find(&model.CallRoom{}, "id = ? AND created_by = ?", roomID, userID)
+		if own.Error != nil {
+			return fmt.Errorf("find room %s: %w", roomID, own.Error)
+		}
+		if own.RowsAffected == 0 {
+			return database.CheckDeleted(tx, &model.CallRoom{}, roomID)
 		}
 		return s.RemoveRoom(tx, roomID)
 	})

@@ -79,16 +79,7 @@ func (s *Service) DeletePost(ctx context.Context, userID, postID uuid.UUID) erro
 	if result.Error != nil {
 		return fmt.Errorf("delete post %s: %w", postID, result.Error)
 	}
-	return checkDeleted(db, &model.GroupPost{}, postID)
-}
-
-// checkDeleted returns ErrNotFound if the row id still exists, which means that the caller may not delete it.
-func checkDeleted(tx *gorm.DB, row any, id uuid.UUID) error {
-	remaining := tx.Select("id").Find(row, "id = ?", id)
-	if remaining.RowsAffected > 0 {
-		return apperror.ErrNotFound
-	}
-	return remaining.Error
+	return database.CheckDeleted(db, &model.GroupPost{}, postID)
 }
 
 // SetLike adds or removes the like of userID. Repeating either changes nothing.

@@ -77,7 +77,7 @@ func (s *Service) DeleteReply(ctx context.Context, userID, replyID uuid.UUID) er
 			return fmt.Errorf("find reply %s: %w", replyID, permitted.Error)
 		}
 		if permitted.RowsAffected == 0 {
-			return checkDeleted(tx, &model.GroupReply{}, replyID)
+			return database.CheckDeleted(tx, &model.GroupReply{}, replyID)
 		}
 		return RemoveReply(tx, replyID)
 	})

@@ -21,7 +21,10 @@ import (
 // minRepublishInterval keeps a job that is closed and reopened from moving to the top of the list.
 const minRepublishInterval = 7 * 24 * time.Hour
 
-var errNotDraft = apperror.New(apperror.Conflict, "not_draft", "the job is already published")
+var (
+	errNotDraft    = apperror.New(apperror.Conflict, "not_draft", "the job is already published")
+	errInvalidPage = apperror.NewField("pageId", "invalid", "pageId is not a page of the viewer")
+)
 
 // CreateJob creates a job. A retry with the same id updates that job.
 func (s *Service) CreateJob(ctx context.Context, viewer access.Viewer, request CreateJobRequest) (JobDetail, error) {
@@ -66,6 +69,9 @@ func (s *Service) UpdateJob(ctx context.Context, viewer access.Viewer, jobID uui
 func (s *Service) DeleteDraft(ctx context.Context, ownerID, jobID uuid.UUID) error {
 	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
 		job, err := LockOwn(tx, ownerID, jobID)
+		if errors.Is(err, apperror.ErrNotFound) {
+			return database.CheckDeleted(tx, &model.Job{}, jobID)
+		}
 		if err != nil {
 			return err
 		}
@@ -87,7 +93,7 @@ func (s *Service) saveJob(tx *gorm.DB, job model.Job, request JobRequest) error 
 	}
 	var page model.BusinessPage
 	if err := tx.Take(&page, "id = ? AND owner_id = ?", request.PageID, job.OwnerID).Error; err != nil {
-		return database.ReplaceNotFound(err, apperror.NewField("pageId", "invalid", "pageId is not a page of the viewer"))
+		return database.ReplaceNotFound(err, errInvalidPage)
 	}
 
 	isOpening := request.Status == model.JobOpen && job.GetStatus(now) != model.JobOpen
@@ -105,7 +111,11 @@ func (s *Service) saveJob(tx *gorm.DB, job model.Job, request JobRequest) error 
 	if job.CreatedAt.IsZero() {
 		write = tx.Create
 	}
-	if err := write(&job).Error; err != nil {
+	err := write(&job).Error
+	if database.IsConstraintViolation(err, "jobs_page_id_fkey") {
+		return errInvalidPage
+	}
+	if err != nil {
 		return fmt.Errorf("save job %s: %w", job.ID, err)
 	}
 	if isOpening {

@@ -99,6 +99,22 @@ func TestPublishedJob_CannotBecomeDraftOrBeDeleted(t *testing.T) {
 	assert.Equal(t, "not_draft", employer.Delete(t, getPath(created)).ErrorCode())
 }
 
+func TestCreateJob_RefusesAPageThatIsDeletedMeanwhile(t *testing.T) {
+	server, employer, _ := setUp(t)
+	deletion := server.DB.Begin()
+	defer deletion.Rollback()
+	require.NoError(t, deletion.Delete(&model.BusinessPage{ID: employer.Page.ID}).Error)
+	responses := make(chan *apitest.Response, 1)
+
+	go func() { responses <- employer.Post(t, "/jobs", employer.BuildJobRequest()) }()
+	require.Eventually(t, func() bool {
+		return server.CountRows(t, "pg_stat_activity", "datname = current_database() AND wait_event_type = 'Lock'") > 0
+	}, 15*time.Second, 10*time.Millisecond)
+	require.NoError(t, deletion.Commit().Error)
+
+	assert.Equal(t, map[string]string{"pageId": "invalid"}, (<-responses).FieldErrors())
+}
+
 func TestDeleteDraft(t *testing.T) {
 	server, employer, _ := setUp(t)
 
