@@ -1,7 +1,6 @@
 package contract
 
 import (
-	"net/http"
 	"slices"
 	"testing"
 
@@ -86,7 +85,6 @@ func TestScopedTokens_AreNotSessionTokens(t *testing.T) {
 			response := o.send(t, holder, f.buildValidRequest(o), name)
 			assert.Equal(t, o.getCase(t).expected[anonymous], getOutcome(response), "%s with the %s", o.ID, name)
 		}
-		const unauthorizedCloseCode = 4000 + http.StatusUnauthorized
 		assert.Equal(t, unauthorizedCloseCode, apitest.DialSocket(t, f.server.GetSocketURL("/ws"), token).AwaitClose(t), name)
 	}
 }

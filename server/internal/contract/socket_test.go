@@ -9,7 +9,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"highbeam/server/internal/apitest"
-	"highbeam/server/internal/httpapi"
 	"highbeam/server/internal/match"
 	"highbeam/server/internal/model"
 	"highbeam/server/internal/realtime"
@@ -57,9 +56,15 @@ type hub struct {
 }
 
 var (
-	gameHub = hub{"GameProtocol", "/games/ws", match.BuildGameSocketLimits()}
-	hubs    = []hub{{"RealtimeProtocol", "/ws", realtime.DefaultLimits()}, gameHub}
+	gameHub    = hub{"GameProtocol", "/games/ws", match.BuildGameSocketLimits()}
+	accountHub = hub{"RealtimeProtocol", "/ws", realtime.DefaultLimits()}
+	hubs       = []hub{accountHub, gameHub}
 )
+
+// listRequests returns the schema of each request type.
+func (h hub) listRequests() map[string]*schema {
+	return document.Components.Schemas[h.protocolName].Properties["requests"].Properties
+}
 
 func (h hub) getToken(f *fixture) string {
 	if h == gameHub {
@@ -81,7 +86,7 @@ func TestSocketRequest_HandlesUnusualInput(t *testing.T) {
 	server := startServer(t)
 	foreign := createForeignIDs(newFixture(t, server))
 	for _, endpoint := range hubs {
-		for requestType, described := range document.Components.Schemas[endpoint.protocolName].Properties["requests"].Properties {
+		for requestType, described := range endpoint.listRequests() {
 			t.Run(endpoint.protocolName+" "+requestType, func(t *testing.T) {
 				t.Parallel()
 				require.Contains(t, socketPayloads, requestType, "add the request to socketPayloads")
@@ -102,8 +107,7 @@ func sendSocketMutations(f *fixture, endpoint hub, requestType string, described
 			return http.StatusOK, reply.Payload
 		}
 		assertMatchesSchema(t, "#/components/schemas/Problem", reply.Payload, change.String())
-		reply.Type = "ack"
-		return apitest.DecodeFrame[httpapi.Problem](t, reply).Status, reply.Payload
+		return getFrameOutcome(t, reply), reply.Payload
 	}
 	status, body := sendMutation(nil)
 	require.Equal(t, http.StatusOK, status, "the valid request failed: %s", body)
