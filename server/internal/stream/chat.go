@@ -45,6 +45,7 @@ func (s *Service) handleJoin(ctx context.Context, conn *realtime.Conn, request S
 	// The second read follows the subscription, so no change falls between the ack and the events.
 	stream, err := findStream(db, viewer, request.StreamID)
 	if err != nil {
+		conn.Unsubscribe(getTopic(request.StreamID))
 		return JoinStreamAck{}, err
 	}
 	var rows []messageRow
