@@ -7,8 +7,10 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"highbeam/server/internal/access"
 	"highbeam/server/internal/apperror"
 	"highbeam/server/internal/database"
+	"highbeam/server/internal/model"
 	"highbeam/server/internal/push"
 )
 
@@ -41,12 +43,14 @@ func (s *Service) RegisterDevice(ctx context.Context, sessionID uuid.UUID, reque
 	return nil
 }
 
-func listDevices(db *gorm.DB, userID uuid.UUID) ([]push.Device, error) {
+// listDevices returns the signed-in devices of the push's user, or none if that user can no longer see its actor.
+func listDevices(db *gorm.DB, pending model.PendingPush) ([]push.Device, error) {
 	var devices []push.Device
-	err := db.Raw(`SELECT push_platform AS platform, push_token AS token FROM sessions
-		WHERE user_id = ? AND push_token IS NOT NULL ORDER BY id`, userID).Scan(&devices).Error
+	err := db.Raw(`SELECT push_platform AS platform, push_token AS token FROM sessions JOIN pending_pushes USING (user_id)
+		WHERE pending_pushes.id = ? AND push_token IS NOT NULL AND (actor_id IS NULL OR ?) ORDER BY sessions.id`,
+		pending.ID, access.IsVisibleUser(pending.UserID, "pending_pushes.actor_id")).Scan(&devices).Error
 	if err != nil {
-		return nil, fmt.Errorf("list devices of user %s: %w", userID, err)
+		return nil, fmt.Errorf("list devices of user %s: %w", pending.UserID, err)
 	}
 	return devices, nil
 }

@@ -106,7 +106,7 @@ func (s *Service) handleSendPushes(ctx context.Context, payload []byte) error {
 	return joinedErr
 }
 
-// sendPush reads the devices at the time of the attempt, so one that signed out meanwhile gets nothing.
+// sendPush reads the devices at the time of the attempt, so a sign-out, block or suspension meanwhile stops the push.
 func (s *Service) sendPush(ctx context.Context, pushID uuid.UUID) error {
 	db, now := s.db.WithContext(ctx), s.clock.Now()
 	var pending model.PendingPush
@@ -117,7 +117,7 @@ func (s *Service) sendPush(ctx context.Context, pushID uuid.UUID) error {
 	if result.RowsAffected == 0 {
 		return nil
 	}
-	devices, err := listDevices(db, pending.UserID)
+	devices, err := listDevices(db, pending)
 	if err != nil {
 		return err
 	}

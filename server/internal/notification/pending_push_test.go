@@ -109,6 +109,21 @@ func TestPush_SurvivesLostQueue(t *testing.T) {
 	assert.Len(t, server.Pushes.ListPayloads(driver.ID), 1)
 }
 
+func TestPush_IsDroppedIfItsActorIsBlockedAfterCreation(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	driver, actor := createDriverWithDevice(t, server), server.CreateDriver(t)
+	input := buildInput(driver)
+	input.ActorID = actor.ID
+	createNotifications(t, server, input)
+
+	server.CreateBlock(t, driver, actor)
+	runTasks(t, server)
+
+	assert.Empty(t, server.Pushes.ListPayloads(driver.ID))
+	assert.Zero(t, server.CountRows(t, "pending_pushes", "true"))
+}
+
 func TestPush_SkipsDeviceThatSignedOutAfterCreation(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
