@@ -61,8 +61,6 @@ func (s *Service) listPurgeSteps() []purgeStep {
 		admin.DeleteUserData,
 		notification.DeleteUserData,
 		anonymiseUser,
-		// Media is last, because a rollback does not restore its blobs.
-		s.media.DeleteUserData,
 	}
 }
 
@@ -84,6 +82,9 @@ func (s *Service) PurgeDueAccounts(ctx context.Context) error {
 }
 
 func (s *Service) purgeAccount(ctx context.Context, purge model.PendingPurge) error {
+	if err := s.media.DeleteUserImages(ctx, purge.UserID); err != nil {
+		return err
+	}
 	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
 		for _, runStep := range s.listPurgeSteps() {
 			if err := runStep(tx, purge.UserID); err != nil {

@@ -46,9 +46,22 @@ func (s *Service) DeleteUnused(ctx context.Context) error {
 	}
 }
 
-// DeleteUserData deletes every image that userID uploaded. The blobs stay deleted if tx rolls back.
-func (s *Service) DeleteUserData(tx *gorm.DB, userID uuid.UUID) error {
-	return s.deleteSelected(tx, tx.Model(&model.Media{}).Where("owner_id = ?", userID))
+// DeleteUserImages deletes every image that userID uploaded. Each batch commits, so a retry after a timeout has less to do.
+func (s *Service) DeleteUserImages(ctx context.Context, userID uuid.UUID) error {
+	db := s.db.WithContext(ctx)
+	for {
+		var ids []uuid.UUID
+		if err := db.Model(&model.Media{}).Where("owner_id = ?", userID).Order("id").Limit(deletionBatchSize).Pluck("id", &ids).Error; err != nil {
+			return fmt.Errorf("list media of user %s: %w", userID, err)
+		}
+		if len(ids) == 0 {
+			return nil
+		}
+		err := db.Transaction(func(tx *gorm.DB) error { return s.deleteSelected(tx, tx.Model(&model.Media{}).Where("id IN ?", ids)) })
+		if err != nil {
+			return err
+		}
+	}
 }
 
 // deleteSelected deletes the rows of query and their blobs. A blob failure

@@ -90,14 +90,29 @@ func TestDeleteUnused_KeepsRowWhenBlobStoreFails(t *testing.T) {
 	assert.Equal(t, []uuid.UUID{id}, f.listIDs(t))
 }
 
-func TestDeleteUserData_DeletesOnlyThatUsersImages(t *testing.T) {
+func TestDeleteUserImages_DeletesOnlyThatUsersImages(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	f.storeImage(t, model.MediaLicence, 0)
 	otherID := fixture{Service: f.Service, owner: f.createViewer(t)}.storeImage(t, model.MediaAvatar, 0)
 
-	require.NoError(t, f.DeleteUserData(f.db.WithContext(t.Context()), f.owner.UserID))
+	require.NoError(t, f.DeleteUserImages(t.Context(), f.owner.UserID))
 
 	assert.Equal(t, []uuid.UUID{otherID}, f.listIDs(t))
 	assert.Equal(t, 2, f.countBlobs(t))
+}
+
+func TestDeleteUserImages_KeepsItsProgressAfterAFailure(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	var lastID uuid.UUID
+	for range deletionBatchSize + 1 {
+		lastID = f.storeImage(t, model.MediaPost, 0)
+	}
+	require.NoError(t, f.db.Exec("CREATE TABLE restriction (image_id uuid REFERENCES media)").Error)
+	require.NoError(t, f.db.Exec("INSERT INTO restriction VALUES (?)", lastID).Error)
+
+	require.Error(t, f.DeleteUserImages(t.Context(), f.owner.UserID))
+
+	assert.Equal(t, []uuid.UUID{lastID}, f.listIDs(t))
 }
