@@ -21,10 +21,10 @@ var signInPurpose = auth.CodePurpose{Name: "admin_sign_in", Action: "sign in to 
 var accessAuditLabels = map[string]string{"admin.signed_in": "Signed in"}
 
 var signInMessagesByCode = map[string]string{
-	"validation_failed": "Enter an email address, like name@example.com.",
-	"invalid_code":      "Wrong or expired code",
-	"rate_limited":      "Too many attempts. Try again in an hour.",
-	"delivery_failed":   "We couldn't send your code. Please try again.",
+	"invalid_email":   "Enter an email address, like name@example.com.",
+	"invalid_code":    "Wrong or expired code",
+	"rate_limited":    "Too many attempts. Try again in an hour.",
+	"delivery_failed": "We couldn't send your code. Please try again.",
 }
 
 // signInStep is the content of the sign-in page. Name is email, code or authenticator.
@@ -47,7 +47,7 @@ func (s *Console) handleSendCode(c fiber.Ctx) error {
 	if err == nil {
 		err = s.Auth.SendCode(c.Context(), email, signInPurpose)
 	}
-	if err != nil && getErrorCode(err) != auth.ErrCodeRequestedTooSoon.Code {
+	if err != nil && !errors.Is(err, auth.ErrCodeRequestedTooSoon) {
 		return s.renderSignIn(c, signInStep{Name: "email", Email: c.FormValue("email")}, err)
 	}
 	return s.renderSignIn(c, signInStep{Name: "code", Email: string(email)}, nil)
@@ -111,18 +111,11 @@ func (s *Console) handleSignOut(c fiber.Ctx) error {
 func (s *Console) renderSignIn(c fiber.Ctx, step signInStep, failure error) error {
 	content := page{Template: "sign_in", Title: "Admin sign-in", Content: step}
 	if failure != nil {
-		message, isExpected := signInMessagesByCode[getErrorCode(failure)]
+		message, isExpected := signInMessagesByCode[apperror.GetCode(failure)]
 		if !isExpected {
 			return failure
 		}
 		content.Errors = map[string]string{"field": message}
 	}
 	return renderTemplate(c, pageData{page: content, Session: s.pendingSessions.GetSession(c)}, "console.css")
-}
-
-func getErrorCode(err error) string {
-	if appError, isAppError := errors.AsType[*apperror.Error](err); isAppError {
-		return appError.Code
-	}
-	return ""
 }

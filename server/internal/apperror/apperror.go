@@ -2,6 +2,8 @@
 // Any other error is logged and reported to the client as internal.
 package apperror
 
+import "errors"
+
 // Kind classifies an Error. httpapi maps each Kind to one HTTP status.
 type Kind int
 
@@ -65,6 +67,24 @@ func (e *Error) WithParams(params map[string]string) *Error {
 	copied := *e
 	copied.Params = params
 	return &copied
+}
+
+// Is lets errors.Is match a copy from WithParams with its original. A validation error matches only itself.
+func (e *Error) Is(target error) bool {
+	original, isAppError := target.(*Error)
+	return isAppError && len(original.Fields) == 0 && original.Code == e.Code
+}
+
+// GetCode returns the code of the first invalid field of err, otherwise of err itself, or "" if err is not an Error.
+func GetCode(err error) string {
+	appError, isAppError := errors.AsType[*Error](err)
+	switch {
+	case !isAppError:
+		return ""
+	case len(appError.Fields) > 0:
+		return appError.Fields[0].Code
+	}
+	return appError.Code
 }
 
 func (e *Error) Error() string {

@@ -60,7 +60,7 @@ func (h *handler) sendCode(c fiber.Ctx) error {
 	switch {
 	case err == nil:
 		return h.renderStep(c, "code", view{Form: codeForm})
-	case getErrorCode(err) == auth.ErrCodeRequestedTooSoon.Code:
+	case errors.Is(err, auth.ErrCodeRequestedTooSoon):
 		return h.renderFailure(c, "code", codeForm, err)
 	}
 	return h.renderFailure(c, "contact", form, err)
@@ -94,21 +94,9 @@ func (h *handler) verifyCode(c fiber.Ctx) error {
 
 // renderFailure shows the step with the message for failure, or returns a failure that has no message.
 func (h *handler) renderFailure(c fiber.Ctx, stepName string, form contactForm, failure error) error {
-	message, isDefined := messagesByCode[getErrorCode(failure)]
+	message, isDefined := messagesByCode[apperror.GetCode(failure)]
 	if !isDefined {
 		return failure
 	}
 	return h.renderStep(c, stepName, view{Form: form, Error: message})
-}
-
-// getErrorCode returns the code of the first invalid field, otherwise of err itself, or "" for an internal error.
-func getErrorCode(err error) string {
-	refusal, isRefusal := errors.AsType[*apperror.Error](err)
-	switch {
-	case !isRefusal:
-		return ""
-	case len(refusal.Fields) > 0:
-		return refusal.Fields[0].Code
-	}
-	return refusal.Code
 }
