@@ -2,7 +2,6 @@ package admin
 
 import (
 	"cmp"
-	"fmt"
 	"html/template"
 	"strconv"
 	"strings"
@@ -17,6 +16,7 @@ import (
 	"highbeam/server/internal/model"
 	"highbeam/server/internal/summary"
 	"highbeam/server/internal/text"
+	"highbeam/server/internal/webpage"
 )
 
 const (
@@ -34,7 +34,7 @@ var templateFuncs = template.FuncMap{
 	"formatNumber":    formatNumber,
 	"formatCity":      formatCity,
 	"formatClasses":   formatClasses,
-	"formatEnum":      formatEnum,
+	"formatEnum":      webpage.FormatEnum,
 	"formatPreview":   func(value string) string { return text.Truncate(text.CollapseSpaces(value), previewGraphemes) },
 	"getName":         getName,
 	"getThumbnailURL": summary.BuildThumbnailURL,
@@ -83,12 +83,6 @@ func formatClasses(codes []string) string {
 		labels = append(labels, class.Label)
 	}
 	return strings.Join(labels, ", ")
-}
-
-// formatEnum turns a value such as ride_hailing into "Ride hailing".
-func formatEnum(value any) string {
-	words := strings.ReplaceAll(fmt.Sprint(value), "_", " ")
-	return strings.ToUpper(words[:1]) + words[1:]
 }
 
 func getName(user model.User) string {

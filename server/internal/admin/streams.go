@@ -68,8 +68,7 @@ func (s *Console) sendStreamThumbnail(c fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	c.Set(fiber.HeaderCacheControl, "no-store")
-	return c.Type("jpg").Send(jpeg)
+	return sendImage(c, jpeg)
 }
 
 func (s *Console) endStream(c fiber.Ctx, streams *stream.Service) error {

@@ -8,6 +8,8 @@ import (
 	"sync"
 	"time"
 	_ "time/tzdata" // Time zones must resolve on hosts without a zone database.
+
+	"highbeam/server/internal/model"
 )
 
 // City is a populated place of at least 1,000 inhabitants.
@@ -40,6 +42,11 @@ func Get(id int32) City {
 	found, _ := Find(id)
 	found.ID = id
 	return found
+}
+
+// GetDate returns the calendar date of instant in the city.
+func (c City) GetDate(instant time.Time) model.Date {
+	return model.GetDate(instant.In(c.LoadLocation()))
 }
 
 var locationsByTimeZone sync.Map

@@ -44,7 +44,7 @@ func (r *JobRequest) normalize(now time.Time) error {
 }
 
 func validateClosingDate(closingDate model.Date, jobCity city.City, now time.Time) error {
-	today := model.GetDate(now.In(jobCity.LoadLocation()))
+	today := jobCity.GetDate(now)
 	if closingDate < today {
 		return apperror.NewField("closingDate", "date_in_past", "closingDate has ended in the job's city")
 	}

@@ -12,6 +12,7 @@ import (
 	"golang.org/x/text/message"
 
 	"highbeam/server/internal/job"
+	"highbeam/server/internal/webpage"
 )
 
 // ISO 4217 exponents other than 2, as in the app's utils/currency.ts. CLDR's display digits differ for some.
@@ -22,20 +23,15 @@ const (
 
 var printer = message.NewPrinter(language.BritishEnglish)
 
-// irregularLabels holds the enum values whose label is not the value with spaces.
-var irregularLabels = map[string]string{
-	"rigid_truck": "Rigid lorry", "articulated_truck": "Articulated lorry", "other": "Other vehicle",
-}
-
 type fact struct{ Label, Value string }
 
 func listFacts(detail job.JobDetail) []fact {
-	facts := []fact{{"Job type", formatEnum(detail.JobType)}, {"Vehicle", formatEnum(detail.VehicleType)}}
+	facts := []fact{{"Job type", webpage.FormatEnum(detail.JobType)}, {"Vehicle", webpage.GetVehicleLabel(detail.VehicleType)}}
 	if detail.Shift != "" {
-		facts = append(facts, fact{"Shift", formatEnum(detail.Shift)})
+		facts = append(facts, fact{"Shift", webpage.FormatEnum(detail.Shift)})
 	}
 	if detail.HomeTime != "" {
-		facts = append(facts, fact{"Home time", formatEnum(detail.HomeTime)})
+		facts = append(facts, fact{"Home time", webpage.FormatEnum(detail.HomeTime)})
 	}
 	return append(facts,
 		fact{"Openings", strconv.Itoa(detail.OpeningCount)},
@@ -54,14 +50,6 @@ func listRequirements(detail job.JobDetail) []string {
 		labels = append(labels, fmt.Sprintf("%d+ years of experience", detail.RequiredYears))
 	}
 	return labels
-}
-
-func formatEnum[Value ~string](value Value) string {
-	if label, isIrregular := irregularLabels[string(value)]; isIrregular {
-		return label
-	}
-	words := strings.ReplaceAll(string(value), "_", " ")
-	return strings.ToUpper(words[:1]) + words[1:]
 }
 
 // FormatPay returns text such as "£46,000–£52,000 per year", or "" if the job states no pay.

@@ -35,7 +35,7 @@ func NewService(db *gorm.DB, timeSource clock.Clock) *Service {
 // CompleteDriver stores the driver's details and a licence that awaits review.
 func (s *Service) CompleteDriver(ctx context.Context, userID uuid.UUID, request DriverOnboardingRequest) (auth.CurrentUser, error) {
 	return s.completeAccount(ctx, userID, model.RoleDriver, request.AccountInput, func(tx *gorm.DB) error {
-		today := model.GetDate(s.clock.Now().In(city.Get(request.CityID).LoadLocation()))
+		today := city.Get(request.CityID).GetDate(s.clock.Now())
 		return profile.CreateProfile(tx, userID, request.Licence, today)
 	})
 }

@@ -12,7 +12,6 @@ import (
 	"github.com/google/uuid"
 
 	"highbeam/server/internal/apperror"
-	"highbeam/server/internal/model"
 	"highbeam/server/internal/webpage"
 )
 
@@ -22,16 +21,10 @@ var files embed.FS
 var templateFuncs = template.FuncMap{
 	"formatPeriod":    formatPeriod,
 	"formatYears":     formatYears,
-	"getVehicleLabel": func(vehicleType model.VehicleType) string { return vehicleLabels[vehicleType] },
+	"getVehicleLabel": webpage.GetVehicleLabel,
 }
 
 var renderer = webpage.NewRenderer(files, templateFuncs)
-
-var vehicleLabels = map[model.VehicleType]string{
-	"car": "Car", "van": "Van", "rigid_truck": "Rigid lorry", "articulated_truck": "Articulated lorry",
-	"tanker": "Tanker", "tipper": "Tipper", "bus": "Bus", "coach": "Coach", "minibus": "Minibus", "taxi": "Taxi",
-	"motorcycle": "Motorcycle", "forklift": "Forklift", "other": "Other vehicle",
-}
 
 // RegisterPages serves the public profile page and its stylesheet.
 func RegisterPages(router fiber.Router, s *Service) {

@@ -92,7 +92,7 @@ func (s *Service) runLocked(ctx context.Context, driverID uuid.UUID, body func(t
 
 // getLocalDate returns today's date in the city cityID.
 func (s *Service) getLocalDate(cityID int32) model.Date {
-	return model.GetDate(s.clock.Now().In(city.Get(cityID).LoadLocation()))
+	return city.Get(cityID).GetDate(s.clock.Now())
 }
 
 func updateProfileColumns(tx *gorm.DB, driverID uuid.UUID, columns map[string]any) error {
