@@ -1,5 +1,6 @@
 import type { Contact } from '@/api/generated';
 import { formatDate, getCalendarDate } from '@/utils/dates';
+import { isolateName } from '@/utils/names';
 
 /** Returns why the viewer can or cannot message `contact`, in the user's words. */
 export function describeState({ user, state, retryAt }: Contact): string {
@@ -12,7 +13,7 @@ export function describeState({ user, state, retryAt }: Contact): string {
     case 'outgoing':
       return `You can message ${name} once they accept your request.`;
     case 'incoming':
-      return `${name} wants to connect. Accept to start messaging.`;
+      return `${isolateName(name)} wants to connect. Accept to start messaging.`;
     case 'declined': {
       const retryDate = retryAt ? `on ${formatDate(getCalendarDate(retryAt))}` : 'later';
       return `Your request wasn't accepted. You can send another ${retryDate}.`;

@@ -105,6 +105,21 @@ scene('no conversations', async ({ openApp, capture }) => {
   await capture(page, 'conversations-empty');
 });
 
+scene('conversations while loading and after a failure', async ({ openApp, capture }) => {
+  const page = await openApp({
+    account: await createDriver(),
+    path: '/messages',
+    beforeLoad: (newPage) => stallRequests(newPage, '/conversations'),
+  });
+  await expect(page.getByRole('heading', { name: 'Messages' })).toBeVisible();
+  await capture(page, 'conversations-loading');
+
+  await failRequests(page, '/conversations');
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture(page, 'conversations-error');
+});
+
 scene('a chat while loading', async ({ openApp, capture }) => {
   const page = await openApp({
     account: await createDriver(),

@@ -121,6 +121,8 @@ const createStyles = (colors: ThemeColors) =>
       flex: 1,
       alignItems: 'center',
       justifyContent: 'center',
+      // Keeps the avatar clear of the name in a short tile.
+      paddingBottom: spacing.xxl,
       overflow: 'hidden',
       borderRadius: radii.hero,
       backgroundColor: colors.surface,

@@ -24,6 +24,7 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useTheme } from '@/hooks/useTheme';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
+import { isolateName } from '@/utils/names';
 import { notifyError } from '@/utils/toast';
 import { createOptionalTextSchema } from '@/utils/validation';
 
@@ -118,7 +119,7 @@ function AlertRow({ roomId, alert }: { roomId: string; alert: CurrentAlert }) {
   return (
     <ListRow
       title={formatAlert(alert)}
-      subtitle={`${isOwn ? 'You' : alert.authorName} · ${alert.ageLabel}`}
+      subtitle={`${isOwn ? 'You' : isolateName(alert.authorName)} · ${alert.ageLabel}`}
       leading={<Icon name={icon} color="warning" />}
       trailing={
         isOwn && (

@@ -31,6 +31,7 @@ export function CallListScreen({ navigation }: ScreenProps<'CallList'>) {
   return (
     <Screen
       title="Group calls"
+      dataLabel="calls"
       dataUpdatedAt={result.updatedAt}
       footer={
         <Button

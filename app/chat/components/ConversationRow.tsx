@@ -8,7 +8,8 @@ import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { appendUnreadCount, CountBadge } from '@/components/CountBadge';
 import { PressableArea } from '@/components/PressableArea';
-import { spacing } from '@/constants/spacing';
+import { Skeleton } from '@/components/Skeleton';
+import { radii, spacing } from '@/constants/spacing';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useAppSelector } from '@/store/hooks';
 import { formatTime, getCalendarDate, getToday } from '@/utils/dates';
@@ -16,6 +17,8 @@ import { formatTime, getCalendarDate, getToday } from '@/utils/dates';
 import { selectDraft } from '../draftSlice';
 import { formatDay } from '../formatDay';
 import { selectOutbox } from '../outboxSlice';
+
+const AVATAR_SIZE = 52;
 
 function describeLastMessage({ preview, hasImage, isOwnMessage }: ConversationSummary): string {
   if (!preview && !hasImage) return 'This message was removed';
@@ -57,7 +60,7 @@ export const ConversationRow = memo(function ConversationRow(props: Conversation
       onPress={() => navigation.navigate('Chat', { userId: peer.id })}
       style={styles.row}
     >
-      <Avatar id={peer.id} name={peer.displayName} imageUrl={peer.photoUrl} size={52} />
+      <Avatar id={peer.id} name={peer.displayName} imageUrl={peer.photoUrl} size={AVATAR_SIZE} />
       <View style={styles.lines}>
         <View style={styles.line}>
           <AppText weight="semibold" numberOfLines={lineCount} style={styles.text}>
@@ -89,9 +92,22 @@ export const ConversationRow = memo(function ConversationRow(props: Conversation
   );
 }, arePropsEqual);
 
+export function ConversationSkeleton() {
+  return (
+    <View style={styles.row}>
+      <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} radius={radii.full} />
+      <View style={[styles.lines, styles.skeletonLines]}>
+        <Skeleton width="45%" />
+        <Skeleton width="80%" height={12} />
+      </View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xs },
   lines: { flex: 1, gap: 2 },
+  skeletonLines: { gap: spacing.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
 });

@@ -6,14 +6,13 @@ import { useFindPeopleAction } from '@/app/connections/hooks/useFindPeopleAction
 import { AccountButton } from '@/app/navigation/AccountButton';
 import { NotificationBell } from '@/app/notifications/components/NotificationBell';
 import { Card } from '@/components/Card';
-import { CardSkeleton } from '@/components/CardSkeleton';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { formatCount } from '@/utils/text';
 
-import { ConversationRow } from '../components/ConversationRow';
+import { ConversationRow, ConversationSkeleton } from '../components/ConversationRow';
 import { useConversationList } from '../hooks/useConversationList';
 
 export function ConversationListScreen() {
@@ -48,7 +47,7 @@ export function ConversationListScreen() {
         }
         renderItem={(conversation) => <ConversationRow conversation={conversation} />}
         keyExtractor={({ peer }) => peer.id}
-        skeleton={<CardSkeleton lineCount={0} avatarShape="circle" />}
+        skeleton={<ConversationSkeleton />}
         empty={
           <EmptyState
             icon="message-outline"

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { radii, spacing } from '@/constants/spacing';
+import { MAX_PINNED_FONT_SCALE } from '@/constants/textStyles';
 
 /** Floats over the top of the list, so that its appearance moves nothing. */
 export function NewPostsPill({ onPress }: { onPress: () => void }) {
@@ -10,7 +11,7 @@ export function NewPostsPill({ onPress }: { onPress: () => void }) {
       <Button
         label="New posts"
         icon="arrow-up"
-        size="small"
+        size="small" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         onPress={onPress}
         style={styles.pill}
       />

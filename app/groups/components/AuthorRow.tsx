@@ -10,10 +10,16 @@ import { PressableArea } from '@/components/PressableArea';
 import { sizes, spacing } from '@/constants/spacing';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
-type AuthorRowProps = { author: UserSummary; caption: string; menu: ReactNode };
+type AuthorRowProps = {
+  author: UserSummary;
+  /** Precedes `caption`, and is the part that gets cut off. */
+  groupName?: string;
+  caption: string;
+  menu: ReactNode;
+};
 
 /** The top of a post or reply. It opens the author's profile. */
-export function AuthorRow({ author, caption, menu }: AuthorRowProps) {
+export function AuthorRow({ author, groupName, caption, menu }: AuthorRowProps) {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
 
@@ -26,7 +32,7 @@ export function AuthorRow({ author, caption, menu }: AuthorRowProps) {
       >
         <Avatar id={author.id} name={author.displayName} imageUrl={author.photoUrl} size={40} />
         <View style={styles.text}>
-          <View style={styles.nameLine}>
+          <View style={styles.line}>
             <AppText weight="semibold" numberOfLines={isLargeText ? 2 : 1} style={styles.name}>
               {author.displayName}
             </AppText>
@@ -34,9 +40,16 @@ export function AuthorRow({ author, caption, menu }: AuthorRowProps) {
               <Icon name="check-decagram" size={16} color="primary" label="Verified" />
             )}
           </View>
-          <AppText variant="caption" color="textSecondary">
-            {caption}
-          </AppText>
+          <View style={!isLargeText && styles.line}>
+            {groupName ? (
+              <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.name}>
+                {groupName}
+              </AppText>
+            ) : null}
+            <AppText variant="caption" color="textSecondary">
+              {groupName && !isLargeText ? `· ${caption}` : caption}
+            </AppText>
+          </View>
         </View>
       </PressableArea>
       {menu}
@@ -54,6 +67,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
   },
   text: { flex: 1 },
-  nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flexShrink: 1 },
 });

@@ -31,11 +31,7 @@ export const PostCard = memo(function PostCard({ post, placement }: PostCardProp
   const { job } = post;
   const isDetail = placement === 'detail';
   const openPost = () => navigation.navigate('GroupPost', { postId: post.id });
-  const caption = [
-    placement !== 'group' && post.groupName,
-    formatRelativeTime(post.createdAt),
-    post.isEdited && 'Edited',
-  ];
+  const time = formatRelativeTime(post.createdAt);
 
   function renderContent() {
     if (!post.body && !post.imageUrl) return null;
@@ -63,7 +59,8 @@ export const PostCard = memo(function PostCard({ post, placement }: PostCardProp
     <Card>
       <AuthorRow
         author={post.author}
-        caption={caption.filter(Boolean).join(' · ')}
+        groupName={placement === 'group' ? undefined : post.groupName}
+        caption={post.isEdited ? `${time} · Edited` : time}
         menu={
           <PostMenu
             // A recycled row must not keep another post's open sheet.

@@ -9,7 +9,7 @@ import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { sizes } from '@/constants/spacing';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { getFirstName } from '@/utils/names';
+import { getFirstName, isolateName } from '@/utils/names';
 import { notifyError, notifySuccess } from '@/utils/toast';
 
 import { StreamChatRow } from './StreamChatRow';
@@ -74,7 +74,7 @@ export function StreamChat({ stream, messages }: StreamChatProps) {
       <ConfirmSheet
         isOpen={userToBan !== undefined}
         title="Remove from chat?"
-        message={`${userToBan?.displayName ?? 'They'} can keep watching, but their messages are deleted and they can't write in this stream again.`}
+        message={`${isolateName(userToBan?.displayName ?? 'They')} can keep watching, but their messages are deleted and they can't write in this stream again.`}
         confirmLabel="Remove"
         isDestructive
         requiresConnection

@@ -7,7 +7,7 @@ import { Avatar } from '@/components/Avatar';
 import { PressableArea } from '@/components/PressableArea';
 import { sizes, spacing } from '@/constants/spacing';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { getFirstName } from '@/utils/names';
+import { getFirstName, isolateName } from '@/utils/names';
 
 type StreamChatRowProps = {
   message: StreamMessage;
@@ -31,7 +31,7 @@ export const StreamChatRow = memo(function StreamChatRow(props: StreamChatRowPro
       <Avatar id={author.id} name={author.displayName} imageUrl={author.photoUrl} size={28} />
       <AppText variant="secondary" color="onFill" style={styles.text}>
         <AppText variant="secondary" weight="bold" color={isFromHost ? 'brandAccent' : 'onFill'}>
-          {getFirstName(author.displayName)}
+          {isolateName(getFirstName(author.displayName))}
           {isFromHost && ' (host)'}
         </AppText>{' '}
         {body}

@@ -28,7 +28,9 @@ export function GoLiveScreen() {
   const [facing, setFacing] = useState<CameraFacing>('front');
   const cameraProps = { facing, onFlip: () => setFacing(facing === 'front' ? 'back' : 'front') };
 
-  if (!hosted && denied?.length !== 0) {
+  function renderStep() {
+    if (hosted) return <Broadcast {...cameraProps} hosted={hosted} />;
+    if (denied?.length === 0) return <StreamSetup {...cameraProps} onCreate={setHosted} />;
     return (
       <Screen title="Go live" backIcon="close" isScrollable>
         {denied && <PermissionPrompt denied={denied} purpose="go live" />}
@@ -36,15 +38,7 @@ export function GoLiveScreen() {
     );
   }
 
-  return (
-    <DarkTheme>
-      {hosted ? (
-        <Broadcast {...cameraProps} hosted={hosted} />
-      ) : (
-        <StreamSetup {...cameraProps} onCreate={setHosted} />
-      )}
-    </DarkTheme>
-  );
+  return <DarkTheme>{renderStep()}</DarkTheme>;
 }
 
 type BroadcastProps = { hosted: HostedStream; facing: CameraFacing; onFlip: () => void };
