@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 
 import type { Contact } from '@/api/generated';
 import { Avatar } from '@/components/Avatar';
+import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { IconAction } from '@/components/IconAction';
 import { ListRow } from '@/components/ListRow';
-import { spacing } from '@/constants/spacing';
 import { formatCount } from '@/utils/text';
 
 import { canViewProfile } from '../canViewProfile';
@@ -50,7 +49,7 @@ export function ContactRow({ contact }: { contact: Contact }) {
         onPress={openContact}
       />
       {state === 'incoming' && (
-        <View style={styles.answers}>
+        <ButtonRow>
           <ActionButton
             action="declineConnection"
             userId={user.id}
@@ -58,10 +57,9 @@ export function ContactRow({ contact }: { contact: Contact }) {
             accessibilityLabel={`Decline: ${user.displayName}`}
             size="small"
             variant="outline"
-            style={styles.answer}
           />
-          <ContactButton contact={contact} size="small" style={styles.answer} />
-        </View>
+          <ContactButton contact={contact} size="small" />
+        </ButtonRow>
       )}
       {state !== 'incoming' && state !== 'connected' && (
         <ContactButton contact={contact} size="small" variant="outline" />
@@ -69,8 +67,3 @@ export function ContactRow({ contact }: { contact: Contact }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  answers: { flexDirection: 'row', gap: spacing.sm },
-  answer: { flex: 1 },
-});

@@ -7,11 +7,10 @@ import { createPagedQuery } from '@/api/pagedQuery';
 import { CityPickerSheet } from '@/app/city/CityPickerSheet';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
+import { DebouncedSearchBar } from '@/components/DebouncedSearchBar';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
-import { SearchBar } from '@/components/SearchBar';
 import { spacing } from '@/constants/spacing';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
 import { ContactList } from '../components/ContactList';
 import { SuggestionList } from '../components/SuggestionList';
@@ -22,7 +21,7 @@ export function FindDriversScreen() {
   const [name, setName] = useState('');
   const [city, setCity] = useState<City>();
   const [isPickingCity, setIsPickingCity] = useState(false);
-  const query = useDebouncedValue(name.trim());
+  const query = name.trim();
   const isSearching = query !== '' || city !== undefined;
   const result = useDriverSearch(isSearching ? { query, cityId: city?.id } : skipToken);
 
@@ -34,7 +33,7 @@ export function FindDriversScreen() {
   return (
     <Screen title="Find drivers" dataUpdatedAt={result.updatedAt}>
       <View style={styles.controls}>
-        <SearchBar value={name} onChangeText={setName} placeholder="Search by name" />
+        <DebouncedSearchBar query={name} onSearch={setName} placeholder="Search by name" />
         <View style={styles.filters}>
           <Chip
             label={city?.name ?? 'Any city'}

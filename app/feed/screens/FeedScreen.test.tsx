@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { api as generatedApi } from '@/api/generated';
+import { RemoteImage } from '@/components/RemoteImage';
 import { buildCallRoom } from '@/test/builders/call';
 import { buildFeedPage, buildGroup, buildGroupPost, currentDriver } from '@/test/builders/group';
 import { buildDriver } from '@/test/builders/user';
@@ -72,6 +73,13 @@ it('does not tell a member of a group without posts to join one', async () => {
 
   expect(await screen.findByText('No posts in your groups yet')).toBeVisible();
   await screen.findByText('Popular groups');
+});
+
+it("lists a post's photo as a thumbnail", async () => {
+  renderFeed({ 'GET /feed': buildFeedPage({ ...post, imageUrl: '/media/image-1' }) });
+  await screen.findByText(post.body);
+
+  expect(screen.UNSAFE_getByType(RemoteImage).props.url).toBe('/media/image-1/thumbnail');
 });
 
 it('withholds a new post until the pill is pressed', async () => {

@@ -35,7 +35,7 @@ export function GroupMenu({ group }: { group: GroupDetail }) {
           message: describeLeaving(group),
           confirmLabel: 'Leave group',
           successMessage: `You left ${group.name}`,
-          sendRequest: () => leaveGroup({ groupId }).unwrap(),
+          sendRequest: () => leaveGroup({ groupId }),
           onSuccess: () => navigation.goBack(),
         }
       }

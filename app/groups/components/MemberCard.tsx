@@ -29,7 +29,7 @@ export function MemberCard({ group, member }: MemberCardProps) {
         message: "They can't post here or rejoin for 30 days. Their posts stay in the group.",
         confirmLabel: 'Remove from group',
         successMessage: `${displayName} was removed`,
-        sendRequest: () => removeMember({ groupId: group.id, userId }).unwrap(),
+        sendRequest: () => removeMember({ groupId: group.id, userId }),
       }}
     />
   );

@@ -1,11 +1,14 @@
-import { useState } from 'react';
+import { useState, type ComponentProps } from 'react';
 
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import type { IconName } from '@/components/Icon';
 import { IconAction } from '@/components/IconAction';
+import { RequestSheet } from '@/components/RequestSheet';
 import type { ColorName } from '@/constants/colors';
 
-import { RemovalSheet, type Removal } from './RemovalSheet';
+import { groupMessagesByCode } from '../groupText';
+
+type Removal = Omit<ComponentProps<typeof RequestSheet>, 'isOpen' | 'onClose' | 'messagesByCode'>;
 
 type OptionsMenuProps = {
   /** What a screen reader announces for the button. */
@@ -46,7 +49,7 @@ export function OptionsMenu({
         actions={[...actions, removalAction].filter((action) => action !== false)}
         onClose={closeSheet}
       />
-      {removal && openSheet === 'removal' && <RemovalSheet {...removal} onClose={closeSheet} />}
+      {removal && <RequestSheet {...removal} isOpen={openSheet === 'removal'} messagesByCode={groupMessagesByCode} onClose={closeSheet} />}
     </>
   );
 }

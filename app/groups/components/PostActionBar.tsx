@@ -6,21 +6,23 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { PressableArea } from '@/components/PressableArea';
 import { sizes, spacing } from '@/constants/spacing';
-import { useAppDispatch } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { formatCount } from '@/utils/text';
 
-import { setPostLike } from '../setPostLike';
+import { getLikeCount, postLikeToggle } from '../postLikeToggle';
 
 type PostActionBarProps = { post: GroupPost; onOpenReplies?: () => void };
 
 export function PostActionBar({ post, onOpenReplies }: PostActionBarProps) {
   const dispatch = useAppDispatch();
-  const { isLiked, likeCount, replyCount } = post;
+  const { id, replyCount } = post;
+  const isLiked = useAppSelector((state) => postLikeToggle.selectPendingValue(state, id) ?? post.isLiked);
+  const likeCount = getLikeCount(post, isLiked);
   const likeColor = isLiked ? 'primary' : 'textSecondary';
 
   function toggleLike() {
     void selectionAsync();
-    void dispatch(setPostLike(post.id, !isLiked));
+    void dispatch(postLikeToggle.setValue({ id, isOn: !isLiked }));
   }
 
   return (

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { GroupPost } from '@/api/generated';
+import { getThumbnailUrl } from '@/app/media/imageUrl';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
@@ -44,7 +45,7 @@ export const PostCard = memo(function PostCard({ post, placement }: PostCardProp
         )}
         {post.imageUrl && (
           <RemoteImage
-            url={post.imageUrl}
+            url={isDetail ? post.imageUrl : getThumbnailUrl(post.imageUrl)}
             label={`Photo by ${post.author.displayName}`}
             contentFit={isDetail ? 'contain' : 'cover'}
             style={[styles.image, isDetail && styles.fullImage]}

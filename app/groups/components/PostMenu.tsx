@@ -43,7 +43,7 @@ export function PostMenu({ post, hasGroupLink, onDeleted }: PostMenuProps) {
           message: "The post and its replies will be deleted for everyone. This can't be undone.",
           confirmLabel: isAuthor ? 'Delete post' : 'Remove post',
           successMessage: isAuthor ? 'Post deleted' : 'Post removed',
-          sendRequest: () => deletePost({ postId }).unwrap(),
+          sendRequest: () => deletePost({ postId }),
           onSuccess: onDeleted,
         }
       }

@@ -36,7 +36,7 @@ export const ReplyRow = memo(function ReplyRow({ reply, isGroupOwner }: ReplyRow
           message: "The reply will be deleted for everyone. This can't be undone.",
           confirmLabel: isAuthor ? 'Delete reply' : 'Remove reply',
           successMessage: isAuthor ? 'Reply deleted' : 'Reply removed',
-          sendRequest: () => deleteReply({ replyId: reply.id }).unwrap(),
+          sendRequest: () => deleteReply({ replyId: reply.id }),
         }
       }
     />

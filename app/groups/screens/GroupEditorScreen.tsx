@@ -16,6 +16,7 @@ import { EditorLoader } from '@/components/EditorLoader';
 import { FormScreen } from '@/components/FormScreen';
 import { TextField } from '@/components/TextField';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { freshQueryOptions, useFreshResult } from '@/hooks/useFreshResult';
 import { createId } from '@/utils/ids';
 
 import { createGroupValues, groupLimits, groupSchema } from '../groupForm';
@@ -33,7 +34,7 @@ const scopeHints = {
 
 export function GroupEditorScreen({ route, navigation }: ScreenProps<'GroupEditor'>) {
   const groupId = route.params?.groupId;
-  const query = useGetGroupQuery(groupId ? { groupId } : skipToken);
+  const query = useFreshResult(useGetGroupQuery(groupId ? { groupId } : skipToken, freshQueryOptions));
 
   if (!groupId) {
     return <GroupForm onSaved={({ id }) => navigation.replace('Group', { groupId: id })} />;

@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildGroup } from '@/test/builders/group';
 import { buildDriver } from '@/test/builders/user';
 import { renderScreen } from '@/test/renderScreen';
 import { enterText, pressControl } from '@/test/userActions';
 
+import * as groupText from '../groupText';
 import { GroupListScreen } from './GroupListScreen';
 
 function renderList() {
@@ -36,4 +37,14 @@ it('searches every group, whichever view is selected', async () => {
     filter: 'all',
     query: 'tanker',
   });
+});
+
+it('renders no group for a keystroke', async () => {
+  renderList();
+  await screen.findByText('Global · 1,204 members');
+  const describeGroup = jest.spyOn(groupText, 'describeGroup');
+
+  fireEvent.changeText(screen.getByLabelText('Group name or city'), 't');
+
+  expect(describeGroup).not.toHaveBeenCalled();
 });

@@ -4,13 +4,12 @@ import { useState } from 'react';
 import { AccountButton } from '@/app/navigation/AccountButton';
 import { NotificationBell } from '@/app/notifications/components/NotificationBell';
 import { CardSkeleton } from '@/components/CardSkeleton';
+import { DebouncedSearchBar } from '@/components/DebouncedSearchBar';
 import { EmptyState, type EmptyStateProps } from '@/components/EmptyState';
 import { IconAction } from '@/components/IconAction';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
-import { SearchBar } from '@/components/SearchBar';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
 import { GroupCard } from '../components/GroupCard';
 import { SuggestedGroups } from '../components/SuggestedGroups';
@@ -50,7 +49,7 @@ export function GroupListScreen() {
   const [selectedFilter, setSelectedFilter] =
     useState<(typeof filterOptions)[number]['value']>('joined');
   const [searchText, setSearchText] = useState('');
-  const query = useDebouncedValue(searchText.trim());
+  const query = searchText.trim();
   const filter = query ? 'all' : selectedFilter;
   const result = useGroupList({ filter, query: query || undefined });
   const openEditor = () => navigation.navigate('GroupEditor');
@@ -87,10 +86,10 @@ export function GroupListScreen() {
         renderItem={(group) => <GroupCard group={group} hasJoinedTag={filter !== 'joined'} />}
         header={
           <>
-            <SearchBar
+            <DebouncedSearchBar
               placeholder="Group name or city"
-              value={searchText}
-              onChangeText={setSearchText}
+              query={searchText}
+              onSearch={setSearchText}
             />
             {!query && (
               <SegmentedControl

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildGroupPost } from '@/test/builders/group';
 import { buildDriver } from '@/test/builders/user';
@@ -34,4 +34,19 @@ it('keeps the photo of an edited post', async () => {
     body: 'There is room again.',
     imageId: 'image-1',
   });
+});
+
+it("starts from the server's text, and not from a cached copy", async () => {
+  const { api, navigation } = renderScreen(PostEditorScreen, {
+    user: buildDriver(),
+    params: { ...params, postId: 'post-1' },
+    handlers: { 'GET /group-posts/:id': buildGroupPost() },
+  });
+  await screen.findByLabelText('Your post');
+  act(() => navigation.goBack());
+  api.setHandlers({ 'GET /group-posts/:id': buildGroupPost({ body: 'Edited elsewhere' }) });
+
+  act(() => navigation.navigate('GroupPostEditor', { ...params, postId: 'post-1' }));
+
+  expect(await screen.findByLabelText('Your post')).toHaveDisplayValue('Edited elsewhere');
 });

@@ -20,6 +20,7 @@ import { EditorLoader } from '@/components/EditorLoader';
 import { FormScreen } from '@/components/FormScreen';
 import { TextField } from '@/components/TextField';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { freshQueryOptions, useFreshResult } from '@/hooks/useFreshResult';
 import { createId } from '@/utils/ids';
 import { createTextSchema } from '@/utils/validation';
 
@@ -40,7 +41,7 @@ function createPostSchema(hasJob: boolean) {
 
 export function PostEditorScreen({ route }: ScreenProps<'GroupPostEditor'>) {
   const { postId } = route.params;
-  const query = useGetGroupPostQuery(postId ? { postId } : skipToken);
+  const query = useFreshResult(useGetGroupPostQuery(postId ? { postId } : skipToken, freshQueryOptions));
 
   if (!postId) return <PostForm {...route.params} />;
   return (
