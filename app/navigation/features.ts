@@ -9,6 +9,7 @@ import { type GameParamList, gameRoutes } from '@/app/games/routes';
 import { type GroupParamList, groupRoutes } from '@/app/groups/routes';
 import { type HireMeParamList, hireMeRoutes } from '@/app/hireMe/routes';
 import { type JobParamList, jobRoutes } from '@/app/jobs/routes';
+import { type MediaParamList, mediaRoutes } from '@/app/media/routes';
 import { moreRoutes } from '@/app/more/routes';
 import { type NotificationParamList, notificationRoutes } from '@/app/notifications/routes';
 import { type OnboardingParamList, onboardingRoutes } from '@/app/onboarding/routes';
@@ -30,6 +31,7 @@ export type FeatureParamList = AuthParamList &
   GroupParamList &
   ConnectionParamList &
   ChatParamList &
+  MediaParamList &
   CallParamList &
   StreamParamList &
   GameParamList &
@@ -49,6 +51,7 @@ export const features: RegisteredFeature[] = [
   groupRoutes,
   connectionRoutes,
   chatRoutes,
+  mediaRoutes,
   callRoutes,
   streamRoutes,
   gameRoutes,

@@ -31,7 +31,7 @@ scene('conversations and a chat', async ({ openApp, capture }) => {
   await capture(page, 'chat');
 
   await page.getByRole('button', { name: 'Photo you sent' }).click();
-  await expect(page.getByRole('img', { name: 'Photo from the chat' })).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Full-size photo' })).toBeVisible();
   await capture(page, 'photo');
   await page.getByRole('button', { name: 'Close' }).click();
 

@@ -45,7 +45,7 @@ test('acceptance 9: two drivers connect, then messages deliver both ways', async
     await (await fileChooser).setFiles('assets/icon.png');
     await danielPage.getByRole('button', { name: 'Send', exact: true }).click();
     await mayaPage.getByRole('button', { name: 'Photo you received' }).click();
-    await expect(mayaPage.getByRole('img', { name: 'Photo from the chat' })).toBeVisible();
+    await expect(mayaPage.getByRole('img', { name: 'Full-size photo' })).toBeVisible();
   });
 
   await test.step('a block closes the open chat', async () => {

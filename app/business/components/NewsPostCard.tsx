@@ -80,7 +80,7 @@ function PostPhoto({ url, canEnlarge }: { url: string; canEnlarge: boolean }) {
   return (
     <PressableArea
       aria-label="Enlarge photo"
-      onPress={() => navigation.navigate('ChatImage', { url })}
+      onPress={() => navigation.navigate('ImageViewer', { url })}
     >
       {thumbnail}
     </PressableArea>

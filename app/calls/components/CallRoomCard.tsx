@@ -10,6 +10,7 @@ import { Tag, TagGroup } from '@/components/Tag';
 import type { ThemeColors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { formatDistance } from '@/utils/distance';
 
@@ -22,6 +23,7 @@ type CallRoomCardProps = { room: CallRoomSummary; onDelete: () => void };
 export function CallRoomCard({ room, onDelete }: CallRoomCardProps) {
   const styles = useThemedStyles(createStyles);
   const { country } = useCurrentUser();
+  const isLargeText = useIsLargeText();
   const [alert] = useCurrentAlerts(room.latestAlert ? [room.latestAlert] : []);
   const distance = room.distanceKm > 0 ? ` · ${formatDistance(room.distanceKm, country)}` : '';
 
@@ -32,7 +34,7 @@ export function CallRoomCard({ room, onDelete }: CallRoomCardProps) {
           <Icon name={room.isTrafficRoom ? 'traffic-light-outline' : 'headset'} color="primary" />
         </View>
         <View style={styles.text}>
-          <AppText variant="heading" numberOfLines={2}>
+          <AppText variant="heading" numberOfLines={isLargeText ? 3 : 2}>
             {room.name}
           </AppText>
           <AppText variant="secondary" color="textSecondary">

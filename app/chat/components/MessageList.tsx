@@ -42,7 +42,7 @@ export function MessageList({ peer, rows, pagingStatus, onFetchEarlier }: Messag
   }, [isMotionReduced, lastUnsentKey]);
 
   const openImage = useCallback(
-    (url: string) => navigation.navigate('ChatImage', { url }),
+    (url: string) => navigation.navigate('ImageViewer', { url }),
     [navigation],
   );
 

@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   caption: { paddingHorizontal: spacing.xs, paddingTop: 6, paddingBottom: spacing.sm },
   own: { justifyContent: 'flex-end' },
-  failureText: { flexShrink: 1 },
+  failureText: { flexShrink: 1, marginRight: spacing.sm },
 });

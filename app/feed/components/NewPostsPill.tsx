@@ -11,7 +11,8 @@ export function NewPostsPill({ onPress }: { onPress: () => void }) {
       <Button
         label="New posts"
         icon="arrow-up"
-        size="small" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        size="small"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         onPress={onPress}
         style={styles.pill}
       />

@@ -42,7 +42,12 @@ export function AuthorRow({ author, groupName, caption, menu }: AuthorRowProps) 
           </View>
           <View style={!isLargeText && styles.line}>
             {groupName ? (
-              <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.name}>
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                numberOfLines={1}
+                style={styles.name}
+              >
                 {groupName}
               </AppText>
             ) : null}

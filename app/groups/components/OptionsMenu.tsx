@@ -49,7 +49,14 @@ export function OptionsMenu({
         actions={[...actions, removalAction].filter((action) => action !== false)}
         onClose={closeSheet}
       />
-      {removal && <RequestSheet {...removal} isOpen={openSheet === 'removal'} messagesByCode={groupMessagesByCode} onClose={closeSheet} />}
+      {removal && (
+        <RequestSheet
+          {...removal}
+          isOpen={openSheet === 'removal'}
+          messagesByCode={groupMessagesByCode}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
 }

@@ -16,7 +16,9 @@ type PostActionBarProps = { post: GroupPost; onOpenReplies?: () => void };
 export function PostActionBar({ post, onOpenReplies }: PostActionBarProps) {
   const dispatch = useAppDispatch();
   const { id, replyCount } = post;
-  const isLiked = useAppSelector((state) => postLikeToggle.selectPendingValue(state, id) ?? post.isLiked);
+  const isLiked = useAppSelector(
+    (state) => postLikeToggle.selectPendingValue(state, id) ?? post.isLiked,
+  );
   const likeCount = getLikeCount(post, isLiked);
   const likeColor = isLiked ? 'primary' : 'textSecondary';
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { GroupPost } from '@/api/generated';
 import { getThumbnailUrl } from '@/app/media/imageUrl';
@@ -22,38 +22,45 @@ const PREVIEW_LINE_COUNT = 8;
 
 type PostCardProps = {
   post: GroupPost;
-  /** `detail` shows the whole text and image. The two lists show a preview that opens it. */
+  /** `detail` shows the whole text, and opens the photo. The two lists show a preview that opens it. */
   placement: 'feed' | 'group' | 'detail';
 };
 
 /** Memoized, so that a like re-renders only the post that it changes. */
 export const PostCard = memo(function PostCard({ post, placement }: PostCardProps) {
   const navigation = useNavigation();
-  const { job } = post;
+  const { body, imageUrl, job } = post;
+  const imageLabel = `Photo by ${post.author.displayName}`;
   const isDetail = placement === 'detail';
   const openPost = () => navigation.navigate('GroupPost', { postId: post.id });
   const time = formatRelativeTime(post.createdAt);
 
-  function renderContent() {
-    if (!post.body && !post.imageUrl) return null;
-    const content = (
-      <View style={styles.content}>
-        {post.body !== '' && (
-          <AppText selectable={isDetail} numberOfLines={isDetail ? undefined : PREVIEW_LINE_COUNT}>
-            {post.body}
-          </AppText>
+  function renderPreview() {
+    if (!body && !imageUrl) return null;
+    return (
+      <PressableArea onPress={openPost} style={styles.preview}>
+        {body !== '' && <AppText numberOfLines={PREVIEW_LINE_COUNT}>{body}</AppText>}
+        {imageUrl && (
+          <RemoteImage url={getThumbnailUrl(imageUrl)} label={imageLabel} style={styles.image} />
         )}
-        {post.imageUrl && (
-          <RemoteImage
-            url={isDetail ? post.imageUrl : getThumbnailUrl(post.imageUrl)}
-            label={`Photo by ${post.author.displayName}`}
-            contentFit={isDetail ? 'contain' : 'cover'}
-            style={[styles.image, isDetail && styles.fullImage]}
-          />
-        )}
-      </View>
+      </PressableArea>
     );
-    return isDetail ? content : <PressableArea onPress={openPost}>{content}</PressableArea>;
+  }
+
+  function renderFullContent() {
+    return (
+      <>
+        {body !== '' && <AppText selectable>{body}</AppText>}
+        {imageUrl && (
+          <PressableArea
+            aria-label={imageLabel}
+            onPress={() => navigation.navigate('ImageViewer', { url: imageUrl })}
+          >
+            <RemoteImage url={imageUrl} style={styles.image} />
+          </PressableArea>
+        )}
+      </>
+    );
   }
 
   return (
@@ -72,7 +79,7 @@ export const PostCard = memo(function PostCard({ post, placement }: PostCardProp
           />
         }
       />
-      {renderContent()}
+      {isDetail ? renderFullContent() : renderPreview()}
       {job && (
         <SharedJobCard
           job={job}
@@ -92,7 +99,6 @@ export const PostCard = memo(function PostCard({ post, placement }: PostCardProp
 });
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm },
+  preview: { gap: spacing.sm },
   image: { width: '100%', aspectRatio: 16 / 10, borderRadius: radii.input },
-  fullImage: { aspectRatio: 1 },
 });

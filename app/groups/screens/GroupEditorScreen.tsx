@@ -34,7 +34,9 @@ const scopeHints = {
 
 export function GroupEditorScreen({ route, navigation }: ScreenProps<'GroupEditor'>) {
   const groupId = route.params?.groupId;
-  const query = useFreshResult(useGetGroupQuery(groupId ? { groupId } : skipToken, freshQueryOptions));
+  const query = useFreshResult(
+    useGetGroupQuery(groupId ? { groupId } : skipToken, freshQueryOptions),
+  );
 
   if (!groupId) {
     return <GroupForm onSaved={({ id }) => navigation.replace('Group', { groupId: id })} />;

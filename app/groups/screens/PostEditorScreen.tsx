@@ -41,7 +41,9 @@ function createPostSchema(hasJob: boolean) {
 
 export function PostEditorScreen({ route }: ScreenProps<'GroupPostEditor'>) {
   const { postId } = route.params;
-  const query = useFreshResult(useGetGroupPostQuery(postId ? { postId } : skipToken, freshQueryOptions));
+  const query = useFreshResult(
+    useGetGroupPostQuery(postId ? { postId } : skipToken, freshQueryOptions),
+  );
 
   if (!postId) return <PostForm {...route.params} />;
   return (

@@ -59,6 +59,19 @@ it('renders neither the post nor a reply for a keystroke', async () => {
   expect(formatRelativeTime).not.toHaveBeenCalled();
 });
 
+it("opens the post's photo at full size", async () => {
+  const { navigation } = renderPost({
+    'GET /group-posts/:id': buildGroupPost({ imageUrl: '/media/image-1' }),
+  });
+
+  await pressControl('Photo by Tomasz Kowal');
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'ImageViewer',
+    params: { url: '/media/image-1' },
+  });
+});
+
 it('disables sending while offline', async () => {
   const { setOffline } = renderPost();
   await enterText('Write a reply', 'Try the next exit.');

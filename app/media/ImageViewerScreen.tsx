@@ -15,8 +15,8 @@ import { Screen } from '@/components/Screen';
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 
-/** A message's photo at full size, with pinch, drag and double-tap zoom. */
-export function ChatImageScreen({ route }: ScreenProps<'ChatImage'>) {
+/** A photo at full size, with pinch, drag and double-tap zoom. */
+export function ImageViewerScreen({ route }: ScreenProps<'ImageViewer'>) {
   const viewport = useSharedValue({ width: 0, height: 0 });
   const scale = useSharedValue(1);
   const offset = useSharedValue({ x: 0, y: 0 });
@@ -57,7 +57,7 @@ export function ChatImageScreen({ route }: ScreenProps<'ChatImage'>) {
             <Animated.View style={[styles.fill, zoomStyle]}>
               <RemoteImage
                 url={route.params.url}
-                label="Photo from the chat"
+                label="Full-size photo"
                 contentFit="contain"
                 style={styles.fill}
               />
