@@ -4,6 +4,8 @@ import (
 	"cmp"
 	"math"
 	"slices"
+	"sort"
+	"sync"
 )
 
 const (
@@ -32,15 +34,9 @@ func FindIDsWithin(id int32, radiusKm float64) []int32 {
 		distanceKm float64
 	}
 	var neighbors []neighbor
-	cities := loadCities()
 	maxLatitudeDelta := radiusKm / kmPerLatitudeDegree
-	for index := range cities {
-		candidate := &cities[index]
-		// The latitude bound skips the trigonometry for nearly every row.
-		if math.Abs(candidate.latitude-origin.latitude) > maxLatitudeDelta || candidate.ID == id {
-			continue
-		}
-		if distanceKm := computeHaversineKm(&origin, candidate); distanceKm <= radiusKm {
+	for _, candidate := range listCitiesBetween(origin.latitude-maxLatitudeDelta, origin.latitude+maxLatitudeDelta) {
+		if distanceKm := computeHaversineKm(&origin, candidate); distanceKm <= radiusKm && candidate.ID != id {
 			neighbors = append(neighbors, neighbor{candidate.ID, distanceKm})
 		}
 	}
@@ -51,6 +47,24 @@ func FindIDsWithin(id int32, radiusKm float64) []int32 {
 		ids = append(ids, found.id)
 	}
 	return ids
+}
+
+var loadCitiesByLatitude = sync.OnceValue(func() []*City {
+	cities := loadCities()
+	sorted := make([]*City, len(cities))
+	for index := range cities {
+		sorted[index] = &cities[index]
+	}
+	slices.SortFunc(sorted, func(a, b *City) int { return cmp.Compare(a.latitude, b.latitude) })
+	return sorted
+})
+
+// listCitiesBetween returns the cities from minLatitude to maxLatitude inclusive. Callers must not modify the slice.
+func listCitiesBetween(minLatitude, maxLatitude float64) []*City {
+	sorted := loadCitiesByLatitude()
+	start := sort.Search(len(sorted), func(index int) bool { return sorted[index].latitude >= minLatitude })
+	end := sort.Search(len(sorted), func(index int) bool { return sorted[index].latitude > maxLatitude })
+	return sorted[start:end]
 }
 
 func computeHaversineKm(first, second *City) float64 {

@@ -53,7 +53,7 @@ func (f *JobFilter) Normalize() error {
 }
 
 // Matches reports whether a search with the filter by the driver of profile finds job.
-// It is the in-memory form of apply and applyCredentials; a property test keeps the two equal.
+// It is the in-memory form of the search's SQL; a property test keeps the two equal.
 func (f JobFilter) Matches(job model.Job, profile model.DriverProfile, now time.Time) bool {
 	jobTerms := text.ExpandSearchWords(job.SearchWords...)
 	for _, terms := range text.BuildQueryTerms(f.Query) {
@@ -69,12 +69,9 @@ func (f JobFilter) Matches(job model.Job, profile model.DriverProfile, now time.
 		(!f.FitsLicence || requirement.Match(job, profile, now).FitsLicence())
 }
 
-// apply adds the filter's conditions to a query on job_listings, whose alias is jobs, except that of applyCredentials.
-// wordLists is the result of findQueryWords for f.Query. profile is nil for an employer.
-func (f JobFilter) apply(query *gorm.DB, wordLists [][]string, profile *model.DriverProfile, now time.Time) *gorm.DB {
-	for _, words := range wordLists {
-		query = query.Where("jobs.search_vector @@ ?::tsquery", formatAnyWord(words))
-	}
+// apply adds the filter's conditions to a query on job_listings, whose alias is jobs, except for the keywords
+// and the credentials. profile is nil for an employer.
+func (f JobFilter) apply(query *gorm.DB, profile *model.DriverProfile, now time.Time) *gorm.DB {
 	if f.CityID != 0 {
 		query = query.Where("jobs.city_id = ANY(?)", pq.Int32Array(city.FindIDsWithin(f.CityID, f.RadiusKm)))
 	}

@@ -27,20 +27,19 @@ var scanFirstSQL = fmt.Sprintf(`
 // selectCountedMatches returns the rows of s.matches, the cheapest first, because the count stops at pagination.MaxMatchCount.
 func (s search) selectCountedMatches() *gorm.DB {
 	filtered := s.params.applyCredentials(s.prefiltered, s.profile).Session(&gorm.Session{})
-	var rows *gorm.DB
+	rows := filtered.Where(hasWords(s.wordLists))
 	switch {
 	case s.params.CityID != 0 || s.params.PageID != uuid.Nil:
-		return s.matches
-	case s.params.Query != "":
+		// Few of the newest jobs are in one area or of one page, and each has its own index.
+	case len(s.wordLists) > 0:
 		// The GIN index collects every match before it returns one, which for a common keyword is slower than a scan.
-		rows = s.db.Raw(scanFirstSQL, s.limitToNewest(filtered, scanJobCount), s.limitToNewest(filtered, probeJobCount), filtered)
+		scan := filtered.Where(hasCommonWords(s.wordLists)).Session(&gorm.Session{})
+		rows = s.db.Raw(scanFirstSQL, s.limitToNewest(scan, scanJobCount), s.limitToNewest(scan, probeJobCount), rows)
 	case s.params.FitsLicence:
 		// job_listings_no_credentials_idx answers the first part without the table.
 		rows = pagination.UnionAll([]*gorm.DB{
 			s.prefiltered.Where("jobs.required_credentials = '{}'"), filtered.Where("jobs.required_credentials <> '{}'"),
 		})
-	default:
-		return s.matches
 	}
 	return s.db.Table("(?) AS jobs", rows).Where(isVisibleListing(s.viewerID))
 }

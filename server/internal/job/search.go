@@ -30,11 +30,12 @@ type SearchParams struct {
 type search struct {
 	summarizer
 	db *gorm.DB
-	// matches holds every job that the search finds.
-	matches *gorm.DB
-	// prefiltered is matches without JobFilter.applyCredentials and without the visibility check.
+	// prefiltered holds the open jobs that pass JobFilter.apply.
 	prefiltered *gorm.DB
-	params      SearchParams
+	// matches holds every job that the search finds, and suits a scan in sort order that stops after one page.
+	matches   *gorm.DB
+	wordLists [][]string
+	params    SearchParams
 }
 
 // SearchJobs lists the open jobs that match params. Without a filter it lists every open job.
@@ -59,9 +60,10 @@ func (s *Service) SearchJobs(ctx context.Context, viewer access.Viewer, params S
 	if params.PageID != uuid.Nil {
 		query = query.Where("jobs.page_id = ?", params.PageID)
 	}
-	prefiltered := params.apply(query, wordLists, summarizer.profile, now).Session(&gorm.Session{})
-	matches := params.applyCredentials(prefiltered, summarizer.profile).Where(isVisibleListing(viewer.UserID)).Session(&gorm.Session{})
-	return search{summarizer: summarizer, db: db, matches: matches, prefiltered: prefiltered, params: params}.run()
+	prefiltered := params.apply(query, summarizer.profile, now).Session(&gorm.Session{})
+	matches := params.applyCredentials(prefiltered, summarizer.profile).
+		Where(hasCommonWords(wordLists)).Where(isVisibleListing(viewer.UserID)).Session(&gorm.Session{})
+	return search{summarizer: summarizer, db: db, prefiltered: prefiltered, matches: matches, wordLists: wordLists, params: params}.run()
 }
 
 func isVisibleListing(viewerID uuid.UUID) clause.Expr {

@@ -63,6 +63,24 @@ func findQueryWords(tx *gorm.DB, query string) ([][]string, error) {
 	return wordLists, nil
 }
 
+// hasWords is true for a row of job_listings, whose alias is jobs, that has a word of each of wordLists.
+func hasWords(wordLists [][]string) clause.Expr {
+	condition := gorm.Expr("true")
+	for _, words := range wordLists {
+		condition = gorm.Expr("? AND jobs.search_vector @@ ?::tsquery", condition, formatAnyWord(words))
+	}
+	return condition
+}
+
+// hasCommonWords is hasWords for words that are known to match many jobs. coalesce hides them from the GIN index,
+// and from the planner, which underestimates words that occur together.
+func hasCommonWords(wordLists [][]string) clause.Expr {
+	if len(wordLists) == 0 {
+		return hasWords(nil)
+	}
+	return gorm.Expr("coalesce(?, false)", hasWords(wordLists))
+}
+
 var lexemeEscaper = strings.NewReplacer(`'`, `''`, `\`, `\\`)
 
 // formatAnyWord returns a tsquery that matches a job with any of words, and no job if words is empty.
