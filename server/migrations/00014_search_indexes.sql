@@ -5,7 +5,8 @@ ALTER TABLE job_listings ALTER search_words TYPE tsvector USING array_to_tsvecto
 ALTER TABLE job_listings RENAME search_words TO search_vector;
 CREATE INDEX job_listings_search_vector_idx ON job_listings USING gin (search_vector) WITH (fastupdate = off);
 CREATE INDEX job_listings_no_credentials_idx ON job_listings (required_class)
-    INCLUDE (id, closes_at, owner_id, city_id, published_at, pay_group, comparable_pay) WHERE required_credentials = '{}';
+    INCLUDE (id, closes_at, owner_id, city_id, published_at, pay_group, comparable_pay, job_type, vehicle_type) WHERE required_credentials = '{}';
+CREATE INDEX job_listings_credentials_idx ON job_listings (required_class, job_type, vehicle_type) WHERE required_credentials <> '{}';
 
 -- During an upgrade, nodes of the previous release still select jobs.search_words, which resolves to this function.
 CREATE FUNCTION search_words(listing job_listings) RETURNS text[] LANGUAGE sql IMMUTABLE

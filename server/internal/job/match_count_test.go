@@ -43,6 +43,15 @@ func TestSearchJobs_CountsNoHiddenJobForCommonKeyword(t *testing.T) {
 	assert.Equal(t, 1, countJobs(t, driver, "query=shunter"))
 }
 
+func TestSearchJobs_CountsPrefixOfManyWords(t *testing.T) {
+	_, employer, driver := setUp(t)
+	employer.CreateJob(t, object{"title": "zza zzb zzc zzd zze zzf zzg zzh zzi zzj zzk zzl"})
+	employer.CreateJob(t, object{"title": "zzm zzn zzo zzp zzq zzr zzs zzt zzu zzv zzw zzx"})
+	employer.CreateJob(t, object{"title": "Shunter"})
+
+	assert.Equal(t, 2, countJobs(t, driver, "query=zz"))
+}
+
 func TestSearchJobs_CountsFittingJobsWithAndWithoutCredentials(t *testing.T) {
 	_, employer, driver := setUp(t)
 	driver.PutProfile(t, object{"credentials": []string{"GB:ADR"}}).RequireOK(t)

@@ -51,14 +51,16 @@ func (s search) buildNearestSort() (searchSort, error) {
 	}
 	distance := gorm.Expr("locations.coordinates <-> ?::text::cube", city.Get(s.originCityID).FormatCoordinates())
 	rank := gorm.Expr("(SELECT ? FROM job_locations locations WHERE locations.city_id = jobs.city_id)", distance)
+	// The limit is a subquery. With a constant, PostgreSQL expects a city to have less than a page of matches, and sorts them all.
 	cityJobs := s.matches.Where("jobs.city_id = locations.city_id").
 		Where("jobs.id > CASE WHEN ? = ? THEN ?::uuid ELSE ?::uuid END", distance, key.Distance, key.ID, uuid.Nil).
-		Order("jobs.id").Limit(s.params.Limit + 1)
+		Order("jobs.id")
 	return searchSort{
 		rank: rank, tieOrder: "jobs.id",
 		isAfterCursor: gorm.Expr("(?, jobs.id) > (?, ?)", rank, key.Distance, key.ID),
-		indexedPage: s.db.Raw(`SELECT city_jobs.* FROM job_locations locations CROSS JOIN LATERAL (?) city_jobs
-			WHERE ? >= ? ORDER BY ? FETCH FIRST ? ROWS WITH TIES`, cityJobs, distance, key.Distance, distance, s.params.Limit+1),
+		indexedPage: s.db.Raw(`SELECT city_jobs.* FROM job_locations locations CROSS JOIN LATERAL (? LIMIT (SELECT ?::bigint)) city_jobs
+			WHERE ? >= ? ORDER BY ? FETCH FIRST ? ROWS WITH TIES`,
+			cityJobs, s.params.Limit+1, distance, key.Distance, distance, s.params.Limit+1),
 		getKey: func(row summaryRow) any { return distanceKey{Distance: row.SortRank, ID: row.Job.ID} },
 	}, err
 }

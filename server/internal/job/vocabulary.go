@@ -63,11 +63,19 @@ func findQueryWords(tx *gorm.DB, query string) ([][]string, error) {
 	return wordLists, nil
 }
 
+// maxEstimatedWordCount is the longest word list that the planner sees. It assumes that up to 0.5% of jobs have each
+// rare word, so for the many words of a short prefix it would read the whole table instead of the GIN index.
+const maxEstimatedWordCount = 20
+
 // hasWords is true for a row of job_listings, whose alias is jobs, that has a word of each of wordLists.
 func hasWords(wordLists [][]string) clause.Expr {
 	condition := gorm.Expr("true")
 	for _, words := range wordLists {
-		condition = gorm.Expr("? AND jobs.search_vector @@ ?::tsquery", condition, formatAnyWord(words))
+		anyWord := gorm.Expr("?::tsquery", formatAnyWord(words))
+		if len(words) > maxEstimatedWordCount {
+			anyWord = gorm.Expr("(SELECT ?)", anyWord)
+		}
+		condition = gorm.Expr("? AND jobs.search_vector @@ ?", condition, anyWord)
 	}
 	return condition
 }
