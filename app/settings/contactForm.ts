@@ -6,7 +6,7 @@ export const contactTypes = {
   email: {
     label: 'Email address',
     addLabel: 'Add an email address',
-    changeLabel: 'Change email address',
+    changeLabel: 'Change email',
     icon: 'email-outline',
     inputMode: 'email',
     requiredMessage: 'Enter an email address, like name@example.com.',
@@ -15,7 +15,7 @@ export const contactTypes = {
   phone: {
     label: 'Mobile number',
     addLabel: 'Add a mobile number',
-    changeLabel: 'Change mobile number',
+    changeLabel: 'Change number',
     icon: 'phone-outline',
     inputMode: 'tel',
     requiredMessage: 'Enter your mobile number.',

@@ -6,6 +6,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { PressableArea } from '@/components/PressableArea';
 import type { ColorName, ThemeColors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
+import { MAX_PINNED_FONT_SCALE } from '@/constants/textStyles';
 import { useConnectivity } from '@/hooks/useConnectivity';
 import { useTheme } from '@/hooks/useTheme';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
@@ -109,7 +110,12 @@ function BaseButton({
         </AppText>
       </View>
       {hint && size === 'regular' && (
-        <AppText variant="caption" color="textSecondary" align="center">
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        >
           {hint}
         </AppText>
       )}

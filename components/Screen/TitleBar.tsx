@@ -13,13 +13,14 @@ export function TitleBar({ title, subtitle, start, end }: TitleBarProps) {
   const styles = useThemedStyles(createStyles);
   const [startWidth, setStartWidth] = useState(0);
   const [endWidth, setEndWidth] = useState(0);
+  const spacerStyle = [styles.spacer, { maxWidth: Math.abs(endWidth - startWidth) }];
 
   return (
     <View style={styles.bar}>
       <View style={styles.side} onLayout={(event) => setStartWidth(event.nativeEvent.layout.width)}>
         {start}
       </View>
-      <View style={[styles.spacer, { maxWidth: Math.max(endWidth - startWidth, 0) }]} />
+      {endWidth > startWidth && <View style={spacerStyle} />}
       <View style={styles.titles}>
         <AppText
           role="heading"
@@ -42,7 +43,7 @@ export function TitleBar({ title, subtitle, start, end }: TitleBarProps) {
           </AppText>
         ) : null}
       </View>
-      <View style={[styles.spacer, { maxWidth: Math.max(startWidth - endWidth, 0) }]} />
+      {startWidth > endWidth && <View style={spacerStyle} />}
       <View style={styles.side} onLayout={(event) => setEndWidth(event.nativeEvent.layout.width)}>
         {end}
       </View>
@@ -60,7 +61,7 @@ const createStyles = (colors: ThemeColors) =>
       borderBottomWidth: 1,
       borderBottomColor: colors.border,
     },
-    side: { flexDirection: 'row', alignItems: 'center', minWidth: sizes.touchTarget },
+    side: { flexDirection: 'row', alignItems: 'center' },
     // Widens the narrower side to centre the title, using only the width that the title leaves.
     spacer: { flexGrow: 1000 },
     titles: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },

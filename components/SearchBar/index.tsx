@@ -5,7 +5,7 @@ import { IconAction } from '@/components/IconAction';
 import { SheetAwareInput } from '@/components/SheetAwareInput';
 import type { ThemeColors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
-import { textStyles } from '@/constants/textStyles';
+import { MAX_PINNED_FONT_SCALE, textStyles } from '@/constants/textStyles';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
 type SearchBarProps = {
@@ -33,6 +33,7 @@ export function SearchBar({ value, onChangeText, placeholder, autoFocus }: Searc
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         style={styles.input}
       />
       {value !== '' && (

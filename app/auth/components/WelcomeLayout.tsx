@@ -34,7 +34,7 @@ export function WelcomeLayout({ children }: { children: ReactNode }) {
         <RoadScene />
         <BrandMark hasName isOnDark />
         <AppText role="heading" variant="display" color="onFill">
-          {'Get seen. Get hired.\nNever drive alone.'}
+          {'Get seen. Get\u00A0hired.\nNever drive alone.'}
         </AppText>
       </View>
       <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.sm }]}>{children}</View>
