@@ -14,6 +14,8 @@ import { formatRelativeTime } from '@/utils/dates';
 import { categories } from '../categories';
 
 const AVATAR_SIZE = 44;
+/** Keeps the word order of an English sentence that starts with a right-to-left name. */
+const LEFT_TO_RIGHT_MARK = '\u200E';
 
 type NotificationCardProps = { notification: InboxNotification; onPress: () => void };
 
@@ -49,7 +51,7 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
         </AppText>
         {body ? (
           <AppText variant="secondary" color="textSecondary">
-            {body}
+            {LEFT_TO_RIGHT_MARK + body}
           </AppText>
         ) : null}
         <AppText variant="caption" color={isRead ? 'textSecondary' : 'primary'}>

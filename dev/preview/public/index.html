@@ -17,6 +17,10 @@
         display: flex;
         flex: 1;
       }
+      /* A phone's layout lets text shrink below its longest word. */
+      :where([dir='auto']) {
+        min-width: 0;
+      }
       /* A phone aligns right-to-left text with the layout. An inline textAlign overrides this. */
       [dir='auto']:not(input, textarea) {
         text-align: left;

@@ -154,6 +154,7 @@
   align-items: center;
   gap: 12px;
   min-height: 44px;
+  padding-block: 4px;
   cursor: pointer;
 }
 

@@ -71,7 +71,7 @@
           {{with .Item.Detail}}<p class="secondary">{{.}}</p>{{end}}
         </td>
         <td>{{template "person" .User}}</td>
-        <td class="is-meta" data-label="By">{{.Item.AdminName}}</td>
+        <td class="secondary" data-label="By">{{.Item.AdminName}}</td>
         <td class="is-meta">{{formatTime .Item.CreatedAt}}</td>
       </tr>
       {{end}}
