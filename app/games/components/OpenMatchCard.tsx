@@ -11,7 +11,7 @@ function describeProgress(match: OpenMatch, secondsUntilStart?: number): string 
   if (secondsUntilStart === undefined) {
     return `waiting for ${match.minPlayers - match.playerCount} more`;
   }
-  return secondsUntilStart > 0 ? `starts in ${secondsUntilStart} s` : 'started';
+  return secondsUntilStart > 0 ? `starts in ${secondsUntilStart}\u00A0s` : 'started';
 }
 
 export function OpenMatchCard({ match, clock, onJoin }: OpenMatchCardProps) {

@@ -37,8 +37,8 @@ export function RankingRow({ rank, user, result }: RankingRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 44 },
-  rank: { minWidth: 22 },
-  text: { flex: 1 },
+  rank: { minWidth: 22, fontVariant: ['tabular-nums'] },
+  text: { flex: 1, paddingVertical: spacing.xs },
   textRow: {
     flexDirection: 'row',
     alignItems: 'center',

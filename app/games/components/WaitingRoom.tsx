@@ -29,7 +29,7 @@ export function WaitingRoom({ match, secondsUntilStart }: WaitingRoomProps) {
         <MatchBanner
           icon="timer-outline"
           title={`Starts in ${secondsUntilStart} s`}
-          message={players.length < maxPlayers ? 'Others can still join.' : 'Everyone is here.'}
+          message={players.length < maxPlayers ? 'Others can still join.' : 'The match is full.'}
         />
       )}
       <Card>

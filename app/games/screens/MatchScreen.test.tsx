@@ -79,6 +79,19 @@ it('says that the match is full', async () => {
   expect(await screen.findByText('This match is full.')).toBeOnTheScreen();
 });
 
+it('sends an invited driver to the lobby when the match has no free slot', async () => {
+  const others = [players[1], buildMember({ user: { ...rival, id: 'third-driver' } })];
+  const { navigation } = renderMatch(
+    { ...countdown, players: others, maxPlayers: 2 },
+    { isParked: false },
+  );
+
+  await pressControl('Find another match');
+
+  expect(navigation.getCurrentRoute()?.name).toBe('GameLobby');
+  await advanceTime(100);
+});
+
 it('does not open the game for a driver who lost their slot while disconnected', async () => {
   let serverMatch = countdown;
   const { server, api } = renderMatch(countdown, {

@@ -62,7 +62,7 @@ export function MatchScreen({ navigation, route }: ScreenProps<'Match'>) {
         />
       );
     }
-    if (isWaiting) {
+    if (isWaiting && (player || match.players.length < match.maxPlayers)) {
       return (
         <Button
           label="Join match"
