@@ -89,18 +89,37 @@ scene('hub, lobby and waiting room', async ({ openApp, capture }) => {
   await page.getByText('Depot Dash').click();
   await expect(page.getByText("Tomasz's match")).toBeVisible();
   await capture(page, 'lobby');
+  await page.getByRole('list', { name: 'Best this week' }).scrollIntoViewIfNeeded();
+  await capture(page, 'leaderboard');
 
   await pressAndConfirmParked(page, 'Create a match');
   await expect(page.getByText('Waiting for 1 more driver')).toBeVisible();
   await capture(page, 'waiting');
   await page.getByRole('button', { name: 'Invite a driver' }).click();
+  await expect(page.getByRole('dialog').getByText('Lena Vogt')).toBeVisible();
+  await capture(page, 'invite');
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /^Invite / })
     .first()
     .click();
   await expect(page.getByText('Invited')).toBeVisible();
-  await capture(page, 'invite');
+  await capture(page, 'invite-sent');
+});
+
+scene('full match and removed game', async ({ openApp, capture }) => {
+  const matchId = insertMatch(['Priya Sandhu', 'Sam Moyo'], 60);
+  runSql(`UPDATE matches SET max_players = 2 WHERE id = :'matchId'`, { matchId });
+  const page = await openApp({
+    account: await signInAs(SEEDED_DRIVER_EMAIL),
+    path: `/matches/${matchId}`,
+  });
+  await expect(page.getByRole('button', { name: 'Find another match' })).toBeVisible();
+  await capture(page, 'match-full');
+
+  await page.goto(`/games/${randomUUID()}`);
+  await expect(page.getByText("This game isn't available")).toBeVisible();
+  await capture(page, 'game-removed');
 });
 
 scene('empty hub and loading lobby', async ({ openApp, capture }) => {
@@ -177,6 +196,9 @@ scene('game that fails to load', async ({ openApp, capture }) => {
   await capture(page, 'game-loading');
   await expect(page.getByText("The game didn't load")).toBeVisible({ timeout: 40_000 });
   await capture(page, 'game-failed');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByText('Leave the match?')).toBeVisible();
+  await capture(page, 'leave');
 });
 
 scene('portal and review', async ({ openApp, capture }) => {
