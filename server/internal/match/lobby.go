@@ -17,15 +17,16 @@ const (
 	leaderboardSize = 10
 )
 
+// listOpenMatchesSQL sorts the matches first, so that it reads rosters only until the list is full.
 const listOpenMatchesSQL = `
 	SELECT users.*, matches.id AS match_id, matches.min_players, matches.max_players, matches.starts_at, roster.player_count
-	FROM matches
+	FROM (SELECT * FROM matches WHERE game_id = ? AND finished_at IS NULL AND coalesce(starts_at, expires_at) > ?
+		ORDER BY created_at DESC) matches
 	CROSS JOIN LATERAL (
 		SELECT count(*) AS player_count, (array_agg(user_id ORDER BY joined_at))[1] AS host_id, bool_and(?) AS is_visible
 		FROM match_players WHERE match_id = matches.id) roster
 	JOIN users ON users.id = roster.host_id
-	WHERE matches.game_id = ? AND matches.finished_at IS NULL AND coalesce(matches.starts_at, matches.expires_at) > ?
-		AND roster.is_visible AND roster.player_count < matches.max_players
+	WHERE roster.is_visible AND roster.player_count < matches.max_players
 	ORDER BY matches.created_at DESC LIMIT ?`
 
 // ListOpenMatches returns the newest matches of gameID that have a player and that viewerID can join at now.
@@ -37,7 +38,7 @@ func ListOpenMatches(tx *gorm.DB, viewerID, gameID uuid.UUID, now time.Time) ([]
 		StartsAt                            *time.Time
 	}
 	isVisible := access.IsVisibleUser(viewerID, "match_players.user_id")
-	if err := tx.Raw(listOpenMatchesSQL, isVisible, gameID, now, maxOpenMatches).Scan(&rows).Error; err != nil {
+	if err := tx.Raw(listOpenMatchesSQL, gameID, now, isVisible, maxOpenMatches).Scan(&rows).Error; err != nil {
 		return nil, fmt.Errorf("list open matches of game %s: %w", gameID, err)
 	}
 	matches := make([]OpenMatch, len(rows))
