@@ -3,9 +3,9 @@ export function getFirstName(displayName: string): string {
 }
 
 /**
- * Wraps `name` in a Unicode directional isolate. Without one, a right-to-left name at the start of a
- * line reverses the order of the English words, numbers and punctuation after it.
+ * Returns `name` as a Unicode directional isolate after a left-to-right mark. A bare right-to-left
+ * name at the start of a line reverses the order of the words, numbers and punctuation after it.
  */
 export function isolateName(name: string): string {
-  return `\u2068${name}\u2069`;
+  return `\u200e\u2068${name}\u2069`;
 }

@@ -10,6 +10,7 @@ import { appendUnreadCount, CountBadge } from '@/components/CountBadge';
 import { PressableArea } from '@/components/PressableArea';
 import { Skeleton } from '@/components/Skeleton';
 import { radii, spacing } from '@/constants/spacing';
+import { MAX_PINNED_FONT_SCALE } from '@/constants/textStyles';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useAppSelector } from '@/store/hooks';
 import { formatTime, getCalendarDate, getToday } from '@/utils/dates';
@@ -66,7 +67,11 @@ export const ConversationRow = memo(function ConversationRow(props: Conversation
           <AppText weight="semibold" numberOfLines={lineCount} style={styles.text}>
             {peer.displayName}
           </AppText>
-          <AppText variant="caption" color={isUnread ? 'primary' : 'textSecondary'}>
+          <AppText
+            variant="caption"
+            color={isUnread ? 'primary' : 'textSecondary'}
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          >
             {time}
           </AppText>
         </View>

@@ -51,7 +51,7 @@ export function AuthorRow({ author, groupName, caption, menu }: AuthorRowProps) 
                 {groupName}
               </AppText>
             ) : null}
-            <AppText variant="caption" color="textSecondary">
+            <AppText variant="caption" color="textSecondary" style={styles.caption}>
               {groupName && !isLargeText ? `· ${caption}` : caption}
             </AppText>
           </View>
@@ -73,5 +73,6 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  caption: { flexShrink: 0 },
   name: { flexShrink: 1 },
 });

@@ -46,7 +46,7 @@ export function StreamHeader({ stream, state, action }: StreamHeaderProps) {
             <AppText {...textProps} variant="caption" numberOfLines={1} style={styles.name}>
               {host.displayName}
             </AppText>
-            <AppText {...textProps} variant="caption">
+            <AppText {...textProps} variant="caption" style={styles.audience}>
               · {audienceLabels[stream.audience]}
             </AppText>
           </View>
@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   details: { flexDirection: 'row', gap: spacing.xs },
   name: { flexShrink: 1 },
+  audience: { flexShrink: 0 },
   end: { flexDirection: 'row', alignItems: 'center' },
   tags: { flexDirection: 'row', gap: spacing.xs },
 });

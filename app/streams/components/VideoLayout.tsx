@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import type { ThemeColors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
+import { MAX_PINNED_FONT_SCALE } from '@/constants/textStyles';
 import { useTheme } from '@/hooks/useTheme';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
@@ -40,7 +41,12 @@ export function VideoLayout({ video, header, progressText, children }: VideoLayo
           {progressText ? (
             <View role="status" style={styles.progress}>
               <ActivityIndicator aria-hidden color={colors.onFill} />
-              <AppText color="onFill" weight="medium" style={styles.progressText}>
+              <AppText
+                color="onFill"
+                weight="medium"
+                maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+                style={styles.progressText}
+              >
                 {progressText}
               </AppText>
             </View>

@@ -62,6 +62,14 @@ it('shows a message as it arrives', async () => {
   expect(await screen.findByLabelText(/What a sky$/)).toBeOnTheScreen();
 });
 
+it('keeps a right-to-left name from reversing its message', async () => {
+  const { server } = await watchStream();
+
+  server.emit('stream:chat', { ...buildStreamMessage('Any ice?'), author: buildCaller('نور') });
+
+  expect(await screen.findByText('\u200e\u2068نور\u2069 Any ice?')).toBeOnTheScreen();
+});
+
 describe('render counts', () => {
   // Each render of a chat row shortens its author's name once.
   const spyOnRowRenders = () => jest.spyOn(names, 'getFirstName').mockClear();
