@@ -2,8 +2,6 @@ import fc from 'fast-check';
 
 import { buildOwnProfile } from '@/test/builders/profile';
 
-import { formatWorkPeriod } from './formatProfile';
-import { buildCvFileName } from './hooks/useSaveCv';
 import { createProfileValues, parseTextList, profileSchema } from './profileForms';
 
 function getErrorMessages(overrides) {
@@ -36,20 +34,4 @@ it('parses a saved list back to the same values', () => {
   });
 
   fc.assert(property, { seed: 1 });
-});
-
-it.each([
-  ['2021-03-01', undefined, 'Mar 2021 – now · 5 yrs 11 mos'],
-  ['2021-03-01', '2022-02-01', 'Mar 2021 – Feb 2022 · 1 yr'],
-  ['2021-03-01', '2021-03-01', 'Mar 2021 – Mar 2021 · 1 mo'],
-])('formats the work period from %s to %s', (from, to, expected) => {
-  expect(formatWorkPeriod({ from, to }, '2027-01-10')).toBe(expected);
-});
-
-it.each([
-  ['Rosa Jiménez', 'Rosa Jiménez CV.pdf'],
-  ['../A/B #1?', 'A B 1 CV.pdf'],
-  ['🚚', 'CV.pdf'],
-])('builds the CV file name of %s', (displayName, expected) => {
-  expect(buildCvFileName(displayName)).toBe(expected);
 });

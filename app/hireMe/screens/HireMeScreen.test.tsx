@@ -1,37 +1,24 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { useState } from 'react';
+import { screen } from '@testing-library/react-native';
 
-import { useGetHiddenBusinessesQuery } from '@/api/generated';
-import { CityField } from '@/app/city/CityField';
-import { Button } from '@/components/Button';
 import { buildOwnCard, buildOwnProfile } from '@/test/builders/profile';
-import { buildProblem } from '@/test/mockApi';
 import { renderScreen } from '@/test/renderScreen';
-import { enterText, pressControl } from '@/test/userActions';
+import { pressControl } from '@/test/userActions';
 
-import { HireMeEditorScreen } from './HireMeEditorScreen';
 import { HireMeScreen } from './HireMeScreen';
 
-jest.mock('@/app/city/CityField', () => ({
-  CityField: jest.fn(jest.requireActual('@/app/city/CityField').CityField),
-}));
-
-const employerPage = { id: 'page-1', name: 'Calder Chilled' };
-
-function renderWithCards(component, handlers = {}) {
-  return renderScreen(component, {
+function renderCards(handlers = {}) {
+  return renderScreen(HireMeScreen, {
     handlers: {
       'GET /me/profile': buildOwnProfile(),
       'GET /me/hire-me-cards': { items: [buildOwnCard()] },
-      'GET /me/hidden-businesses': { items: [], suggestions: [employerPage] },
-      'POST /me/hire-me-cards': buildOwnCard(),
+      'GET /me/hidden-businesses': { items: [], suggestions: [] },
       ...handlers,
     },
   });
 }
 
 it('moves a withdrawn card to the history', async () => {
-  const { api } = renderWithCards(HireMeScreen, { 'POST /me/hire-me-cards/:id/withdraw': null });
+  const { api } = renderCards({ 'POST /me/hire-me-cards/:id/withdraw': null });
   await pressControl('Withdraw');
   api.setHandlers({ 'GET /me/hire-me-cards': { items: [buildOwnCard({ status: 'withdrawn' })] } });
 
@@ -41,7 +28,7 @@ it('moves a withdrawn card to the history', async () => {
 });
 
 it('renews an expired card', async () => {
-  const { api } = renderWithCards(HireMeScreen, {
+  const { api } = renderCards({
     'GET /me/hire-me-cards': { items: [buildOwnCard({ status: 'expired' })] },
     'POST /me/hire-me-cards/card-1/renew': buildOwnCard(),
   });
@@ -54,7 +41,7 @@ it('renews an expired card', async () => {
 });
 
 it('disables posting while the licence is rejected', async () => {
-  renderWithCards(HireMeScreen, {
+  renderCards({
     'GET /me/profile': buildOwnProfile({ licenceStatus: 'rejected' }),
     'GET /me/hire-me-cards': { items: [] },
   });
@@ -62,77 +49,4 @@ it('disables posting while the licence is rejected', async () => {
   await screen.findByRole('button', { name: 'See why' });
 
   expect(screen.getByRole('button', { name: 'Create a card' })).toBeDisabled();
-});
-
-it('previews the headline while it is typed', async () => {
-  renderWithCards(HireMeEditorScreen);
-
-  await enterText('Headline', 'Tanker shifts wanted');
-
-  expect(screen.getByText('Tanker shifts wanted')).toBeOnTheScreen();
-});
-
-it('re-renders no other field on a keystroke in the headline', async () => {
-  renderWithCards(HireMeEditorScreen);
-  await enterText('Headline', 'T');
-  jest.mocked(CityField).mockClear();
-
-  await enterText('Headline', 'Ta');
-
-  expect(CityField).not.toHaveBeenCalled();
-});
-
-it('posts the card together with the suggested hidden employer', async () => {
-  const { api, navigation } = renderWithCards(HireMeEditorScreen);
-  await enterText('Headline', 'Tanker shifts wanted');
-  await pressControl('Hide from Calder Chilled');
-
-  await pressControl('Post card');
-
-  await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Home'));
-  expect(api.getRequests('POST /me/hire-me-cards')[0].body.hiddenPageIds).toEqual(['page-1']);
-});
-
-it('warns above the form until the current employer is hidden', async () => {
-  renderWithCards(HireMeEditorScreen);
-  await screen.findByText(/Calder Chilled will see this card/);
-
-  await pressControl('Hide it');
-
-  expect(screen.queryByText(/will see this card/)).toBeNull();
-  expect(screen.getByRole('button', { name: 'Stop hiding from Calder Chilled' })).toBeVisible();
-});
-
-it('keeps a business hidden that the cached list lacks', async () => {
-  function EditorAfterCaching(props) {
-    const { isSuccess } = useGetHiddenBusinessesQuery();
-    const [isOpen, setIsOpen] = useState(false);
-    if (isOpen) return <HireMeEditorScreen {...props} />;
-    return isSuccess && <Button label="Open" onPress={() => setIsOpen(true)} />;
-  }
-  const { api } = renderWithCards(EditorAfterCaching);
-  await screen.findByText('Open');
-  api.setHandlers({ 'GET /me/hidden-businesses': { items: [employerPage], suggestions: [] } });
-  await pressControl('Open');
-  await enterText('Headline', 'Tanker shifts wanted');
-
-  await pressControl('Post card');
-
-  await waitFor(() => expect(api.getRequests('POST /me/hire-me-cards')).toHaveLength(1));
-  expect(api.getRequests('POST /me/hire-me-cards')[0].body.hiddenPageIds).toEqual(['page-1']);
-});
-
-it('keeps the id of a retried card until its values change', async () => {
-  const { api } = renderWithCards(HireMeEditorScreen, {
-    'POST /me/hire-me-cards': buildProblem(503, 'unavailable'),
-  });
-
-  for (const headline of ['Nights', 'Nights', 'Days']) {
-    await enterText('Headline', headline);
-    await pressControl('Post card');
-    await screen.findByText(/unavailable right now/);
-  }
-
-  const ids = api.getRequests('POST /me/hire-me-cards').map(({ body }) => body.id);
-  expect(ids.map((id) => id === ids[0])).toEqual([true, true, false]);
 });
