@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useDeleteJobAlertMutation, useListJobAlertsQuery, type JobAlert } from '@/api/generated';
 import { describeCriteria, getAlertCriteria } from '@/app/jobs/search/criteria';
 import { criteriaChanged } from '@/app/jobs/search/searchSlice';
+import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { IconAction } from '@/components/IconAction';
 import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
 import { RequestSheet } from '@/components/RequestSheet';
+import { spacing } from '@/constants/spacing';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useAppDispatch } from '@/store/hooks';
 
@@ -49,7 +52,7 @@ function JobAlertRow({ alert, onOpen }: { alert: JobAlert; onOpen: () => void })
   }
 
   return (
-    <>
+    <Card style={styles.card}>
       <ListRow
         icon="bell-ring-outline"
         title={title}
@@ -73,6 +76,10 @@ function JobAlertRow({ alert, onOpen }: { alert: JobAlert; onOpen: () => void })
         successMessage="Alert deleted"
         onClose={() => setIsConfirming(false)}
       />
-    </>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.sm, paddingRight: spacing.xs },
+});

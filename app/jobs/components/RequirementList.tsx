@@ -27,7 +27,9 @@ export function RequirementList({ match, vehicleType, subject }: RequirementList
             <Icon name="alert-circle-outline" size={20} color="warning" label="Not met" />
           )}
           <View style={[styles.text, !isLargeText && styles.columns]}>
-            <AppText style={styles.requirement}>{describeRequirement(item, vehicleType)}</AppText>
+            <AppText style={!isLargeText && styles.text}>
+              {describeRequirement(item, vehicleType)}
+            </AppText>
             <AppText
               variant="secondary"
               color="textSecondary"
@@ -47,6 +49,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
   columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  requirement: { flexGrow: 1, flexShrink: 1 },
   result: { maxWidth: '50%', textAlign: 'right' },
 });

@@ -8,6 +8,7 @@ import { OptionSheet, type Option } from '@/components/OptionSheet';
 import { jobTypeOptions, vehicleTypeOptions } from '@/constants/labels';
 import { spacing } from '@/constants/spacing';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { emptyCriteria, formatMinimumPay, type JobCriteria } from './criteria';
 import { MinimumPaySheet } from './MinimumPaySheet';
@@ -16,6 +17,7 @@ type FilterBarProps = { criteria: JobCriteria; onChange: (change: Partial<JobCri
 
 export function FilterBar({ criteria, onChange }: FilterBarProps) {
   const { country } = useCurrentUser();
+  const isLargeText = useIsLargeText();
   const [openSheet, setOpenSheet] = useState<'location' | 'pay'>();
   const { location, pay, fitsLicence, jobTypes, vehicleTypes } = criteria;
   const activeCount = [location, pay, fitsLicence, jobTypes[0], vehicleTypes[0]].filter(
@@ -25,8 +27,8 @@ export function FilterBar({ criteria, onChange }: FilterBarProps) {
 
   return (
     <>
-      <View style={styles.row}>
-        <View style={styles.filters}>
+      <View style={!isLargeText && styles.row}>
+        <View style={!isLargeText && styles.filters}>
           <ChipBar>
             <Chip
               hasMenu
@@ -61,7 +63,7 @@ export function FilterBar({ criteria, onChange }: FilterBarProps) {
         </View>
         {/* An active chip can be scrolled out of view, so this one stays outside the bar. */}
         {activeCount > 0 && (
-          <View style={styles.clear}>
+          <View style={isLargeText ? styles.clearBelow : styles.clear}>
             <Chip
               role="button"
               icon="close"
@@ -132,4 +134,5 @@ const styles = StyleSheet.create({
   filters: { flex: 1 },
   // ChipBar extends past its parent by the page padding.
   clear: { marginLeft: spacing.page + spacing.sm, marginVertical: -spacing.xs },
+  clearBelow: { alignSelf: 'flex-start', marginTop: spacing.xs },
 });

@@ -57,13 +57,14 @@ function MonthPicker({ value, onSelect }: MonthPickerProps) {
     return (
       <View role="radiogroup" aria-label="Year" style={styles.options}>
         {years.map((option) => (
-          <Chip
-            key={option}
-            label={String(option)}
-            role="radio"
-            isSelected={Boolean(value?.startsWith(String(option)))}
-            onPress={() => setYear(option)}
-          />
+          <View key={option} style={styles.year}>
+            <Chip
+              label={String(option)}
+              role="radio"
+              isSelected={Boolean(value?.startsWith(String(option)))}
+              onPress={() => setYear(option)}
+            />
+          </View>
         ))}
       </View>
     );
@@ -81,14 +82,15 @@ function MonthPicker({ value, onSelect }: MonthPickerProps) {
       />
       <View role="radiogroup" aria-label="Month" style={styles.options}>
         {months.map((month) => (
-          <Chip
-            key={month.getMonth()}
-            label={format(month, 'MMMM')}
-            role="radio"
-            isSelected={getCalendarDate(month) === value}
-            isDisabled={getCalendarDate(month) > today}
-            onPress={() => onSelect(getCalendarDate(month))}
-          />
+          <View key={month.getMonth()} style={styles.month}>
+            <Chip
+              label={format(month, 'MMMM')}
+              role="radio"
+              isSelected={getCalendarDate(month) === value}
+              isDisabled={getCalendarDate(month) > today}
+              onPress={() => onSelect(getCalendarDate(month))}
+            />
+          </View>
         ))}
       </View>
     </>
@@ -96,10 +98,7 @@ function MonthPicker({ value, onSelect }: MonthPickerProps) {
 }
 
 const styles = StyleSheet.create({
-  options: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.sm,
-  },
+  options: { flexDirection: 'row', flexWrap: 'wrap' },
+  year: { minWidth: '25%', paddingHorizontal: spacing.xs },
+  month: { flexGrow: 1, minWidth: '33%', paddingHorizontal: spacing.xs },
 });
