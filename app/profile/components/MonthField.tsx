@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { useState } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -13,14 +13,20 @@ import { formatMonth, getCalendarDate, getToday, type CalendarDate } from '@/uti
 
 const YEAR_COUNT = 55;
 
+type MonthFieldProps<Values extends FieldValues> = FieldProps<Values, CalendarDate | null> & {
+  /** A field whose error depends on this value, and is checked again when this one changes. */
+  dependentName?: FieldPath<Values>;
+};
+
 /** A past or current month, held in the form as its first day. */
 export function MonthField<Values extends FieldValues>({
   control,
   name,
   label,
-}: FieldProps<Values, CalendarDate | null>) {
+  dependentName,
+}: MonthFieldProps<Values>) {
   const [isOpen, setIsOpen] = useState(false);
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name, rules: { deps: dependentName } });
   const value = field.value as CalendarDate | null;
 
   function selectMonth(month: CalendarDate) {

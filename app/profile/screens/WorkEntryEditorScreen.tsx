@@ -101,7 +101,7 @@ function WorkEntryForm({ title, entry }: { title: string; entry: WorkEntry | und
         autoCapitalize="words"
         returnKeyType="done"
       />
-      <MonthField control={control} name="from" label="Started" />
+      <MonthField control={control} name="from" dependentName="to" label="Started" />
       <CheckboxField control={control} name="isCurrent" label="I work here now" />
       {!isCurrent && <MonthField control={control} name="to" label="Ended" />}
       <TextField

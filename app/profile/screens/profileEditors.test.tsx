@@ -31,6 +31,12 @@ function renderEditor(component, params?, profile = buildOwnProfile()) {
   return renderScreen(component, { params, handlers });
 }
 
+async function chooseMonth(fieldName: RegExp, year: string, month: string) {
+  await pressControl(fieldName);
+  await pressControl(year, 'radio');
+  await pressControl(month, 'radio');
+}
+
 async function waitForHome(navigation) {
   await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Home'));
 }
@@ -78,13 +84,22 @@ it('starts from the stored profile, not from a cached one', async () => {
 
 it('refuses an end before the start', async () => {
   renderEditor(WorkEntryEditorScreen, { entryId: 'entry-1' });
-  await pressControl(/^Ended/);
-  await pressControl('2020', 'radio');
-  await pressControl('June', 'radio');
+  await chooseMonth(/^Ended/, '2020', 'June');
 
   await pressControl('Save job');
 
   expect(await screen.findByText("The end can't be before the start.")).toBeOnTheScreen();
+});
+
+it('clears the error of the end when the start moves before it', async () => {
+  renderEditor(WorkEntryEditorScreen, { entryId: 'entry-1' });
+  await chooseMonth(/^Ended/, '2020', 'June');
+  await pressControl('Save job');
+  await screen.findByText("The end can't be before the start.");
+
+  await chooseMonth(/^Started/, '2019', 'June');
+
+  expect(screen.queryByText("The end can't be before the start.")).toBeNull();
 });
 
 it('sends no end for a current job', async () => {
