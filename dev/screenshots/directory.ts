@@ -14,17 +14,15 @@ import { scrollToRow } from './support/scrollToRow';
 
 scene('directory and business page of a driver', async ({ openApp, capture }) => {
   const page = await openApp({ account: await signInAs(SEEDED_DRIVER_EMAIL), path: '/directory' });
-  const result = page.getByRole('button', { name: /Pennine Freight Verified.*Logistics/ });
-  await scrollToRow(result);
+  await expect(page.getByRole('button', { name: /Aire Coaches.*Bus and coach/ })).toBeVisible();
   await capture(page, 'directory');
 
   await page.getByLabel('Business name or city').fill('zeppelin');
   await expect(page.getByText('No businesses match')).toBeVisible();
   await capture(page, 'directory-no-match');
 
-  await page.getByRole('button', { name: 'Clear filters' }).click();
-  await scrollToRow(result);
-  await result.click();
+  await page.getByLabel('Business name or city').fill('pennine');
+  await page.getByRole('button', { name: /Pennine Freight Verified.*Logistics/ }).click();
   await expect(page.getByText('Runs this page')).toBeVisible();
   await capture(page, 'page');
 

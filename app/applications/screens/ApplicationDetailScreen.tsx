@@ -11,6 +11,7 @@ import { Notice } from '@/components/Notice';
 import { getAccessibleData, QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { MAX_PINNED_FONT_SCALE } from '@/constants/textStyles';
 
 export function ApplicationDetailScreen({ navigation, route }: ScreenProps<'ApplicationDetail'>) {
   const { applicationId } = route.params;
@@ -23,6 +24,7 @@ export function ApplicationDetailScreen({ navigation, route }: ScreenProps<'Appl
     <Button
       label="Message employer"
       icon="message-outline"
+      maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
       onPress={() => navigation.navigate('Chat', { userId: application.employerId })}
     />
   );

@@ -11,7 +11,7 @@ import { Sheet } from '@/components/Sheet';
 import { spacing } from '@/constants/spacing';
 import { formatMonth, getCalendarDate, getToday, type CalendarDate } from '@/utils/dates';
 
-const YEAR_COUNT = 55;
+const YEAR_COUNT = 56;
 
 type MonthFieldProps<Values extends FieldValues> = FieldProps<Values, CalendarDate | null> & {
   /** A field whose error depends on this value, and is checked again when this one changes. */
@@ -105,6 +105,6 @@ function MonthPicker({ value, onSelect }: MonthPickerProps) {
 
 const styles = StyleSheet.create({
   options: { flexDirection: 'row', flexWrap: 'wrap' },
-  year: { minWidth: '25%', paddingHorizontal: spacing.xs },
+  year: { flexGrow: 1, minWidth: '25%', paddingHorizontal: spacing.xs },
   month: { flexGrow: 1, minWidth: '33%', paddingHorizontal: spacing.xs },
 });

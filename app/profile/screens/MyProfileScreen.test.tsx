@@ -24,7 +24,7 @@ it('shows how many employers opened the card', async () => {
 it('opens the editor of the next step', async () => {
   const { navigation } = renderProfile({ completeness: { percent: 60, nextStep: 'work_history' } });
 
-  await pressControl(/Profile 60% done · add your work history/);
+  await pressControl(/add your work history/);
 
   expect(navigation.getCurrentRoute().name).toBe('WorkEntryEditor');
 });

@@ -19,7 +19,6 @@ import { ProfileSkeleton, ProfileSummary } from '../components/ProfileSummary';
 import { ShareSheet } from '../components/ShareSheet';
 import { SkillSections } from '../components/SkillSections';
 import { WorkTimeline } from '../components/WorkTimeline';
-import { formatCompleteness } from '../formatProfile';
 import { useSaveCv } from '../hooks/useSaveCv';
 import { completenessSteps, licenceStatusLabels } from '../labels';
 
@@ -135,7 +134,12 @@ function OwnProfileContent({ profile }: { profile: OwnProfile }) {
       </Card>
       {nextStep && (
         <Card onPress={() => navigation.navigate(completenessSteps[nextStep].screen)}>
-          <ListRow icon="progress-check" title={formatCompleteness(completeness)} hasChevron />
+          <ListRow
+            icon="progress-check"
+            title={`Profile ${completeness.percent}% done`}
+            subtitle={`Next, ${completenessSteps[nextStep].instruction}`}
+            hasChevron
+          />
           <ProgressBar progress={completeness.percent / 100} label="Profile completeness" />
         </Card>
       )}
