@@ -16,9 +16,6 @@ components:
         phone:
           maxLength: 64
           type: string
-        shouldReplace:
-          description: Replaces the account's contact of the same type, if it has one
-          type: boolean
       required:
         - code
       type: object
@@ -530,9 +527,6 @@ components:
         phone:
           maxLength: 64
           type: string
-        shouldReplace:
-          description: Replaces the account's contact of the same type, if it has one
-          type: boolean
       type: object
     ConversationContext:
       additionalProperties: false
@@ -7388,7 +7382,7 @@ paths:
           description: Error
       security:
         - bearer: []
-      summary: Add or replace an email address or phone number
+      summary: Add a second email address or phone number
       tags:
         - CurrentUser
       x-audience: signed_in
@@ -7420,7 +7414,7 @@ paths:
           description: Error
       security:
         - bearer: []
-      summary: Send a code to a new email address or phone number
+      summary: Send a code to a second email address or phone number
       x-audience: signed_in
       x-max-body-bytes: 131072
       x-rate-limit:

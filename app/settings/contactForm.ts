@@ -6,7 +6,6 @@ export const contactTypes = {
   email: {
     label: 'Email address',
     addLabel: 'Add an email address',
-    changeLabel: 'Change email',
     icon: 'email-outline',
     inputMode: 'email',
     requiredMessage: 'Enter an email address, like name@example.com.',
@@ -15,7 +14,6 @@ export const contactTypes = {
   phone: {
     label: 'Mobile number',
     addLabel: 'Add a mobile number',
-    changeLabel: 'Change number',
     icon: 'phone-outline',
     inputMode: 'tel',
     requiredMessage: 'Enter your mobile number.',
@@ -39,7 +37,6 @@ export function createContactSchema(type: keyof typeof contactTypes) {
 
 export const contactMessages = {
   contact_already_set: 'You already added one on another device. Go back to see it.',
-  contact_unchanged: 'You already sign in with this. Enter a different one.',
   contact_in_use:
     'Another account signs in with these details. Delete that account first, or go back and use different ones.',
 };

@@ -10,9 +10,8 @@ import { VerifyContactScreen } from './screens/VerifyContactScreen';
 export type SettingsParamList = {
   Settings: undefined;
   DeviceList: undefined;
-  /** Adds a contact of `type`, or replaces the one that the user has. */
   AddContact: { type: 'email' | 'phone' };
-  VerifyContact: { destination: Destination; retryAfterSeconds: number; shouldReplace?: boolean };
+  VerifyContact: { destination: Destination; retryAfterSeconds: number };
   DeleteAccount: undefined;
 };
 

@@ -5,7 +5,6 @@ import {
   createDriver,
   expect,
   failRequests,
-  generateEmail,
   getStack,
   readSignInCode,
   scene,
@@ -69,17 +68,6 @@ scene('adding a mobile number', async ({ openApp, capture }) => {
   await getButton(page, 'Send me a code').click();
   await expect(page.getByText('Check your messages')).toBeVisible();
   await capture(page, 'add-number-code');
-});
-
-scene('changing the email address', async ({ openApp, capture }) => {
-  const page = await openApp({ account: await createDriver(), path: '/settings' });
-  await getButton(page, /Email address/).click();
-  await page.getByLabel('Email address', { exact: true }).fill(generateEmail());
-  await capture(page, 'change-email');
-
-  await getButton(page, 'Send me a code').click();
-  await expect(page.getByText('Check your email')).toBeVisible();
-  await capture(page, 'change-email-code');
 });
 
 scene('deleting an account in the app', async ({ openApp, capture }) => {

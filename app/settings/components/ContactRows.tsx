@@ -6,7 +6,7 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 
 import { contactTypes } from '../contactForm';
 
-/** The user's email address and phone number, each in a row that adds or changes it. */
+/** The user's email address and phone number, or a row that adds the missing one. */
 export function ContactRows() {
   const navigation = useNavigation();
   const user = useCurrentUser();
@@ -15,14 +15,15 @@ export function ContactRows() {
 
   return types.map((type) => {
     const { label, addLabel, icon } = contactTypes[type];
-    const isEditable = type === 'email' || isPhoneEnabled;
-    return (
+    return user[type] ? (
+      <ListRow key={type} icon={icon} title={label} subtitle={user[type]} />
+    ) : (
       <ListRow
         key={type}
         icon={icon}
-        title={user[type] ? label : addLabel}
-        subtitle={user[type] ?? 'A second way to sign in'}
-        onPress={isEditable ? () => navigation.navigate('AddContact', { type }) : undefined}
+        title={addLabel}
+        subtitle="A second way to sign in"
+        onPress={() => navigation.navigate('AddContact', { type })}
       />
     );
   });

@@ -15,9 +15,8 @@ import { contactMessages, contactTypes, createContactSchema } from '../contactFo
 
 export function AddContactScreen({ navigation, route }: ScreenProps<'AddContact'>) {
   const { type } = route.params;
-  const { label, addLabel, changeLabel, inputMode, benefit } = contactTypes[type];
-  const { country = null, [type]: currentContact } = useCurrentUser();
-  const shouldReplace = currentContact ? true : undefined;
+  const { label, addLabel, inputMode, benefit } = contactTypes[type];
+  const { country = null } = useCurrentUser();
   const [requestCode] = useRequestContactCodeMutation();
 
   const form = useForm({
@@ -26,27 +25,21 @@ export function AddContactScreen({ navigation, route }: ScreenProps<'AddContact'
   });
   const submission = useFormSubmit(form, {
     onSubmit: (destination) =>
-      requestCode({ contactCodeRequest: { ...destination, shouldReplace } })
-        .unwrap()
-        .catch(acceptRecentCode),
+      requestCode({ contactCodeRequest: destination }).unwrap().catch(acceptRecentCode),
     onSuccess: ({ retryAfterSeconds }, destination) =>
-      navigation.navigate('VerifyContact', { destination, retryAfterSeconds, shouldReplace }),
+      navigation.navigate('VerifyContact', { destination, retryAfterSeconds }),
     messagesByCode: { ...requestCodeMessages, ...contactMessages },
-    fieldNames: { email: 'contact', phone: 'contact', contact_unchanged: 'contact' },
+    fieldNames: { email: 'contact', phone: 'contact' },
   });
 
   return (
     <FormScreen
-      title={shouldReplace ? changeLabel : addLabel}
+      title={addLabel}
       control={form.control}
       submission={submission}
       submitLabel="Send me a code"
     >
-      <AppText color="textSecondary">
-        {shouldReplace
-          ? `Once you confirm the new one with a code, you can't sign in with ${currentContact} any more.`
-          : `${benefit} Other members never see it.`}
-      </AppText>
+      <AppText color="textSecondary">{benefit} Other members never see it.</AppText>
       {type === 'phone' && (
         <CountryField control={form.control} name="country" label="Country" hasCallingCodes />
       )}

@@ -48,7 +48,6 @@ it.each([
 
 it.each([
   [/Add a mobile number/, 'AddContact'],
-  [/Email address/, 'AddContact'],
   ['Signed-in devices', 'DeviceList'],
   ['Notifications', 'NotificationSettings'],
   ['Blocked users', 'BlockedUsers'],

@@ -14,36 +14,30 @@ import { userUpdated } from '@/store/sessionSlice';
 import { contactMessages, contactTypes } from '../contactForm';
 
 export function VerifyContactScreen({ navigation, route }: ScreenProps<'VerifyContact'>) {
-  const { destination, retryAfterSeconds, shouldReplace } = route.params;
-  const { label, addLabel, changeLabel } = contactTypes[destination.email ? 'email' : 'phone'];
-  const contactCodeRequest = { ...destination, shouldReplace };
+  const { destination } = route.params;
+  const { label, addLabel } = contactTypes[destination.email ? 'email' : 'phone'];
   const dispatch = useAppDispatch();
   const [requestCode] = useRequestContactCodeMutation();
   const [addContact] = useAddContactMutation();
 
   const form = useForm({ resolver: zodResolver(codeSchema), defaultValues: { code: '' } });
   const submission = useFormSubmit(form, {
-    onSubmit: ({ code }) =>
-      addContact({ addContactRequest: { ...contactCodeRequest, code } }).unwrap(),
+    onSubmit: ({ code }) => addContact({ addContactRequest: { ...destination, code } }).unwrap(),
     onSuccess: (user) => {
       dispatch(userUpdated(user));
       navigation.popTo('Settings');
     },
-    successMessage: `${label} ${shouldReplace ? 'changed' : 'added'}`,
+    successMessage: `${label} added`,
     messagesByCode: { ...verifyCodeMessages, ...contactMessages },
     fieldNames: { invalid_code: 'code' },
   });
 
   return (
-    <FormLayout
-      title={shouldReplace ? changeLabel : addLabel}
-      footer={<SubmitButton label="Confirm" submission={submission} />}
-    >
+    <FormLayout title={addLabel} footer={<SubmitButton label="Confirm" submission={submission} />}>
       <CodeEntry
-        destination={destination}
-        retryAfterSeconds={retryAfterSeconds}
+        {...route.params}
         form={form}
-        requestCode={() => requestCode({ contactCodeRequest })}
+        requestCode={() => requestCode({ contactCodeRequest: destination })}
         onComplete={submission.submit}
       />
     </FormLayout>

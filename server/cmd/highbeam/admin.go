@@ -66,6 +66,6 @@ func runAdminCommand(typedEmail string, command func(credentials *admin.Credenti
 	if err != nil {
 		return err
 	}
-	credentials := admin.NewCredentials(db, clock.System{}, auth.NewService(db, clock.System{}, config.Auth, nil, nil, slog.Default()))
+	credentials := admin.NewCredentials(db, clock.System{}, auth.NewService(db, clock.System{}, config.Auth, nil, nil))
 	return errors.Join(command(credentials, email, config.PublicURL), database.Close(db))
 }

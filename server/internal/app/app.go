@@ -82,7 +82,7 @@ func New(dependencies Dependencies) *App {
 	}
 	a.Limiter = ratelimit.New(a.Redis, a.Logger)
 	a.Tasks = taskqueue.New(taskqueue.Options{Redis: a.Redis, DB: a.DB, Logger: a.Logger, PollInterval: a.TaskPollInterval})
-	a.Auth = auth.NewService(a.DB, a.Clock, a.Config.Auth, a.MailSender, a.SmsSender, a.Logger)
+	a.Auth = auth.NewService(a.DB, a.Clock, a.Config.Auth, a.MailSender, a.SmsSender)
 	a.API = httpapi.NewAPI(a.Router, a.Auth.Authenticate, a.Limiter, a.Logger)
 
 	a.mountHealth()

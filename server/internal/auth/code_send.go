@@ -107,19 +107,9 @@ func (s *Service) discardCode(ctx context.Context, row model.SignInCode) error {
 func (s *Service) deliverCode(ctx context.Context, destination Destination, purpose CodePurpose, code string) error {
 	subject := code + " is your Highbeam code"
 	body := subject + ". Use it to " + purpose.Action + " within 10 minutes. Never share it."
-	if destination.IsEmail() {
-		body += "\n\nIf you didn't ask for this code, you can ignore this email.\n"
-	}
-	return s.deliverMessage(ctx, destination, subject, body)
-}
-
-// deliverMessage sends an email, or an SMS, which has no subject.
-func (s *Service) deliverMessage(ctx context.Context, destination Destination, subject, body string) error {
 	if !destination.IsEmail() {
-		if s.smsSender == nil {
-			return errPhoneDisabled
-		}
 		return s.smsSender.Send(ctx, string(destination), body)
 	}
+	body += "\n\nIf you didn't ask for this code, you can ignore this email.\n"
 	return s.mailSender.Send(ctx, mail.Message{To: string(destination), Subject: subject, Text: body})
 }

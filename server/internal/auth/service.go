@@ -6,7 +6,6 @@ import (
 	"crypto/hmac"
 	"crypto/sha256"
 	"fmt"
-	"log/slog"
 	"strings"
 
 	"github.com/google/uuid"
@@ -34,14 +33,13 @@ type Service struct {
 	config         Config
 	mailSender     mail.Sender
 	smsSender      sms.Sender
-	logger         *slog.Logger
 	tokenKey       []byte
 	revokeHandlers []func(ctx context.Context, sessionIDs []uuid.UUID)
 }
 
 // NewService returns a Service. With a nil smsSender it offers email only.
-func NewService(db *gorm.DB, timeSource clock.Clock, config Config, mailSender mail.Sender, smsSender sms.Sender, logger *slog.Logger) *Service {
-	service := &Service{db: db, clock: timeSource, config: config, mailSender: mailSender, smsSender: smsSender, logger: logger}
+func NewService(db *gorm.DB, timeSource clock.Clock, config Config, mailSender mail.Sender, smsSender sms.Sender) *Service {
+	service := &Service{db: db, clock: timeSource, config: config, mailSender: mailSender, smsSender: smsSender}
 	service.tokenKey = service.ComputeHMAC("session-token-key")
 	return service
 }

@@ -15,7 +15,7 @@ type sessionInput struct {
 	SessionID uuid.UUID `path:"sessionId"`
 }
 
-// RegisterSettingsRoutes adds the operations on signed-in devices and contacts to api.
+// RegisterSettingsRoutes adds the operations on signed-in devices and the second contact to api.
 func RegisterSettingsRoutes(api *httpapi.API, s *Service) {
 	sessionTags := []string{"Session"}
 	httpapi.Register(api, httpapi.Operation{
@@ -32,12 +32,12 @@ func RegisterSettingsRoutes(api *httpapi.API, s *Service) {
 	}, s.handleRevokeSession)
 	httpapi.Register(api, httpapi.Operation{
 		ID: "requestContactCode", Method: http.MethodPost, Path: "/me/contacts/code",
-		Summary: "Send a code to a new email address or phone number", Audience: access.SignedIn,
+		Summary: "Send a code to a second email address or phone number", Audience: access.SignedIn,
 		RateLimit: httpapi.RateLimit{Count: hourlySendsPerDestination, Window: time.Hour},
 	}, s.handleRequestContactCode)
 	httpapi.Register(api, httpapi.Operation{
 		ID: "addContact", Method: http.MethodPost, Path: "/me/contacts",
-		Summary: "Add or replace an email address or phone number", Tags: []string{"CurrentUser"}, Audience: access.SignedIn,
+		Summary: "Add a second email address or phone number", Tags: []string{"CurrentUser"}, Audience: access.SignedIn,
 	}, s.handleAddContact)
 }
 
@@ -54,7 +54,7 @@ func (s *Service) handleRevokeSession(ctx context.Context, input *sessionInput) 
 }
 
 func (s *Service) handleRequestContactCode(ctx context.Context, input *httpapi.Request[ContactCodeRequest]) (*httpapi.Response[RequestCodeResponse], error) {
-	return httpapi.Respond(s.RequestContactCode(ctx, access.GetViewer(ctx).UserID, input.Body))
+	return httpapi.Respond(s.RequestContactCode(ctx, access.GetViewer(ctx).UserID, input.Body.Contact))
 }
 
 func (s *Service) handleAddContact(ctx context.Context, input *httpapi.Request[AddContactRequest]) (*httpapi.Response[CurrentUser], error) {
