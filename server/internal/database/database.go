@@ -21,11 +21,6 @@ import (
 	"highbeam/server/migrations"
 )
 
-func init() {
-	// Scan formats its statement in GORM's recorder, which ignores ParameterizedQueries and would log the values.
-	gormlogger.RecorderParamsFilter = func(_ context.Context, statement string, _ ...any) (string, []any) { return statement, nil }
-}
-
 // Config holds the database settings.
 type Config struct {
 	URL      string `env:"DATABASE_URL,notEmpty"`
