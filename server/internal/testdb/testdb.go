@@ -98,6 +98,9 @@ func buildURL(t testing.TB, name string) string {
 	parsed, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), "postgres:///"))
 	require.NoError(t, err)
 	query := parsed.Query()
+	// pgx prefers either parameter to the path.
+	query.Del("dbname")
+	query.Del("database")
 	query.Set("synchronous_commit", "off")
 	parsed.Path, parsed.RawQuery = "/"+name, query.Encode()
 	return parsed.String()

@@ -3,12 +3,24 @@ package testdb
 import (
 	"testing"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 )
 
 func TestCreate_GivesConcurrentUsersDifferentDatabases(t *testing.T) {
 	assert.NotEqual(t, Create(t), Create(t))
+}
+
+func TestBuildURL_ReplacesTheDatabaseOfDatabaseURL(t *testing.T) {
+	for _, databaseURL := range []string{"postgres:///highbeam_dev", "postgres:///?dbname=highbeam_dev", "postgres:///?database=highbeam_dev"} {
+		t.Setenv("DATABASE_URL", databaseURL)
+
+		config, err := pgx.ParseConfig(buildURL(t, "highbeam_test"))
+
+		require.NoError(t, err)
+		assert.Equal(t, "highbeam_test", config.Database, databaseURL)
+	}
 }
 
 func TestDeleteRows_EmptiesTables(t *testing.T) {
