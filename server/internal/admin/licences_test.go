@@ -1,14 +1,12 @@
 package admin_test
 
 import (
-	"bytes"
 	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"highbeam/server/dev/seed"
 	"highbeam/server/internal/apitest"
 	"highbeam/server/internal/model"
 )
@@ -17,11 +15,8 @@ import (
 func createPendingDriver(t *testing.T, server *apitest.Server, name, number string) (*apitest.Client, string) {
 	t.Helper()
 	driver := server.CreateDriver(t, apitest.UserOptions{Name: name})
-	content, err := seed.DrawLogo(name)
-	require.NoError(t, err)
-	photo, err := server.Media.Store(t.Context(), driver.ID, model.MediaLicence, bytes.NewReader(content))
-	require.NoError(t, err)
-	driver.PutLicence(t, apitest.Object{"photoId": photo.ID, "number": number}).RequireOK(t)
+	photoID := driver.StoreImage(t, model.MediaLicence)
+	driver.PutLicence(t, apitest.Object{"photoId": photoID, "number": number}).RequireOK(t)
 	return driver, "/admin/licences/" + driver.ID.String()
 }
 

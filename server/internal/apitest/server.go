@@ -17,6 +17,7 @@ import (
 
 	"highbeam/server/dev/fake"
 	"highbeam/server/internal/app"
+	"highbeam/server/internal/city"
 	"highbeam/server/internal/database"
 	"highbeam/server/internal/testdb"
 )
@@ -44,6 +45,8 @@ type Option func(*app.Dependencies)
 // NewServer starts a node on an empty database, and stops it when the test ends.
 func NewServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
+	// The first lookup parses the catalogue, which must not count against the deadline of a request.
+	city.Get(Leeds)
 	config, err := app.ParseConfig(map[string]string{
 		"DATABASE_URL":     testdb.Create(t),
 		"PUBLIC_URL":       "https://highbeam.example",

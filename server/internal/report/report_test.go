@@ -1,7 +1,6 @@
 package report_test
 
 import (
-	"bytes"
 	"testing"
 	"time"
 
@@ -10,7 +9,6 @@ import (
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
-	"highbeam/server/dev/seed"
 	"highbeam/server/internal/access"
 	"highbeam/server/internal/apitest"
 	"highbeam/server/internal/database"
@@ -142,11 +140,8 @@ func TestCreateReport_CapturesOnlyFiveEarlierMessages(t *testing.T) {
 func TestCreateReport_KeepsTheImageOfDeletedContent(t *testing.T) {
 	server := apitest.NewServer(t)
 	employer := server.CreateEmployer(t)
-	content, err := seed.DrawLogo("Pennine Freight")
-	require.NoError(t, err)
-	image, err := server.Media.Store(t.Context(), employer.ID, model.MediaPost, bytes.NewReader(content))
-	require.NoError(t, err)
-	news := model.NewsPost{ID: model.NewID(), PageID: employer.Page.ID, ImageID: &image.ID}
+	imageID := employer.StoreImage(t, model.MediaPost)
+	news := model.NewsPost{ID: model.NewID(), PageID: employer.Page.ID, ImageID: &imageID}
 	require.NoError(t, server.DB.Create(&news).Error)
 	stored := server.CreateDriver(t).CreateReport(t, "news_post", news.ID)
 
