@@ -21,11 +21,15 @@ function createProject(platform) {
     modulePathIgnorePatterns: ['<rootDir>/(output|dist|server|games|test/e2e)/'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     transform: {
-      '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { babelrc: false, caller: { name: 'metro', bundler: 'metro', platform } },
+      ],
     },
     transformIgnorePatterns: [`/node_modules/(?!(${untranspiledPackages.join('|')}))`],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mockNativeModules.ts'],
     setupFilesAfterEnv: [
+      '<rootDir>/test/configureTesting.ts',
       '<rootDir>/test/failOnConsoleOutput.ts',
       '<rootDir>/test/resetWebSocket.ts',
     ],
@@ -41,5 +45,6 @@ const gamesProject = {
 
 module.exports = {
   projects: [...['ios', 'android'].map(createProject), gamesProject],
-  testTimeout: 30_000,
+  // With an empty cache, the first test of a file also transforms the modules that it loads.
+  testTimeout: 180_000,
 };

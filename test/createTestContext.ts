@@ -1,4 +1,4 @@
-import { act, cleanup } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
 import { baseApi } from '@/api/baseApi';
 import type { CurrentUser } from '@/api/generated';
@@ -23,7 +23,6 @@ export interface TestOptions {
 const stores: AppStore[] = [];
 
 afterEach(() => {
-  cleanup();
   for (const store of stores.splice(0)) {
     // These stop the health check and the cache's timers.
     store.dispatch(networkChanged(false));

@@ -1,10 +1,9 @@
-import { configure } from '@testing-library/react-native';
+// Registers the library's afterEach hook, so that it flushes pending promises before the check below.
+import '@testing-library/react-native';
 import { format } from 'node:util';
 
 // A test that expects a warning replaces the method with jest.spyOn(console, ...).
 let messages: string[] = [];
-
-configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(() => {
   messages = [];

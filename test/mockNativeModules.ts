@@ -10,6 +10,7 @@ jest.mock('react-native-reanimated', () => ({
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+  BottomSheetFlatList: jest.requireActual('./UnbatchedFlatList').UnbatchedFlatList,
 }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -30,14 +31,8 @@ jest.mock('expo-font', () => ({
 }));
 
 // FlashList measures its rows natively. FlatList takes the same props and renders without layout.
-// Its batching timer would set state outside `act`, so the first batch holds every row.
 jest.mock('@shopify/flash-list', () => ({
-  FlashList: (props: object) =>
-    jest.requireActual('react').createElement(jest.requireActual('react-native').FlatList, {
-      ...props,
-      initialNumToRender: 100,
-      updateCellsBatchingPeriod: 3_600_000,
-    }),
+  FlashList: jest.requireActual('./UnbatchedFlatList').UnbatchedFlatList,
 }));
 
 jest.mock('expo-crypto', () => ({
@@ -49,3 +44,6 @@ jest.mock('expo-crypto', () => ({
 jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ languageTag: 'en-GB', regionCode: 'GB' }]),
 }));
+
+// axios reads `fetch` at import, which would load Expo's implementation and its native module.
+globalThis.fetch = jest.fn(() => Promise.reject(new Error('fetch is unavailable; use mockApi')));
