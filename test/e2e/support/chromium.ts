@@ -2,15 +2,20 @@ import type { LaunchOptions } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** In order of preference. The headless shell has no browser UI, so a page costs far less CPU. */
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromium(): string {
-  const executablePath =
-    process.env.CHROMIUM_PATH ||
-    (process.env.PATH ?? '')
-      .split(path.delimiter)
-      .flatMap((directory: string) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
-      .find(existsSync);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
+  const candidatePaths = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH || candidatePaths.find(existsSync);
   if (!executablePath) {
     throw new Error(`none of ${EXECUTABLE_NAMES.join(', ')} is on PATH; set CHROMIUM_PATH`);
   }
