@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { buildContact, buildConversation, buildMessage, peer } from '@/test/builders/chat';
@@ -10,6 +10,7 @@ import * as dates from '@/utils/dates';
 
 import { ChatListener } from '../components/ChatListener';
 import { useInboxBadgeCount } from '../hooks/useInboxBadgeCount';
+import { messageQueued } from '../outboxSlice';
 import { ConversationListScreen } from './ConversationListScreen';
 
 function MessagesTab() {
@@ -62,6 +63,27 @@ it('renders only the row that a new message moves to the top', async () => {
 
   expect(getCalendarDate.mock.calls).toEqual([[moved.lastMessageAt]]);
   getCalendarDate.mockRestore();
+});
+
+it.each([
+  ['a first message', []],
+  ['a later message', [buildConversation()]],
+])('shows one row for %s that failed', async (_description, items) => {
+  const { store } = renderScreen(ConversationListScreen, {
+    handlers: { 'GET /conversations': { items }, 'GET /connections/:id': buildContact() },
+  });
+  const message = {
+    id: 'message-1',
+    recipientId: peer.id,
+    body: 'Hello',
+    createdAt: '2026-05-01T09:00:00Z',
+    errorCode: 'timeout',
+  };
+
+  act(() => void store.dispatch(messageQueued(message)));
+  await settleRequests();
+
+  expect(screen.getAllByLabelText(/^Tomasz Kowal, Message not sent/)).toHaveLength(1);
 });
 
 it('leads to the waiting requests', async () => {
