@@ -23,6 +23,13 @@ interface ListDefinition {
   providesTags?: never[];
 }
 
+interface PagedQueryOptions {
+  /** Pauses the query. Unlike `skipToken`, it keeps the loaded items. */
+  skip?: boolean;
+  pollingInterval?: number;
+  refetchOnMountOrArgChange?: boolean;
+}
+
 /** Keeps a query's cache entry, and refetches it, as a mounted hook does. */
 export interface QuerySubscription {
   refetch: () => unknown;
@@ -64,13 +71,17 @@ export function createPagedQuery<Args extends { cursor?: string }, Response exte
   });
   const { useInfiniteQuery } = pagedApi.endpoints[endpointName];
 
-  function usePagedQuery(args: Omit<Args, 'cursor'> | SkipToken): PagedResult<Item, Response> {
-    const result = useInfiniteQuery(args);
+  function usePagedQuery(
+    args: Omit<Args, 'cursor'> | SkipToken,
+    options: PagedQueryOptions = {},
+  ): PagedResult<Item, Response> {
+    const result = useInfiniteQuery(args, options);
     const { isFetching, isUninitialized, hasNextPage, refetch, fetchNextPage } = result;
     const [isRefreshing, setIsRefreshing] = useState(false);
 
     // `data` would keep the previous arguments' rows while the new ones load.
-    const pages = result.currentData?.pages as Response[] | undefined;
+    const pages = (options.skip ? result.data : result.currentData)?.pages as
+      Response[] | undefined;
     const items = useMemo(() => pages?.flatMap((page): Item[] => page.items) ?? [], [pages]);
 
     const refresh = useCallback(() => {

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { useListLiveStreamsQuery } from '@/api/generated';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useIsOnScreen } from '@/hooks/useIsOnScreen';
 import { AppText } from '@/components/AppText';
 import { Section } from '@/components/Section';
 import { spacing } from '@/constants/spacing';
 import { useConnectivity } from '@/hooks/useConnectivity';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsOnScreen } from '@/hooks/useIsOnScreen';
 
+import { useLiveStreamList } from '../hooks/useLiveStreamList';
 import { StreamCard } from './StreamCard';
 
 const POLL_INTERVAL_MS = 30_000;
@@ -19,7 +19,7 @@ export function OnAirRail() {
   const { isOffline } = useConnectivity();
   const cardStyle = useIsLargeText() ? styles.wideCard : styles.card;
   const isOnScreen = useIsOnScreen();
-  const { data, isError } = useListLiveStreamsQuery(
+  const { items, firstPage, error, fetchNextPage } = useLiveStreamList(
     {},
     {
       skip: isOffline || !isOnScreen,
@@ -29,7 +29,7 @@ export function OnAirRail() {
   );
   if (isOffline) return null;
 
-  const emptyText = data ? 'Nobody is live right now.' : 'Looking for streams…';
+  const emptyText = firstPage ? 'Nobody is live right now.' : 'Looking for streams…';
 
   return (
     <Section
@@ -40,20 +40,21 @@ export function OnAirRail() {
         onPress: () => navigation.navigate('GoLive'),
       }}
     >
-      {data?.items.length ? (
+      {items.length > 0 ? (
         <FlatList
           horizontal
-          data={data.items}
+          data={items}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <StreamCard stream={item} style={cardStyle} />}
           initialNumToRender={3}
+          onEndReached={fetchNextPage}
           showsHorizontalScrollIndicator={false}
           style={styles.rail}
           contentContainerStyle={styles.cards}
         />
       ) : (
         <AppText variant="secondary" color="textSecondary">
-          {isError ? "We couldn't check who is live. We'll keep trying." : emptyText}
+          {error ? "We couldn't check who is live. We'll keep trying." : emptyText}
         </AppText>
       )}
     </Section>

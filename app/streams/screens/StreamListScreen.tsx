@@ -1,16 +1,13 @@
-import { api } from '@/api/generated';
-import { createPagedQuery } from '@/api/pagedQuery';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 
 import { StreamCard } from '../components/StreamCard';
-
-const useLiveStreams = createPagedQuery(api.endpoints.listLiveStreams);
+import { useLiveStreamList } from '../hooks/useLiveStreamList';
 
 export function StreamListScreen() {
-  const result = useLiveStreams({});
+  const result = useLiveStreamList({});
 
   return (
     <Screen title="On air" dataUpdatedAt={result.updatedAt}>
