@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
@@ -7,7 +7,9 @@ import { pressControl } from '@/test/userActions';
 
 import { RequestSheet } from '.';
 
-function renderSheet(result: { error?: unknown }) {
+type RequestResult = { error?: unknown };
+
+function renderSheet(result: RequestResult | Promise<RequestResult>, onSuccess?: () => void) {
   function DraftScreen() {
     const [isOpen, setIsOpen] = useState(true);
     return (
@@ -21,12 +23,13 @@ function renderSheet(result: { error?: unknown }) {
           sendRequest={async () => result}
           successMessage="Draft deleted"
           messagesByCode={{ not_draft: 'It is already published.' }}
+          onSuccess={onSuccess}
           onClose={() => setIsOpen(false)}
         />
       </>
     );
   }
-  renderScreen(DraftScreen);
+  return renderScreen(DraftScreen);
 }
 
 it('closes when the request succeeds', async () => {
@@ -35,6 +38,22 @@ it('closes when the request succeeds', async () => {
   await pressControl('Delete');
 
   expect(screen.queryByText('Delete this draft?')).toBeNull();
+});
+
+it('skips onSuccess when a slow request ends after the screen was left', async () => {
+  let resolveRequest!: (result: RequestResult) => void;
+  const onSuccess = jest.fn();
+  const { navigation } = renderSheet(
+    new Promise<RequestResult>((resolve) => (resolveRequest = resolve)),
+    onSuccess,
+  );
+  await pressControl('Delete');
+  await pressControl('Cancel');
+  act(() => navigation.goBack());
+
+  await act(async () => resolveRequest({}));
+
+  expect(onSuccess).not.toHaveBeenCalled();
 });
 
 it('stays open with the reason when the request fails', async () => {

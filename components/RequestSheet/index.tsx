@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { getErrorMessage } from '@/api/problem';
@@ -13,7 +14,7 @@ type OpenRequestSheetProps = {
   sendRequest: () => Promise<{ error?: unknown }>;
   successMessage: string;
   messagesByCode?: Partial<Record<string, string>>;
-  /** Runs after `onClose`. */
+  /** Runs after `onClose`, unless the user has left the screen meanwhile. */
   onSuccess?: () => void;
   onClose: () => void;
 };
@@ -30,6 +31,7 @@ function OpenRequestSheet({
   onSuccess,
   ...sheetProps
 }: OpenRequestSheetProps) {
+  const navigation = useNavigation();
   const [isLoading, setIsLoading] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
 
@@ -42,7 +44,8 @@ function OpenRequestSheet({
 
     notifySuccess(successMessage);
     sheetProps.onClose();
-    onSuccess?.();
+    // A late `goBack` would remove the screen that the user has opened since.
+    if (navigation.isFocused()) onSuccess?.();
   }
 
   return (
