@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SheetAwareInput } from '@/components/SheetAwareInput';
 import type { ThemeColors } from '@/constants/colors';
 import { sizes, spacing } from '@/constants/spacing';
-import { textStyles } from '@/constants/textStyles';
+import { maxFontScales, textStyles } from '@/constants/textStyles';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
 const MAX_HEIGHT = 132;
@@ -20,7 +20,7 @@ type ComposerInputProps = {
 /** The rounded input beside a Send button. It grows with its text, then scrolls. */
 export function ComposerInput({ label, value, onChangeText }: ComposerInputProps) {
   const styles = useThemedStyles(createStyles);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScales.body);
   const emptyHeight = textStyles.body.lineHeight * fontScale + 2 * VERTICAL_PADDING;
 
   return (

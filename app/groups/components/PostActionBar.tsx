@@ -1,4 +1,3 @@
-import { selectionAsync } from 'expo-haptics';
 import { StyleSheet, View } from 'react-native';
 
 import type { GroupPost } from '@/api/generated';
@@ -6,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { PressableArea } from '@/components/PressableArea';
 import { sizes, spacing } from '@/constants/spacing';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useToggle } from '@/hooks/useToggle';
 import { formatCount } from '@/utils/text';
 
 import { getLikeCount, postLikeToggle } from '../postLikeToggle';
@@ -14,18 +13,10 @@ import { getLikeCount, postLikeToggle } from '../postLikeToggle';
 type PostActionBarProps = { post: GroupPost; onOpenReplies?: () => void };
 
 export function PostActionBar({ post, onOpenReplies }: PostActionBarProps) {
-  const dispatch = useAppDispatch();
   const { id, replyCount } = post;
-  const isLiked = useAppSelector(
-    (state) => postLikeToggle.selectPendingValue(state, id) ?? post.isLiked,
-  );
+  const [isLiked, toggleLike] = useToggle(postLikeToggle, id, post.isLiked);
   const likeCount = getLikeCount(post, isLiked);
   const likeColor = isLiked ? 'primary' : 'textSecondary';
-
-  function toggleLike() {
-    void selectionAsync();
-    void dispatch(postLikeToggle.setValue({ id, isOn: !isLiked }));
-  }
 
   return (
     <View style={styles.bar}>
