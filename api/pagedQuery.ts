@@ -108,21 +108,20 @@ export function createPagedQuery<Args extends { cursor?: string }, Response exte
     };
   }
 
-  /** Applies `update` to the matching item in every cached list. `undo` rolls the change back. */
+  /** Applies `update` to the matching item in every cached list. */
   function patchItem(
     isMatch: (item: Item) => boolean,
     update: (item: Draft<Item>) => void,
-  ): AppThunk<{ undo: () => void }> {
+  ): AppThunk {
     return (dispatch, getState) => {
-      const patches = pagedApi.util.selectCachedArgsForQuery(getState(), endpointName).map((args) =>
+      for (const args of pagedApi.util.selectCachedArgsForQuery(getState(), endpointName)) {
         dispatch(
           pagedApi.util.updateQueryData(endpointName, args, ({ pages }) => {
             const item = pages.flatMap((page) => page.items).find(isMatch);
             if (item) update(item as Draft<Item>);
           }),
-        ),
-      );
-      return { undo: () => patches.forEach((patch) => patch.undo()) };
+        );
+      }
     };
   }
 

@@ -10,12 +10,12 @@ import { Screen } from '@/components/Screen';
 import { spacing } from '@/constants/spacing';
 import { useDevice } from '@/device/DeviceContext';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useIsOnScreen } from '@/hooks/useIsOnScreen';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
 
 import { useCallCamera } from '../hooks/useCallCamera';
 import type { CallEndReason } from '../hooks/useCallMembership';
 import { useCurrentAlerts } from '../hooks/useCurrentAlerts';
-import { useIsOnScreen } from '@/hooks/useIsOnScreen';
 import { getTileCount } from '../selectTiles';
 import { AlertBanner } from './AlertBanner';
 import { CallControls } from './CallControls';

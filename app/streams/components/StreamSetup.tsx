@@ -7,7 +7,6 @@ import { z } from 'zod';
 
 import { useCreateStreamMutation, type HostedStream } from '@/api/generated';
 import { textLimits } from '@/api/generatedLimits';
-import { useIsOnScreen } from '@/hooks/useIsOnScreen';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { DiscardGuard } from '@/components/FormScreen/DiscardGuard';
@@ -21,6 +20,7 @@ import { spacing } from '@/constants/spacing';
 import type { CameraFacing } from '@/device/CameraPreview';
 import { useDevice } from '@/device/DeviceContext';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useIsOnScreen } from '@/hooks/useIsOnScreen';
 import { createTextSchema } from '@/utils/validation';
 
 import { audienceLabels } from '../streamText';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { StreamDetail } from '@/api/generated';
-import { useIsOnScreen } from '@/hooks/useIsOnScreen';
 import { IconAction } from '@/components/IconAction';
 import { getApiUrl } from '@/config/apiUrl';
 import { useDevice } from '@/device/DeviceContext';
+import { useIsOnScreen } from '@/hooks/useIsOnScreen';
 import { useOfflineExit } from '@/hooks/useOfflineExit';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
 

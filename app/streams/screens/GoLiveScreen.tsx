@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
 import { useEndStreamMutation, type HostedStream } from '@/api/generated';
+import { DarkTheme } from '@/components/DarkTheme';
 import { PermissionPrompt } from '@/components/PermissionPrompt';
 import { Screen } from '@/components/Screen';
 import type { CameraFacing } from '@/device/CameraPreview';
 import { useCapturePermissions } from '@/hooks/useCapturePermissions';
 import { useOfflineExit } from '@/hooks/useOfflineExit';
 
-import { DarkTheme } from '@/components/DarkTheme';
 import { HostView } from '../components/HostView';
 import { StreamSetup } from '../components/StreamSetup';
 import { StreamSummary } from '../components/StreamSummary';

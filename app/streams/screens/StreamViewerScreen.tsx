@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useGetStreamQuery, type StreamDetail } from '@/api/generated';
 import type { ScreenProps } from '@/app/navigation/types';
+import { DarkTheme } from '@/components/DarkTheme';
 import { EmptyState } from '@/components/EmptyState';
 import { getAccessibleData, QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 
-import { DarkTheme } from '@/components/DarkTheme';
 import { ReportStreamAction } from '../components/ReportStreamAction';
 import { ViewerView } from '../components/ViewerView';
 import { useStreamRoom } from '../hooks/useStreamRoom';
