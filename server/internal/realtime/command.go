@@ -1,6 +1,8 @@
 package realtime
 
 import (
+	"runtime"
+
 	"github.com/go-json-experiment/json/jsontext"
 	"github.com/google/uuid"
 )
@@ -30,6 +32,8 @@ type command struct {
 // broadcast applies cmd on this node before it returns, and queues it for the other nodes.
 func (h *Hub) broadcast(cmd command) {
 	h.applyCommand(cmd)
+	// Yielding lets the sockets' writers run before the Redis publisher and the rest of the handler.
+	runtime.Gosched()
 	h.broker.enqueue(cmd)
 }
 
