@@ -32,4 +32,10 @@ CREATE INDEX applications_inactive_driver_idx ON applications (job_id, status) W
 
 -- The users whose names and alerts the body of a call room's report holds. The purge of any of them clears it.
 ALTER TABLE reports ADD COLUMN named_user_ids uuid[];
+-- A stored report has only the names, so it is tied to every driver whose name is in its body.
+UPDATE reports SET named_user_ids = ARRAY(
+    SELECT id FROM users WHERE role = 'driver' AND display_name <> ''
+        AND (strpos(E'\n' || body, E'\n' || display_name || ' (') > 0
+            OR strpos(', ' || substring(body FROM '^In the call: ([^\n]*)') || ', ', ', ' || display_name || ', ') > 0))
+WHERE target_type = 'call_room';
 CREATE INDEX reports_named_user_ids_idx ON reports USING gin (named_user_ids) WHERE named_user_ids IS NOT NULL;
