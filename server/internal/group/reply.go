@@ -90,12 +90,14 @@ func (s *Service) notifyParticipants(tx *gorm.DB, post model.GroupPost, row repl
 		UserID    uuid.UUID
 		GroupName string
 	}
-	err := tx.Raw(`SELECT members.user_id, groups.name AS group_name
-		FROM group_members members JOIN groups ON groups.id = members.group_id
-		WHERE members.group_id = ? AND members.user_id <> ? AND members.user_id IN (
-			SELECT CAST(? AS uuid) UNION
-			(SELECT author_id FROM group_replies WHERE post_id = ? ORDER BY created_at DESC, id DESC LIMIT ?))`,
-		post.GroupID, row.Author.ID, post.AuthorID, post.ID, notifiedReplyCount).Scan(&recipients).Error
+	// The limit keeps the planner from turning the membership lookup into a join that reads every member.
+	err := tx.Raw(`SELECT participants.user_id, groups.name AS group_name
+		FROM (SELECT CAST(? AS uuid) AS user_id UNION
+			(SELECT author_id FROM group_replies WHERE post_id = ? ORDER BY created_at DESC, id DESC LIMIT ?)) participants
+		CROSS JOIN LATERAL (SELECT group_id FROM group_members WHERE user_id = participants.user_id AND group_id = ? LIMIT 1) members
+		JOIN groups ON groups.id = members.group_id
+		WHERE participants.user_id <> ?`,
+		post.AuthorID, post.ID, notifiedReplyCount, post.GroupID, row.Author.ID).Scan(&recipients).Error
 	if err != nil {
 		return fmt.Errorf("list participants of post %s: %w", post.ID, err)
 	}
