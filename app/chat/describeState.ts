@@ -4,7 +4,7 @@ import { isolateName } from '@/utils/names';
 
 /** Returns why the viewer can or cannot message `contact`, in the user's words. */
 export function describeState({ user, state, retryAt }: Contact): string {
-  const name = user.displayName;
+  const name = isolateName(user.displayName);
   switch (state) {
     case 'connected':
       return "You're connected. Say hello.";
@@ -13,7 +13,7 @@ export function describeState({ user, state, retryAt }: Contact): string {
     case 'outgoing':
       return `You can message ${name} once they accept your request.`;
     case 'incoming':
-      return `${isolateName(name)} wants to connect. Accept to start messaging.`;
+      return `${name} wants to connect. Accept to start messaging.`;
     case 'declined': {
       const retryDate = retryAt ? `on ${formatDate(getCalendarDate(retryAt))}` : 'later';
       return `Your request wasn't accepted. You can send another ${retryDate}.`;

@@ -70,6 +70,9 @@ const outboxSlice = createSlice({
       const index = state.messages.findIndex(({ id }) => id === messageId);
       if (index >= 0) state.messages.splice(index, 1);
     },
+    recipientMessagesDiscarded(state, { payload: userId }: PayloadAction<string>) {
+      state.messages = state.messages.filter(({ recipientId }) => recipientId !== userId);
+    },
   },
 });
 
@@ -80,6 +83,7 @@ export const {
   sendRetried,
   socketConnected,
   messageDequeued,
+  recipientMessagesDiscarded,
 } = outboxSlice.actions;
 
 const selectOutboxState = injectSlice(outboxSlice, { isPersisted: true });

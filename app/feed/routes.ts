@@ -1,3 +1,4 @@
+import { useFeedList } from '@/app/groups/hooks/pagedLists';
 import type { FeatureRoutes } from '@/app/navigation/types';
 
 import { FeedScreen } from './screens/FeedScreen';
@@ -6,5 +7,5 @@ export type FeedParamList = Record<never, never>;
 
 export const feedRoutes: FeatureRoutes<FeedParamList> = {
   screens: {},
-  tabs: { Feed: { component: FeedScreen } },
+  tabs: { Feed: { component: FeedScreen, prefetchList: () => useFeedList.subscribe({}) } },
 };

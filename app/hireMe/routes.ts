@@ -1,6 +1,7 @@
 import type { OwnHireMeCard } from '@/api/generated';
 import type { FeatureRoutes } from '@/app/navigation/types';
 
+import { prefetchCardList } from './prefetchCardList';
 import { DriverListScreen } from './screens/DriverListScreen';
 import { HiddenBusinessesScreen } from './screens/HiddenBusinessesScreen';
 import { HireMeEditorScreen } from './screens/HireMeEditorScreen';
@@ -26,5 +27,5 @@ export const hireMeRoutes: FeatureRoutes<HireMeParamList> = {
     HireMeEditor: { component: HireMeEditorScreen, ...driverOnly },
     HiddenBusinesses: { component: HiddenBusinessesScreen, ...driverOnly },
   },
-  tabs: { Drivers: { component: DriverListScreen } },
+  tabs: { Drivers: { component: DriverListScreen, prefetchList: prefetchCardList } },
 };

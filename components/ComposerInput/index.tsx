@@ -1,9 +1,10 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SheetAwareInput } from '@/components/SheetAwareInput';
 import type { ThemeColors } from '@/constants/colors';
 import { sizes, spacing } from '@/constants/spacing';
-import { maxFontScales, textStyles } from '@/constants/textStyles';
+import { textStyles } from '@/constants/textStyles';
+import { useLineHeight } from '@/hooks/useLineHeight';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
 const MAX_HEIGHT = 132;
@@ -20,8 +21,7 @@ type ComposerInputProps = {
 /** The rounded input beside a Send button. It grows with its text, then scrolls. */
 export function ComposerInput({ label, value, onChangeText }: ComposerInputProps) {
   const styles = useThemedStyles(createStyles);
-  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScales.body);
-  const emptyHeight = textStyles.body.lineHeight * fontScale + 2 * VERTICAL_PADDING;
+  const emptyHeight = useLineHeight('body') + 2 * VERTICAL_PADDING;
 
   return (
     <SheetAwareInput

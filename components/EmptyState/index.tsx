@@ -22,6 +22,7 @@ export function EmptyState({ icon, title, message, action, tone = 'primary' }: E
   const { foreground, background } = toneColors[tone];
   const isLargeText = useIsLargeText();
   const circleSize = isLargeText ? 72 : 128;
+  const textStyle = [styles.text, isLargeText && styles.wideText];
 
   return (
     <View style={[styles.container, isLargeText && styles.compact]}>
@@ -33,11 +34,11 @@ export function EmptyState({ icon, title, message, action, tone = 'primary' }: E
       >
         <Icon name={icon} size={circleSize / 2} color={foreground} />
       </View>
-      <AppText role="heading" variant="sheetTitle" align="center" style={styles.text}>
+      <AppText role="heading" variant="sheetTitle" align="center" style={textStyle}>
         {title}
       </AppText>
       {message ? (
-        <AppText color="textSecondary" align="center" style={styles.text}>
+        <AppText color="textSecondary" align="center" style={textStyle}>
           {message}
         </AppText>
       ) : null}
@@ -62,5 +63,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   text: { width: '100%', maxWidth: 320 },
+  wideText: { maxWidth: '100%' },
   action: { minWidth: 180, maxWidth: '100%', marginTop: spacing.md },
 });

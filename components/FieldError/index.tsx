@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { spacing } from '@/constants/spacing';
+import { useLineHeight } from '@/hooks/useLineHeight';
 
 type FieldErrorProps = {
   message: string | undefined;
@@ -12,6 +13,8 @@ type FieldErrorProps = {
 
 /** The line under a field. */
 export function FieldError({ message, hint }: FieldErrorProps) {
+  const lineHeight = useLineHeight('secondary');
+
   if (!message) {
     return hint ? (
       <AppText variant="caption" color="textSecondary" style={styles.line}>
@@ -22,7 +25,9 @@ export function FieldError({ message, hint }: FieldErrorProps) {
 
   return (
     <View accessible role="alert" aria-live="polite" style={[styles.line, styles.row]}>
-      <Icon name="alert-circle-outline" size={18} color="danger" />
+      <View style={[styles.icon, { height: lineHeight }]}>
+        <Icon name="alert-circle-outline" size={18} color="danger" />
+      </View>
       <AppText variant="secondary" color="danger" style={styles.message}>
         {message}
       </AppText>
@@ -33,5 +38,6 @@ export function FieldError({ message, hint }: FieldErrorProps) {
 const styles = StyleSheet.create({
   line: { marginTop: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
+  icon: { justifyContent: 'center' },
   message: { flex: 1 },
 });

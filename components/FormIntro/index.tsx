@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { spacing } from '@/constants/spacing';
 
-type FormIntroProps = { title: string; message: string };
+type FormIntroProps = { title: string; message?: string };
 
 /** A heading and a sentence above a form's fields. */
 export function FormIntro({ title, message }: FormIntroProps) {
@@ -12,7 +12,7 @@ export function FormIntro({ title, message }: FormIntroProps) {
       <AppText role="heading" variant="title">
         {title}
       </AppText>
-      <AppText color="textSecondary">{message}</AppText>
+      {message ? <AppText color="textSecondary">{message}</AppText> : null}
     </View>
   );
 }

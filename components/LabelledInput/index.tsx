@@ -16,6 +16,8 @@ import { FieldFrame } from '@/components/FieldFrame';
 import { SheetAwareInput } from '@/components/SheetAwareInput';
 import type { ThemeColors } from '@/constants/colors';
 import { textStyles } from '@/constants/textStyles';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useLineHeight } from '@/hooks/useLineHeight';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { getGraphemeCount } from '@/utils/text';
 
@@ -32,6 +34,8 @@ export type LabelledInputProps = Omit<
   prefix?: string;
   /** Shows a counter. Longer text is kept, and the form's schema refuses it. */
   maxGraphemes?: number;
+  /** Wraps one long line, such as a headline. Unlike with `multiline`, Return ends the input. */
+  isWrapping?: boolean;
   /** For fields side by side, which share one FieldError under their row. */
   isErrorTextHidden?: boolean;
   onBlur?: () => void;
@@ -46,6 +50,8 @@ export function LabelledInput({
   hint,
   prefix,
   maxGraphemes,
+  placeholder,
+  isWrapping = false,
   isErrorTextHidden = false,
   onBlur,
   style,
@@ -56,6 +62,10 @@ export function LabelledInput({
   const [isFocused, setIsFocused] = useState(false);
   const focus = () => inputRef.current?.focus();
   useImperativeHandle(ref, () => ({ focus }), []);
+  const multilineStyle = [styles.multiline, { minHeight: useLineHeight('body') * 4 }];
+  // A single-line input would clip a large placeholder, so it shows under the field instead.
+  const isPlaceholderBelow = useIsLargeText() && !isWrapping && !inputProps.multiline;
+  const shownHint = hint ?? (isPlaceholderBelow && !inputProps.value ? placeholder : undefined);
 
   return (
     <View style={style}>
@@ -64,17 +74,19 @@ export function LabelledInput({
           <View style={styles.row}>
             {prefix && <AppText>{prefix}</AppText>}
             <SheetAwareInput
+              {...(isWrapping && wrappingProps)}
               {...(inputProps.returnKeyType === 'next' && nextFieldProps)}
               {...inputProps}
               ref={inputRef}
+              placeholder={isPlaceholderBelow ? undefined : placeholder}
               aria-label={label}
-              accessibilityHint={errorMessage ?? hint}
+              accessibilityHint={errorMessage ?? shownHint}
               onFocus={() => setIsFocused(true)}
               onBlur={() => {
                 setIsFocused(false);
                 onBlur?.();
               }}
-              style={[styles.input, inputProps.multiline && styles.multiline]}
+              style={[styles.input, inputProps.multiline && multilineStyle]}
             />
           </View>
           {maxGraphemes !== undefined && (
@@ -82,10 +94,12 @@ export function LabelledInput({
           )}
         </FieldFrame>
       </Pressable>
-      <FieldError message={isErrorTextHidden ? undefined : errorMessage} hint={hint} />
+      <FieldError message={isErrorTextHidden ? undefined : errorMessage} hint={shownHint} />
     </View>
   );
 }
+
+const wrappingProps: TextInputProps = { multiline: true, submitBehavior: 'blurAndSubmit' };
 
 const nextFieldProps: TextInputProps = {
   submitBehavior: 'submit',
@@ -119,7 +133,6 @@ const createStyles = (colors: ThemeColors) =>
       color: colors.text,
     },
     multiline: {
-      minHeight: textStyles.body.lineHeight * 4,
       maxHeight: textStyles.body.lineHeight * 9,
       lineHeight: textStyles.body.lineHeight,
       textAlignVertical: 'top',

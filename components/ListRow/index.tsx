@@ -136,7 +136,7 @@ const styles = StyleSheet.create({
   menuContent: { minHeight: 52, paddingVertical: spacing.sm },
   text: { flex: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   value: { maxWidth: '45%' },
   disabled: { opacity: 0.5 },
 });

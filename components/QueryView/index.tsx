@@ -79,7 +79,8 @@ export function getAccessibleData<Data>(query: QueryState<Data>): Data | undefin
   return isAccessError(query.error) ? undefined : query.currentData;
 }
 
-function isAccessError(error: unknown): boolean {
+/** Whether the resource is missing or the user may not see it. */
+export function isAccessError(error: unknown): boolean {
   return isProblem(error) && (error.status === 403 || error.status === 404);
 }
 

@@ -64,5 +64,5 @@ const createStyles = (colors: ThemeColors) =>
     side: { flexDirection: 'row', alignItems: 'center' },
     // Widens the narrower side to centre the title, using only the width that the title leaves.
     spacer: { flexGrow: 1000 },
-    titles: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
+    titles: { flexGrow: 1, flexShrink: 1, padding: spacing.xs },
   });

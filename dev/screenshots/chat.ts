@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import {
   createDriver,
   expect,
@@ -11,6 +13,14 @@ import {
 } from './support';
 
 const longName = 'Maximiliana Featherstonehaugh-Cholmondeley of Kirkbymoorside';
+
+async function attachPhoto(page: Page) {
+  await page.getByRole('button', { name: 'Add a photo' }).click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose from library' }).click();
+  await (await fileChooser).setFiles('assets/icon.png');
+  await expect(page.getByText('Photo ready to send')).toBeVisible();
+}
 
 scene('conversations and a chat', async ({ openApp, capture }) => {
   const [driver, employer] = await Promise.all([
@@ -58,11 +68,7 @@ scene('from Connect to a block', async ({ openApp, capture }) => {
   await page.getByRole('textbox', { name: 'Message' }).fill('Gate times: example.com/gates');
   await page.getByRole('button', { name: 'Send', exact: true }).click();
   await failRequests(page, '/media');
-  await page.getByRole('button', { name: 'Add a photo' }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose from library' }).click();
-  await (await fileChooser).setFiles('assets/icon.png');
-  await expect(page.getByText('Photo ready to send')).toBeVisible();
+  await attachPhoto(page);
   await capture(page, 'chat-attachment');
   await page.getByRole('button', { name: 'Send', exact: true }).click();
   await expect(page.getByText('Not sent')).toBeVisible();
@@ -97,6 +103,29 @@ scene('connections and finding drivers', async ({ openApp, capture }) => {
   await page.getByLabel('Search by name').fill('jimenez');
   await expect(page.getByRole('button', { name: 'Connect: Rosa Jiménez' })).toBeVisible();
   await capture(page, 'find-drivers-results');
+});
+
+scene('a failed message to an unavailable account', async ({ openApp, capture }) => {
+  const [viewer, peer] = await Promise.all([createDriver(), createDriver()]);
+  await peer.api.put(`/connections/${viewer.user.id}/request`);
+  await viewer.api.post(`/connections/${peer.user.id}/accept`);
+  const page = await openApp({ account: viewer, path: `/chat/${peer.user.id}` });
+  await failRequests(page, '/media');
+  await attachPhoto(page);
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await expect(page.getByText('Not sent')).toBeVisible();
+
+  await peer.api.put(`/blocks/${viewer.user.id}`);
+  await page.goto('/messages');
+  const row = page.getByRole('button', { name: /^Unavailable account/ });
+  await expect(row).toBeVisible();
+  await capture(page, 'unsent-row');
+  await row.click();
+  await expect(page.getByText('Delete unsent messages?')).toBeVisible();
+  await capture(page, 'unsent-delete');
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByText('No messages yet')).toBeVisible();
 });
 
 scene('no conversations', async ({ openApp, capture }) => {

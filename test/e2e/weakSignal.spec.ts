@@ -45,8 +45,8 @@ async function restartOffline(page: Page) {
 }
 
 for (const [email, endpoints] of Object.entries(endpointsByTab)) {
-  test(`a cold start offline shows every tab of ${email}, visited or not`, async ({ openApp }) => {
-    const page = await openApp({ account: await signInAs(email) });
+  test(`a cold start offline shows every unvisited tab of ${email}`, async ({ openApp }) => {
+    const page = await openApp({ account: await signInAs(email), path: '/more' });
     for (const endpoint of Object.values(endpoints)) {
       await page.waitForFunction(
         (name) => localStorage.getItem('persist:api')?.includes(`${name}(`),

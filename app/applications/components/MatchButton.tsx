@@ -9,6 +9,7 @@ import { PressableArea } from '@/components/PressableArea';
 import { Sheet } from '@/components/Sheet';
 import { Tag } from '@/components/Tag';
 import { sizes } from '@/constants/spacing';
+import { isolateName } from '@/utils/names';
 
 type MatchButtonProps = { applicant: Applicant; vehicleType: VehicleType };
 
@@ -25,7 +26,7 @@ export function MatchButton({ applicant: { match, driver }, vehicleType }: Match
       </PressableArea>
       <Sheet
         isOpen={isOpen}
-        title={`How ${driver.displayName} fits`}
+        title={`How ${isolateName(driver.displayName)} fits`}
         message="A guide from their profile. Check their documents before they start."
         onClose={() => setIsOpen(false)}
       >

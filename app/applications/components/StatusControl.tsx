@@ -12,6 +12,7 @@ import { Chip } from '@/components/Chip';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { OptionSheet } from '@/components/OptionSheet';
 import { Tag } from '@/components/Tag';
+import { isolateName } from '@/utils/names';
 import { notifyError, notifySuccess } from '@/utils/toast';
 
 type Decision = ApplicationStatusRequest['status'];
@@ -45,7 +46,10 @@ export function StatusControl({ applicant }: { applicant: Applicant }) {
     });
     closeSheet();
     if (error) notifyError(getErrorMessage(error, messagesByCode));
-    else notifySuccess(`${driver.displayName}: ${getApplicantStatusLabel(decision).toLowerCase()}`);
+    else
+      notifySuccess(
+        `${isolateName(driver.displayName)}: ${getApplicantStatusLabel(decision).toLowerCase()}`,
+      );
   }
 
   function chooseDecision(decision: Decision) {
@@ -78,7 +82,7 @@ export function StatusControl({ applicant }: { applicant: Applicant }) {
         <ConfirmSheet
           {...confirmations[openSheet]}
           isOpen
-          title={`${confirmations[openSheet].confirmLabel} ${driver.displayName}?`}
+          title={`${confirmations[openSheet].confirmLabel} ${isolateName(driver.displayName)}?`}
           isDestructive={openSheet === 'rejected'}
           requiresConnection
           isLoading={isLoading}

@@ -5,8 +5,10 @@ import {
   type ResendCodeButtonProps,
 } from '@/app/auth/components/ResendCodeButton';
 import type { Destination } from '@/app/auth/signInForm';
+import { AppText } from '@/components/AppText';
 import { CodeInput } from '@/components/CodeInput';
 import { FormIntro } from '@/components/FormIntro';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 type CodeEntryProps = Omit<ResendCodeButtonProps, 'onResent'> & {
   form: UseFormReturn<{ code: string }, unknown, { code: string }>;
@@ -16,11 +18,14 @@ type CodeEntryProps = Omit<ResendCodeButtonProps, 'onResent'> & {
 
 /** Says where the code was sent, takes it, and offers a new one. */
 export function CodeEntry({ form, destination, onComplete, ...resendProps }: CodeEntryProps) {
+  const isLargeText = useIsLargeText();
+  const instruction = `Enter the six-digit code we sent to ${destination.email ?? destination.phone}. It works for 10 minutes.`;
+
   return (
     <>
       <FormIntro
         title={destination.email ? 'Check your email' : 'Check your messages'}
-        message={`Enter the six-digit code we sent to ${destination.email ?? destination.phone}. It works for 10 minutes.`}
+        message={isLargeText ? undefined : instruction}
       />
       <CodeInput
         control={form.control}
@@ -28,6 +33,8 @@ export function CodeEntry({ form, destination, onComplete, ...resendProps }: Cod
         label="Six-digit code"
         onComplete={onComplete}
       />
+      {/* Above the input, large text would push the input and its error off the screen. */}
+      {isLargeText && <AppText color="textSecondary">{instruction}</AppText>}
       <ResendCodeButton {...resendProps} onResent={() => form.reset()} />
     </>
   );

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,11 +15,16 @@ import { useThemedStyles } from '@/hooks/useThemedStyles';
 // Keeps the country field and the submit button, which follow the input, above the keyboard.
 const KEYBOARD_OFFSET = sizes.input + sizes.button + spacing.lg * 4;
 
+/** The window width at which the slogan takes two lines in the display style. */
+const MIN_DISPLAY_WIDTH = 350;
+
 /** The road illustration and the slogan, above a panel that holds `children`. */
 export function WelcomeLayout({ children }: { children: ReactNode }) {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const { width, fontScale } = useWindowDimensions();
+  const sloganVariant = width / fontScale < MIN_DISPLAY_WIDTH ? 'title' : 'display';
 
   return (
     <KeyboardAwareScrollView
@@ -33,7 +38,7 @@ export function WelcomeLayout({ children }: { children: ReactNode }) {
       <View style={[styles.hero, { paddingTop: insets.top + spacing.xl }]}>
         <RoadScene />
         <BrandMark hasName isOnDark />
-        <AppText role="heading" variant="display" color="onFill">
+        <AppText role="heading" variant={sloganVariant} color="onFill">
           {'Get seen. Get\u00A0hired.\nNever drive alone.'}
         </AppText>
       </View>

@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
   column: { gap: spacing.sm },
   text: { flex: 1 },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
 });

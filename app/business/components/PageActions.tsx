@@ -6,6 +6,7 @@ import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import { IconAction } from '@/components/IconAction';
 import { RequestSheet } from '@/components/RequestSheet';
 import { useShareLink } from '@/hooks/useShareLink';
+import { isolateName } from '@/utils/names';
 
 const deletionMessages = {
   last_page: 'This is your only page, so it has to stay. You can edit it instead.',
@@ -21,7 +22,8 @@ export function PageActions({ page, isOwn }: { page: BusinessPageDetail; isOwn: 
 
   const closeSheet = () => setOpenSheet(undefined);
 
-  const sharePage = () => shareLink({ url: page.shareUrl, message: `${page.name} on Highbeam` });
+  const sharePage = () =>
+    shareLink({ url: page.shareUrl, message: `${isolateName(page.name)} on Highbeam` });
 
   const ownerActions: SheetAction[] = [
     {
@@ -61,7 +63,7 @@ export function PageActions({ page, isOwn }: { page: BusinessPageDetail; isOwn: 
       <RequestSheet
         isOpen={openSheet === 'delete'}
         onClose={closeSheet}
-        title={`Delete ${page.name}?`}
+        title={`Delete ${isolateName(page.name)}?`}
         message="Its news, followers, past jobs and their applications go with it. You can't undo this."
         confirmLabel="Delete"
         sendRequest={() => deletePage({ pageId: page.id })}

@@ -1,5 +1,6 @@
 import { useDeleteCallRoomMutation, type CallRoomSummary } from '@/api/generated';
 import { RequestSheet } from '@/components/RequestSheet';
+import { isolateName } from '@/utils/names';
 
 type DeleteRoomSheetProps = { room: CallRoomSummary; onClose: () => void };
 
@@ -10,7 +11,7 @@ export function DeleteRoomSheet({ room, onClose }: DeleteRoomSheetProps) {
     <RequestSheet
       isOpen
       onClose={onClose}
-      title={`Delete ${room.name}?`}
+      title={`Delete ${isolateName(room.name)}?`}
       message="The call ends for everyone in it, and its traffic alerts are removed."
       confirmLabel="Delete call"
       successMessage="Call deleted"

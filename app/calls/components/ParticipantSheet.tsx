@@ -10,6 +10,7 @@ import { IconAction } from '@/components/IconAction';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { isolateName } from '@/utils/names';
 
 type ParticipantSheetProps = {
   isOpen: boolean;
@@ -63,7 +64,11 @@ export function ParticipantSheet(props: ParticipantSheetProps) {
         {participants.map((user) => (
           <ListRow
             key={user.id}
-            title={user.id === currentUserId ? `${user.displayName} (you)` : user.displayName}
+            title={
+              user.id === currentUserId
+                ? `${isolateName(user.displayName)} (you)`
+                : user.displayName
+            }
             subtitle={describeMicrophone(user.id, layout)}
             isVerified={user.isVerified}
             leading={<Avatar id={user.id} name={user.displayName} imageUrl={user.photoUrl} />}

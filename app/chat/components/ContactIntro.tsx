@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { ScrollContent } from '@/components/ScrollContent';
 import { spacing } from '@/constants/spacing';
+import { isolateName } from '@/utils/names';
 
 import { describeState } from '../describeState';
 import { TypingIndicator } from './TypingIndicator';
@@ -12,7 +13,7 @@ import { TypingIndicator } from './TypingIndicator';
 /** The body of a chat without messages. */
 export function ContactIntro({ contact }: { contact: Contact }) {
   const { user, description, city, state } = contact;
-  const details = [description, city?.name].filter(Boolean).join(' · ');
+  const details = [description && isolateName(description), city?.name].filter(Boolean).join(' · ');
 
   return (
     <ScrollContent>

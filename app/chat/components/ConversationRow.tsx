@@ -26,7 +26,11 @@ function describeLastMessage({ preview, hasImage, isOwnMessage }: ConversationSu
   return `${isOwnMessage ? 'You: ' : ''}${preview || 'Photo'}`;
 }
 
-type ConversationRowProps = { conversation: ConversationSummary };
+type ConversationRowProps = {
+  conversation: ConversationSummary;
+  /** Replaces opening the chat. */
+  onPress?: () => void;
+};
 
 /** Compares by value, because a refetch that reorders the list copies every moved conversation. */
 function arePropsEqual(previous: ConversationRowProps, next: ConversationRowProps): boolean {
@@ -58,7 +62,7 @@ export const ConversationRow = memo(function ConversationRow(props: Conversation
   return (
     <PressableArea
       aria-label={`${appendUnreadCount(peer.displayName, unreadCount)}, ${preview.text}, ${time}`}
-      onPress={() => navigation.navigate('Chat', { userId: peer.id })}
+      onPress={props.onPress ?? (() => navigation.navigate('Chat', { userId: peer.id }))}
       style={styles.row}
     >
       <Avatar id={peer.id} name={peer.displayName} imageUrl={peer.photoUrl} size={AVATAR_SIZE} />

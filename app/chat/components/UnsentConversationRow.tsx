@@ -1,19 +1,48 @@
-import { useGetContactQuery } from '@/api/generated';
-import { getAccessibleData } from '@/components/QueryView';
+import { useState } from 'react';
 
-import type { OutgoingMessage } from '../outboxSlice';
-import { ConversationRow } from './ConversationRow';
+import { useGetContactQuery, type UserSummary } from '@/api/generated';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { getAccessibleData, isAccessError } from '@/components/QueryView';
+import { useAppDispatch } from '@/store/hooks';
 
-/** The row of a chat that the server does not list, because its first message failed. */
+import { recipientMessagesDiscarded, type OutgoingMessage } from '../outboxSlice';
+import { ConversationRow, ConversationSkeleton } from './ConversationRow';
+
+/**
+ * The row of a failed message whose chat the server does not list. If the recipient is unavailable,
+ * no retry can succeed, so the row offers to delete the message.
+ */
 export function UnsentConversationRow({ message }: { message: OutgoingMessage }) {
-  const contact = getAccessibleData(useGetContactQuery({ userId: message.recipientId }));
-  if (!contact) return null;
+  const { recipientId, body, createdAt } = message;
+  const dispatch = useAppDispatch();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const query = useGetContactQuery({ userId: recipientId });
+  if (query.isLoading) return <ConversationSkeleton />;
 
-  const conversation = {
-    peer: contact.user,
-    preview: message.body,
-    lastMessageAt: message.createdAt,
-    unreadCount: 0,
+  const contact = getAccessibleData(query);
+  const isUnavailable = isAccessError(query.error) || contact?.state === 'unavailable';
+  const peer: UserSummary = contact?.user ?? {
+    id: recipientId,
+    displayName: isUnavailable ? 'Unavailable account' : 'New chat',
+    role: 'driver',
+    isVerified: false,
   };
-  return <ConversationRow conversation={conversation} />;
+
+  return (
+    <>
+      <ConversationRow
+        conversation={{ peer, preview: body, lastMessageAt: createdAt, unreadCount: 0 }}
+        onPress={isUnavailable ? () => setIsConfirming(true) : undefined}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title="Delete unsent messages?"
+        message="You can't message this account, so they can't be delivered."
+        confirmLabel="Delete"
+        isDestructive
+        onConfirm={() => dispatch(recipientMessagesDiscarded(recipientId))}
+      />
+    </>
+  );
 }

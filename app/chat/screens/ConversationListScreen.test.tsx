@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { buildContact, buildConversation, buildMessage, peer } from '@/test/builders/chat';
+import { buildProblem, type Handlers } from '@/test/mockApi';
 import { startRealtimeServer } from '@/test/realtimeServer';
 import { settleRequests } from '@/test/renderChat';
 import { renderScreen } from '@/test/renderScreen';
@@ -10,7 +11,7 @@ import * as dates from '@/utils/dates';
 
 import { ChatListener } from '../components/ChatListener';
 import { useInboxBadgeCount } from '../hooks/useInboxBadgeCount';
-import { messageQueued } from '../outboxSlice';
+import { messageQueued, selectOutbox } from '../outboxSlice';
 import { ConversationListScreen } from './ConversationListScreen';
 
 function MessagesTab() {
@@ -65,13 +66,7 @@ it('renders only the row that a new message moves to the top', async () => {
   getCalendarDate.mockRestore();
 });
 
-it.each([
-  ['a first message', []],
-  ['a later message', [buildConversation()]],
-])('shows one row for %s that failed', async (_description, items) => {
-  const { store } = renderScreen(ConversationListScreen, {
-    handlers: { 'GET /conversations': { items }, 'GET /connections/:id': buildContact() },
-  });
+describe('a failed message', () => {
   const message = {
     id: 'message-1',
     recipientId: peer.id,
@@ -80,10 +75,51 @@ it.each([
     errorCode: 'timeout',
   };
 
-  act(() => void store.dispatch(messageQueued(message)));
-  await settleRequests();
+  async function renderFailedMessage(handlers: Handlers = {}) {
+    const context = renderScreen(ConversationListScreen, {
+      handlers: { 'GET /connections/:id': buildContact(), ...handlers },
+    });
+    act(() => void context.store.dispatch(messageQueued(message)));
+    await settleRequests();
+    return context;
+  }
 
-  expect(screen.getAllByLabelText(/^Tomasz Kowal, Message not sent/)).toHaveLength(1);
+  it.each([
+    ['a first message', []],
+    ['a later message', [buildConversation()]],
+  ])('has one row if it is %s', async (_description, items) => {
+    await renderFailedMessage({ 'GET /conversations': { items } });
+
+    expect(screen.getAllByLabelText(/^Tomasz Kowal, Message not sent/)).toHaveLength(1);
+  });
+
+  it('replaces the empty state', async () => {
+    await renderFailedMessage();
+
+    expect(screen.queryByText('No messages yet')).toBeNull();
+  });
+
+  it('opens its chat when the recipient fails to load', async () => {
+    const { navigation } = await renderFailedMessage({
+      'GET /connections/:id': buildProblem(500, 'internal'),
+    });
+
+    await pressControl(/^New chat, Message not sent/);
+
+    expect(navigation.getCurrentRoute()).toMatchObject({ params: { userId: peer.id } });
+  });
+
+  it.each([
+    ['hidden', buildProblem(404, 'not_found')],
+    ['unavailable', buildContact({ state: 'unavailable' })],
+  ])('can be deleted when the recipient is %s', async (_description, response) => {
+    const { store } = await renderFailedMessage({ 'GET /connections/:id': response });
+
+    await pressControl(/Message not sent/);
+    await pressControl('Delete');
+
+    expect(selectOutbox(store.getState())).toEqual([]);
+  });
 });
 
 it('leads to the waiting requests', async () => {

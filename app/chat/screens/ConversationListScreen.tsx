@@ -72,12 +72,14 @@ export function ConversationListScreen() {
         keyExtractor={({ peer }) => peer.id}
         skeleton={<ConversationSkeleton />}
         empty={
-          <EmptyState
-            icon="message-outline"
-            title="No messages yet"
-            message="Once you're connected with someone, you can chat privately here."
-            action={findPeople}
-          />
+          unlistedFailures.length === 0 && (
+            <EmptyState
+              icon="message-outline"
+              title="No messages yet"
+              message="Once you're connected with someone, you can chat privately here."
+              action={findPeople}
+            />
+          )
         }
       />
     </Screen>

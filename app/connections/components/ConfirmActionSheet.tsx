@@ -1,4 +1,5 @@
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { isolateName } from '@/utils/names';
 
 import { useConnectionAction } from '../hooks/useConnectionAction';
 
@@ -51,7 +52,7 @@ export function ConfirmActionSheet(props: ConfirmActionSheetProps) {
     <ConfirmSheet
       isOpen={isOpen}
       onClose={onClose}
-      title={getTitle(user.displayName)}
+      title={getTitle(isolateName(user.displayName))}
       message={message}
       confirmLabel={confirmLabel}
       cancelLabel="Not now"

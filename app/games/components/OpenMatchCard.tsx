@@ -1,6 +1,7 @@
 import type { OpenMatch } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { getFirstName, isolateName } from '@/utils/names';
 
 import { useSecondsUntilStart, type ClockSample } from '../hooks/useSecondsUntilStart';
 import { DriverRow } from './DriverRow';
@@ -16,7 +17,7 @@ function describeProgress(match: OpenMatch, secondsUntilStart?: number): string 
 
 export function OpenMatchCard({ match, clock, onJoin }: OpenMatchCardProps) {
   const secondsUntilStart = useSecondsUntilStart(match.startsAt, clock);
-  const title = `${match.host.displayName.split(' ')[0]}'s match`;
+  const title = `${isolateName(getFirstName(match.host.displayName))}'s match`;
 
   return (
     <Card>

@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   caption: { flexShrink: 0 },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
 });

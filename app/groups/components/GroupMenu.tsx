@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useLeaveGroupMutation, type GroupDetail } from '@/api/generated';
+import { isolateName } from '@/utils/names';
 
 import { describeLeaving } from '../groupText';
 import { OptionsMenu } from './OptionsMenu';
@@ -31,10 +32,10 @@ export function GroupMenu({ group }: { group: GroupDetail }) {
       removal={
         group.viewerRole !== undefined && {
           icon: 'logout',
-          title: `Leave ${group.name}?`,
+          title: `Leave ${isolateName(group.name)}?`,
           message: describeLeaving(group),
           confirmLabel: 'Leave group',
-          successMessage: `You left ${group.name}`,
+          successMessage: `You left ${isolateName(group.name)}`,
           sendRequest: () => leaveGroup({ groupId }),
           onSuccess: () => navigation.goBack(),
         }

@@ -1,6 +1,7 @@
 import { useJoinGroupMutation } from '@/api/generated';
 import { getErrorMessage } from '@/api/problem';
 import { Button, type ButtonProps } from '@/components/Button';
+import { isolateName } from '@/utils/names';
 import { notifyError, notifySuccess } from '@/utils/toast';
 
 import { groupMessagesByCode } from '../groupText';
@@ -16,7 +17,7 @@ export function JoinButton({ groupId, groupName, ...buttonProps }: JoinButtonPro
   async function join() {
     const { error } = await joinGroup({ groupId });
     if (error) notifyError(getErrorMessage(error, groupMessagesByCode));
-    else notifySuccess(`You joined ${groupName}`);
+    else notifySuccess(`You joined ${isolateName(groupName)}`);
   }
 
   return <Button {...buttonProps} isLoading={isLoading} requiresConnection onPress={join} />;

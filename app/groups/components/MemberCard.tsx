@@ -6,6 +6,7 @@ import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { isolateName } from '@/utils/names';
 
 import { OptionsMenu } from './OptionsMenu';
 
@@ -25,10 +26,10 @@ export function MemberCard({ group, member }: MemberCardProps) {
       actions={[]}
       removal={{
         icon: 'account-remove-outline',
-        title: `Remove ${displayName}?`,
+        title: `Remove ${isolateName(displayName)}?`,
         message: "They can't post here or rejoin for 30 days. Their posts stay in the group.",
         confirmLabel: 'Remove from group',
-        successMessage: `${displayName} was removed`,
+        successMessage: `${isolateName(displayName)} was removed`,
         sendRequest: () => removeMember({ groupId: group.id, userId }),
       }}
     />

@@ -22,6 +22,7 @@ import { TextField } from '@/components/TextField';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { freshQueryOptions, useFreshResult } from '@/hooks/useFreshResult';
 import { createId } from '@/utils/ids';
+import { isolateName } from '@/utils/names';
 import { createTextSchema } from '@/utils/validation';
 
 import { SharedJobCard } from '../components/SharedJobCard';
@@ -73,7 +74,7 @@ function PostForm({ groupId, groupName, jobId, post }: PostFormProps) {
       return createPost({ groupId, createGroupPostRequest }).unwrap();
     },
     onSuccess: () => navigation.goBack(),
-    successMessage: post ? 'Post saved' : `Posted in ${groupName}`,
+    successMessage: post ? 'Post saved' : `Posted in ${isolateName(groupName)}`,
     messagesByCode: groupMessagesByCode,
     fieldNames: { imageId: 'image', jobId: 'body' },
   });

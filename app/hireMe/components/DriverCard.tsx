@@ -11,6 +11,7 @@ import { Tag, TagGroup } from '@/components/Tag';
 import { jobTypeLabels } from '@/constants/labels';
 import { spacing } from '@/constants/spacing';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatShortDate, getToday } from '@/utils/dates';
 import { formatDistance } from '@/utils/distance';
 
@@ -26,13 +27,16 @@ type DriverCardProps = {
 /** A hire-me card as an employer sees it. */
 export function DriverCard({ driver, listing, ...cardProps }: DriverCardProps) {
   const { country } = useCurrentUser();
+  const isLargeText = useIsLargeText();
   const distance = listing?.distanceKm ? `, ${formatDistance(listing.distanceKm, country)}` : '';
 
   return (
     <Card {...cardProps}>
       <ListRow
         leading={
-          <Avatar id={driver.id} name={driver.displayName} imageUrl={driver.photoUrl} size={48} />
+          !isLargeText && (
+            <Avatar id={driver.id} name={driver.displayName} imageUrl={driver.photoUrl} size={48} />
+          )
         }
         title={driver.displayName}
         isVerified={driver.isVerified}

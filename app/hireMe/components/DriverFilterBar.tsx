@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useGetLicenceCatalogueQuery, type JobType } from '@/api/generated';
+import { useGetLicenceCatalogueQuery } from '@/api/generated';
 import { CityRadiusSheet, formatCityRadius, type CityRadius } from '@/app/city/CityRadiusSheet';
 import { formatClass } from '@/app/licence/qualificationText';
 import { Chip } from '@/components/Chip';
@@ -9,17 +9,8 @@ import { OptionSheet, type Option } from '@/components/OptionSheet';
 import { jobTypeOptions } from '@/constants/labels';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
+import type { DriverFilter } from '../driverFilter';
 import { FreeTextFilterChip } from './FreeTextFilterChip';
-
-export type DriverFilter = {
-  area?: CityRadius;
-  licenceClass?: string;
-  credential?: string;
-  jobType?: JobType;
-  minYearsExperience?: number;
-  availableWithinDays?: number;
-  isVerified?: true;
-};
 
 const experienceOptions = [1, 2, 5, 10].map((value) => ({ value, label: `${value}+ years` }));
 

@@ -10,6 +10,7 @@ import { Sheet } from '@/components/Sheet';
 import { SubmitButton } from '@/components/SubmitButton';
 import { TextField } from '@/components/TextField';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { isolateName } from '@/utils/names';
 import { createTextSchema } from '@/utils/validation';
 
 const noteLimit = textLimits.ShortlistNoteRequest.note;
@@ -34,7 +35,7 @@ export function ShortlistNoteSheet({ entry: { driver, note }, onClose }: Shortli
   return (
     <Sheet
       isOpen
-      title={`Note on ${driver.displayName}`}
+      title={`Note on ${isolateName(driver.displayName)}`}
       message="Only you can see it."
       canSwipeToClose={!isDirty}
       onClose={isDirty ? () => setIsDiscardOffered(true) : onClose}

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import type { HireMeCardListingPage } from '@/api/generated';
-import { createCityRadius } from '@/app/city/CityRadiusSheet';
 import { AccountButton } from '@/app/navigation/AccountButton';
 import { NotificationBell } from '@/app/notifications/components/NotificationBell';
 import { AppText } from '@/components/AppText';
@@ -10,20 +9,15 @@ import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { addCalendarDays, getToday } from '@/utils/dates';
 import { formatCount } from '@/utils/text';
 
-import { DriverFilterBar, type DriverFilter } from '../components/DriverFilterBar';
+import { DriverFilterBar } from '../components/DriverFilterBar';
 import { ListingRow } from '../components/ListingRow';
 import { ShortlistView } from '../components/ShortlistView';
+import { buildCardQuery, createInitialFilter, type DriverFilter } from '../driverFilter';
 import { useCardList, useShortlist } from '../hooks/pagedLists';
 
 const MAX_SHORTLIST_COUNT = 1000;
-
-function buildQuery({ area, availableWithinDays: dayCount, ...fields }: DriverFilter) {
-  const availableBy = dayCount === undefined ? undefined : addCalendarDays(getToday(), dayCount);
-  return { ...fields, cityId: area?.city.id, radiusKm: area?.radiusKm, availableBy };
-}
 
 function formatShortlistLabel(count: number | undefined): string {
   if (!count) return 'Shortlist';
@@ -39,12 +33,10 @@ function formatMatchCount({ totalCount = 0, isTotalCapped }: HireMeCardListingPa
 
 /** The employer's Drivers tab: active hire-me cards, and the shortlist. */
 export function DriverListScreen() {
-  const { city, country } = useCurrentUser();
+  const user = useCurrentUser();
   const [segment, setSegment] = useState<'cards' | 'shortlist'>('cards');
-  const [filter, setFilter] = useState<DriverFilter>({
-    area: city && createCityRadius(city, country),
-  });
-  const cards = useCardList(buildQuery(filter));
+  const [filter, setFilter] = useState(createInitialFilter(user));
+  const cards = useCardList(buildCardQuery(filter));
   const shortlist = useShortlist({});
 
   const segments = (

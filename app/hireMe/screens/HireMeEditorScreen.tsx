@@ -26,6 +26,7 @@ import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { freshQueryOptions, useFreshResult } from '@/hooks/useFreshResult';
 import { getToday } from '@/utils/dates';
 import { createId } from '@/utils/ids';
+import { isolateName } from '@/utils/names';
 
 import { cardMessages } from '../cardMessages';
 import {
@@ -104,7 +105,7 @@ function CardForm({ profile, hidden, sourceCard }: CardFormProps) {
           tone="warning"
           icon="eye-outline"
           title="Your employer?"
-          message={`${page.name} will see this card.`}
+          message={`${isolateName(page.name)} will see this card.`}
           action={{
             label: 'Hide it',
             onPress: () =>
@@ -119,6 +120,7 @@ function CardForm({ profile, hidden, sourceCard }: CardFormProps) {
         label="Headline"
         placeholder="The work you want, and why you"
         maxGraphemes={headlineLimit.max}
+        isWrapping
         autoComplete="off"
         returnKeyType="done"
       />

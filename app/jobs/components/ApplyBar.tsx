@@ -16,6 +16,7 @@ import { spacing } from '@/constants/spacing';
 import { MAX_PINNED_FONT_SCALE } from '@/constants/textStyles';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { createId } from '@/utils/ids';
+import { isolateName } from '@/utils/names';
 import { createOptionalTextSchema } from '@/utils/validation';
 
 import { SaveJobButton } from './SaveJobButton';
@@ -66,7 +67,7 @@ export function ApplyBar({ job }: { job: JobSummary }) {
       </View>
       <Sheet
         isOpen={isSheetOpen}
-        title={`Apply to ${job.business.name}`}
+        title={`Apply to ${isolateName(job.business.name)}`}
         message="They get your profile and a connection request, so they can message you. Your licence number stays private."
         onClose={() => setIsSheetOpen(false)}
       >

@@ -6,6 +6,7 @@ import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import { IconAction } from '@/components/IconAction';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useShareLink } from '@/hooks/useShareLink';
+import { isolateName } from '@/utils/names';
 
 /** Share, and for another user's job a menu with Report. */
 export function JobHeaderActions({ job }: { job: JobDetail }) {
@@ -27,7 +28,7 @@ export function JobHeaderActions({ job }: { job: JobDetail }) {
     isDestructive: true,
     onPress: () => navigation.navigate('Report', { targetType: 'job', targetId: job.id }),
   };
-  const message = `${job.title} at ${job.business.name}`;
+  const message = `${isolateName(job.title)} at ${isolateName(job.business.name)}`;
 
   return (
     <>

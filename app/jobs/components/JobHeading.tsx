@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { spacing } from '@/constants/spacing';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { isolateName } from '@/utils/names';
 
 type JobHeadingProps = {
   job: JobSummary;
@@ -27,7 +28,7 @@ export function JobHeading({ job, location = job.city.name, hasCornerAction }: J
           {job.title}
         </AppText>
         <AppText variant="secondary" color="textSecondary">
-          {name} · {location}
+          {isolateName(name)} · {location}
         </AppText>
       </View>
     </View>

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { JobDetail } from '@/api/generated';
 import { applicationStatusTags } from '@/app/jobs/labels';
 import { Notice } from '@/components/Notice';
+import { isolateName } from '@/utils/names';
 
 /** Where the viewer stands with a job: applied, invited, or still drafting it. */
 export function JobNotice({ job }: { job: JobDetail }) {
@@ -31,7 +32,7 @@ export function JobNotice({ job }: { job: JobDetail }) {
       <Notice
         tone="info"
         icon="email-outline"
-        message={`${job.business.name} invited you to apply.`}
+        message={`${isolateName(job.business.name)} invited you to apply.`}
       />
     );
   }

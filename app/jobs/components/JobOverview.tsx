@@ -18,6 +18,7 @@ import {
 } from '@/constants/labels';
 import { spacing } from '@/constants/spacing';
 import { formatShortDate } from '@/utils/dates';
+import { isolateName } from '@/utils/names';
 import { formatCount } from '@/utils/text';
 
 import { PayText } from './PayText';
@@ -58,7 +59,7 @@ export function JobOverview({ job, pageOpenJobCount }: JobOverviewProps) {
         />
         <View style={styles.businessText}>
           <AppText weight="semibold" color="primary">
-            {business.name}{' '}
+            {isolateName(business.name)}{' '}
             {business.isVerified && (
               <Icon name="check-decagram" size={16} color="primary" label="Verified" />
             )}

@@ -40,6 +40,14 @@ it('lists every job by default, with its pay and licence result', async () => {
   expect(Object.keys(getLastQuery() ?? {}).filter((name) => name !== 'cursor')).toEqual(['sort']);
 });
 
+it('keeps a right-to-left business name before the city', async () => {
+  const job = buildJob();
+  const business = { ...job.business, name: 'شركة الخليج' };
+  renderJobList({ 'GET /jobs': { items: [{ ...job, business }] } });
+
+  expect(await screen.findByText(/^\u200e\u2068شركة الخليج\u2069 · Leeds/)).toBeVisible();
+});
+
 it('offers to clear filters that match nothing', async () => {
   renderJobList({ 'GET /jobs': ({ query }) => ({ items: query.fitsLicence ? [] : [buildJob()] }) });
 

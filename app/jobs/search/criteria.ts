@@ -9,6 +9,7 @@ import type {
 import { formatCityRadius, type CityRadius } from '@/app/city/CityRadiusSheet';
 import { jobTypeLabels, payPeriodSuffixes, vehicleTypeLabels } from '@/constants/labels';
 import { formatMoney } from '@/utils/money';
+import { isolateName } from '@/utils/names';
 
 export type JobSort = NonNullable<ListJobsApiArg['sort']>;
 
@@ -79,7 +80,7 @@ export function describeCriteria(criteria: JobCriteria, country: string | undefi
     ...(fitsLicence ? ['Fits my licence'] : []),
   ];
   return {
-    title: query ? `“${query}” · ${area}` : area,
+    title: query ? `“${isolateName(query)}” · ${area}` : area,
     subtitle: details.join(' · ') || 'All jobs',
   };
 }

@@ -10,12 +10,11 @@ import { radii, spacing } from '@/constants/spacing';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { formatRelativeTime } from '@/utils/dates';
+import { forceLeftToRight } from '@/utils/names';
 
 import { categories } from '../categories';
 
 const AVATAR_SIZE = 44;
-/** Keeps the word order of an English sentence that starts with a right-to-left name. */
-const LEFT_TO_RIGHT_MARK = '\u200E';
 
 type NotificationCardProps = { notification: InboxNotification; onPress: () => void };
 
@@ -47,11 +46,11 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
       )}
       <View style={[styles.text, !isLargeText && styles.rowText]}>
         <AppText weight={isRead ? 'medium' : 'semibold'} numberOfLines={isLargeText ? 6 : 3}>
-          {title}
+          {forceLeftToRight(title)}
         </AppText>
         {body ? (
           <AppText variant="secondary" color="textSecondary">
-            {LEFT_TO_RIGHT_MARK + body}
+            {forceLeftToRight(body)}
           </AppText>
         ) : null}
         <AppText variant="caption" color={isRead ? 'textSecondary' : 'primary'}>

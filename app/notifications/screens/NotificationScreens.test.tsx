@@ -29,6 +29,15 @@ describe('inbox', () => {
     expect(screen.queryByLabelText(/^Unread/)).toBeNull();
   });
 
+  it('keeps the word order of a title that starts with a right-to-left name', async () => {
+    const title = 'نور wants to connect';
+    renderScreen(NotificationListScreen, {
+      handlers: { 'GET /notifications': { items: [buildNotification({ title })] } },
+    });
+
+    expect(await screen.findByText(`\u200e${title}`)).toBeVisible();
+  });
+
   it("offers the phone's Settings once the permission is refused", async () => {
     const { device } = renderScreen(NotificationListScreen, {
       handlers: { 'GET /notifications': { items: [] } },

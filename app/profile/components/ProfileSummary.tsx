@@ -10,6 +10,7 @@ import { StatStrip } from '@/components/StatStrip';
 import { Tag, TagGroup } from '@/components/Tag';
 import { radii, spacing } from '@/constants/spacing';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { isolateName } from '@/utils/names';
 
 import { formatStartDate } from '../formatProfile';
 import { availabilityLabels, licenceStatusLabels } from '../labels';
@@ -46,7 +47,7 @@ export function ProfileSummary({ profile }: ProfileSummaryProps) {
             {driver.displayName}
           </AppText>
           <AppText variant="secondary" color="textSecondary">
-            {[profile.headline, profile.city.name].filter(Boolean).join(' · ')}
+            {[isolateName(profile.headline), profile.city.name].filter(Boolean).join(' · ')}
           </AppText>
           {driver.isVerified && (
             <TagGroup>

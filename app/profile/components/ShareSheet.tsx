@@ -21,6 +21,7 @@ import { useDevice } from '@/device/DeviceContext';
 import { useShareLink } from '@/hooks/useShareLink';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { useAppDispatch } from '@/store/hooks';
+import { isolateName } from '@/utils/names';
 import { notifySuccess } from '@/utils/toast';
 
 const QR_CODE_SIZE = 180;
@@ -118,7 +119,9 @@ function LinkDetails({ url, name, onTurnOff }: LinkDetailsProps) {
       <Button
         label="Share link"
         icon="share-variant-outline"
-        onPress={() => shareLink({ url, message: `${name}'s driver profile on Highbeam` })}
+        onPress={() =>
+          shareLink({ url, message: `${isolateName(name)}'s driver profile on Highbeam` })
+        }
       />
       <Button label="Turn this link off" variant="text" color="textSecondary" onPress={onTurnOff} />
     </>

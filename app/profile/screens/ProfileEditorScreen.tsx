@@ -88,6 +88,7 @@ function ProfileForm({ profile }: { profile: OwnProfile }) {
         label="Headline"
         placeholder="What you drive and what you're good at"
         maxGraphemes={profileLimits.headline.max}
+        isWrapping
         autoComplete="off"
         returnKeyType="next"
       />

@@ -5,6 +5,7 @@ import {
 } from '@/api/generated';
 import { getErrorMessage } from '@/api/problem';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { isolateName } from '@/utils/names';
 import { notifySuccess } from '@/utils/toast';
 
 import { getDeviceName } from './DeviceRow';
@@ -24,7 +25,7 @@ export function RemoteSignOutSheet({ target, onClose }: RemoteSignOutSheetProps)
   async function revokeTarget() {
     const result = await (isBulk ? revokeOtherSessions() : revokeSession({ sessionId: target.id }));
     if (result.error) return;
-    notifySuccess(`Signed out ${name}`);
+    notifySuccess(`Signed out ${isolateName(name)}`);
     onClose();
   }
 
@@ -32,7 +33,7 @@ export function RemoteSignOutSheet({ target, onClose }: RemoteSignOutSheetProps)
     <ConfirmSheet
       isOpen
       onClose={onClose}
-      title={`Sign out ${name}?`}
+      title={`Sign out ${isolateName(name)}?`}
       message="Notifications stop there, and signing in again needs a new code. You stay signed in on this device."
       confirmLabel="Yes, sign out"
       isDestructive

@@ -44,7 +44,8 @@ export function StreamChat({ stream, messages }: StreamChatProps) {
   function banUser(user: UserSummary) {
     setUserToBan(undefined);
     sendRequest('stream:ban', { streamId: stream.id, userId: user.id }).then(
-      () => notifySuccess(`${getFirstName(user.displayName)} was removed from the chat`),
+      () =>
+        notifySuccess(`${isolateName(getFirstName(user.displayName))} was removed from the chat`),
       (error: unknown) => notifyError(getErrorMessage(error)),
     );
   }

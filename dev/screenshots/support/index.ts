@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import path from 'node:path';
 
-import { getStack, test } from '@/test/e2e/support';
+import { enableLargeText, test } from '@/test/e2e/support';
 
 import { lengthenNames } from './longNames';
 import { getColorSchemes, getOutputDirectory, getScreenshotOptions } from './settings';
@@ -15,12 +15,6 @@ type SceneFixtures = {
   /** Saves page as <name>.light.png and <name>.dark.png. Wait for the expected content first. */
   capture: (page: Page, name: string) => Promise<void>;
 };
-
-async function enableLargeText(page: Page): Promise<void> {
-  await page.addInitScript((previewUrl) => {
-    if (location.origin === previewUrl) localStorage.setItem('preview.fontScale', '2');
-  }, getStack().previewUrl);
-}
 
 /** Declares a scene: a Playwright test that opens screens and captures them. */
 export const scene = test.extend<SceneFixtures>({

@@ -4,6 +4,7 @@ import (
 	"slices"
 
 	"highbeam/server/internal/model"
+	"highbeam/server/internal/text"
 )
 
 // The Android channels, which the app creates.
@@ -27,7 +28,7 @@ var publicCategories = []model.NotificationCategory{
 func buildLockScreenText(item delivery) (title, body string) {
 	switch {
 	case slices.Contains(publicCategories, item.Category) && !item.IsFromEmployer:
-		return item.Title, item.Body
+		return text.ForceLeftToRight(item.Title), item.Body
 	case item.Category == model.NotificationMessage:
 		return "Highbeam", "You have a new message."
 	default:

@@ -171,6 +171,19 @@ func TestPush_ConcealsHiringAndEmployers(t *testing.T) {
 	}
 }
 
+func TestPush_KeepsWordOrderAfterRightToLeftName(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	driver := createDriverWithDevice(t, server)
+	input := buildInput(driver)
+	input.Title = "نور replied to your post"
+
+	createNotifications(t, server, input)
+	runTasks(t, server)
+
+	assert.Equal(t, "\u200e"+input.Title, server.Pushes.ListPayloads(driver.ID)[0].Title)
+}
+
 func TestCreatePush_AddsNoInboxEntry(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -4,5 +4,6 @@ export * from './accounts';
 export { runSql } from './database';
 export { test } from './fixtures';
 export * from './interceptors';
+export { enableLargeText } from './largeText';
 export * from './requests';
 export { getStack } from './stack';
