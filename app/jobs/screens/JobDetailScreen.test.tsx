@@ -46,11 +46,11 @@ it("opens the business's page", async () => {
 it('says when the share sheet cannot open', async () => {
   const { device } = renderJobDetail(buildJob());
   jest.mocked(device.sharing.shareLink).mockRejectedValue(new Error('no activity'));
-  const showToast = jest.spyOn(Toast, 'show');
+  const toastSpy = jest.spyOn(Toast, 'show');
 
   await pressControl('Share job');
 
-  expect(showToast).toHaveBeenCalledWith(
+  expect(toastSpy).toHaveBeenCalledWith(
     expect.objectContaining({ text1: "We couldn't open sharing." }),
   );
 });
