@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -6,7 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { RealtimeProvider } from '@/api/realtime';
-import { DeviceContext } from '@/device/DeviceContext';
+import { DeviceContext, useDevice } from '@/device/DeviceContext';
 import type { DeviceServices } from '@/device/DeviceServices';
 import { ThemeProvider } from '@/hooks/useTheme';
 import type { AppStore } from '@/store/createAppStore';
@@ -23,7 +23,10 @@ type AppProvidersProps = {
 };
 
 function PreferredThemeProvider({ children }: { children: ReactNode }) {
+  const { appearance } = useDevice();
   const preference = useAppSelector(selectTheme);
+  useEffect(() => appearance.setTheme(preference), [appearance, preference]);
+
   return <ThemeProvider preference={preference}>{children}</ThemeProvider>;
 }
 

@@ -1,3 +1,4 @@
+import type { AppearanceService } from './appearance';
 import type { AudioRoutingService } from './audioRouting';
 import type { BackgroundAudioService } from './backgroundAudio';
 import type { CameraPreviewComponent } from './CameraPreview';
@@ -22,6 +23,7 @@ import type { VideoSurfaceComponent, WebRtcService } from './webRtc';
 
 /** What only a phone can do. Each entry point passes its own implementations to `App`. */
 export interface DeviceServices {
+  appearance: AppearanceService;
   audioRouting: AudioRoutingService;
   backgroundAudio: BackgroundAudioService;
   CameraPreview: CameraPreviewComponent;

@@ -44,3 +44,9 @@ it('removes request and user data from events', () => {
 
   expect(event).toEqual({ level: 'error' });
 });
+
+it('reports no sessions', () => {
+  startCrashReports();
+
+  expect(Sentry.init.mock.calls[0][0].enableAutoSessionTracking).toBe(false);
+});

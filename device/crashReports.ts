@@ -12,6 +12,8 @@ export function startCrashReports(): void {
   Sentry.init({
     dsn: sentryDsn,
     sendDefaultPii: false,
+    // A session reports an installation id at every start, without a crash.
+    enableAutoSessionTracking: false,
     // Breadcrumbs record URLs, console output and the labels of touched controls.
     maxBreadcrumbs: 0,
     beforeSend: (event) => ({ ...event, request: undefined, user: undefined, extra: undefined }),

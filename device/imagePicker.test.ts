@@ -12,21 +12,33 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }));
 
+function mockPhoto(width, height) {
+  const saveAsync = async ({ format }) => ({ uri: `file:///output.${format}` });
+  const image = { width, height, saveAsync, release: jest.fn() };
+  const context = { resize: jest.fn(), renderAsync: async () => image, release: jest.fn() };
+  ImageManipulator.manipulate.mockReturnValue(context);
+  launchCameraAsync.mockResolvedValue({ assets: [{ uri: 'file:///photo.heic' }] });
+  return { context, image };
+}
+
 it.each([
   [4000, 3000, [[{ width: 1600 }]]],
   [3000, 4000, [[{ height: 1600 }]]],
   [1600, 900, []],
 ])('saves a %i x %i photo as a JPEG within 1600 px', async (width, height, expectedResizeCalls) => {
-  const resize = jest.fn();
-  const saveAsync = async ({ format }) => ({ uri: `file:///output.${format}` });
-  ImageManipulator.manipulate.mockReturnValue({
-    resize,
-    renderAsync: async () => ({ width, height, saveAsync }),
-  });
-  launchCameraAsync.mockResolvedValue({ assets: [{ uri: 'file:///photo.heic' }] });
+  const { context } = mockPhoto(width, height);
 
   expect(await imagePicker.pickImage('camera')).toEqual({ uri: 'file:///output.jpeg' });
-  expect(resize.mock.calls).toEqual(expectedResizeCalls);
+  expect(context.resize.mock.calls).toEqual(expectedResizeCalls);
+});
+
+it('releases the original and the resized bitmap', async () => {
+  const { context, image } = mockPhoto(4000, 3000);
+
+  await imagePicker.pickImage('camera');
+
+  expect(context.release).toHaveBeenCalledTimes(1);
+  expect(image.release).toHaveBeenCalledTimes(2);
 });
 
 it('returns null when the user cancels', async () => {

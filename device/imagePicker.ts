@@ -24,12 +24,18 @@ export interface ImagePickerService {
 export async function compressImage(uri: string): Promise<LocalImage> {
   const context = ImageManipulator.manipulate(uri);
   // The picker can report zero or unrotated dimensions, so read them from the decoded image.
-  const { width, height } = await context.renderAsync();
+  const original = await context.renderAsync();
+  const { width, height } = original;
+  // A decoded 48-megapixel photo holds 190 MB of native memory until its object is collected.
+  original.release();
   if (Math.max(width, height) > maxImageDimension) {
     context.resize(width >= height ? { width: maxImageDimension } : { height: maxImageDimension });
   }
   const image = await context.renderAsync();
-  return image.saveAsync({ format: SaveFormat.JPEG, compress: jpegQuality });
+  context.release();
+  return image
+    .saveAsync({ format: SaveFormat.JPEG, compress: jpegQuality })
+    .finally(() => image.release());
 }
 
 export const imagePicker: ImagePickerService = {

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { network } from './network';
 
@@ -23,4 +24,12 @@ it("disables NetInfo's reachability requests", () => {
   network.subscribe(jest.fn());
 
   expect(NetInfo.configure.mock.calls[0][0].reachabilityShouldRun()).toBe(false);
+});
+
+it('reads the network again on a return to the foreground', () => {
+  network.subscribe(jest.fn());
+
+  AppState.addEventListener.mock.lastCall[1]('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

@@ -1,4 +1,5 @@
 import type { DeviceServices } from './DeviceServices';
+import { appearance } from './appearance';
 import { audioRouting } from './audioRouting';
 import { backgroundAudio } from './backgroundAudio';
 import { CameraPreview } from './CameraPreview';
@@ -22,6 +23,7 @@ import { canIsolateWebPages, WebPageView } from './WebPageView';
 import { VideoSurface, webRtc } from './webRtc';
 
 export const phoneServices: DeviceServices = {
+  appearance,
   audioRouting,
   backgroundAudio,
   CameraPreview,

@@ -34,3 +34,9 @@ it('replaces an earlier file of the same name', async () => {
   expect(uri).toBe('file:///cache/shared/CV.pdf');
   expect(mockMove).toHaveBeenCalledWith('file:///cache/Print/random.pdf', uri, { overwrite: true });
 });
+
+it("ignores the phone's font size setting", async () => {
+  await printing.createPdf(request);
+
+  expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ textZoom: 100 }));
+});

@@ -18,7 +18,13 @@ export interface PrintingService {
 
 export const printing: PrintingService = {
   async createPdf({ html, paperSize, fileName }) {
-    const { uri } = await printToFileAsync({ html, margins, ...paperDimensions[paperSize] });
+    const { uri } = await printToFileAsync({
+      html,
+      margins,
+      // Android otherwise scales the document's text by the phone's font size setting.
+      textZoom: 100,
+      ...paperDimensions[paperSize],
+    });
     const directory = getTemporaryDirectory();
     directory.create({ idempotent: true });
     const destination = new File(directory, fileName);

@@ -1,5 +1,6 @@
 import type { DeviceServices } from '@/device/DeviceServices';
 
+import { appearance } from './appearance';
 import { audioRouting, backgroundAudio, keepAwake } from './callServices';
 import { CameraPreview } from './CameraPreview';
 import { clipboard } from './clipboard';
@@ -21,6 +22,7 @@ import { canIsolateWebPages, WebPageView } from './WebPageView';
 import { VideoSurface, webRtc } from './webRtc';
 
 export const previewServices: DeviceServices = {
+  appearance,
   audioRouting,
   backgroundAudio,
   CameraPreview,

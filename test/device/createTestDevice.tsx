@@ -19,6 +19,7 @@ function DatePicker({ value, onConfirm }: DatePickerProps) {
 function createDefaultServices(): DeviceServices {
   const secrets = new Map<string, string>();
   return {
+    appearance: { setTheme: jest.fn() },
     audioRouting: { start: jest.fn(async () => {}), selectRoute: jest.fn(), stop: jest.fn() },
     backgroundAudio: { start: jest.fn(async () => {}), stop: jest.fn(async () => {}) },
     CameraPreview: (props) => <View testID="camera-preview" {...props} />,

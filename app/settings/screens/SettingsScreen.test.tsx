@@ -34,6 +34,14 @@ it('changes the theme', async () => {
   expect(store.getState().preferences.theme).toBe('dark');
 });
 
+it("applies the theme to the system's dialogs", async () => {
+  const { device } = renderSettings();
+
+  await pressControl('Dark', 'radio');
+
+  expect(device.appearance.setTheme).toHaveBeenLastCalledWith('dark');
+});
+
 it.each([
   ['Terms of use', 'https://highbeam.test/terms'],
   ['Privacy policy', 'https://highbeam.test/privacy'],

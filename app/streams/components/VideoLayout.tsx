@@ -29,7 +29,12 @@ export function VideoLayout({ video, header, progressText, children }: VideoLayo
   return (
     <View style={styles.screen}>
       {video}
-      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the bottom inset, which the footer already has as padding.
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.overlay}
+      >
         <LinearGradient
           colors={[colors.scrim, colors.scrim, colors.transparent]}
           locations={[0, 0.7, 1]}
