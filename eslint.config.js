@@ -15,6 +15,16 @@ const componentZone = {
   message: 'components/ must not import a feature or an endpoint.',
 };
 
+// Node and Chromium have these, so no test would fail on them.
+const propertiesMissingInHermes = [
+  { property: 'toSorted' },
+  { property: 'formatToParts' },
+  { property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Promise', property: 'try' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((restriction) => ({ ...restriction, message: 'Hermes lacks it on Android or iOS.' }));
+
 module.exports = defineConfig([
   globalIgnores(['android', 'ios', 'output', 'server', '**/dist', '**/.expo', 'api/generated*']),
   expoConfig,
@@ -41,6 +51,7 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': ['error', { zones: [productionZone, componentZone] }],
       'no-console': 'error',
+      'no-restricted-properties': ['error', ...propertiesMissingInHermes],
     },
   },
   {

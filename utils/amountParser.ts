@@ -24,13 +24,12 @@ function normalizeAmountText(text: string): string {
 }
 
 function removeCurrency(text: string, currency: string, locale: string): string {
-  const affix = [
-    currency,
-    getCurrencySymbol(currency, locale),
-    getCurrencySymbol(currency, locale, 'narrowSymbol'),
-  ]
+  const symbol = getCurrencySymbol(currency, locale);
+  // Reduces "US$" to "$". Hermes ignores `currencyDisplay: 'narrowSymbol'`.
+  const narrowSymbol = symbol.replace(/[A-Z]/g, '');
+  const affix = [currency, symbol, narrowSymbol]
     .map(normalizeAmountText)
-    .find((symbol) => text.startsWith(symbol) || text.endsWith(symbol));
+    .find((candidate) => text.startsWith(candidate) || text.endsWith(candidate));
   return affix ? text.replace(affix, '').trim() : text;
 }
 

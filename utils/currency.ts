@@ -11,12 +11,8 @@ export function getMinorUnitDigits(currency: string): number {
 }
 
 /** Returns the symbol of `currency` in `locale`: "£", "US$", "zł". */
-export function getCurrencySymbol(
-  currency: string,
-  locale = getDeviceLocale(),
-  currencyDisplay: 'symbol' | 'narrowSymbol' = 'symbol',
-): string {
-  const options = { currencyDisplay, minimumFractionDigits: 0, maximumFractionDigits: 0 };
+export function getCurrencySymbol(currency: string, locale = getDeviceLocale()): string {
+  const options = { minimumFractionDigits: 0, maximumFractionDigits: 0 };
   return new Intl.NumberFormat(locale, { style: 'currency', currency, ...options })
     .format(0)
     .replace(/[\p{Nd}\p{Cf}]/gu, '')
