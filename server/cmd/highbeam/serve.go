@@ -9,10 +9,10 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"highbeam/server/internal/app"
+	"highbeam/server/internal/blobstore"
 	"highbeam/server/internal/clock"
 	"highbeam/server/internal/database"
 	"highbeam/server/internal/mail"
-	"highbeam/server/internal/media"
 	"highbeam/server/internal/push"
 	"highbeam/server/internal/redisclient"
 	"highbeam/server/internal/sms"
@@ -21,7 +21,7 @@ import (
 // backendConfig holds the addresses of the outside systems, other than PostgreSQL.
 type backendConfig struct {
 	RedisURL string `env:"REDIS_URL,notEmpty"`
-	Media    media.Config
+	Media    blobstore.Config
 	Mail     mail.Config
 	Sms      sms.Config
 	Push     push.Config
@@ -49,7 +49,7 @@ func runWithApp(ctx context.Context, run func(*app.App) error) error {
 	if err != nil {
 		return err
 	}
-	bucket, err := media.OpenBucket(ctx, backends.Media)
+	bucket, err := blobstore.OpenBucket(ctx, backends.Media)
 	if err != nil {
 		return err
 	}

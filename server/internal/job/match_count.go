@@ -10,11 +10,11 @@ import (
 )
 
 // A keyword is common if it matches one in commonKeywordInterval of the newest probeJobCount jobs. The newest
-// scanJobCount jobs then hold pagination.MaxMatchCount matches, even if the true share is half of that.
+// ScanJobCount jobs then hold pagination.MaxMatchCount matches, even if the true share is half of that.
 const (
 	commonKeywordInterval = 8
 	probeJobCount         = 200
-	scanJobCount          = 2 * commonKeywordInterval * pagination.MaxMatchCount
+	ScanJobCount          = 2 * commonKeywordInterval * pagination.MaxMatchCount
 )
 
 // scanFirstSQL takes the matches of the scan, those of the probe, and all matches. It returns each match once
@@ -34,7 +34,7 @@ func (s search) selectCountedMatches() *gorm.DB {
 	case len(s.wordLists) > 0:
 		// The GIN index collects every match before it returns one, which for a common keyword is slower than a scan.
 		scan := filtered.Where(hasCommonWords(s.wordLists)).Session(&gorm.Session{})
-		rows = s.db.Raw(scanFirstSQL, s.limitToNewest(scan, scanJobCount), s.limitToNewest(scan, probeJobCount), rows)
+		rows = s.db.Raw(scanFirstSQL, s.limitToNewest(scan, ScanJobCount), s.limitToNewest(scan, probeJobCount), rows)
 	case s.params.FitsLicence:
 		// job_listings_no_credentials_idx answers the first part without the table.
 		rows = pagination.UnionAll([]*gorm.DB{

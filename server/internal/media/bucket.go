@@ -6,8 +6,6 @@ import (
 
 	"github.com/google/uuid"
 	"gocloud.dev/blob"
-	_ "gocloud.dev/blob/fileblob" // Registers file:// URLs.
-	_ "gocloud.dev/blob/s3blob"   // Registers s3:// URLs.
 	"gocloud.dev/gcerrors"
 
 	"highbeam/server/internal/apperror"
@@ -24,21 +22,6 @@ const (
 	Full      Variant = "full"
 	Thumbnail Variant = "thumbnail"
 )
-
-// Config holds the blob store settings.
-type Config struct {
-	// BucketURL is a file:// or s3:// URL; see docs/media.md.
-	BucketURL string `env:"MEDIA_BUCKET_URL,notEmpty"`
-}
-
-// OpenBucket opens the blob store. The caller closes it.
-func OpenBucket(ctx context.Context, config Config) (*blob.Bucket, error) {
-	bucket, err := blob.OpenBucket(ctx, config.BucketURL)
-	if err != nil {
-		return nil, fmt.Errorf("open MEDIA_BUCKET_URL: %w", err)
-	}
-	return bucket, nil
-}
 
 func buildBlobKey(id uuid.UUID, variant Variant) string {
 	return fmt.Sprintf("%s/%s.jpg", variant, id)

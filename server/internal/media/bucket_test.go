@@ -13,6 +13,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"highbeam/server/internal/apperror"
+	"highbeam/server/internal/blobstore"
 	"highbeam/server/internal/model"
 )
 
@@ -36,7 +37,7 @@ func startS3(t *testing.T) (*httptest.Server, string) {
 
 func newFixtureWithURL(t *testing.T, bucketURL string) fixture {
 	t.Helper()
-	bucket, err := OpenBucket(t.Context(), Config{BucketURL: bucketURL})
+	bucket, err := blobstore.OpenBucket(t.Context(), blobstore.Config{BucketURL: bucketURL})
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, bucket.Close()) })
 	return newFixtureWithBucket(t, bucket)
