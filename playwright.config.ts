@@ -20,7 +20,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'e2e', testDir: 'test/e2e', testMatch: '*.spec.ts' },
+    { name: 'e2e', testDir: 'test/e2e', testMatch: '*.spec.ts', use: { reducedMotion: 'reduce' } },
     {
       name: 'screenshots',
       testDir: 'dev/screenshots',

@@ -1,4 +1,10 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const path = require('node:path');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.join(__dirname, '../..')] };
+const appConfig = require('../../metro.config');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.join(__dirname, '../..')];
+config.resolver.blockList = appConfig.resolver.blockList;
+
+module.exports = config;

@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import {
   expect,
   getStack,
+  openLink,
   runSql,
   SEEDED_DRIVER_EMAIL,
   SEEDED_EMPLOYER_EMAIL,
@@ -11,13 +12,20 @@ import {
   test,
 } from './support';
 
-/** The dark theme changes only colours, so its scan runs only this rule. */
-const darkThemeRules = ['color-contrast'];
+/** The dark theme changes only colours, so its scan runs only one rule. */
+const scans = [
+  { colorScheme: 'light', runOnly: undefined },
+  { colorScheme: 'dark', runOnly: ['color-contrast'] },
+] as const;
 
-async function listSeriousViolations(page: Page, runOnly?: string[]): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode() // Runs in the page itself: openApp's context admits no second page.
-    .options({ resultTypes: ['violations'], runOnly })
+type Scan = (typeof scans)[number];
+
+async function listSeriousViolations(page: Page, { runOnly }: Scan): Promise<string[]> {
+  // AxeBuilder evaluates axe's source twice for each scan, also in a document that has it.
+  const isAxeLoaded = await page.evaluate(() => 'axe' in window);
+  const { violations } = await new AxeBuilder({ page, axeSource: isAxeLoaded ? ';' : undefined })
+    .setLegacyMode() // Runs in the page itself, without a second page for the results.
+    .options({ resultTypes: ['violations'], runOnly: runOnly && [...runOnly] })
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -25,23 +33,40 @@ async function listSeriousViolations(page: Page, runOnly?: string[]): Promise<st
 }
 
 /** A media query reports its change in the next frame, and React renders it by the one after. */
-function waitForPaint(page: Page): Promise<unknown> {
-  return page.evaluate(
+async function setColorScheme(page: Page, { colorScheme }: Scan): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(
     () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
   );
 }
 
-async function scanPaths(page: Page, paths: string[]): Promise<void> {
+async function expectNoSeriousViolation(page: Page, scan: Scan, path: string): Promise<void> {
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  expect.soft(await listSeriousViolations(page, scan), `${path} (${scan.colorScheme})`).toEqual([]);
+}
+
+/** Loads each path as a new document, and scans it in both themes. */
+async function scanDocuments(page: Page, paths: string[]): Promise<void> {
   for (const path of paths) {
     await page.goto(path);
     await expect(page.getByRole('heading').first()).toBeVisible();
-    await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-    expect.soft(await listSeriousViolations(page), path).toEqual([]);
+    for (const scan of scans) {
+      await setColorScheme(page, scan);
+      await expectNoSeriousViolation(page, scan, path);
+    }
+  }
+}
 
-    await page.emulateMedia({ colorScheme: 'dark' });
-    await waitForPaint(page);
-    expect.soft(await listSeriousViolations(page, darkThemeRules), `${path} (dark)`).toEqual([]);
-    await page.emulateMedia({ colorScheme: 'light' });
+/** Opens every path in the running app once for each theme, because a switch renders all screens. */
+async function scanScreens(page: Page, headingsByPath: Record<string, string>): Promise<void> {
+  await expect(page.getByRole('tablist').first()).toBeVisible();
+  for (const scan of scans) {
+    await setColorScheme(page, scan);
+    for (const [path, heading] of Object.entries(headingsByPath)) {
+      await openLink(page, path);
+      await expect(page.getByRole('heading').first()).toHaveText(heading);
+      await expectNoSeriousViolation(page, scan, path);
+    }
   }
 }
 
@@ -55,30 +80,51 @@ function findSeededIds() {
 test.slow();
 
 test('the Welcome screen has no serious violation', async ({ openApp }) => {
-  await scanPaths(await openApp(), ['/']);
+  await scanDocuments(await openApp(), ['/']);
 });
 
 test("a driver's screens have no serious violation", async ({ openApp }) => {
   const { jobId, pageId } = findSeededIds();
   const employer = await signInAs(SEEDED_EMPLOYER_EMAIL);
 
-  await scanPaths(await openApp({ account: await signInAs(SEEDED_DRIVER_EMAIL) }), [
-    ...['/feed', '/jobs', '/directory', '/groups', '/messages', '/more'],
-    ...[`/j/${jobId}`, `/b/${pageId}`, `/chat/${employer.user.id}`],
-    ...['/profile', '/hire-me', '/calls', '/games', '/settings', '/support/new'],
-  ]);
+  await scanScreens(await openApp({ account: await signInAs(SEEDED_DRIVER_EMAIL) }), {
+    '/feed': 'Feed',
+    '/jobs': 'Jobs',
+    '/directory': 'Directory',
+    '/groups': 'Groups',
+    '/messages': 'Messages',
+    '/more': 'More',
+    [`/j/${jobId}`]: 'Job',
+    [`/b/${pageId}`]: 'Business',
+    [`/chat/${employer.user.id}`]: employer.user.displayName,
+    '/profile': 'My profile',
+    '/hire-me': 'Hire-me card',
+    '/calls': 'Group calls',
+    '/games': 'Games',
+    '/settings': 'Settings',
+    '/support/new': 'Contact support',
+  });
 });
 
 test("an employer's screens have no serious violation", async ({ openApp }) => {
-  await scanPaths(await openApp({ account: await signInAs(SEEDED_EMPLOYER_EMAIL) }), [
-    ...['/drivers', '/my-jobs', '/pages'],
-    `/my-jobs/${findSeededIds().jobId}/applicants`,
-  ]);
+  await scanScreens(await openApp({ account: await signInAs(SEEDED_EMPLOYER_EMAIL) }), {
+    '/drivers': 'Drivers',
+    '/my-jobs': 'My Jobs',
+    '/pages': 'Pages',
+    [`/my-jobs/${findSeededIds().jobId}/applicants`]: 'Applicants',
+  });
 });
 
 test('the public pages have no serious violation', async ({ openApp }) => {
   const { jobId, pageId } = findSeededIds();
   const page = await openApp({ contextOptions: { baseURL: getStack().apiUrl } });
 
-  await scanPaths(page, ['/', '/terms', `/j/${jobId}`, `/b/${pageId}`, '/developers', '/admin']);
+  await scanDocuments(page, [
+    '/',
+    '/terms',
+    `/j/${jobId}`,
+    `/b/${pageId}`,
+    '/developers',
+    '/admin',
+  ]);
 });

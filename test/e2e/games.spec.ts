@@ -21,12 +21,22 @@ function recordGameTraffic(page: Page, traffic: string[]) {
   });
 }
 
+/** Runs the game at about eight frames a second, as a slow phone does. The physics keep their step. */
+function limitGameFrameRate(page: Page) {
+  return page.addInitScript((gameUrl) => {
+    if (!location.href.startsWith(gameUrl)) return;
+    const requestFrame = requestAnimationFrame;
+    window.requestAnimationFrame = (callback) =>
+      window.setTimeout(() => requestFrame(callback), 110);
+  }, getStack().gameUrl);
+}
+
 test('a developer submits a game, an admin approves it, and two drivers race', async ({
   openApp,
 }) => {
   test.setTimeout(180_000);
   const { apiUrl, gameUrl } = getStack();
-  const portal = await openApp({ path: `${apiUrl}/developers` });
+  const portal = await openApp({ path: '/developers', contextOptions: { baseURL: apiUrl } });
   await signInToPortal(portal);
   await portal.getByRole('link', { name: 'Submit a game' }).click();
   await portal.getByLabel('Title').fill(TITLE);
@@ -53,7 +63,10 @@ test('a developer submits a game, an admin approves it, and two drivers race', a
   ];
   const phones = await Promise.all(
     accounts.map(async (account) => {
-      const beforeLoad = async (page: Page) => recordGameTraffic(page, traffic);
+      async function beforeLoad(page: Page) {
+        recordGameTraffic(page, traffic);
+        await limitGameFrameRate(page);
+      }
       const page = await openApp({
         account,
         path: '/games',

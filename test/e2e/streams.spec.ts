@@ -84,7 +84,10 @@ test('viewers play a stream with picture and sound through 5% loss, and chat', a
     await expect(viewer.getByText("You're offline, so the stream has closed.")).toBeVisible();
   });
 
-  const visitor = await openApp({ path: `${getStack().apiUrl}/s/${streamId}` });
+  const visitor = await openApp({
+    path: `/s/${streamId}`,
+    contextOptions: { baseURL: getStack().apiUrl },
+  });
   await test.step('a visitor watches on the web, through hls.js', async () => {
     await visitor.getByRole('button', { name: 'Turn the sound on' }).click();
     await expect(visitor.locator('video')).toHaveAttribute('src', /^blob:/);

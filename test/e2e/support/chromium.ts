@@ -31,6 +31,10 @@ export const launchOptions: LaunchOptions = {
     '--allow-loopback-in-peer-connection',
     '--webrtc-ip-handling-policy=default_public_interface_only',
     '--disable-gpu',
+    // The pages of one context share a renderer, and with it the compiled bundle.
+    '--process-per-site',
+    // A page is too short-lived to repay an optimising compiler, or a collection of its bytecode.
+    '--js-flags=--no-maglev --no-turbofan --no-flush-bytecode --min-semi-space-size=32',
     // The address bar's pop-ups cost about a second of CPU for each browser context.
     '--disable-features=WebRtcHideLocalIpsWithMdns,WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,InitialWebUI,WebUIReloadButton,PreloadTopChromeWebUI',
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',

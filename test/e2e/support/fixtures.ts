@@ -1,6 +1,7 @@
 import { expect, test as baseTest, type BrowserContextOptions, type Page } from '@playwright/test';
 
 import type { Account } from './accounts';
+import { PhonePool, type Phone } from './phonePool';
 import { getStack } from './stack';
 
 type OpenAppOptions = {
@@ -15,42 +16,49 @@ type OpenAppOptions = {
 };
 
 type Fixtures = {
-  /** Opens the app in a new browser context, which stands for one phone. */
+  /** Opens the app in an empty browser context, which stands for one phone. */
   openApp: (options?: OpenAppOptions) => Promise<Page>;
 };
 
-function buildStorageState(account?: Account): BrowserContextOptions['storageState'] {
-  const { apiUrl, previewUrl } = getStack();
-  const entries = {
-    'preview.apiUrl': apiUrl,
+type WorkerFixtures = { phonePool: PhonePool };
+
+function buildStorageEntries(account?: Account): Record<string, string> {
+  return {
+    'preview.apiUrl': getStack().apiUrl,
     ...(account && {
       'preview.secure.sessionToken': account.token,
       'persist:session': JSON.stringify({ user: JSON.stringify(account.user) }),
     }),
   };
-  const localStorage = Object.entries(entries).map(([name, value]) => ({ name, value }));
-  return { cookies: [], origins: [{ origin: previewUrl, localStorage }] };
 }
 
-export const test = baseTest.extend<Fixtures>({
-  openApp: async ({ browser }, provide) => {
-    const pages: Page[] = [];
-    const pageErrors: Error[] = [];
+export const test = baseTest.extend<Fixtures, WorkerFixtures>({
+  phonePool: [({ browser }, provide) => provide(new PhonePool(browser)), { scope: 'worker' }],
 
-    await provide(async ({ account, path = '/', beforeLoad, contextOptions } = {}) => {
-      const page = await browser.newPage({
-        baseURL: getStack().previewUrl,
-        storageState: buildStorageState(account),
-        ...contextOptions,
-      });
-      pages.push(page);
-      page.on('pageerror', (error) => pageErrors.push(error));
+  openApp: async ({ phonePool, viewport: defaultViewport }, provide) => {
+    const phones: Phone[] = [];
+    const pageErrors: Error[] = [];
+    const recordError = (error: Error) => pageErrors.push(error);
+
+    await provide(async ({ account, path = '/', beforeLoad, contextOptions = {} } = {}) => {
+      const { viewport = defaultViewport, ...options } = contextOptions;
+      const phone = await phonePool.acquire({ baseURL: getStack().previewUrl, ...options });
+      phones.push(phone);
+      await phone.page.evaluate(
+        (entries) => void Object.assign(localStorage, entries),
+        buildStorageEntries(account),
+      );
+      // Init scripts, listeners and WebSocket routes stay on a page, so it cannot be the reused one.
+      const page = beforeLoad ? await phone.page.context().newPage() : phone.page;
+      page.on('pageerror', recordError);
+      if (viewport) await page.setViewportSize(viewport);
       await beforeLoad?.(page);
       await page.goto(path);
       return page;
     });
 
-    await Promise.all(pages.map((page) => page.context().close()));
+    phones.forEach(({ page }) => page.off('pageerror', recordError));
+    await Promise.all(phones.map((phone) => phonePool.release(phone)));
     expect(
       pageErrors.map((error) => error.stack ?? error.message),
       'uncaught page errors',

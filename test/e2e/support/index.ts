@@ -5,5 +5,6 @@ export { runSql } from './database';
 export { test } from './fixtures';
 export * from './interceptors';
 export { enableLargeText } from './largeText';
+export { openLink } from './links';
 export * from './requests';
 export { getStack } from './stack';

@@ -1,0 +1,2 @@
+<!doctype html>
+<title>Between end-to-end tests</title>
