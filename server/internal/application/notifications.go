@@ -7,6 +7,7 @@ import (
 
 	"highbeam/server/internal/model"
 	"highbeam/server/internal/notification"
+	"highbeam/server/internal/text"
 )
 
 // messageFormat has a title and a body. The body takes the actor's name, then the job's title.
@@ -29,7 +30,7 @@ func buildNotification(tx *gorm.DB, posting model.Job, page model.BusinessPage, 
 	if message, isForDriver := driverMessages[application.Status]; isForDriver {
 		return notification.Input{
 			UserID: application.DriverID, ActorID: posting.OwnerID, Category: model.NotificationApplicationStatus,
-			Title: message.title, Body: fmt.Sprintf(message.body, page.Name, posting.Title),
+			Title: message.title, Body: text.FormatSentence(message.body, page.Name, posting.Title),
 			LinkPath: "/applications/" + application.ID.String(),
 		}, nil
 	}
@@ -40,7 +41,7 @@ func buildNotification(tx *gorm.DB, posting model.Job, page model.BusinessPage, 
 	message := employerMessages[application.Status]
 	return notification.Input{
 		UserID: posting.OwnerID, ActorID: driver.ID, Category: model.NotificationApplicationReceived,
-		Title: message.title, Body: fmt.Sprintf(message.body, driver.DisplayName, posting.Title),
+		Title: message.title, Body: text.FormatSentence(message.body, driver.DisplayName, posting.Title),
 		LinkPath: "/my-jobs/" + posting.ID.String() + "/applicants",
 	}, nil
 }

@@ -7,6 +7,7 @@ import (
 	"highbeam/server/internal/access"
 	"highbeam/server/internal/model"
 	"highbeam/server/internal/notification"
+	"highbeam/server/internal/text"
 )
 
 // notifyPeer tells peerID that actorID sent or accepted a request. Any other status notifies nobody.
@@ -18,13 +19,13 @@ func (s *Service) notifyPeer(tx *gorm.DB, actorID, peerID uuid.UUID, status mode
 	if err != nil {
 		return err
 	}
-	title, body := actor.DisplayName+" wants to connect", "Accept to start messaging."
+	titleFormat, body := "%s wants to connect", "Accept to start messaging."
 	if status == model.ConnectionAccepted {
-		title, body = actor.DisplayName+" accepted your request", "You can now message each other."
+		titleFormat, body = "%s accepted your request", "You can now message each other."
 	}
 	return s.notifications.Create(tx, notification.Input{
 		UserID: peerID, ActorID: actorID, Category: model.NotificationConnection,
-		Title: title, Body: body, LinkPath: "/chat/" + actorID.String(),
+		Title: text.FormatSentence(titleFormat, actor.DisplayName), Body: body, LinkPath: "/chat/" + actorID.String(),
 		// Cancelling and repeating a request notifies once a day.
 		DedupeKey: "connection:" + actorID.String() + ":" + string(status) + ":" + string(model.GetDate(s.clock.Now())),
 	})

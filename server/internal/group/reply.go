@@ -13,6 +13,7 @@ import (
 	"highbeam/server/internal/notification"
 	"highbeam/server/internal/pagination"
 	"highbeam/server/internal/summary"
+	"highbeam/server/internal/text"
 )
 
 // notifiedReplyCount is how many of a post's latest replies have their authors notified of a new one.
@@ -103,13 +104,13 @@ func (s *Service) notifyParticipants(tx *gorm.DB, post model.GroupPost, row repl
 	}
 	inputs := make([]notification.Input, len(recipients))
 	for index, recipient := range recipients {
-		title := row.Author.DisplayName + " also replied to a post"
+		titleFormat := "%s also replied to a post"
 		if recipient.UserID == post.AuthorID {
-			title = row.Author.DisplayName + " replied to your post"
+			titleFormat = "%s replied to your post"
 		}
 		inputs[index] = notification.Input{
 			UserID: recipient.UserID, ActorID: row.Author.ID, Category: model.NotificationGroupReply,
-			Title: title, Body: "In " + recipient.GroupName,
+			Title: text.FormatSentence(titleFormat, row.Author.DisplayName), Body: text.FormatSentence("In %s", recipient.GroupName),
 			LinkPath: "/posts/" + post.ID.String(), DedupeKey: "group_reply:" + row.Reply.ID.String(),
 		}
 	}

@@ -35,6 +35,17 @@ func TestCreateReply_NotifiesAuthorAndEarlierRepliers(t *testing.T) {
 	assert.Equal(t, []string{"Amara Okafor also replied to a post"}, f.listNotificationTitles(t, f.member))
 }
 
+func TestCreateReply_IsolatesRightToLeftNameInNotification(t *testing.T) {
+	t.Parallel()
+	f := createGroupFixture(t)
+	require.NoError(t, f.DB.Table("users").Where("id = ?", f.member.ID).Update("display_name", "نور").Error)
+	post := f.owner.CreateGroupPost(t, f.groupID, "Any parking near Dover?")
+
+	f.member.CreateGroupReply(t, post.ID, "Try Ashford")
+
+	assert.Equal(t, []string{"\u2068نور\u2069 replied to your post"}, f.listNotificationTitles(t, f.owner))
+}
+
 func TestCreateReply_CountsRetryOnce(t *testing.T) {
 	t.Parallel()
 	f := createGroupFixture(t)

@@ -17,6 +17,7 @@ import (
 	"highbeam/server/internal/job"
 	"highbeam/server/internal/model"
 	"highbeam/server/internal/notification"
+	"highbeam/server/internal/text"
 )
 
 // DailyLimit is the number of invitations that one employer can send in any 24 hours.
@@ -113,7 +114,7 @@ func (s *Service) notifyDriver(tx *gorm.DB, posting model.Job, driverID uuid.UUI
 	}
 	return s.notifications.Create(tx, notification.Input{
 		UserID: driverID, ActorID: posting.OwnerID, Category: model.NotificationJobInvitation,
-		Title: "You're invited to apply", Body: fmt.Sprintf("%s would like you to apply for %s.", page.Name, posting.Title),
+		Title: "You're invited to apply", Body: text.FormatSentence("%s would like you to apply for %s.", page.Name, posting.Title),
 		LinkPath: job.BuildPath(posting.ID), DedupeKey: "invitation:" + posting.ID.String(),
 	})
 }

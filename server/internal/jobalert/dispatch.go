@@ -16,6 +16,7 @@ import (
 	"highbeam/server/internal/job"
 	"highbeam/server/internal/model"
 	"highbeam/server/internal/notification"
+	"highbeam/server/internal/text"
 )
 
 // DispatchTask is the type of the queued task whose payload is the id of a published job.
@@ -124,7 +125,7 @@ func (s *Service) notifyMatching(tx *gorm.DB, posting model.Job, candidates []ca
 	}
 	input := notification.Input{
 		ActorID: posting.OwnerID, Category: model.NotificationJobAlert, Title: "New job for your alert",
-		Body:     fmt.Sprintf("%s at %s, %s.", posting.Title, page.Name, city.Get(posting.CityID).Name),
+		Body:     text.FormatSentence("%s at %s, %s.", posting.Title, page.Name, city.Get(posting.CityID).Name),
 		LinkPath: job.BuildPath(posting.ID),
 		// The key has no alert id, so a driver with several matching alerts gets one notification.
 		DedupeKey: "job_alert:" + posting.ID.String(),

@@ -11,6 +11,7 @@ import (
 	"highbeam/server/internal/apperror"
 	"highbeam/server/internal/model"
 	"highbeam/server/internal/notification"
+	"highbeam/server/internal/text"
 )
 
 // GetMatch returns the match matchID.
@@ -108,7 +109,7 @@ func (s *Service) InviteDriver(ctx context.Context, inviterID, matchID, inviteeI
 			UserID:    inviteeID,
 			ActorID:   inviterID,
 			Category:  model.NotificationGameInvitation,
-			Title:     inviter.User.DisplayName + " invited you to play " + r.game.Title,
+			Title:     text.FormatSentence("%s invited you to play %s", inviter.User.DisplayName, r.game.Title),
 			Body:      "Join the match if you're parked.",
 			LinkPath:  "/matches/" + matchID.String(),
 			DedupeKey: buildMatchTopic(matchID),

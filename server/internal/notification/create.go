@@ -22,7 +22,7 @@ const (
 	insertBatchSize   = 1000
 )
 
-// Input describes one notification, in the user's words.
+// Input describes one notification, in the user's words. Compose a text that holds names with text.FormatSentence.
 type Input struct {
 	UserID uuid.UUID
 	// ActorID is the user who caused it, or the zero value for the system.
