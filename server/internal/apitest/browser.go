@@ -5,6 +5,7 @@ import (
 	"net/http"
 	"net/url"
 	"regexp"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -43,9 +44,9 @@ func (b *Browser) Submit(t testing.TB, path string, fields map[string]string) *R
 	return b.sendRequest(t, http.MethodPost, path, []byte(values.Encode()))
 }
 
-// GetText returns the body with its HTML entities decoded.
+// GetText returns the body with its HTML entities decoded, and without line break opportunities.
 func (r *Response) GetText() string {
-	return html.UnescapeString(string(r.Body))
+	return html.UnescapeString(strings.ReplaceAll(string(r.Body), "<wbr />", ""))
 }
 
 func (b *Browser) sendRequest(t testing.TB, method, path string, content []byte) *Response {

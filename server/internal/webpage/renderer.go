@@ -36,6 +36,7 @@ func NewRenderer(files fs.FS, funcs template.FuncMap) *Renderer {
 			"getSharedAssetURL": sharedAssets.getURL,
 			"getIconPath":       getIconPath,
 			"newAvatar":         newAvatar,
+			"splitAddress":      splitAddress,
 		}).Funcs(funcs)
 		template.Must(layout.ParseFS(sharedFiles, "templates/partials/*.html"))
 		template.Must(layout.ParseFS(files, append(partialPaths, pagePath)...))

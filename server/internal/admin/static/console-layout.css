@@ -1,10 +1,10 @@
 /* The signed-in frame. The shared header is a sidebar; on a phone its navigation is a popover. */
 body {
-  --column-width: 1160px;
+  --column-width: 72.5rem;
   font-size: 0.9375rem;
 }
 h1 {
-  font-size: 1.625rem;
+  font-size: min(1.625rem, 12vw);
 }
 h2 {
   font-size: 1.125rem;
@@ -50,7 +50,7 @@ main {
 .console-nav .count {
   min-width: 22px;
   padding: 1px 6px;
-  border-radius: 11px;
+  border-radius: 1rem;
   background: var(--border);
   color: var(--text);
   font-size: 0.75rem;
@@ -70,7 +70,7 @@ main {
   white-space: nowrap;
 }
 
-@media (width < 900px) {
+@media (width < 56em) {
   .site-header .container {
     gap: 4px;
   }
@@ -98,10 +98,10 @@ main {
   }
 }
 
-@media (width >= 900px) {
+@media (width >= 56em) {
   body {
     display: grid;
-    grid-template-columns: 240px minmax(0, 1fr);
+    grid-template-columns: 15rem minmax(0, 1fr);
   }
   main .container {
     padding-inline: 40px;

@@ -3,7 +3,7 @@
   padding: clamp(20px, 5vw, 32px);
 }
 .sign-in h1 {
-  font-size: 1.5rem;
+  font-size: min(1.5rem, 11vw);
 }
 .field input.code {
   font-size: 1.25rem;
@@ -64,7 +64,7 @@ textarea {
 
 .tiles {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(100%, 220px), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 13.75rem), 1fr));
   gap: 12px;
 }
 .columns {
@@ -111,9 +111,9 @@ textarea {
 }
 .chart svg {
   display: block;
-  width: calc(100% - 32px);
+  width: calc(100% - 2rem);
   height: 140px;
-  margin-block: 24px 20px;
+  margin-block: 24px 1.25rem;
   overflow: visible;
 }
 .chart line {
@@ -132,15 +132,18 @@ textarea {
 
 .search {
   display: flex;
-  flex: 0 1 340px;
+  flex: 0 1 21rem;
   align-items: center;
   gap: 8px;
   min-width: 0;
-  max-width: 340px;
+  max-width: 21rem;
   padding-inline-start: 12px;
   border: 1px solid var(--input-border);
   border-radius: 8px;
   background: var(--surface);
+  color: var(--text-secondary);
+}
+.search ::placeholder {
   color: var(--text-secondary);
 }
 .search:focus-within {
@@ -150,7 +153,7 @@ textarea {
 .search :is(input, select) {
   flex: 1;
   min-width: 0;
-  height: 44px;
+  min-height: 44px;
   border: 0;
   outline: 0;
   background: var(--surface);
@@ -225,14 +228,14 @@ textarea {
   background: none;
 }
 
-@media (width >= 1000px) {
+@media (width >= 62em) {
   .columns {
-    grid-template-columns: minmax(0, 3fr) minmax(340px, 2fr);
+    grid-template-columns: minmax(0, 3fr) minmax(21rem, 2fr);
   }
 }
 
 /* On a phone each row becomes a card: its first cell on one line, the others wrapping below. */
-@media (width < 700px) {
+@media (width < 44em) {
   .search {
     flex-basis: 100%;
     max-width: none;
@@ -249,7 +252,7 @@ textarea {
     display: flex;
     flex-wrap: wrap;
     align-items: center;
-    gap: 6px 12px;
+    gap: 6px 0.75rem;
     padding: 12px 14px;
   }
   .records tbody tr:first-child {
@@ -257,6 +260,9 @@ textarea {
   }
   .records td {
     padding: 0;
+  }
+  .records .is-meta {
+    white-space: normal;
   }
   .records td:first-child {
     width: 100%;
@@ -266,5 +272,18 @@ textarea {
   }
   .records .person {
     min-width: 0;
+  }
+}
+
+/* A phone with large text. */
+@media (width < 18em) {
+  .search {
+    flex-wrap: wrap;
+    justify-content: flex-end;
+    row-gap: 0;
+  }
+  .search :is(input, select) {
+    flex-basis: 75%;
+    margin-inline-end: 12px;
   }
 }

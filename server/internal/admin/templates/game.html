@@ -21,8 +21,8 @@
     <section class="card stack">
       <h2>Listing</h2>
       <dl class="details">
-        <dt>Address</dt><dd><a href="{{$game.URL}}" target="_blank" rel="noopener noreferrer">{{$game.URL}}</a></dd>
-        <dt>Developer</dt><dd>{{$game.DeveloperEmail}}</dd>
+        <dt>Address</dt><dd><a href="{{$game.URL}}" target="_blank" rel="noopener noreferrer">{{template "address" $game.URL}}</a></dd>
+        <dt>Developer</dt><dd>{{template "address" $game.DeveloperEmail}}</dd>
         <dt>Category</dt><dd>{{formatEnum $game.Category}}</dd>
         <dt>Players</dt><dd>{{$game.MinPlayers}}–{{$game.MaxPlayers}}</dd>
         <dt>Length</dt><dd>About {{$game.DurationMinutes}} min</dd>

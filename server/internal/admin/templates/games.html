@@ -17,7 +17,7 @@
       {{range $list.Rows}}
       <tr>
         <td><a class="person row-link" href="/admin/games/{{.Item.ID}}"><span>{{.Item.Title}}</span></a></td>
-        <td>{{.Item.DeveloperEmail}}</td>
+        <td>{{template "address" .Item.DeveloperEmail}}</td>
         <td class="is-meta">{{formatEnum .Item.Category}}</td>
         <td class="is-meta" data-label="Players">{{.Item.MinPlayers}}–{{.Item.MaxPlayers}}</td>
         <td class="is-meta" data-label="Submitted">{{formatAge $.Data.Now .Item.SubmittedAt}} ago</td>

@@ -43,8 +43,8 @@
           <text x="100%" dx="6" dy="4">{{formatNumber .AxisMax}}</text>
           <text x="100%" dx="6" y="50%" dy="4">{{formatNumber .AxisMiddle}}</text>
           <text x="100%" dx="6" y="100%" dy="4">0</text>
-          <text y="100%" dy="18">{{.FirstDay}}</text>
-          <text x="100%" y="100%" dy="18" text-anchor="end">{{.LastDay}}</text>
+          <text y="100%" dy="1.6em">{{.FirstDay}}</text>
+          <text x="100%" y="100%" dy="1.6em" text-anchor="end">{{.LastDay}}</text>
         </g>
         {{range .Bars}}<rect x="{{.X}}" y="{{.Y}}" width="{{.Width}}" height="{{.Height}}" rx="1.5"><title>{{.Tooltip}}</title></rect>{{end}}
       </svg>

@@ -25,7 +25,7 @@
         <div class="grow"><h3>{{.Name}}</h3><p class="secondary">{{formatEnum .Category}} · {{formatCity .CityID}}</p></div>
       </div>
       {{with .Description}}<p class="multiline" dir="auto">{{.}}</p>{{end}}
-      {{with .Website}}<a href="{{.}}" target="_blank" rel="noopener noreferrer">{{.}}</a>{{end}}
+      {{with .Website}}<a href="{{.}}" target="_blank" rel="noopener noreferrer">{{template "address" .}}</a>{{end}}
       <form class="cluster spread" method="post" action="/admin/businesses/{{.ID}}/{{if .VerifiedAt}}unverify{{else}}verify{{end}}">
         {{template "csrf" $}}
         {{if .VerifiedAt}}

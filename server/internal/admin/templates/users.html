@@ -21,7 +21,7 @@
       {{range $list.Rows}}{{with .Item}}
       <tr>
         <td>{{template "person" .}}</td>
-        <td>{{or .Email .Phone}}</td>
+        <td>{{with .Email}}{{template "address" .}}{{else}}{{.Phone}}{{end}}</td>
         <td class="is-meta">{{formatEnum .Role}}</td>
         <td class="is-meta">{{with .CityID}}{{formatCity .}}{{end}}</td>
         <td class="is-meta" data-label="Joined">{{formatDay .CreatedAt}}</td>

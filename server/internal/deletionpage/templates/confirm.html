@@ -4,7 +4,7 @@
   {{with .Data.User}}
   <div class="card">
     <h3 dir="auto">{{or .DisplayName "Unfinished account"}}</h3>
-    <p class="secondary">{{if eq .Role "driver"}}Driver{{else}}Employer{{end}}{{with .Email}} · {{.}}{{end}}{{with .Phone}} · {{.}}{{end}}</p>
+    <p class="secondary">{{if eq .Role "driver"}}Driver{{else}}Employer{{end}}{{with .Email}} · {{template "address" .}}{{end}}{{with .Phone}} · {{.}}{{end}}</p>
   </div>
   {{end}}
   {{template "consequences" .}}

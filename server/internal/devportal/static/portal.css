@@ -1,28 +1,32 @@
 .portal-nav {
   gap: 0;
-  flex-wrap: nowrap;
+  margin-inline: -8px;
+}
+
+.portal-nav form {
+  display: flex;
 }
 
 .portal-nav .button {
-  padding-inline: 6px;
+  padding-inline: 0.5em;
   white-space: nowrap;
 }
 
 .portal-columns,
 .portal-fields {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(140px, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(8.75rem, 100%), 1fr));
   gap: 12px;
 }
 
 .portal-columns {
-  grid-template-columns: repeat(auto-fit, minmax(min(280px, 100%), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(17.5rem, 100%), 1fr));
   align-items: start;
 }
 
 .portal-steps {
   margin: 0;
-  padding-left: 20px;
+  padding-left: 1.25em;
   line-height: 1.75;
 }
 
@@ -35,7 +39,7 @@
 }
 
 .portal-listing > div {
-  flex: 4 1 260px;
+  flex: 4 1 16rem;
 }
 
 .portal-cover {

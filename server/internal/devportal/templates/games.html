@@ -10,7 +10,7 @@
     <img class="portal-cover" src="{{getCoverURL .CoverID}}" alt="" />
     <div class="stack">
       <div class="cluster"><h2>{{.Title}}</h2>{{template "status" .}}</div>
-      <p class="secondary">{{.URL}}<br />{{.MinPlayers}}–{{.MaxPlayers}} players · Submitted {{.SubmittedAt.Format "2 Jan 2006"}}</p>
+      <p class="secondary">{{template "address" .URL}}<br />{{.MinPlayers}}–{{.MaxPlayers}} players · Submitted {{.SubmittedAt.Format "2 Jan 2006"}}</p>
       <div class="cluster">
         <a class="button is-outline is-small" href="/developers/games/{{.ID}}">Edit<span class="visually-hidden"> {{.Title}}</span></a>
       </div>

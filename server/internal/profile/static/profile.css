@@ -119,3 +119,17 @@
 .timeline .multiline {
   margin-top: 0.25rem;
 }
+
+/* A phone with large text. */
+@media screen and (width < 18em) {
+  .profile-header {
+    flex-direction: column;
+    align-items: stretch;
+    gap: 12px;
+  }
+
+  .profile-facts {
+    grid-template-columns: minmax(0, 1fr);
+    gap: 0.25rem;
+  }
+}

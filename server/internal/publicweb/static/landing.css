@@ -8,12 +8,13 @@
 }
 
 .landing-hero h1 {
-  font-size: clamp(1.875rem, 7vw, 3.5rem);
+  font-size: clamp(min(1.875rem, 14vw), 7vw, 3.5rem);
   line-height: 1.12;
+  text-wrap: balance;
 }
 
 .landing-hero p {
-  max-width: 540px;
+  max-width: 33.75rem;
   margin: 16px auto 24px;
   font-size: 1.0625rem;
 }

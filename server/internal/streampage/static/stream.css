@@ -1,5 +1,6 @@
 .stream {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 24px;
   align-items: center;
 }
@@ -12,7 +13,7 @@
   background: #000;
 }
 
-@media (min-width: 640px) {
+@media (min-width: 40em) {
   .stream {
     grid-template-columns: repeat(2, minmax(0, 1fr));
   }

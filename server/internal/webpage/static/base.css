@@ -20,7 +20,7 @@
   --on-brand: #fff;
   --button-gradient: linear-gradient(90deg, #00857a, #00635b);
   --hero-gradient: linear-gradient(135deg, #00635b, #062b2a);
-  --column-width: 760px;
+  --column-width: 47.5rem;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -68,7 +68,7 @@ body {
 }
 
 body.is-wide {
-  --column-width: 1120px;
+  --column-width: 70rem;
 }
 
 main {
@@ -76,13 +76,13 @@ main {
 }
 
 h1 {
-  font-size: clamp(1.5rem, 5vw, 2rem);
+  font-size: clamp(min(1.5rem, 12vw), 5vw, 2rem);
   line-height: 1.2;
   letter-spacing: -0.02em;
 }
 
 h2 {
-  font-size: 1.25rem;
+  font-size: min(1.25rem, 11vw);
   font-weight: 600;
   line-height: 1.35;
   letter-spacing: -0.01em;
@@ -174,13 +174,13 @@ pre {
 
 .grid {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(100%, 280px), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 17.5rem), 1fr));
   gap: 12px;
 }
 
 .narrow {
   width: 100%;
-  max-width: 420px;
+  max-width: 26.25rem;
   margin-inline: auto;
 }
 
@@ -192,6 +192,12 @@ pre {
 
 .caption {
   font-size: 0.75rem;
+}
+
+/* Moves to the next line as a whole before it breaks. */
+.address {
+  display: inline-block;
+  max-width: 100%;
 }
 
 .multiline {
@@ -209,7 +215,7 @@ pre {
 }
 
 .prose :is(ul, ol) {
-  padding-inline-start: 20px;
+  padding-inline-start: 1.25em;
 }
 
 .prose li::marker {
@@ -230,6 +236,11 @@ pre {
   border-bottom: 1px solid var(--border);
 }
 
+/* The header's controls grow less than the text, so that they stay beside the logo. */
+.site-header :is(.button.is-small, .tag) {
+  font-size: min(0.875rem, 18px);
+}
+
 .site-footer {
   border-top: 1px solid var(--border);
   color: var(--text-secondary);
@@ -241,7 +252,7 @@ pre {
   flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
-  gap: 0 24px;
+  gap: 0 8px;
   padding-block: 8px;
 }
 
@@ -251,7 +262,8 @@ pre {
 
 .site-footer nav {
   display: flex;
-  gap: 20px;
+  flex-wrap: wrap;
+  gap: 0 20px;
 }
 
 .site-footer a {
@@ -268,7 +280,7 @@ pre {
   gap: 8px;
   min-height: 44px;
   color: var(--text);
-  font-size: 1.25rem;
+  font-size: 20px;
   font-weight: 700;
   letter-spacing: -0.02em;
   text-decoration: none;
@@ -279,4 +291,12 @@ pre {
   height: 32px;
   background: var(--primary);
   mask: url(logo.svg) center/contain no-repeat;
+}
+
+/* Breakpoints are in em, so that they follow the browser's font size. This one is a phone with large text. */
+@media (width < 18em) {
+  header.row {
+    flex-direction: column;
+    align-items: stretch;
+  }
 }

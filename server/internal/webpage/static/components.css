@@ -243,7 +243,7 @@ tbody tr {
   flex-direction: column;
   align-items: center;
   gap: 12px;
-  max-width: 440px;
+  max-width: 27.5rem;
   margin-inline: auto;
   padding-block: 48px;
   text-align: center;
@@ -263,4 +263,32 @@ tbody tr {
 
 .empty-state .button {
   margin-top: 12px;
+}
+
+/* A phone with large text. */
+@media (width < 18em) {
+  .details {
+    grid-template-columns: minmax(0, 1fr);
+    gap: 0;
+  }
+
+  .details dd + dt {
+    margin-top: 12px;
+  }
+
+  .notice {
+    flex-direction: column;
+  }
+
+  .prose thead {
+    display: none;
+  }
+
+  .prose :is(table, tbody, tr, th, td) {
+    display: block;
+  }
+
+  .prose td {
+    padding-top: 0;
+  }
 }

@@ -110,10 +110,24 @@
   background: var(--surface);
   color: var(--text);
   font: inherit;
+  text-overflow: ellipsis;
+}
+
+.field ::file-selector-button {
+  margin: 4px 12px 4px 0;
+  padding: 6px 12px;
+  border: 0;
+  border-radius: 8px;
+  background: var(--primary-surface);
+  color: var(--primary);
+  font: inherit;
+  font-size: 0.875rem;
+  font-weight: 600;
+  cursor: pointer;
 }
 
 .field textarea {
-  min-height: 96px;
+  min-height: 6rem;
   resize: vertical;
 }
 

@@ -20,7 +20,7 @@
 <dl class="details">
   <dt>Status</dt><dd>{{template "account-status" .}}</dd>
   <dt>Role</dt><dd>{{formatEnum .Role}}</dd>
-  {{with .Email}}<dt>Email</dt><dd>{{.}}</dd>{{end}}
+  {{with .Email}}<dt>Email</dt><dd>{{template "address" .}}</dd>{{end}}
   {{with .Phone}}<dt>Phone</dt><dd>{{.}}</dd>{{end}}
   {{with .CityID}}<dt>City</dt><dd>{{formatCity .}}</dd>{{end}}
   <dt>Joined</dt><dd>{{formatDay .CreatedAt}}</dd>

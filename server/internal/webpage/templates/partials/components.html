@@ -7,3 +7,8 @@
   {{- if .ImageURL}}<img src="{{.ImageURL}}" alt="" />{{else}}{{.Initials}}{{end -}}
 </span>
 {{- end}}
+
+{{/* Takes an email or web address. A line can break between its parts. */}}
+{{define "address" -}}
+{{range $index, $part := splitAddress .}}{{if $index}}<wbr />{{end}}{{$part}}{{end}}
+{{- end}}
