@@ -1,6 +1,7 @@
 /**
  * Runs the scenes in dev/screenshots/ and writes contact sheets.
  * Usage: [feature...] [--small] [--large-text] [--long-names] [--theme light|dark]
+ *   [--full-page] [--grep <scene title>]
  */
 import { chromium } from '@playwright/test';
 import { spawnSync } from 'node:child_process';
@@ -33,6 +34,8 @@ async function captureScreenshots(): Promise<void> {
       'large-text': { type: 'boolean' },
       'long-names': { type: 'boolean' },
       theme: { type: 'string' },
+      'full-page': { type: 'boolean' },
+      grep: { type: 'string', default: '.' },
     },
     allowPositionals: true,
   });
@@ -44,9 +47,8 @@ async function captureScreenshots(): Promise<void> {
   }
 
   const sceneFiles = features.map((feature) => `${SCENE_DIRECTORY}/${feature}.ts`);
-  const { status } = spawnSync('playwright', ['test', '--project=screenshots', ...sceneFiles], {
-    stdio: 'inherit',
-  });
+  const testArguments = ['test', '--project=screenshots', `--grep=${values.grep}`, ...sceneFiles];
+  const { status } = spawnSync('playwright', testArguments, { stdio: 'inherit' });
   process.exitCode = status ?? 1;
 
   const browser = await chromium.launch(launchOptions);

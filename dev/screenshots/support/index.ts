@@ -11,6 +11,9 @@ export * from '@/test/e2e/support';
 /** Covers a sheet's opening animation, an image's fade-in and a change of theme. */
 const TRANSITION_DURATION_MS = 400;
 
+/** The server's web pages follow the browser's font size setting, which is 16 px by default. */
+const LARGE_FONT_FLAG = '--blink-settings=defaultFontSize=32,defaultFixedFontSize=26';
+
 type SceneFixtures = {
   /** Saves page as <name>.light.png and <name>.dark.png. Wait for the expected content first. */
   capture: (page: Page, name: string) => Promise<void>;
@@ -18,6 +21,11 @@ type SceneFixtures = {
 
 /** Declares a scene: a Playwright test that opens screens and captures them. */
 export const scene = test.extend<SceneFixtures>({
+  launchOptions: async ({ launchOptions }, provide) => {
+    const fontFlags = getScreenshotOptions()['large-text'] ? [LARGE_FONT_FLAG] : [];
+    await provide({ ...launchOptions, args: [...(launchOptions.args ?? []), ...fontFlags] });
+  },
+
   openApp: async ({ openApp }, provide) => {
     await provide((options) =>
       openApp({
@@ -47,7 +55,10 @@ export const scene = test.extend<SceneFixtures>({
           ? await lengthenNames(page)
           : null;
         await page.waitForTimeout(TRANSITION_DURATION_MS);
-        await page.screenshot({ path: path.join(outputDirectory, `${name}.${colorScheme}.png`) });
+        await page.screenshot({
+          path: path.join(outputDirectory, `${name}.${colorScheme}.png`),
+          fullPage: getScreenshotOptions()['full-page'],
+        });
         await restoreNames?.();
       }
       await page.emulateMedia({ colorScheme: 'light' });

@@ -10,6 +10,7 @@ const optionsSchema = z.object({
   small: z.boolean().optional(),
   'large-text': z.boolean().optional(),
   'long-names': z.boolean().optional(),
+  'full-page': z.boolean().optional(),
   theme: z.enum(COLOR_SCHEMES).optional(),
 });
 
