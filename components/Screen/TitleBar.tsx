@@ -5,12 +5,14 @@ import { AppText } from '@/components/AppText';
 import type { ThemeColors } from '@/constants/colors';
 import { sizes, spacing } from '@/constants/spacing';
 import { MAX_PINNED_FONT_SCALE } from '@/constants/textStyles';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
 type TitleBarProps = { title: string; subtitle?: string; start: ReactNode; end: ReactNode };
 
 export function TitleBar({ title, subtitle, start, end }: TitleBarProps) {
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const [startWidth, setStartWidth] = useState(0);
   const [endWidth, setEndWidth] = useState(0);
   const spacerStyle = [styles.spacer, { maxWidth: Math.abs(endWidth - startWidth) }];
@@ -26,7 +28,7 @@ export function TitleBar({ title, subtitle, start, end }: TitleBarProps) {
           role="heading"
           variant={subtitle ? 'heading' : 'header'}
           align="center"
-          numberOfLines={1}
+          numberOfLines={isLargeText && !subtitle ? 2 : 1}
           maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         >
           {title}

@@ -9,6 +9,7 @@ import { AppText } from '@/components/AppText';
 import { CodeInput } from '@/components/CodeInput';
 import { FormIntro } from '@/components/FormIntro';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useWrappableEmail } from '@/hooks/useWrappableEmail';
 
 type CodeEntryProps = Omit<ResendCodeButtonProps, 'onResent'> & {
   form: UseFormReturn<{ code: string }, unknown, { code: string }>;
@@ -19,7 +20,8 @@ type CodeEntryProps = Omit<ResendCodeButtonProps, 'onResent'> & {
 /** Says where the code was sent, takes it, and offers a new one. */
 export function CodeEntry({ form, destination, onComplete, ...resendProps }: CodeEntryProps) {
   const isLargeText = useIsLargeText();
-  const instruction = `Enter the six-digit code we sent to ${destination.email ?? destination.phone}. It works for 10 minutes.`;
+  const contact = useWrappableEmail(destination.email ?? destination.phone);
+  const instruction = `Enter the six-digit code we sent to ${contact}. It works for 10 minutes.`;
 
   return (
     <>

@@ -6,6 +6,9 @@ import { Screen } from '@/components/Screen';
 import { useDevice } from '@/device/DeviceContext';
 import { notifyError } from '@/utils/toast';
 
+// Keeps an address on one line. Break characters would be copied with the selected text.
+const MAX_CONTACT_FONT_SCALE = 1.3;
+
 /** The params of the `account_suspended` error. */
 export type Suspension = Partial<Record<'reason' | 'contact', string>>;
 
@@ -47,7 +50,7 @@ export function SuspendedAccountView({ reason, contact = '' }: Suspension) {
         <AppText color="textSecondary">
           Contact support, and include the email address or number that you sign in with.
         </AppText>
-        <AppText weight="semibold" selectable>
+        <AppText weight="semibold" selectable maxFontSizeMultiplier={MAX_CONTACT_FONT_SCALE}>
           {contact}
         </AppText>
       </Card>

@@ -17,6 +17,7 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { FormLayout } from '@/components/FormLayout';
 import { SubmitButton } from '@/components/SubmitButton';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useWrappableEmail } from '@/hooks/useWrappableEmail';
 import { useAppDispatch } from '@/store/hooks';
 import { signedIn } from '@/store/sessionSlice';
 
@@ -27,7 +28,7 @@ const messagesByCode = {
 
 export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>) {
   const { destination, role, retryAfterSeconds } = route.params;
-  const contact = destination.email ?? destination.phone;
+  const contact = useWrappableEmail(destination.email ?? destination.phone);
   const dispatch = useAppDispatch();
   const [requestCode] = useRequestCodeMutation();
   const [verifyCode, { error }] = useVerifyCodeMutation();

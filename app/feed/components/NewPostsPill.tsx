@@ -3,11 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { radii, spacing } from '@/constants/spacing';
 import { MAX_PINNED_FONT_SCALE } from '@/constants/textStyles';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
-/** Floats over the top of the list, so that its appearance moves nothing. */
+/** Floats over the list, so that its appearance moves nothing. */
 export function NewPostsPill({ onPress }: { onPress: () => void }) {
+  // With large text, the Go live action reaches the middle of the list's first row.
+  const edgeStyle = useIsLargeText() ? styles.bottom : styles.top;
+
   return (
-    <View aria-live="polite" style={styles.overlay}>
+    <View aria-live="polite" style={[styles.overlay, edgeStyle]}>
       <Button
         label="New posts"
         icon="arrow-up"
@@ -21,6 +25,8 @@ export function NewPostsPill({ onPress }: { onPress: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', top: spacing.sm, alignSelf: 'center' },
+  overlay: { position: 'absolute', alignSelf: 'center' },
+  top: { top: spacing.sm },
+  bottom: { bottom: spacing.md },
   pill: { borderRadius: radii.full },
 });
