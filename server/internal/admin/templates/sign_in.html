@@ -19,7 +19,7 @@
   {{if $isEmailCode}}
   <span class="icon-badge">{{template "icon" "email-outline"}}</span>
   <h1>Check your email</h1>
-  <p class="secondary">Enter the six-digit code we sent to <strong class="address">{{template "address" $step.Email}}</strong>. It works for 10 minutes, and only for an admin's address.</p>
+  <p class="secondary">Enter the six-digit code we sent to <strong>{{template "address" $step.Email}}</strong>. It works for 10 minutes, and only for an admin's address.</p>
   {{else}}
   <span class="icon-badge">{{template "icon" "cellphone"}}</span>
   <h1>Open your authenticator</h1>

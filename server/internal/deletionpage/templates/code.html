@@ -1,7 +1,7 @@
 {{define "content"}}
 <section class="narrow stack">
   <h1>Enter your code</h1>
-  <p class="secondary">We sent a six-digit code to <strong class="address">{{template "address" .Data.Form.Contact}}</strong>. It works for 10 minutes.</p>
+  <p class="secondary">We sent a six-digit code to <strong>{{template "address" .Data.Form.Contact}}</strong>. It works for 10 minutes.</p>
   <form class="stack" method="post" action="/delete-account/verify">
     {{template "csrf" .}}
     <input type="hidden" name="contact" value="{{.Data.Form.Contact}}" />

@@ -13,7 +13,7 @@
   <section class="card stack">
     {{if $step.IsCodeSent}}
     <h2>Check your email</h2>
-    <p class="secondary">Enter the six-digit code we sent to <strong class="address">{{template "address" $step.Email}}</strong>. It works for 10 minutes.</p>
+    <p class="secondary">Enter the six-digit code we sent to <strong>{{template "address" $step.Email}}</strong>. It works for 10 minutes.</p>
     <form class="stack" method="post" action="/developers/sign-in">
       {{template "csrf" .}}
       <input type="hidden" name="email" value="{{$step.Email}}" />

@@ -194,12 +194,6 @@ pre {
   font-size: 0.75rem;
 }
 
-/* Moves to the next line as a whole before it breaks. */
-.address {
-  display: inline-block;
-  max-width: 100%;
-}
-
 .multiline {
   white-space: pre-line;
 }

@@ -1,3 +1,3 @@
 {{define "contact" -}}
-{{with buildContactURL .Data.OperatorContact}}<a class="address" href="{{.}}">{{template "address" $.Data.OperatorContact}}</a>{{else}}{{.Data.OperatorContact}}{{end}}
+{{with buildContactURL .Data.OperatorContact}}<a href="{{.}}">{{template "address" $.Data.OperatorContact}}</a>{{else}}{{.Data.OperatorContact}}{{end}}
 {{- end}}
