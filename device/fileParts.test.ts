@@ -7,3 +7,7 @@ it('describes the file by URI, name and type', async () => {
     type: 'image/jpeg',
   });
 });
+
+it('labels a PNG as one', async () => {
+  expect(await fileParts.createImagePart('file:///a.png')).toMatchObject({ type: 'image/png' });
+});

@@ -1,5 +1,6 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { imagePicker } from './imagePicker';
 
@@ -9,7 +10,7 @@ jest.mock('expo-image-picker', () => ({
 }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 
 function mockPhoto(width, height) {
@@ -30,6 +31,19 @@ it.each([
 
   expect(await imagePicker.pickImage('camera')).toEqual({ uri: 'file:///output.jpeg' });
   expect(context.resize.mock.calls).toEqual(expectedResizeCalls);
+});
+
+it.each([
+  [40_000, Platform.select({ android: 'png', ios: 'jpeg' })],
+  [2_000_000, 'jpeg'],
+])('saves a PNG of %i bytes as %s', async (fileSize, expectedFormat) => {
+  mockPhoto(512, 512);
+  const asset = { uri: 'file:///logo.png', mimeType: 'image/png', fileSize };
+  launchImageLibraryAsync.mockResolvedValue({ assets: [asset] });
+
+  const image = await imagePicker.pickImage('photoLibrary');
+
+  expect(image.uri).toBe(`file:///output.${expectedFormat}`);
 });
 
 it('releases the original and the resized bitmap', async () => {

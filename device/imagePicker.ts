@@ -1,8 +1,14 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  type ImagePickerAsset,
+} from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 const maxImageDimension = 1600;
 const jpegQuality = 0.8;
+const maxPngByteCount = 500_000;
 
 export type ImageOrigin = 'camera' | 'photoLibrary';
 
@@ -14,14 +20,14 @@ export interface LocalImage {
 
 export interface ImagePickerService {
   /**
-   * Returns a JPEG of at most 1600 px a side, or null if the user cancels. Request the permission
+   * Returns an image of at most 1600 px a side, or null if the user cancels. Request the permission
    * named by `origin` first.
    */
   pickImage: (origin: ImageOrigin) => Promise<LocalImage | null>;
 }
 
 /** Re-encoding also removes EXIF data, which can hold the photo's position. */
-export async function compressImage(uri: string): Promise<LocalImage> {
+export async function compressImage(uri: string, format = SaveFormat.JPEG): Promise<LocalImage> {
   const context = ImageManipulator.manipulate(uri);
   // The picker can report zero or unrotated dimensions, so read them from the decoded image.
   const original = await context.renderAsync();
@@ -33,15 +39,22 @@ export async function compressImage(uri: string): Promise<LocalImage> {
   }
   const image = await context.renderAsync();
   context.release();
-  return image
-    .saveAsync({ format: SaveFormat.JPEG, compress: jpegQuality })
-    .finally(() => image.release());
+  return image.saveAsync({ format, compress: jpegQuality }).finally(() => image.release());
+}
+
+/**
+ * Android's JPEG encoder turns transparent pixels black. A small PNG, such as a logo, therefore
+ * stays a PNG, which the server flattens on white.
+ */
+function selectFormat({ mimeType, fileSize = Infinity }: ImagePickerAsset): SaveFormat {
+  const isSmallPng = mimeType === 'image/png' && fileSize <= maxPngByteCount;
+  return Platform.OS === 'android' && isSmallPng ? SaveFormat.PNG : SaveFormat.JPEG;
 }
 
 export const imagePicker: ImagePickerService = {
   async pickImage(origin) {
     const launchPicker = origin === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
     const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
-    return asset ? compressImage(asset.uri) : null;
+    return asset ? compressImage(asset.uri, selectFormat(asset)) : null;
   },
 };
