@@ -43,6 +43,10 @@ func (s *Service) ListCards(ctx context.Context, employer access.Viewer, filter 
 	if err != nil {
 		return HireMeCardListingPage{}, err
 	}
+	isInArea, isWideArea, err := filter.buildAreaCondition()
+	if err != nil {
+		return HireMeCardListingPage{}, err
+	}
 	matches, err := filter.selectMatches(db, employer.UserID, now)
 	if err != nil {
 		return HireMeCardListingPage{}, err
@@ -52,7 +56,11 @@ func (s *Service) ListCards(ctx context.Context, employer access.Viewer, filter 
 	}
 	indexedPages := make([]*gorm.DB, len(matches))
 	for index, part := range matches {
-		indexedPages[index] = selectPage(part)
+		matches[index], indexedPages[index] = part.Where(isInArea), selectPage(part.Where(isInArea))
+		if isWideArea {
+			// The index by city could hold most of the other cards before the first match.
+			matches[index] = matches[index].Order("posted_at DESC, id DESC").Limit(pagination.MaxMatchCount)
+		}
 	}
 	candidates := pagination.SelectCandidates(pagination.UnionAll(matches), pagination.UnionAll(indexedPages))
 	keys := selectPage(db.Table("(?) AS candidates", candidates))

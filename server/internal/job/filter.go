@@ -96,5 +96,9 @@ func (f JobFilter) applyCredentials(query *gorm.DB, profile *model.DriverProfile
 	if !f.FitsLicence || profile == nil {
 		return query
 	}
-	return query.Where("jobs.required_credentials <@ ?", pq.StringArray(licence.ExpandCredentials(profile.Credentials)))
+	return query.Where("jobs.required_credentials <@ ?", listMetCredentials(*profile))
+}
+
+func listMetCredentials(profile model.DriverProfile) pq.StringArray {
+	return licence.ExpandCredentials(profile.Credentials)
 }

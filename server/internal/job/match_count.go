@@ -28,17 +28,24 @@ var scanFirstSQL = fmt.Sprintf(`
 func (s search) selectCountedMatches() *gorm.DB {
 	filtered := s.params.applyCredentials(s.prefiltered, s.profile).Session(&gorm.Session{})
 	rows := filtered.Where(hasWords(s.wordLists))
+	if s.hasOneWord() {
+		rows = s.selectWordMatches()
+	}
 	switch {
 	case s.params.CityID != 0 || s.params.PageID != uuid.Nil:
 		// Few of the newest jobs are in one area or of one page, and each has its own index.
+	case s.hasOneWord() && !s.params.FitsLicence && s.params.MinPay == 0:
+		// The word's first index entries fill the count.
 	case len(s.wordLists) > 0:
-		// The GIN index collects every match before it returns one, which for a common keyword is slower than a scan.
+		// A scan is faster for a common keyword. The GIN index collects every match before it returns one,
+		// and job_listing_words can hold the jobs of other countries before those with the licence or the currency.
 		scan := filtered.Where(hasCommonWords(s.wordLists)).Session(&gorm.Session{})
 		rows = s.db.Raw(scanFirstSQL, s.limitToNewest(scan, ScanJobCount), s.limitToNewest(scan, probeJobCount), rows)
-	case s.params.FitsLicence:
-		// job_listings_no_credentials_idx answers the first part without the table.
+	case s.params.FitsLicence && s.profile != nil:
+		// job_listings_no_credentials_idx answers the first part without the table, and job_listings_credentials_idx narrows the second.
+		hasFirstCredential := gorm.Expr("(hash_codes(jobs.required_credentials))[1] = ANY(hash_codes(?))", listMetCredentials(*s.profile))
 		rows = pagination.UnionAll([]*gorm.DB{
-			s.prefiltered.Where("jobs.required_credentials = '{}'"), filtered.Where("jobs.required_credentials <> '{}'"),
+			s.prefiltered.Where("jobs.required_credentials = '{}'"), filtered.Where("jobs.required_credentials <> '{}'").Where(hasFirstCredential),
 		})
 	}
 	return s.db.Table("(?) AS jobs", rows).Where(isVisibleListing(s.viewerID))

@@ -82,6 +82,9 @@ func (s search) run() (JobSearchPage, error) {
 	if err != nil {
 		return JobSearchPage{}, err
 	}
+	if s.hasOneWord() {
+		sort.indexedPage = pagination.PreferMatches(s.selectWordRange(), sort.indexedPage)
+	}
 	order := "sort_rank, " + sort.tieOrder
 	keys := s.db.Table("(?) AS jobs", pagination.SelectCandidates(s.selectCountedMatches(), sort.indexedPage)).
 		Select("jobs.id, match_count, ? AS sort_rank", sort.rank).Where(sort.isAfterCursor).Order(order).Limit(s.params.Limit + 1)

@@ -28,6 +28,21 @@ func SelectCandidates(matches, indexedPage *gorm.DB) clause.Expr {
 	return gorm.Expr(candidatesSQL, matches, indexedPage)
 }
 
+// MaxSortedCount is the number of rows below which PreferMatches returns every match.
+const MaxSortedCount = 5000
+
+// matches is the common table expression of candidatesSQL.
+var preferMatchesSQL = fmt.Sprintf(`
+	WITH is_small AS (SELECT count(*) < %[1]d FROM (? LIMIT %[1]d) bounded)
+	SELECT * FROM (TABLE matches LIMIT %[1]d) every_match WHERE (TABLE is_small)
+	UNION ALL SELECT * FROM (?) indexed_page WHERE NOT (TABLE is_small)`, MaxSortedCount)
+
+// PreferMatches returns an indexedPage argument of SelectCandidates for matches that cost much less for each row than the
+// index scan. It holds every match if superset, which has a row or more for each, has fewer than MaxSortedCount rows.
+func PreferMatches(superset, indexedPage *gorm.DB) *gorm.DB {
+	return indexedPage.Session(&gorm.Session{NewDB: true}).Raw(preferMatchesSQL, superset, indexedPage)
+}
+
 // UnionAll returns a query of the rows of each of queries, which must not be empty. Materializing them keeps
 // PostgreSQL from running them in parallel, so a later one does not start if the earlier ones fill a limit.
 func UnionAll(queries []*gorm.DB) *gorm.DB {

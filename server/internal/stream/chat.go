@@ -49,8 +49,10 @@ func (s *Service) handleJoin(ctx context.Context, conn *realtime.Conn, request S
 		return JoinStreamAck{}, err
 	}
 	var rows []messageRow
-	err = db.Preload("Author").Where("stream_id = ?", stream.ID).Where(access.IsVisibleUser(viewer.UserID, "stream_messages.author_id")).
-		Order("created_at DESC, id DESC").Limit(backfillMessageCount).Find(&rows).Error
+	messages := db.Table("stream_messages").Where("stream_id = ?", stream.ID).
+		Where(access.IsVisibleUser(viewer.UserID, "stream_messages.author_id")).Order("created_at DESC, id DESC")
+	// The limit is a subquery. With a constant, PostgreSQL expects a stream to have few messages, and reads and sorts them all.
+	err = db.Preload("Author").Raw("? LIMIT (SELECT ?::bigint)", messages, backfillMessageCount).Find(&rows).Error
 	if err != nil {
 		return JoinStreamAck{}, fmt.Errorf("list messages of stream %s: %w", stream.ID, err)
 	}
