@@ -31,15 +31,14 @@ var (
 
 func (s *Service) handleJoin(ctx context.Context, conn *realtime.Conn, request JoinCallRequest) (JoinCallAck, error) {
 	viewer := access.GetViewer(ctx)
-	if !request.IsRejoin {
-		elsewhere := gorm.Expr("user_id = ? AND room_id <> ?", viewer.UserID, request.RoomID)
-		if err := s.removeParticipants(ctx, elsewhere, removalReplaced); err != nil {
-			return JoinCallAck{}, err
-		}
-	}
 	var room model.CallRoom
 	var states map[uuid.UUID]CallState
 	err := database.RunTransaction(ctx, s.db, func(tx *gorm.DB) (err error) {
+		if !request.IsRejoin {
+			if err := s.leaveOtherRoom(tx, viewer.UserID, request.RoomID); err != nil {
+				return err
+			}
+		}
 		if room, err = s.admitParticipant(tx, viewer, request); err == nil {
 			states, err = s.publishState(tx, room.ID)
 		}
@@ -58,6 +57,24 @@ func (s *Service) handleJoin(ctx context.Context, conn *realtime.Conn, request J
 	s.trackAdmission(conn, admission)
 	grant, err := s.grantMedia(room, admission)
 	return JoinCallAck{Status: "joined", State: new(states[viewer.UserID]), Media: &grant}, err
+}
+
+// leaveOtherRoom removes userID from any room but nextRoomID. A refused join rolls tx back, so that call goes on.
+func (s *Service) leaveOtherRoom(tx *gorm.DB, userID, nextRoomID uuid.UUID) error {
+	var previous model.CallParticipant
+	result := tx.Find(&previous, "user_id = ? AND room_id <> ?", userID, nextRoomID)
+	if result.Error != nil || result.RowsAffected == 0 {
+		return result.Error
+	}
+	// The fixed order keeps two users who swap rooms from deadlocking.
+	roomIDs := uuid.UUIDs{previous.RoomID, nextRoomID}
+	slices.SortFunc(roomIDs, func(a, b uuid.UUID) int { return slices.Compare(a[:], b[:]) })
+	for _, roomID := range roomIDs {
+		if err := lockRoom(tx, roomID); err != nil {
+			return err
+		}
+	}
+	return s.deleteParticipants(tx, previous.RoomID, gorm.Expr("user_id = ?", userID), removalReplaced)
 }
 
 // admitParticipant checks the capacity and takes the slot under one lock. A user who holds a slot keeps it.

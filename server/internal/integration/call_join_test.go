@@ -121,6 +121,20 @@ func TestJoin_LeavesThePreviousRoom(t *testing.T) {
 	assert.Equal(t, callers[1].ID, callers[1].awaitState(t, hasParticipantCount(1)).Participants[0].ID)
 }
 
+func TestJoin_KeepsThePreviousCallIfTheRoomIsFull(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	createCall(t, server, call.MaxParticipants)
+	firstPhone := connectCaller(t, server.CreateDriver(t))
+	firstPhone.join(t, call.GetTrafficRoomID(apitest.Bradford))
+
+	ack := connectCaller(t, firstPhone.Client).join(t, leedsRoomID)
+
+	assert.Equal(t, "full", ack.Status)
+	assert.Equal(t, 1, server.CountRows(t, "call_participants", "join_id = ?", firstPhone.joinID))
+	firstPhone.socket.AssertNoEvent(t, "room:removed")
+}
+
 func TestJoin_RefusesAnEmployer(t *testing.T) {
 	t.Parallel()
 	employer := apitest.NewServer(t).CreateEmployer(t)

@@ -107,9 +107,7 @@ func TestCreateJob_RefusesAPageThatIsDeletedMeanwhile(t *testing.T) {
 	responses := make(chan *apitest.Response, 1)
 
 	go func() { responses <- employer.Post(t, "/jobs", employer.BuildJobRequest()) }()
-	require.Eventually(t, func() bool {
-		return server.CountRows(t, "pg_stat_activity", "datname = current_database() AND wait_event_type = 'Lock'") > 0
-	}, 15*time.Second, 10*time.Millisecond)
+	server.WaitForBlockedStatements(t, 1)
 	require.NoError(t, deletion.Commit().Error)
 
 	assert.Equal(t, map[string]string{"pageId": "invalid"}, (<-responses).FieldErrors())
