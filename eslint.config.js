@@ -1,6 +1,8 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
+const { SHARED_DIRECTORIES } = require('./test/sharedRegistry/listTestPaths');
+
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 const NON_PRODUCTION_FILES = ['dev/**', 'test/**', '*.config.js', 'playwright.config.ts'];
 
@@ -62,5 +64,18 @@ module.exports = defineConfig([
     // A jest.mock() factory is hoisted above the imports, so it has to use require().
     files: ['test/**', ...TEST_FILES],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: SHARED_DIRECTORIES.map((directory) => `${directory}/**/*.test.{ts,tsx}`),
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['mock', 'doMock', 'resetModules'].map((property) => ({
+          object: 'jest',
+          property,
+          message: 'This file shares its module registry with other files. Use jest.spyOn.',
+        })),
+      ],
+    },
   },
 ]);

@@ -31,9 +31,24 @@ function createProject(platform) {
     setupFilesAfterEnv: [
       '<rootDir>/test/configureTesting.ts',
       '<rootDir>/test/failOnConsoleOutput.ts',
-      '<rootDir>/test/resetWebSocket.ts',
+      '<rootDir>/test/resetState.ts',
     ],
+    // In Jest's sandbox, reading a global is several times slower than reading a local variable.
+    sandboxInjectedGlobals: [
+      'Array',
+      'Error',
+      'JSON',
+      'Map',
+      'Object',
+      'Reflect',
+      'Set',
+      'Symbol',
+      'WeakMap',
+    ],
+    // StatusBar clears the previous test's immediate, and Node hangs if that one was fake.
+    fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
     clearMocks: true,
+    restoreMocks: true,
   };
 }
 
@@ -45,6 +60,6 @@ const gamesProject = {
 
 module.exports = {
   projects: [...['ios', 'android'].map(createProject), gamesProject],
-  // With an empty cache, the first test of a file also transforms the modules that it loads.
-  testTimeout: 180_000,
+  filter: '<rootDir>/test/sharedRegistry/filter.js',
+  testTimeout: 30_000,
 };

@@ -23,8 +23,6 @@ function createContext(handler, options = {}) {
   };
 }
 
-afterEach(() => jest.useRealTimers());
-
 it('sends the bearer token', async () => {
   const { api, fetchItem } = createContext({});
 

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen } from '@testing-library/react-native';
 
 import { createTestDevice } from '@/test/device/createTestDevice';
@@ -6,13 +5,10 @@ import { mockApi } from '@/test/mockApi';
 
 import { App } from './App';
 
-beforeEach(async () => {
+beforeEach(() => {
   jest.useFakeTimers();
-  await AsyncStorage.clear();
   mockApi({ 'GET /auth/options': { isPhoneEnabled: true } });
 });
-
-afterEach(() => jest.useRealTimers());
 
 it('keeps the splash screen until the session is restored', async () => {
   let resolveToken;

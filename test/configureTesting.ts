@@ -1,6 +1,6 @@
 import { cleanup, configure } from '@testing-library/react-native/pure';
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 10_000 });
 
 // The library's own hook yields to the event loop before it unmounts, so a timer that is due would
 // set state outside `act`. This hook is registered earlier, and therefore runs first.

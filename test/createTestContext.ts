@@ -3,7 +3,7 @@ import { act } from '@testing-library/react-native';
 import { baseApi } from '@/api/baseApi';
 import type { CurrentUser } from '@/api/generated';
 import { networkChanged } from '@/store/connectivitySlice';
-import { type AppStore, createAppStore } from '@/store/createAppStore';
+import { createAppStore } from '@/store/createAppStore';
 import { signedIn } from '@/store/sessionSlice';
 
 import { buildCallRoom } from './builders/call';
@@ -11,6 +11,7 @@ import { buildOwnProfile } from './builders/profile';
 import { buildDriver } from './builders/user';
 import { createTestDevice, type DeviceOverrides } from './device/createTestDevice';
 import { type Handlers, mockApi } from './mockApi';
+import { addCleanup } from './resetState';
 
 export interface TestOptions {
   /** Defaults to an onboarded driver. Null is signed out. */
@@ -19,16 +20,6 @@ export interface TestOptions {
   isOffline?: boolean;
   device?: DeviceOverrides;
 }
-
-const stores: AppStore[] = [];
-
-afterEach(() => {
-  for (const store of stores.splice(0)) {
-    // These stop the health check and the cache's timers.
-    store.dispatch(networkChanged(false));
-    store.dispatch(baseApi.util.resetApiState());
-  }
-});
 
 /** Returns a real store, connected to an in-memory API and to device stand-ins. */
 export function createTestContext(options: TestOptions = {}) {
@@ -48,7 +39,11 @@ export function createTestContext(options: TestOptions = {}) {
   });
   const device = createTestDevice(options.device);
   const store = createAppStore(device);
-  stores.push(store);
+  addCleanup(() => {
+    // These stop the health check and the cache's timers.
+    store.dispatch(networkChanged(false));
+    store.dispatch(baseApi.util.resetApiState());
+  });
 
   function setOffline(value: boolean) {
     api.setOffline(value);

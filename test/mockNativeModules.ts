@@ -41,6 +41,14 @@ jest.mock('expo-crypto', () => ({
   randomUUID: jest.requireActual('node:crypto').randomUUID,
 }));
 
+jest.mock('expo-haptics');
+
+// The toasts still show, and a test can assert their text without waiting for the animation.
+jest.mock('@/utils/toast', () => {
+  const { notifyError, notifySuccess } = jest.requireActual('@/utils/toast');
+  return { notifyError: jest.fn(notifyError), notifySuccess: jest.fn(notifySuccess) };
+});
+
 jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ languageTag: 'en-GB', regionCode: 'GB' }]),
 }));

@@ -8,8 +8,6 @@ import type { RegisteredFeature } from '@/app/navigation/types';
 
 import { createTestContext, type TestOptions } from './createTestContext';
 
-afterEach(() => jest.useRealTimers());
-
 /** Renders the app's navigation with `features`, for a test that crosses screens. */
 export function renderApp({
   features = appFeatures,

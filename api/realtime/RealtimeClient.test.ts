@@ -28,12 +28,6 @@ beforeEach(() => {
   jest.spyOn(Math, 'random').mockReturnValue(1);
 });
 
-afterEach(() => {
-  jest.clearAllTimers();
-  jest.useRealTimers();
-  jest.mocked(Math.random).mockRestore();
-});
-
 describe('requests', () => {
   it('resolves each request with its own ack when acks arrive out of order', async () => {
     const { client } = await connectClient({

@@ -7,8 +7,6 @@ import { notifyError } from '@/utils/toast';
 
 import { gameRoutes } from './routes';
 
-jest.mock('@/utils/toast');
-
 function FeedScreen() {
   return <Text>feed screen</Text>;
 }

@@ -3,7 +3,6 @@ import { FakePeerConnection } from '@/test/device/webRtc';
 import { RelayConnection } from './RelayConnection';
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 async function openRelay(createPeerConnection = () => new FakePeerConnection()) {
   const options = {

@@ -3,8 +3,6 @@ import { selectionAsync } from 'expo-haptics';
 
 import { TabBar } from '.';
 
-jest.mock('expo-haptics');
-
 function renderTabBar() {
   const navigation = { emit: jest.fn(() => ({ defaultPrevented: false })), navigate: jest.fn() };
   render(

@@ -3,7 +3,6 @@ import { act, renderHook } from '@testing-library/react-native';
 import { useCountdown } from '@/app/auth/hooks/useCountdown';
 
 beforeEach(() => void jest.useFakeTimers());
-afterEach(() => void jest.useRealTimers());
 
 it('counts the time during which timers were suspended', () => {
   const { result } = renderHook(() => useCountdown(30));

@@ -1,19 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { BusinessHeading } from '@/app/business/components/BusinessHeading';
+import * as businessHeading from '@/app/business/components/BusinessHeading';
 import { buildBusinessPage } from '@/test/builders/business';
 import type { RecordedRequest } from '@/test/mockApi';
 import { renderScreen } from '@/test/renderScreen';
 import { enterText, pressControl } from '@/test/userActions';
 
 import { DirectoryScreen } from './DirectoryScreen';
-
-// Each row has one BusinessHeading, so its calls count the rows' renders.
-jest.mock('@/app/business/components/BusinessHeading', () => ({
-  BusinessHeading: jest.fn(
-    jest.requireActual('@/app/business/components/BusinessHeading').BusinessHeading,
-  ),
-}));
 
 const handlers = {
   'GET /business-pages': ({ query }: RecordedRequest) => ({
@@ -50,11 +43,12 @@ it('empties the search bar together with the filters', async () => {
 });
 
 it('re-renders no row on a keystroke', async () => {
+  const renderHeading = jest.spyOn(businessHeading, 'BusinessHeading');
   renderScreen(DirectoryScreen, { handlers });
   await screen.findByText('Pennine Freight');
-  jest.mocked(BusinessHeading).mockClear();
+  renderHeading.mockClear();
 
   fireEvent.changeText(screen.getByLabelText('Business name or city'), 'p');
 
-  expect(BusinessHeading).not.toHaveBeenCalled();
+  expect(renderHeading).not.toHaveBeenCalled();
 });

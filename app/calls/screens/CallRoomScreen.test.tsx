@@ -15,15 +15,12 @@ import { notifyError } from '@/utils/toast';
 
 import { CallRoomScreen } from './CallRoomScreen';
 
-jest.mock('@/utils/toast');
-
 const self = { ...buildCaller('Amara'), id: buildDriver().id };
 const tomasz = buildCaller('Tomasz');
 const emptyLayout = { tiles: [], speakingUserIds: [], unmutedUserIds: [] };
 const media = { token: 'join-token', slots: { audio: 3, video: 5 } };
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 const advanceTime = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 

@@ -8,8 +8,6 @@ import { notifyError } from '@/utils/toast';
 
 import { MatchScreen } from './MatchScreen';
 
-jest.mock('@/utils/toast');
-
 const launch = { launchUrl: 'https://game.test/#token=match-token', origin: 'https://game.test' };
 const players = [buildMember(), buildMember({ user: rival })];
 const countdown = buildMatch({ version: 2, players, startsAt: '2027-01-10T12:00:15Z' });
@@ -27,7 +25,6 @@ function renderMatch(match, { isParked = true, joinReply = match, handlers = {} 
 const advanceTime = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 it('asks an invited driver whether they are parked before joining', async () => {
   const { server } = renderMatch(buildMatch({ players: [players[1]] }), {

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { useGetHiddenBusinessesQuery } from '@/api/generated';
-import { CityField } from '@/app/city/CityField';
+import * as cityField from '@/app/city/CityField';
 import { Button } from '@/components/Button';
 import { buildOwnCard, buildOwnProfile } from '@/test/builders/profile';
 import { buildProblem } from '@/test/mockApi';
@@ -10,10 +10,6 @@ import { renderScreen } from '@/test/renderScreen';
 import { enterText, pressControl } from '@/test/userActions';
 
 import { HireMeEditorScreen } from './HireMeEditorScreen';
-
-jest.mock('@/app/city/CityField', () => ({
-  CityField: jest.fn(jest.requireActual('@/app/city/CityField').CityField),
-}));
 
 const employerPage = { id: 'page-1', name: 'Calder Chilled' };
 
@@ -37,13 +33,14 @@ it('previews the headline while it is typed', async () => {
 });
 
 it('re-renders no other field on a keystroke in the headline', async () => {
+  const renderCityField = jest.spyOn(cityField, 'CityField');
   renderEditor(HireMeEditorScreen);
   await enterText('Headline', 'T');
-  jest.mocked(CityField).mockClear();
+  renderCityField.mockClear();
 
   await enterText('Headline', 'Ta');
 
-  expect(CityField).not.toHaveBeenCalled();
+  expect(renderCityField).not.toHaveBeenCalled();
 });
 
 it('posts the card together with the suggested hidden employer', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { FieldFrame } from '@/components/FieldFrame';
+import * as fieldFrame from '@/components/FieldFrame';
 import { catalogueHandlers } from '@/test/builders/catalogue';
 import { buildJob } from '@/test/builders/job';
 import { buildEmployer } from '@/test/builders/user';
@@ -10,11 +10,6 @@ import { enterText, pressControl } from '@/test/userActions';
 import { getToday } from '@/utils/dates';
 
 import { JobEditorScreen } from './JobEditorScreen';
-
-// Each field has one FieldFrame, so its calls count the fields' renders.
-jest.mock('@/components/FieldFrame', () => ({
-  FieldFrame: jest.fn(jest.requireActual('@/components/FieldFrame').FieldFrame),
-}));
 
 const closedJob = buildJob({ status: 'closed', closingDate: '2020-01-31' });
 
@@ -142,13 +137,14 @@ it('drops the required class for a city of another country', async () => {
 });
 
 it.each(['Job title', 'From'])('re-renders no other field on a keystroke in %s', async (label) => {
+  const renderFieldFrame = jest.spyOn(fieldFrame, 'FieldFrame');
   renderEditor({ jobId: closedJob.id });
   await screen.findByRole('button', { name: /^Licence class/ });
   await enterText(label, '100');
-  jest.mocked(FieldFrame).mockClear();
+  renderFieldFrame.mockClear();
 
   await enterText(label, '1000');
 
-  const renderedLabels = jest.mocked(FieldFrame).mock.calls.map(([props]) => props.label);
+  const renderedLabels = renderFieldFrame.mock.calls.map(([props]) => props.label);
   expect(new Set(renderedLabels)).toEqual(new Set([label]));
 });

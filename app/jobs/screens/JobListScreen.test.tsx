@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { PayText } from '@/app/jobs/components/PayText';
-import { FilterBar } from '@/app/jobs/search/FilterBar';
+import * as payText from '@/app/jobs/components/PayText';
+import * as filterBar from '@/app/jobs/search/FilterBar';
 import { catalogueHandlers } from '@/test/builders/catalogue';
 import { buildJob } from '@/test/builders/job';
 import { buildProblem, type Handlers } from '@/test/mockApi';
@@ -9,15 +9,6 @@ import { renderScreen } from '@/test/renderScreen';
 import { enterText, pressControl } from '@/test/userActions';
 
 import { JobListScreen } from './JobListScreen';
-
-// Each row has one PayText, so its calls count the rows' renders.
-jest.mock('@/app/jobs/components/PayText', () => ({
-  PayText: jest.fn(jest.requireActual('@/app/jobs/components/PayText').PayText),
-}));
-
-jest.mock('@/app/jobs/search/FilterBar', () => ({
-  FilterBar: jest.fn(jest.requireActual('@/app/jobs/search/FilterBar').FilterBar),
-}));
 
 function renderJobList(handlers: Handlers = {}) {
   const rendered = renderScreen(JobListScreen, {
@@ -137,27 +128,30 @@ it('shows no bookmark after a save and an unsave that both fail', async () => {
 });
 
 it('renders only the row of the job that is saved', async () => {
+  const renderPay = jest.spyOn(payText, 'PayText');
   const jobs = ['1', '2', '3'].map((id) => buildJob({ id, title: `Job ${id}` }));
   const { api } = renderJobList({ 'GET /jobs': { items: jobs }, 'PUT /me/saved-jobs/:id': null });
   await screen.findByText('Job 3');
-  jest.mocked(PayText).mockClear();
+  renderPay.mockClear();
 
   await pressControl('Save Job 2');
   await waitFor(() => expect(api.getRequests('PUT /me/saved-jobs/2')).toHaveLength(1));
 
-  expect(jest.mocked(PayText).mock.calls.map(([{ job }]) => job)).toMatchObject([{ id: '2' }]);
+  expect(renderPay.mock.calls.map(([{ job }]) => job)).toMatchObject([{ id: '2' }]);
 });
 
 it('re-renders neither the filters nor a row on a keystroke', async () => {
+  const renderFilterBar = jest.spyOn(filterBar, 'FilterBar');
+  const renderPay = jest.spyOn(payText, 'PayText');
   renderJobList();
   await screen.findByText('Class 1 night trunker');
-  jest.mocked(FilterBar).mockClear();
-  jest.mocked(PayText).mockClear();
+  renderFilterBar.mockClear();
+  renderPay.mockClear();
 
   fireEvent.changeText(screen.getByLabelText('Job title or company'), 't');
 
-  expect(FilterBar).not.toHaveBeenCalled();
-  expect(PayText).not.toHaveBeenCalled();
+  expect(renderFilterBar).not.toHaveBeenCalled();
+  expect(renderPay).not.toHaveBeenCalled();
 });
 
 function createDeferred() {

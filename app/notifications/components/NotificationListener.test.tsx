@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { useBackgroundConnection } from '@/api/realtime';
 import { selectPendingLink } from '@/app/navigation/pendingLinkSlice';
-import { useIsInForeground } from '@/hooks/useIsInForeground';
+import * as foreground from '@/hooks/useIsInForeground';
 import { signedOut } from '@/store/sessionSlice';
 import { buildNotice } from '@/test/builders/notification';
 import { startRealtimeServer } from '@/test/realtimeServer';
@@ -10,12 +10,6 @@ import { renderScreen } from '@/test/renderScreen';
 
 import { NotificationBell } from './NotificationBell';
 import { NotificationListener } from './NotificationListener';
-
-jest.mock('@/hooks/useIsInForeground');
-
-beforeEach(() => {
-  jest.mocked(useIsInForeground).mockReturnValue(true);
-});
 
 function BellWithListener() {
   useBackgroundConnection();
@@ -43,7 +37,7 @@ it.each([
   ['leaves the notice to the push', true, 0],
   ['shows the notice if there is no push', false, 1],
 ])('in the background, %s', async (_title, isPushAvailable, expectedNoticeCount) => {
-  jest.mocked(useIsInForeground).mockReturnValue(false);
+  jest.spyOn(foreground, 'useIsInForeground').mockReturnValue(false);
   const server = startRealtimeServer();
   const { api, device } = renderScreen(BellWithListener, {
     handlers: {

@@ -8,10 +8,6 @@ import { notifySuccess } from '@/utils/toast';
 
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 
-jest.mock('@/utils/toast');
-
-beforeEach(() => jest.mocked(notifySuccess).mockClear());
-
 async function confirmDeletion() {
   await pressControl('Delete my account');
   await pressControl('Yes, delete it');

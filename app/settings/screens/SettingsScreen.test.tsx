@@ -10,8 +10,6 @@ import { notifyError } from '@/utils/toast';
 
 import { SettingsScreen } from './SettingsScreen';
 
-jest.mock('@/utils/toast');
-
 const dataExport = { sections: [{ name: 'account', rows: [{ phone: '+447700900123' }] }] };
 
 function renderSettings({ handlers, ...options }: TestOptions = {}) {

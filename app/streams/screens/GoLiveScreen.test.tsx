@@ -9,10 +9,7 @@ import { notifyError } from '@/utils/toast';
 
 import { GoLiveScreen } from './GoLiveScreen';
 
-jest.mock('@/utils/toast');
-
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 const advanceTime = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 

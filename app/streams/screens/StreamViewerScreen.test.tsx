@@ -13,10 +13,7 @@ import { notifyError } from '@/utils/toast';
 
 import { StreamViewerScreen } from './StreamViewerScreen';
 
-jest.mock('@/utils/toast');
-
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 const advanceTime = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 
