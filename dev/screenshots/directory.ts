@@ -96,3 +96,10 @@ scene('a new page with a long name', async ({ openApp, capture }) => {
   await expect(page.getByText(/This is your only page/)).toBeVisible();
   await capture(page, 'own-page-delete');
 });
+
+scene('an empty field with a placeholder', async ({ openApp, capture }) => {
+  const page = await openApp({ account: await createEmployer(), path: '/pages' });
+  await page.getByRole('button', { name: /^Edit/ }).click();
+  await page.getByLabel(/^Website/).evaluate((input) => input.scrollIntoView({ block: 'center' }));
+  await capture(page, 'page-editor-placeholders');
+});
