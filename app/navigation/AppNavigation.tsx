@@ -37,12 +37,13 @@ function StageNavigation({ stage, userRole }: { stage: SessionStage; userRole?: 
 }
 
 export function AppNavigation() {
-  const user = useAppSelector(selectUser);
-  const stage = getSessionStage(user);
+  // Selecting the whole user would render every navigator again after each refetch.
+  const stage = useAppSelector((state) => getSessionStage(selectUser(state)));
+  const userRole = useAppSelector((state) => selectUser(state)?.role);
   useLinkSubscription();
   // The subscription refetches the user, and a store listener copies each response to the session.
-  useGetCurrentUserQuery(undefined, { skip: !user, selectFromResult: () => ({}) });
+  useGetCurrentUserQuery(undefined, { skip: stage === 'signedOut', selectFromResult: () => ({}) });
 
   // The key discards the previous stage's history, open sheets and screen state.
-  return <StageNavigation key={stage} stage={stage} userRole={user?.role} />;
+  return <StageNavigation key={stage} stage={stage} userRole={userRole} />;
 }

@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
+import { type ComponentType, memo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { getDeniedMessage, isRoleAllowed } from './access';
@@ -17,7 +17,7 @@ const reducedMotionOptions = { animation: 'fade' } as const;
 type RootStackProps = { stage: SessionStage; userRole: string | undefined };
 
 /** Mounts the screens of one session stage. Every screen passes the role guard here. */
-export function RootStack({ stage, userRole }: RootStackProps) {
+export const RootStack = memo(function RootStack({ stage, userRole }: RootStackProps) {
   const motionOptions = useReducedMotion() ? reducedMotionOptions : undefined;
   const screens = useRouteTable().screens.filter(
     (screen) => screen.stage === stage && (stage === 'signedIn' || isRoleAllowed(screen, userRole)),
@@ -42,4 +42,4 @@ export function RootStack({ stage, userRole }: RootStackProps) {
       <Stack.Screen name="AccessDenied" component={AccessDeniedScreen as ComponentType} />
     </Stack.Navigator>
   );
-}
+});
