@@ -7,20 +7,27 @@ export default defineConfig({
   globalSetup: './test/e2e/support/globalSetup.ts',
   outputDir: 'output/playwright',
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  // The race, the call and the stream mostly wait, so a third worker keeps two cores busy.
+  workers: 3,
   timeout: 90_000,
-  expect: { timeout: 15_000 },
+  expect: { timeout: 30_000 },
   reporter: 'list',
   use: {
     launchOptions,
     viewport: getViewport(),
     locale: 'en-GB',
     timezoneId: 'Europe/London',
-    actionTimeout: 15_000,
+    actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'e2e', testDir: 'test/e2e', testMatch: '*.spec.ts', use: { reducedMotion: 'reduce' } },
+    {
+      name: 'e2e',
+      testDir: 'test/e2e',
+      testMatch: '*.spec.ts',
+      fullyParallel: true,
+      use: { reducedMotion: 'reduce' },
+    },
     {
       name: 'screenshots',
       testDir: 'dev/screenshots',

@@ -25,7 +25,7 @@ async function listSeriousViolations(page: Page, { runOnly }: Scan): Promise<str
   const isAxeLoaded = await page.evaluate(() => 'axe' in window);
   const { violations } = await new AxeBuilder({ page, axeSource: isAxeLoaded ? ';' : undefined })
     .setLegacyMode() // Runs in the page itself, without a second page for the results.
-    .options({ resultTypes: ['violations'], runOnly: runOnly && [...runOnly] })
+    .options({ resultTypes: ['violations'], selectors: false, runOnly: runOnly && [...runOnly] })
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -21,7 +21,10 @@ async function enterSentCode(page: Page, recipient: string) {
 
 test('acceptance 1: a new driver signs up and sees an empty Feed', async ({ openApp }) => {
   const email = generateEmail();
-  const page = await openApp();
+  // The other tests run with reduced motion, so this one covers the sheets' animations.
+  const page = await openApp({
+    beforeLoad: (newPage) => newPage.emulateMedia({ reducedMotion: 'no-preference' }),
+  });
 
   await page.getByRole('radio', { name: 'A driver' }).click();
   await requestCode(page, ` ${email.toUpperCase()} `);

@@ -10,6 +10,14 @@ const EXECUTABLE_NAMES = [
   'google-chrome',
 ];
 
+/** Bytecode outlives a page load and optimised code does not, so only very hot code repays it. */
+const V8_FLAGS = [
+  '--no-flush-bytecode',
+  '--invocation-count-for-maglev=5000',
+  '--invocation-count-for-turbofan=30000',
+  '--min-semi-space-size=32',
+];
+
 function findChromium(): string {
   const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const candidatePaths = EXECUTABLE_NAMES.flatMap((name) =>
@@ -33,8 +41,7 @@ export const launchOptions: LaunchOptions = {
     '--disable-gpu',
     // The pages of one context share a renderer, and with it the compiled bundle.
     '--process-per-site',
-    // A page is too short-lived to repay an optimising compiler, or a collection of its bytecode.
-    '--js-flags=--no-maglev --no-turbofan --no-flush-bytecode --min-semi-space-size=32',
+    `--js-flags=${V8_FLAGS.join(' ')}`,
     // The address bar's pop-ups cost about a second of CPU for each browser context.
     '--disable-features=WebRtcHideLocalIpsWithMdns,WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,InitialWebUI,WebUIReloadButton,PreloadTopChromeWebUI',
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
