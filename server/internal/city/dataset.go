@@ -21,10 +21,9 @@ var (
 	//go:embed data/cities.tsv.gz
 	cityFile []byte
 
-	// alternateNameFile has the comma-separated alternate names for the same
-	// row of cityFile. Only Search reads it.
-	//go:embed data/alternate_names.tsv.gz
-	alternateNameFile []byte
+	// searchIndexFile has the sorted rows of BuildSearchRows. Only Search reads it.
+	//go:embed data/search_index.tsv.gz
+	searchIndexFile []byte
 )
 
 const columnCount = 8
@@ -70,9 +69,9 @@ func mustReadRows(compressed []byte) []string {
 	if err != nil {
 		panic(fmt.Errorf("open embedded city data: %w", err))
 	}
-	content, err := io.ReadAll(reader)
-	if err != nil {
+	var content strings.Builder
+	if _, err := io.Copy(&content, reader); err != nil {
 		panic(fmt.Errorf("decompress embedded city data: %w", err))
 	}
-	return strings.Split(strings.TrimSuffix(string(content), "\n"), "\n")
+	return strings.Split(strings.TrimSuffix(content.String(), "\n"), "\n")
 }

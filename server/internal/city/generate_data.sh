@@ -8,7 +8,7 @@ export LC_ALL=C
 readonly MIN_POPULATION=1000
 readonly MIN_POPULATION_FOR_ALTERNATE_NAMES=5000
 
-output_directory="$(cd "$(dirname "$0")" && pwd)/data"
+package_directory="$(cd "$(dirname "$0")" && pwd)"
 temporary_directory="$(mktemp -d)"
 trap 'rm -rf "$temporary_directory"' EXIT
 cd "$temporary_directory"
@@ -24,9 +24,11 @@ sort -n package/dist/cities500.txt | awk -F '\t' -v OFS='\t' \
   NR == FNR { regions[$1] = $2; next }
   $15 >= min_population && $9 != "AQ" {
     print $1, $2, regions[$9 "." $11], $9, $18, sprintf("%.2f", $5), sprintf("%.2f", $6), $15 > "cities.tsv"
-    print ($15 >= min_alternate_population ? $4 : "") > "alternate_names.tsv"
+    print $2, ($15 >= min_alternate_population ? $4 : "") > "names.tsv"
   }' regions.tsv -
 
-for name in cities alternate_names; do
-  gzip -9 --no-name <"$name.tsv" >"$output_directory/$name.tsv.gz"
+go -C "$package_directory" run ./indexer <names.tsv >search_index.tsv
+
+for name in cities search_index; do
+  gzip -9 --no-name <"$name.tsv" >"$package_directory/data/$name.tsv.gz"
 done

@@ -4,44 +4,18 @@ import (
 	"cmp"
 	"maps"
 	"slices"
-	"sort"
 	"strings"
 	"sync"
 
 	"highbeam/server/internal/text"
 )
 
-// A match scores its city's population times one of these weights, so results
+// A match scores its city's population times the factors that apply, so results
 // are biggest first among matches of the same kind.
 const (
-	nameWeight          = 20
-	alternateNameWeight = 1
-	exactMatchFactor    = 30
+	primaryNameFactor = 20
+	exactMatchFactor  = 30
 )
-
-type searchEntry struct {
-	key    string
-	city   *City
-	weight int
-}
-
-// loadSearchIndex returns an entry per name and alternate name, sorted by key.
-var loadSearchIndex = sync.OnceValue(func() []searchEntry {
-	cities := loadCities()
-	var entries []searchEntry
-	for index, alternateNames := range mustReadRows(alternateNameFile) {
-		keys := []string{buildSearchKey(cities[index].Name)}
-		entries = append(entries, searchEntry{keys[0], &cities[index], nameWeight})
-		for name := range strings.SplitSeq(alternateNames, ",") {
-			if key := buildSearchKey(name); key != "" && !slices.Contains(keys, key) {
-				keys = append(keys, key)
-				entries = append(entries, searchEntry{key, &cities[index], alternateNameWeight})
-			}
-		}
-	}
-	slices.SortFunc(entries, func(a, b searchEntry) int { return strings.Compare(a.key, b.key) })
-	return entries
-})
 
 // Search returns up to limit cities with a name or alternate name that starts
 // with query, ignoring case, accents and punctuation. The query may end with a
@@ -69,17 +43,21 @@ func Search(query, country string, limit int) []City {
 }
 
 func scoreByName(key string, isAllowed func(*City) bool) map[*City]int {
-	entries := loadSearchIndex()
-	firstIndex := sort.Search(len(entries), func(index int) bool { return entries[index].key >= key })
+	rows := loadSearchRows()
+	firstIndex, _ := slices.BinarySearch(rows, key)
 	scores := map[*City]int{}
-	for _, entry := range entries[firstIndex:] {
-		if !strings.HasPrefix(entry.key, key) {
+	for _, row := range rows[firstIndex:] {
+		if !strings.HasPrefix(row, key) {
 			break
 		}
+		entry := mustParseSearchRow(row)
 		if !isAllowed(entry.city) {
 			continue
 		}
-		score := entry.city.population * entry.weight
+		score := entry.city.population
+		if entry.isPrimaryName {
+			score *= primaryNameFactor
+		}
 		if entry.key == key {
 			score *= exactMatchFactor
 		}

@@ -8,7 +8,7 @@ import (
 
 var wordAbbreviations = map[string]string{"saint": "st", "sainte": "ste", "sankt": "st", "mount": "mt", "fort": "ft"}
 
-// buildSearchKey returns the form in which names and queries are compared.
+// buildSearchKey returns the form in which names and queries are compared. After a change to it, run generate_data.sh.
 func buildSearchKey(value string) string {
 	return joinSearchWords(text.SplitSearchWords(value))
 }

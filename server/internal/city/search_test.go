@@ -1,6 +1,7 @@
 package city
 
 import (
+	"slices"
 	"strings"
 	"testing"
 
@@ -75,4 +76,19 @@ func TestSearch_RespectsLimitForAnyQuery(t *testing.T) {
 	rapid.Check(t, func(t *rapid.T) {
 		assert.LessOrEqual(t, len(Search(rapid.String().Draw(t, "query"), "", 3)), 3)
 	})
+}
+
+func TestSearchIndex_HasTheCurrentKeyOfEachCityName(t *testing.T) {
+	var staleNames []string
+	for cityIndex, found := range loadCities() {
+		// The key of a name in ASCII letters is its lower case, which the search tests cover.
+		if !strings.ContainsFunc(found.Name, func(character rune) bool { return character < 'A' || character > 'z' }) {
+			continue
+		}
+		if _, exists := slices.BinarySearch(loadSearchRows(), BuildSearchRows(cityIndex, found.Name, nil)[0]); !exists {
+			staleNames = append(staleNames, found.Name)
+		}
+	}
+
+	assert.Empty(t, staleNames, "run generate_data.sh")
 }
