@@ -13,6 +13,8 @@ import (
 	"sync"
 	"sync/atomic"
 	"time"
+
+	"highbeam/server/internal/clock"
 )
 
 // The files that a Transcoder writes, besides its segments.
@@ -43,6 +45,7 @@ type Config struct {
 
 // Options connects a Transcoder to its owner. The callbacks must not call Close.
 type Options struct {
+	Clock           clock.Clock
 	StallTimeout    time.Duration
 	RequestKeyFrame func()
 	// OnChange runs when IsReady becomes true, and when Err becomes non-nil.
@@ -107,7 +110,7 @@ func (t *Transcoder) notifyChange() {
 
 func (t *Transcoder) watchPlaylist() error {
 	var previous []byte
-	changeTime := time.Now()
+	changeTime := t.options.Clock.Now()
 	requestTime := changeTime
 	for {
 		select {
@@ -116,7 +119,7 @@ func (t *Transcoder) watchPlaylist() error {
 		case <-time.After(pollInterval):
 		}
 		playlist, _ := t.ReadFile(PlaylistName) // An unreadable playlist counts as unchanged.
-		switch now := time.Now(); {
+		switch now := t.options.Clock.Now(); {
 		case len(playlist) > 0 && !bytes.Equal(playlist, previous):
 			previous, changeTime, requestTime = playlist, now, now
 			if bytes.Count(playlist, []byte("#EXTINF")) >= readySegmentCount && !t.isReady.Swap(true) {

@@ -12,6 +12,8 @@ import (
 	"github.com/stretchr/testify/require"
 	"go.uber.org/goleak"
 
+	"highbeam/server/internal/clock"
+
 	"highbeam/server/dev/rtcclient"
 )
 
@@ -21,7 +23,8 @@ func TestMain(m *testing.M) { goleak.VerifyTestMain(m) }
 func startTranscoder(t *testing.T, config Config, stallTimeout time.Duration) (*Transcoder, <-chan struct{}) {
 	changes := make(chan struct{}, 4)
 	transcoder, err := Start(config, Options{
-		StallTimeout: stallTimeout, RequestKeyFrame: func() {}, OnChange: func(context.Context) { changes <- struct{}{} },
+		Clock: clock.System{}, StallTimeout: stallTimeout,
+		RequestKeyFrame: func() {}, OnChange: func(context.Context) { changes <- struct{}{} },
 	})
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, transcoder.Close()) })

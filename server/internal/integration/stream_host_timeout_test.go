@@ -14,7 +14,6 @@ import (
 	"highbeam/server/internal/sfu"
 )
 
-// It waits for the real timeout, because a busy machine needs much of it for the first segment.
 func TestStream_Ends45SecondsAfterItsHostVanishes(t *testing.T) {
 	t.Parallel()
 	directory := t.TempDir()
@@ -25,9 +24,14 @@ func TestStream_Ends45SecondsAfterItsHostVanishes(t *testing.T) {
 	socket, _ := created.join(t, server.CreateDriver(t))
 
 	publisher.SetLossRate(1)
-	time.Sleep(35 * time.Second)
+	// ffmpeg writes its last segment in the first pause, and the transcoder's watcher reads the clock in the second.
+	time.Sleep(2 * time.Second)
+	server.Clock.Advance(32 * time.Second)
+	time.Sleep(time.Second)
 
 	assert.Equal(t, model.StreamLive, created.get(t, created.host).State.Status, "the host can still reconnect")
+	// On a busy machine the last segment can follow the first advance, and restart the timeout.
+	server.Clock.Advance(45 * time.Second)
 	waitUntil(t, "the stream has ended", func() bool { return created.get(t, created.host).State.Status == model.StreamEnded })
 	assert.Equal(t, model.StreamInterrupted, *awaitStreamStatus(t, socket, model.StreamEnded).EndReason)
 	entries, err := os.ReadDir(directory)

@@ -57,6 +57,7 @@ func (s *Service) addBroadcast(streamID uuid.UUID) (*broadcast, error) {
 		return nil, ErrCapacity
 	}
 	transcoder, err := hls.Start(s.Config.HLS, hls.Options{
+		Clock:           s.Clock,
 		StallTimeout:    hostTimeout,
 		RequestKeyFrame: func() { s.MediaRoom.RequestKeyFrame(streamID) },
 		OnChange:        func(ctx context.Context) { s.MediaRoom.RefreshMembers(ctx, streamID) },
