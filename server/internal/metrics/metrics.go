@@ -30,7 +30,7 @@ type Exporter struct {
 	server          *http.Server
 }
 
-// NewExporter returns an Exporter with the HTTP, Go runtime and process metrics.
+// NewExporter returns an Exporter with the HTTP metrics.
 func NewExporter() *Exporter {
 	registry := prometheus.NewRegistry()
 	requestDuration := prometheus.NewHistogramVec(prometheus.HistogramOpts{
@@ -38,7 +38,7 @@ func NewExporter() *Exporter {
 		Help:    "Duration of HTTP requests by method, route pattern and status.",
 		Buckets: []float64{.001, .0025, .005, .01, .025, .05, .1, .25, 1, 5},
 	}, []string{"method", "route", "status"})
-	registry.MustRegister(requestDuration, collectors.NewGoCollector(), collectors.NewProcessCollector(collectors.ProcessCollectorOpts{}))
+	registry.MustRegister(requestDuration)
 
 	routes := http.NewServeMux()
 	routes.Handle("GET /metrics", promhttp.HandlerFor(registry, promhttp.HandlerOpts{}))
@@ -60,9 +60,10 @@ func (e *Exporter) AddGauge(name, help string, getValue func() int) {
 		func() float64 { return float64(getValue()) }))
 }
 
-// Start serves GET /metrics on address, with the statistics of pool, until Stop is called.
+// Start serves GET /metrics on address, with the statistics of the Go runtime, the process and pool, until Stop is called.
 func (e *Exporter) Start(ctx context.Context, address string, pool *sql.DB) error {
-	e.registry.MustRegister(collectors.NewDBStatsCollector(pool, "highbeam"))
+	e.registry.MustRegister(collectors.NewGoCollector(), collectors.NewProcessCollector(collectors.ProcessCollectorOpts{}),
+		collectors.NewDBStatsCollector(pool, "highbeam"))
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
 	if err != nil {
 		return fmt.Errorf("listen on METRICS_ADDRESS: %w", err)
