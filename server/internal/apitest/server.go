@@ -6,10 +6,12 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"sync"
 	"testing"
 	"time"
 
 	"github.com/alicebob/miniredis/v2"
+	"github.com/danielgtaylor/huma/v2"
 	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -25,7 +27,14 @@ import (
 const (
 	testPoolSize     = 6
 	taskPollInterval = 10 * time.Millisecond
+	// rateLimitTimeout keeps a busy machine from looking like a Redis failure, which would lift the limits.
+	rateLimitTimeout = 10 * time.Second
 )
+
+// loadSchemas returns the JSON schemas of the API. Deriving them is most of the work of building a node.
+var loadSchemas = sync.OnceValue(func() huma.Registry {
+	return app.New(app.Dependencies{Logger: slog.Default()}).API.GetOpenAPI().Components.Schemas
+})
 
 // Server is one running API node. Its task queue is stopped until StartTasks is called.
 type Server struct {
@@ -47,8 +56,9 @@ func NewServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
 	// The first lookup parses the catalogue, which must not count against the deadline of a request.
 	city.Get(Leeds)
+	databaseURL, connector := testdb.CreateWithConnector(t)
 	config, err := app.ParseConfig(map[string]string{
-		"DATABASE_URL":     testdb.Create(t),
+		"DATABASE_URL":     databaseURL,
 		"PUBLIC_URL":       "https://highbeam.example",
 		"AUTH_SECRET":      "highbeam-test-secret-of-32-characters",
 		"OPERATOR_NAME":    "Example Operator",
@@ -60,7 +70,7 @@ func NewServer(t testing.TB, options ...Option) *Server {
 
 	logger := slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn}))
 	server := &Server{Clock: &Clock{}, Outbox: fake.NewOutbox(logger), Pushes: fake.NewPushRecorder(logger), Miniredis: miniredis.RunT(t)}
-	db, err := database.Open(config.Database, server.Clock, logger)
+	db, err := database.OpenConnector(connector, config.Database.PoolSize, server.Clock, logger)
 	require.NoError(t, err)
 	redisClient := redis.NewClient(&redis.Options{Addr: server.Miniredis.Addr(), ContextTimeoutEnabled: true})
 	t.Cleanup(func() {
@@ -79,6 +89,8 @@ func NewServer(t testing.TB, options ...Option) *Server {
 		SmsSender:        server.Outbox.SmsSender(),
 		PushSender:       server.Pushes,
 		TaskPollInterval: taskPollInterval,
+		RateLimitTimeout: rateLimitTimeout,
+		Schemas:          loadSchemas(),
 	}
 	for _, applyOption := range options {
 		applyOption(&dependencies)
@@ -110,9 +122,10 @@ func (s *Server) startNode(t testing.TB, dependencies app.Dependencies) {
 	s.URL = "http://" + listener.Addr().String()
 	dependencies.Config.SFU.NodeURL = s.URL
 	s.App = app.New(dependencies)
-	// Without keep-alive no idle connection delays the shutdown.
+	// A test that needs compression sets Accept-Encoding.
+	transport := &http.Transport{DisableCompression: true}
 	s.httpClient = &http.Client{
-		Transport:     &http.Transport{DisableKeepAlives: true},
+		Transport:     transport,
 		CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
 	}
 	require.NoError(t, s.Start(context.WithoutCancel(t.Context())))
@@ -121,6 +134,7 @@ func (s *Server) startNode(t testing.TB, dependencies app.Dependencies) {
 	go func() { serveResult <- s.Serve(listener) }()
 	s.Anonymous().Get(t, "/healthz").RequireOK(t)
 	t.Cleanup(func() {
+		transport.CloseIdleConnections()
 		assert.NoError(t, s.Stop())
 		assert.NoError(t, <-serveResult)
 	})

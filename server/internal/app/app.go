@@ -5,6 +5,7 @@ import (
 	"log/slog"
 	"time"
 
+	"github.com/danielgtaylor/huma/v2"
 	"github.com/gofiber/fiber/v3"
 	"github.com/redis/go-redis/v9"
 	"gocloud.dev/blob"
@@ -43,6 +44,10 @@ type Dependencies struct {
 	Middleware []fiber.Handler
 	// TaskPollInterval is zero for the task queue's default.
 	TaskPollInterval time.Duration
+	// RateLimitTimeout is zero for the limiter's default.
+	RateLimitTimeout time.Duration
+	// Schemas is nil, or the registry of a node that is already built, which this node then only reads.
+	Schemas huma.Registry
 }
 
 // App is one API node.
@@ -80,10 +85,10 @@ func New(dependencies Dependencies) *App {
 	for _, handler := range a.Middleware {
 		a.Router.Use(handler)
 	}
-	a.Limiter = ratelimit.New(a.Redis, a.Logger)
+	a.Limiter = ratelimit.New(a.Redis, a.RateLimitTimeout, a.Logger)
 	a.Tasks = taskqueue.New(taskqueue.Options{Redis: a.Redis, DB: a.DB, Logger: a.Logger, PollInterval: a.TaskPollInterval})
 	a.Auth = auth.NewService(a.DB, a.Clock, a.Config.Auth, a.MailSender, a.SmsSender)
-	a.API = httpapi.NewAPI(a.Router, a.Auth.Authenticate, a.Limiter, a.Logger)
+	a.API = httpapi.NewAPI(a.Router, a.Schemas, a.Auth.Authenticate, a.Limiter, a.Logger)
 
 	a.mountHealth()
 	a.mountSignUp()

@@ -4,6 +4,7 @@ package database
 import (
 	"context"
 	"database/sql"
+	"database/sql/driver"
 	"fmt"
 	"log/slog"
 	"time"
@@ -29,11 +30,30 @@ type Config struct {
 
 // Open connects to PostgreSQL. GORM fills CreatedAt and UpdatedAt from timeSource.
 func Open(config Config, timeSource clock.Clock, logger *slog.Logger) (*gorm.DB, error) {
-	dialector := redactingDialector{postgres.Dialector{Config: &postgres.Config{
-		DSN: config.URL, OptionOpenDB: []stdlib.OptionOpenDB{stdlib.OptionAfterConnect(RegisterTypes)},
-	}}}
-	db, err := gorm.Open(dialector, &gorm.Config{
+	connector, err := NewConnector(config.URL)
+	if err != nil {
+		return nil, err
+	}
+	return OpenConnector(connector, config.PoolSize, timeSource, logger)
+}
+
+// NewConnector returns a connector to the database at url.
+func NewConnector(url string) (driver.Connector, error) {
+	config, err := pgx.ParseConfig(url)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	return stdlib.GetConnector(*config, stdlib.OptionAfterConnect(RegisterTypes)), nil
+}
+
+// OpenConnector is Open with up to poolSize connections from connector.
+func OpenConnector(connector driver.Connector, poolSize int, timeSource clock.Clock, logger *slog.Logger) (*gorm.DB, error) {
+	pool := sql.OpenDB(connector)
+	pool.SetMaxOpenConns(poolSize)
+	pool.SetMaxIdleConns(poolSize)
+	db, err := gorm.Open(redactingDialector{postgres.Dialector{Config: &postgres.Config{Conn: pool}}}, &gorm.Config{
 		NowFunc:                timeSource.Now,
+		NamingStrategy:         newCachingNamer(),
 		SkipDefaultTransaction: true,
 		Logger: gormlogger.NewSlogLogger(logger, gormlogger.Config{
 			LogLevel:                  gormlogger.Warn,
@@ -44,12 +64,6 @@ func Open(config Config, timeSource clock.Clock, logger *slog.Logger) (*gorm.DB,
 	if err != nil {
 		return nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
 	}
-	pool, err := db.DB()
-	if err != nil {
-		return nil, fmt.Errorf("get connection pool: %w", err)
-	}
-	pool.SetMaxOpenConns(config.PoolSize)
-	pool.SetMaxIdleConns(config.PoolSize)
 	return db, nil
 }
 

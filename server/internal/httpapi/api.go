@@ -43,11 +43,14 @@ var strictJSON = huma.Format{
 	Unmarshal: func(data []byte, value any) error { return json.Unmarshal(data, value) },
 }
 
-// NewAPI returns an API whose operations are served by router.
-func NewAPI(router *fiber.App, authenticate Authenticator, limiter *ratelimit.Limiter, logger *slog.Logger) *API {
+// NewAPI returns an API whose operations are served by router. If schemas is nil, it starts a new registry.
+func NewAPI(router *fiber.App, schemas huma.Registry, authenticate Authenticator, limiter *ratelimit.Limiter, logger *slog.Logger) *API {
 	config := huma.DefaultConfig("Highbeam API", "1.0.0")
 	config.DocsPath, config.OpenAPIPath, config.SchemasPath = "", "", ""
 	config.CreateHooks = nil
+	if schemas != nil {
+		config.Components.Schemas = schemas
+	}
 	config.Formats = map[string]huma.Format{"application/json": strictJSON, "json": strictJSON}
 	config.Components.SecuritySchemes = map[string]*huma.SecurityScheme{
 		bearerScheme: {Type: "http", Scheme: "bearer", BearerFormat: "JWT"},

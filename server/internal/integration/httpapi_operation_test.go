@@ -49,8 +49,10 @@ func newRouter(t *testing.T, handlerError error) *fiber.App {
 		return access.Viewer{Role: model.Role(token), IsOnboarded: true}, nil
 	}
 	router := httpapi.NewRouter(httpapi.RouterConfig{}, logger)
-	limiter := ratelimit.New(redis.NewClient(&redis.Options{Addr: miniredis.RunT(t).Addr()}), logger)
-	httpapi.Register(httpapi.NewAPI(router, authenticate, limiter, logger), httpapi.Operation{
+	redisClient := redis.NewClient(&redis.Options{Addr: miniredis.RunT(t).Addr()})
+	t.Cleanup(func() { assert.NoError(t, redisClient.Close()) })
+	limiter := ratelimit.New(redisClient, time.Minute, logger)
+	httpapi.Register(httpapi.NewAPI(router, nil, authenticate, limiter, logger), httpapi.Operation{
 		ID: "putNote", Method: http.MethodPut, Path: "/notes/{id}", Audience: access.Drivers,
 		RateLimit: httpapi.RateLimit{Count: 1, Window: time.Hour},
 	}, func(_ context.Context, input *noteInput) (*httpapi.Response[note], error) {

@@ -37,8 +37,7 @@ func assertUnfinishedUploadsHoldNoMemory(t *testing.T, contentParameters string,
 	prefix := "--b\r\nContent-Disposition: form-data; name=purpose\r\n\r\npost\r\n" +
 		"--b\r\nContent-Disposition: form-data; " + contentParameters + "\r\n\r\n"
 	account := createAccount(t)
-	content := make([]byte, media.MaxFileBytes)
-	copy(content, buildImageFile(t))
+	content := buildPaddedImageFile(t, media.MaxFileBytes)
 	header := fmt.Sprintf("POST /media HTTP/1.1\r\nHost: localhost\r\nAuthorization: Bearer %s\r\nConnection: close\r\n"+
 		"Content-Type: multipart/form-data; boundary=b\r\nContent-Length: %d\r\n\r\n", account.Token, len(prefix)+len(content)+len(suffix))
 	initialBytes := measureHeapBytes()

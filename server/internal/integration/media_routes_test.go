@@ -24,6 +24,18 @@ func buildImageFile(t *testing.T) []byte {
 	return content.Bytes()
 }
 
+// buildPaddedImageFile pads with every byte value, as in a real image: the multipart parser is slowest on content without a carriage return.
+func buildPaddedImageFile(t *testing.T, byteSize int) []byte {
+	t.Helper()
+	byteValues := make([]byte, 256)
+	for index := range byteValues {
+		byteValues[index] = byte(index)
+	}
+	content := bytes.Repeat(byteValues, byteSize/len(byteValues)+1)[:byteSize]
+	copy(content, buildImageFile(t))
+	return content
+}
+
 // uploadFile omits the file part if content is nil.
 func uploadFile(t *testing.T, client *apitest.Client, purpose string, content []byte) *apitest.Response {
 	t.Helper()
@@ -97,8 +109,7 @@ func TestUploadMedia_EnforcesSizeLimit(t *testing.T) {
 		media.MaxFileBytes + 1:     "body_too_large",
 		media.MaxFileBytes + 1<<20: "body_too_large",
 	} {
-		content := make([]byte, byteSize)
-		copy(content, buildImageFile(t))
+		content := buildPaddedImageFile(t, byteSize)
 
 		assert.Equal(t, expectedCode, uploadFile(t, account, "post", content).ErrorCode(), byteSize)
 	}

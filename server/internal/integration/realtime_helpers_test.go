@@ -72,7 +72,7 @@ func newHubNode(t *testing.T, redisServer *miniredis.Miniredis, options ...func(
 	for _, option := range options {
 		option(&node.config)
 	}
-	node.api = httpapi.NewAPI(node.router, nil, nil, logger)
+	node.api = httpapi.NewAPI(node.router, nil, nil, nil, logger)
 	node.hub = realtime.NewHub(node.router, node.api, node.config)
 	node.note = realtime.NewEvent[hubNote](node.hub, "note")
 	realtime.Handle(node.hub, "echo", access.Drivers, func(_ context.Context, _ *realtime.Conn, note hubNote) (hubNote, error) {

@@ -33,7 +33,8 @@ func newFixture(t *testing.T) fixture {
 
 func newFixtureWithBucket(t *testing.T, bucket *blob.Bucket) fixture {
 	t.Helper()
-	db, err := database.Open(database.Config{URL: testdb.Create(t), PoolSize: 3}, clock.System{}, slog.New(slog.DiscardHandler))
+	_, connector := testdb.CreateWithConnector(t)
+	db, err := database.OpenConnector(connector, 3, clock.System{}, slog.New(slog.DiscardHandler))
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, database.Close(db)) })
 	created := fixture{Service: NewService(db, bucket, clock.System{})}

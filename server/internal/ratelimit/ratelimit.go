@@ -3,6 +3,7 @@
 package ratelimit
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"log/slog"
@@ -13,20 +14,11 @@ import (
 )
 
 const (
-	keyPrefix = "ratelimit:"
-	// redisTimeout is the longest delay that the limiter adds to a request.
-	redisTimeout = 250 * time.Millisecond
+	keyPrefix      = "ratelimit:"
+	defaultTimeout = 250 * time.Millisecond
 	// bypassDuration is how long the limiter skips Redis after a failure.
 	bypassDuration = 2 * time.Second
 )
-
-// incrementScript returns the window's request count and its remaining milliseconds.
-var incrementScript = redis.NewScript(`
-local count = redis.call("INCR", KEYS[1])
-if count == 1 then
-	redis.call("PEXPIRE", KEYS[1], ARGV[1])
-end
-return {count, redis.call("PTTL", KEYS[1])}`)
 
 // Limiter shares its counters with every node on the same Redis.
 type Limiter struct {
@@ -37,8 +29,9 @@ type Limiter struct {
 }
 
 // New returns a Limiter that keeps its counters in client.
-func New(client redis.UniversalClient, logger *slog.Logger) *Limiter {
-	return &Limiter{redis: client, logger: logger, timeout: redisTimeout}
+// timeout is the longest delay that it adds to a request; zero means 250 ms.
+func New(client redis.UniversalClient, timeout time.Duration, logger *slog.Logger) *Limiter {
+	return &Limiter{redis: client, logger: logger, timeout: cmp.Or(timeout, defaultTimeout)}
 }
 
 // Allow counts one request for key and reports whether it is among the first limit
@@ -66,18 +59,24 @@ func (l *Limiter) incrementCounter(ctx context.Context, key string, window time.
 	defer cancel()
 
 	// By default go-redis ignores the deadline of ctx while it reads a reply.
-	commands := make(chan *redis.Cmd, 1)
+	var count *redis.IntCmd
+	var remaining *redis.DurationCmd
+	result := make(chan error, 1)
 	go func() {
-		commands <- incrementScript.Run(ctx, l.redis, []string{keyPrefix + key}, window.Milliseconds())
+		_, err := l.redis.TxPipelined(ctx, func(pipeline redis.Pipeliner) error {
+			pipeline.SetNX(ctx, keyPrefix+key, 0, window)
+			count, remaining = pipeline.Incr(ctx, keyPrefix+key), pipeline.PTTL(ctx, keyPrefix+key)
+			return nil
+		})
+		result <- err
 	}()
 	select {
 	case <-ctx.Done():
 		return 0, 0, fmt.Errorf("wait for Redis: %w", ctx.Err())
-	case command := <-commands:
-		reply, err := command.Int64Slice()
+	case err := <-result:
 		if err != nil {
 			return 0, 0, fmt.Errorf("increment counter: %w", err)
 		}
-		return reply[0], time.Duration(reply[1]) * time.Millisecond, nil
+		return count.Val(), remaining.Val(), nil
 	}
 }

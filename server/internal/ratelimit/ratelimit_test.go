@@ -19,10 +19,8 @@ func createLimiter(t *testing.T, address string) *Limiter {
 	t.Helper()
 	client := redis.NewClient(&redis.Options{Addr: address, ReadTimeout: -1})
 	t.Cleanup(func() { _ = client.Close() })
-	limiter := New(client, slog.New(slog.DiscardHandler))
 	// A slow test machine must not look like a Redis failure.
-	limiter.timeout = time.Minute
-	return limiter
+	return New(client, time.Minute, slog.New(slog.DiscardHandler))
 }
 
 func allowOnePerMinute(ctx context.Context, limiter *Limiter, key string) bool {

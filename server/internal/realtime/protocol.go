@@ -23,7 +23,10 @@ func newProtocol(document *huma.OpenAPI, name, path string) *protocol {
 	addProperty(schema, "requests", p.requests)
 	addProperty(schema, "events", p.events)
 	schemaName := name + "Protocol"
-	p.schemas.Map()[schemaName] = schema
+	// A registry that already has the schema belongs to another node.
+	if p.schemas.Map()[schemaName] == nil {
+		p.schemas.Map()[schemaName] = schema
+	}
 
 	document.AddOperation(&huma.Operation{
 		OperationID: "connect" + name,

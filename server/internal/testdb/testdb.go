@@ -3,120 +3,52 @@
 package testdb
 
 import (
-	"cmp"
-	"context"
-	"crypto/sha256"
-	_ "embed" // Required by go:embed.
-	"fmt"
-	"io/fs"
-	"net/url"
-	"os"
+	"database/sql/driver"
+	"sync"
 	"testing"
-
-	"github.com/jackc/pgx/v5"
-	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
-
-	"highbeam/server/internal/database"
-	"highbeam/server/migrations"
 )
 
-// advisoryLockClass is the first key of the advisory lock on a pool index.
-const advisoryLockClass = 0x7e57
-
-var (
-	//go:embed delete_rows.sql
-	deleteRowsSQL string
-
-	//go:embed mark_reusable.sql
-	markReusableSQL string
-)
+// idle holds the databases that this process has locked and that no test uses.
+var idle struct {
+	sync.Mutex
+	databases []*lockedDatabase
+}
 
 // Create returns the URL of an empty, migrated database on the server of DATABASE_URL.
 // No other test, in any process, uses that database until t ends.
 func Create(t testing.TB) string {
 	t.Helper()
-	server := connect(t, buildURL(t, "postgres"))
-	t.Cleanup(func() { assert.NoError(t, server.Close(context.Background())) })
+	url, _ := CreateWithConnector(t)
+	return url
+}
 
-	name := fmt.Sprintf("highbeam_test_%s_%d", hashSchema(t), lockPoolIndex(t, server))
-	databaseURL := buildURL(t, name)
-	if isReusable(t, server, name) {
-		executeScript(t, databaseURL, deleteRowsSQL)
-		return databaseURL
+// CreateWithConnector is Create with a connector whose first connection is already open.
+// Close the connector's pool before t ends, so that the next test can have that connection.
+func CreateWithConnector(t testing.TB) (string, driver.Connector) {
+	t.Helper()
+	locked := takeIdleDatabase()
+	if locked == nil {
+		locked = lockDatabase(t)
 	}
-	for _, statement := range []string{"DROP DATABASE IF EXISTS %s WITH (FORCE)", "CREATE DATABASE %s"} {
-		_, err := server.Exec(t.Context(), fmt.Sprintf(statement, name))
-		require.NoError(t, err)
+	connector := newRetainingConnector(locked.connector, locked.reset(t))
+	t.Cleanup(func() {
+		locked.connection = connector.takeConnection()
+		idle.Lock()
+		defer idle.Unlock()
+		idle.databases = append(idle.databases, locked)
+	})
+	return locked.url, connector
+}
+
+// takeIdleDatabase returns nil if every database of this process is in use.
+func takeIdleDatabase() *lockedDatabase {
+	idle.Lock()
+	defer idle.Unlock()
+	if len(idle.databases) == 0 {
+		return nil
 	}
-	require.NoError(t, database.Migrate(t.Context(), databaseURL))
-	executeScript(t, databaseURL, markReusableSQL)
-	return databaseURL
-}
-
-// lockPoolIndex returns the lowest free index, which stays locked until server is closed.
-func lockPoolIndex(t testing.TB, server *pgx.Conn) int {
-	t.Helper()
-	for index := 0; ; index++ {
-		var isLocked bool
-		row := server.QueryRow(t.Context(), "SELECT pg_try_advisory_lock($1, $2)", advisoryLockClass, index)
-		require.NoError(t, row.Scan(&isLocked))
-		if isLocked {
-			return index
-		}
-	}
-}
-
-// isReusable reports whether the database exists and has the comment that mark_reusable.sql sets.
-func isReusable(t testing.TB, server *pgx.Conn, name string) bool {
-	t.Helper()
-	const query = `SELECT EXISTS (
-		SELECT FROM pg_database WHERE datname = $1 AND shobj_description(oid, 'pg_database') = 'reusable')`
-	var hasComment bool
-	require.NoError(t, server.QueryRow(t.Context(), query, name).Scan(&hasComment))
-	return hasComment
-}
-
-// hashSchema identifies the SQL that a database is created with.
-func hashSchema(t testing.TB) string {
-	t.Helper()
-	paths, err := fs.Glob(migrations.Files, "*.sql")
-	require.NoError(t, err)
-	hash := sha256.New()
-	hash.Write([]byte(markReusableSQL))
-	for _, path := range paths {
-		content, err := fs.ReadFile(migrations.Files, path)
-		require.NoError(t, err)
-		hash.Write(content)
-	}
-	return fmt.Sprintf("%.6x", hash.Sum(nil))
-}
-
-// buildURL returns DATABASE_URL, by default the local socket, with its database replaced by name.
-func buildURL(t testing.TB, name string) string {
-	t.Helper()
-	parsed, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), "postgres:///"))
-	require.NoError(t, err)
-	query := parsed.Query()
-	// pgx prefers either parameter to the path.
-	query.Del("dbname")
-	query.Del("database")
-	query.Set("synchronous_commit", "off")
-	parsed.Path, parsed.RawQuery = "/"+name, query.Encode()
-	return parsed.String()
-}
-
-func connect(t testing.TB, databaseURL string) *pgx.Conn {
-	t.Helper()
-	connection, err := pgx.Connect(t.Context(), databaseURL)
-	require.NoError(t, err)
-	return connection
-}
-
-func executeScript(t testing.TB, databaseURL, script string) {
-	t.Helper()
-	connection := connect(t, databaseURL)
-	defer func() { assert.NoError(t, connection.Close(t.Context())) }()
-	_, err := connection.Exec(t.Context(), script)
-	require.NoError(t, err)
+	lastIndex := len(idle.databases) - 1
+	locked := idle.databases[lastIndex]
+	idle.databases = idle.databases[:lastIndex]
+	return locked
 }

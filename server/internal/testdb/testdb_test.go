@@ -1,7 +1,9 @@
 package testdb
 
 import (
+	"database/sql"
 	"testing"
+	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
@@ -46,4 +48,39 @@ func TestIsReusable_IsFalseAfterSchemaChange(t *testing.T) {
 	require.NoError(t, err)
 
 	assert.False(t, isReusable(t, connection, name))
+}
+
+func TestCreateWithConnector_ReusesTheBackendWithoutItsSessionState(t *testing.T) {
+	var backendIDs []int
+	for _, name := range []string{"first test", "next test"} {
+		t.Run(name, func(t *testing.T) {
+			_, connector := CreateWithConnector(t)
+			pool := sql.OpenDB(connector)
+			defer func() { assert.NoError(t, pool.Close()) }()
+			var backendID int
+			var replicationRole, lockTimeout string
+
+			row := pool.QueryRowContext(t.Context(),
+				"SELECT pg_backend_pid(), current_setting('session_replication_role'), current_setting('lock_timeout')")
+
+			require.NoError(t, row.Scan(&backendID, &replicationRole, &lockTimeout))
+			assert.Equal(t, "origin", replicationRole)
+			assert.NotEqual(t, "7s", lockTimeout)
+			backendIDs = append(backendIDs, backendID)
+			_, err := pool.ExecContext(t.Context(), "SET lock_timeout = '7s'")
+			require.NoError(t, err)
+		})
+	}
+
+	require.Len(t, backendIDs, 2)
+	assert.Equal(t, backendIDs[0], backendIDs[1])
+}
+
+func TestListDatabases_SelectsByPoolIndexAndAge(t *testing.T) {
+	t.Run("create", func(t *testing.T) { Create(t) })
+	locked := idle.databases[0]
+
+	assert.Contains(t, listDatabases(t, locked.server, locked.poolIndex, 0), locked.name)
+	assert.NotContains(t, listDatabases(t, locked.server, locked.poolIndex+1, 0), locked.name)
+	assert.NotContains(t, listDatabases(t, locked.server, locked.poolIndex, 1_000_000*time.Hour), locked.name)
 }
