@@ -12,20 +12,20 @@ import {
   test,
 } from './support';
 
-/** The dark theme changes only colours, so its scan runs only one rule. */
-const scans = [
-  { colorScheme: 'light', runOnly: undefined },
-  { colorScheme: 'dark', runOnly: ['color-contrast'] },
-] as const;
+type Scan = { colorScheme: 'light' | 'dark'; runOnly?: string[] };
 
-type Scan = (typeof scans)[number];
+/** The dark theme changes only colours, so its scan runs only one rule. */
+const scans: Scan[] = [
+  { colorScheme: 'light' },
+  { colorScheme: 'dark', runOnly: ['color-contrast'] },
+];
 
 async function listSeriousViolations(page: Page, { runOnly }: Scan): Promise<string[]> {
   // AxeBuilder evaluates axe's source twice for each scan, also in a document that has it.
   const isAxeLoaded = await page.evaluate(() => 'axe' in window);
   const { violations } = await new AxeBuilder({ page, axeSource: isAxeLoaded ? ';' : undefined })
     .setLegacyMode() // Runs in the page itself, without a second page for the results.
-    .options({ resultTypes: ['violations'], selectors: false, runOnly: runOnly && [...runOnly] })
+    .options({ resultTypes: ['violations'], selectors: false, runOnly })
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -6,6 +6,7 @@ import { LossyLink } from './support/lossyLink';
 import {
   countOpenMedia,
   formatAspectRatio,
+  hideVideos,
   installMediaProbe,
   limitToOneTile,
   sampleDecoding,
@@ -83,6 +84,7 @@ test('three drivers decode each other through loss, a network change, a rejoin a
       path: '/calls',
       beforeLoad: (page) => Promise.all([installMediaProbe(page, size), lossyLink?.install(page)]),
     });
+    await hideVideos(page);
     await page.getByRole('button', { name: `Join ${room.name}` }).click();
     await startTalking({ page, name, size });
     return { page, name, size };

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { denyCamera, goLive, sendChatMessage } from './streamSteps';
 import { createDriver, createEmployer, expect, getStack, setOffline, test } from './support';
 import { LossyLink } from './support/lossyLink';
-import { countOpenMedia, installMediaProbe, setSpeaking } from './support/mediaProbe';
+import { countOpenMedia, hideVideos, installMediaProbe, setSpeaking } from './support/mediaProbe';
 
 /** Watches the page's video for a second, and says whether its picture changed and it made a sound. */
 function samplePlayback(page: Page) {
@@ -63,6 +63,7 @@ test('viewers play a stream with picture and sound through 5% loss, and chat', a
       await link.install(page);
     },
   });
+  await hideVideos(host);
   link.lossRate = 0.05;
   const streamId = await goLive(host, 'Snake Pass in snow', 'Public');
   await setSpeaking(host, true);

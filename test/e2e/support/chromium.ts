@@ -36,6 +36,8 @@ export const launchOptions: LaunchOptions = {
   args: [
     '--use-fake-device-for-media-stream',
     '--use-fake-ui-for-media-stream',
+    // The default of 10 ms wakes several threads for each audio stream 100 times a second.
+    '--audio-buffer-size=2048',
     '--allow-loopback-in-peer-connection',
     '--webrtc-ip-handling-policy=default_public_interface_only',
     '--disable-gpu',

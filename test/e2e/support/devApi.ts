@@ -15,7 +15,16 @@ const EXECUTABLE_PATH = path.resolve('output/e2e/api');
 const LOG_PATH = path.resolve('output/e2e/api.log');
 
 export async function buildDevApi(): Promise<void> {
-  await promisify(execFile)('go', ['-C', 'server', 'build', '-o', EXECUTABLE_PATH, './dev']);
+  // A stamped revision would link the executable again after each commit.
+  await promisify(execFile)('go', [
+    '-C',
+    'server',
+    'build',
+    '-buildvcs=false',
+    '-o',
+    EXECUTABLE_PATH,
+    './dev',
+  ]);
 }
 
 /** Starts the built dev API on a new, seeded database. stop() ends it and deletes its data. */

@@ -44,7 +44,7 @@ export async function installMediaProbe(page: Page, pictureSize: PictureSize): P
       if (constraints?.video) {
         stream = await getUserMedia({ video: { ...size, frameRate: 15 } });
       } else {
-        const context = new AudioContext();
+        const context = new AudioContext({ latencyHint: 'playback' });
         const oscillator = context.createOscillator();
         const destination = context.createMediaStreamDestination();
         probe.voiceGain = new GainNode(context, { gain: 0 });
@@ -57,6 +57,11 @@ export async function installMediaProbe(page: Page, pictureSize: PictureSize): P
       return stream;
     };
   }, pictureSize);
+}
+
+/** Stops the software compositing of the page's videos. WebRTC still encodes and decodes them. */
+export async function hideVideos(page: Page): Promise<void> {
+  await page.addStyleTag({ content: 'video { display: none }' });
 }
 
 export function setSpeaking(page: Page, isSpeaking: boolean): Promise<void> {

@@ -1,4 +1,5 @@
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
+import { isDeepStrictEqual } from 'node:util';
 
 import { getStack } from './stack';
 
@@ -6,11 +7,11 @@ import { getStack } from './stack';
 const BLANK_PATH = '/blank.html';
 
 /** A browser context, with the page that keeps its renderer process alive between tests. */
-export type Phone = { page: Page; optionsKey: string };
+export type Phone = { page: Page; options: BrowserContextOptions };
 
 /**
  * Reuses browser contexts across one worker's tests. A new context downloads and compiles the
- * bundle again, which takes three times the CPU of a load in a used one.
+ * bundle again, which more than doubles the CPU time of a load.
  */
 export class PhonePool {
   private readonly idlePhones: Phone[] = [];
@@ -19,17 +20,19 @@ export class PhonePool {
 
   /** Returns a phone with `options` that shows the blank document, and has no cookies or storage. */
   async acquire(options: BrowserContextOptions): Promise<Phone> {
-    const optionsKey = JSON.stringify(options);
-    const index = this.idlePhones.findLastIndex((phone) => phone.optionsKey === optionsKey);
-    if (index >= 0) return this.idlePhones.splice(index, 1)[0];
+    const index = this.idlePhones.findLastIndex((phone) =>
+      isDeepStrictEqual(phone.options, options),
+    );
+    const [idlePhone] = index < 0 ? [] : this.idlePhones.splice(index, 1);
+    if (idlePhone) return idlePhone;
 
     const page = await (await this.browser.newContext(options)).newPage();
     await page.goto(getStack().previewUrl + BLANK_PATH);
-    return { page, optionsKey };
+    return { page, options };
   }
 
   async release(phone: Phone): Promise<void> {
-    const { page } = phone;
+    const { page, options } = phone;
     const context = page.context();
     const extraPages = context.pages().filter((candidate) => candidate !== page);
     await Promise.all(extraPages.map((extraPage) => extraPage.close()));
@@ -38,7 +41,7 @@ export class PhonePool {
     await page.goto(getStack().previewUrl + BLANK_PATH);
     await Promise.all([
       page.evaluate(() => localStorage.clear()),
-      page.emulateMedia({ colorScheme: 'light' }),
+      page.emulateMedia({ colorScheme: options.colorScheme ?? 'light' }),
       context.clearCookies(),
     ]);
     this.idlePhones.push(phone);
