@@ -1,4 +1,4 @@
-package account_test
+package integration
 
 import (
 	"testing"
@@ -18,7 +18,9 @@ func TestDeleteAccount_WaitsForAStatusChangeWithoutDeadlock(t *testing.T) {
 	require.NoError(t, blocker.Exec("SELECT FROM application_counts FOR UPDATE").Error)
 	responses := make(chan *apitest.Response, 2)
 
-	go func() { responses <- employer.Put(t, "/applications/"+submitted.ID.String()+"/status", apitest.Object{"status": "hired"}) }()
+	go func() {
+		responses <- employer.Put(t, "/applications/"+submitted.ID.String()+"/status", apitest.Object{"status": "hired"})
+	}()
 	server.WaitForBlockedStatements(t, 1)
 	go func() { responses <- driver.Delete(t, "/me") }()
 	server.WaitForBlockedStatements(t, 2)
