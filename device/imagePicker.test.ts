@@ -33,12 +33,17 @@ it.each([
   expect(context.resize.mock.calls).toEqual(expectedResizeCalls);
 });
 
+const alphaFormat = Platform.select({ android: 'png', ios: 'jpeg' });
+
 it.each([
-  [40_000, Platform.select({ android: 'png', ios: 'jpeg' })],
-  [2_000_000, 'jpeg'],
-])('saves a PNG of %i bytes as %s', async (fileSize, expectedFormat) => {
+  ['image/png', alphaFormat],
+  ['image/webp', alphaFormat],
+  ['image/gif', alphaFormat],
+  ['image/jpeg', 'jpeg'],
+  [undefined, 'jpeg'],
+])('saves a 2 MB file of type %s as %s', async (mimeType, expectedFormat) => {
   mockPhoto(512, 512);
-  const asset = { uri: 'file:///logo.png', mimeType: 'image/png', fileSize };
+  const asset = { uri: 'file:///logo', mimeType, fileSize: 2_000_000 };
   launchImageLibraryAsync.mockResolvedValue({ assets: [asset] });
 
   const image = await imagePicker.pickImage('photoLibrary');

@@ -8,7 +8,7 @@ import { Platform } from 'react-native';
 
 const maxImageDimension = 1600;
 const jpegQuality = 0.8;
-const maxPngByteCount = 500_000;
+const mimeTypesWithAlpha = ['image/png', 'image/webp', 'image/gif'];
 
 export type ImageOrigin = 'camera' | 'photoLibrary';
 
@@ -43,12 +43,12 @@ export async function compressImage(uri: string, format = SaveFormat.JPEG): Prom
 }
 
 /**
- * Android's JPEG encoder turns transparent pixels black. A small PNG, such as a logo, therefore
- * stays a PNG, which the server flattens on white.
+ * Android's JPEG encoder turns transparent pixels black, so an image that can have them becomes a
+ * PNG, which the server flattens on white. At 1600 px a side, it is within the 10 MiB upload limit.
  */
-function selectFormat({ mimeType, fileSize = Infinity }: ImagePickerAsset): SaveFormat {
-  const isSmallPng = mimeType === 'image/png' && fileSize <= maxPngByteCount;
-  return Platform.OS === 'android' && isSmallPng ? SaveFormat.PNG : SaveFormat.JPEG;
+function selectFormat({ mimeType }: ImagePickerAsset): SaveFormat {
+  const canHaveAlpha = mimeTypesWithAlpha.includes(mimeType ?? '');
+  return Platform.OS === 'android' && canHaveAlpha ? SaveFormat.PNG : SaveFormat.JPEG;
 }
 
 export const imagePicker: ImagePickerService = {
