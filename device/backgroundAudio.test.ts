@@ -57,9 +57,6 @@ describe('in the background', () => {
       return { remove: () => listeners.delete(listener) };
     });
   });
-  afterEach(() => {
-    AppState.currentState = 'active';
-  });
 
   it('starts the service once the app returns to the foreground', async () => {
     await backgroundAudio.start('Leeds traffic room');

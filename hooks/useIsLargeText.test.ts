@@ -1,5 +1,6 @@
 import { renderHook } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+
+import { setWindow } from '@/test/setWindow';
 
 import { useIsLargeText } from './useIsLargeText';
 
@@ -10,7 +11,7 @@ it.each([
   [390, 2, true],
   [820, 2, false],
 ])('returns for width %d and fontScale %d: %s', (width, fontScale, expected) => {
-  Dimensions.set({ window: { width, height: 800, scale: 2, fontScale } });
+  setWindow({ width, fontScale });
 
   expect(renderHook(useIsLargeText).result.current).toBe(expected);
 });

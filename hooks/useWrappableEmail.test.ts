@@ -1,5 +1,6 @@
 import { renderHook } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+
+import { setWindow } from '@/test/setWindow';
 
 import { useWrappableEmail } from './useWrappableEmail';
 
@@ -7,7 +8,7 @@ it.each([
   [1, 'amara@example.com'],
   [2, 'amara\u200b@example\u200b.com'],
 ])('returns for fontScale %d: %s', (fontScale, expected) => {
-  Dimensions.set({ window: { width: 390, height: 800, scale: 2, fontScale } });
+  setWindow({ width: 390, fontScale });
 
   expect(renderHook(() => useWrappableEmail('amara@example.com')).result.current).toBe(expected);
 });

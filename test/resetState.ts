@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AppState } from 'react-native';
 
 import { installMemorySocket } from './MemorySocket';
+import { setWindow } from './setWindow';
 
 const cleanups: (() => void)[] = [];
 
@@ -12,6 +14,8 @@ export function addCleanup(cleanup: () => void) {
 beforeEach(async () => {
   // Until a test calls startRealtimeServer, the app's socket stays in the connecting state.
   installMemorySocket();
+  setWindow();
+  AppState.currentState = 'active';
   await AsyncStorage.clear();
 });
 

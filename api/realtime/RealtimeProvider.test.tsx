@@ -37,10 +37,6 @@ async function renderConnected(component = StatusText) {
   return { server, ...context };
 }
 
-beforeEach(() => {
-  AppState.currentState = 'active';
-});
-
 describe('lifecycle', () => {
   it('connects with the session token outside the URL', async () => {
     const { server } = await renderConnected();

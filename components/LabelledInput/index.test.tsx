@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { renderScreen } from '@/test/renderScreen';
+import { setWindow } from '@/test/setWindow';
 
 import { LabelledInput, type LabelledInputProps } from '.';
 
 const placeholder = 'Night shift on the M62';
 
 async function renderInput(fontScale: number, props: Partial<LabelledInputProps> = {}) {
-  Dimensions.set({ window: { width: 320, height: 640, scale: 2, fontScale } });
+  setWindow({ width: 320, fontScale });
   renderScreen(() => <LabelledInput label="Name" value="" placeholder={placeholder} {...props} />);
   return screen.findByLabelText('Name');
 }
