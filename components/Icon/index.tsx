@@ -11,9 +11,11 @@ type IconProps = {
   color?: ColorName;
   /** What a screen reader announces. An icon without a label is decorative. */
   label?: string;
+  /** For an icon inside a text. It scales with that text, whose line height it also sets on Android. */
+  isInline?: boolean;
 };
 
-export function Icon({ name, size = 24, color = 'text', label }: IconProps) {
+export function Icon({ name, size = 24, color = 'text', label, isInline = false }: IconProps) {
   const { colors } = useTheme();
 
   return (
@@ -21,6 +23,7 @@ export function Icon({ name, size = 24, color = 'text', label }: IconProps) {
       name={name}
       size={size}
       color={colors[color]}
+      allowFontScaling={isInline}
       role={label ? 'img' : undefined}
       aria-label={label}
       aria-hidden={!label}

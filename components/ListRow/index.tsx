@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { PressableArea } from '@/components/PressableArea';
+import { VerifiedName } from '@/components/VerifiedName';
 import { sizes, spacing } from '@/constants/spacing';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
@@ -68,17 +69,13 @@ export function ListRow({
       {leading}
       {icon && !isLargeText && <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} />}
       <View style={styles.text}>
-        <View style={styles.titleLine}>
-          <AppText
-            weight={leading ? 'semibold' : 'medium'}
-            color={isDestructive ? 'danger' : 'text'}
-            numberOfLines={isLargeText ? 3 : 2}
-            style={styles.title}
-          >
-            {title}
-          </AppText>
-          {isVerified && <Icon name="check-decagram" size={16} color="primary" label="Verified" />}
-        </View>
+        <VerifiedName
+          name={title}
+          isVerified={isVerified}
+          weight={leading ? 'semibold' : 'medium'}
+          color={isDestructive ? 'danger' : 'text'}
+          numberOfLines={isLargeText ? 3 : 2}
+        />
         {subtitle ? (
           <AppText variant="secondary" color="textSecondary">
             {subtitle}
@@ -135,8 +132,6 @@ const styles = StyleSheet.create({
   },
   menuContent: { minHeight: 52, paddingVertical: spacing.sm },
   text: { flex: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  title: { flexShrink: 1, minWidth: 0 },
   value: { maxWidth: '45%' },
   disabled: { opacity: 0.5 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { BusinessSummary } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
-import { Icon } from '@/components/Icon';
+import { VerifiedName } from '@/components/VerifiedName';
 import { businessCategoryLabels } from '@/constants/labels';
 import { spacing } from '@/constants/spacing';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -30,23 +30,14 @@ export function BusinessHeading({ page, caption, isLarge }: BusinessHeadingProps
         size={isLarge ? 72 : 44}
       />
       <View style={!isLargeText && styles.text}>
-        <View style={styles.nameLine}>
-          <AppText
-            variant={isLarge ? 'sheetTitle' : 'heading'}
-            numberOfLines={isLarge ? undefined : 2}
-            style={styles.name}
-          >
-            {page.name}
-          </AppText>
-          {page.isVerified && (
-            <Icon
-              name="check-decagram"
-              size={isLarge ? 20 : 16}
-              color="primary"
-              label="Verified business"
-            />
-          )}
-        </View>
+        <VerifiedName
+          name={page.name}
+          isVerified={page.isVerified}
+          markSize={isLarge ? 20 : 16}
+          markLabel="Verified business"
+          variant={isLarge ? 'sheetTitle' : 'heading'}
+          numberOfLines={isLarge ? undefined : 2}
+        />
         <AppText variant="secondary" color="textSecondary">
           {caption ?? `${businessCategoryLabels[page.category]} · ${page.city.name}`}
         </AppText>
@@ -59,6 +50,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   column: { gap: spacing.sm },
   text: { flex: 1 },
-  nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  name: { flexShrink: 1, minWidth: 0 },
 });

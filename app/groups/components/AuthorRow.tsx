@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import type { UserSummary } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
-import { Icon } from '@/components/Icon';
 import { PressableArea } from '@/components/PressableArea';
+import { VerifiedName } from '@/components/VerifiedName';
 import { sizes, spacing } from '@/constants/spacing';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
@@ -32,21 +32,19 @@ export function AuthorRow({ author, groupName, caption, menu }: AuthorRowProps) 
       >
         <Avatar id={author.id} name={author.displayName} imageUrl={author.photoUrl} size={40} />
         <View style={styles.text}>
-          <View style={styles.line}>
-            <AppText weight="semibold" numberOfLines={isLargeText ? 2 : 1} style={styles.name}>
-              {author.displayName}
-            </AppText>
-            {author.isVerified && (
-              <Icon name="check-decagram" size={16} color="primary" label="Verified" />
-            )}
-          </View>
+          <VerifiedName
+            name={author.displayName}
+            isVerified={author.isVerified}
+            weight="semibold"
+            numberOfLines={isLargeText ? 2 : 1}
+          />
           <View style={!isLargeText && styles.line}>
             {groupName ? (
               <AppText
                 variant="caption"
                 color="textSecondary"
                 numberOfLines={1}
-                style={styles.name}
+                style={styles.groupName}
               >
                 {groupName}
               </AppText>
@@ -74,5 +72,5 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   caption: { flexShrink: 0 },
-  name: { flexShrink: 1, minWidth: 0 },
+  groupName: { flexShrink: 1, minWidth: 0 },
 });

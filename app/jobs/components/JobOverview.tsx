@@ -6,10 +6,10 @@ import { formatCity } from '@/app/city/formatCity';
 import { homeTimeLabels, shiftLabels } from '@/app/jobs/labels';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
-import { Icon } from '@/components/Icon';
 import { PressableArea } from '@/components/PressableArea';
 import { StatStrip } from '@/components/StatStrip';
 import { Tag, TagGroup } from '@/components/Tag';
+import { VerifiedName } from '@/components/VerifiedName';
 import {
   businessCategoryLabels,
   jobTypeLabels,
@@ -18,7 +18,6 @@ import {
 } from '@/constants/labels';
 import { spacing } from '@/constants/spacing';
 import { formatShortDate } from '@/utils/dates';
-import { isolateName } from '@/utils/names';
 import { formatCount } from '@/utils/text';
 
 import { PayText } from './PayText';
@@ -58,12 +57,12 @@ export function JobOverview({ job, pageOpenJobCount }: JobOverviewProps) {
           size={52}
         />
         <View style={styles.businessText}>
-          <AppText weight="semibold" color="primary">
-            {isolateName(business.name)}{' '}
-            {business.isVerified && (
-              <Icon name="check-decagram" size={16} color="primary" label="Verified" />
-            )}
-          </AppText>
+          <VerifiedName
+            name={business.name}
+            isVerified={business.isVerified}
+            weight="semibold"
+            color="primary"
+          />
           <AppText variant="secondary" color="textSecondary">
             {businessFacts.filter(Boolean).join(' · ')}
           </AppText>
