@@ -48,7 +48,12 @@ func (s search) selectCountedMatches() *gorm.DB {
 			s.prefiltered.Where("jobs.required_credentials = '{}'"), filtered.Where("jobs.required_credentials <> '{}'").Where(hasFirstCredential),
 		})
 	}
-	return s.db.Table("(?) AS jobs", rows).Where(isVisibleListing(s.viewerID))
+	visibleRows := s.db.Table("(?) AS jobs", rows).Where(isVisibleListing(s.viewerID))
+	if s.hasOneWord() {
+		// A limit that is a subquery makes PostgreSQL prefer a fast start. Without it, it can sort every match to join the hidden owners.
+		return s.db.Raw("? LIMIT (SELECT ?::bigint)", visibleRows, pagination.MaxSortedCount)
+	}
+	return visibleRows
 }
 
 // limitToNewest makes query read the newest jobCount listings instead of all.
