@@ -20,15 +20,4 @@ INSERT INTO hire_me_card_listings
 SELECT listings.* FROM hire_me_cards, build_card_listings(hire_me_cards) listings
 WHERE credentials <> '{}' AND qualification LIKE 'pair:%';
 
--- With the country in this index, a keyword search does not also read the country's range of business_pages_country_idx.
-CREATE EXTENSION IF NOT EXISTS btree_gin;
-CREATE INDEX business_pages_search_idx ON business_pages USING gin (search_terms, country);
-DROP INDEX business_pages_search_terms_idx;
-
--- The filters of the admin console's user list.
-CREATE INDEX users_employers_idx ON users (created_at, id) WHERE role = 'employer';
-CREATE INDEX users_suspended_idx ON users (created_at, id) WHERE suspended_at IS NOT NULL;
--- With the default of 100, a rare name in the sample seems to match 1% of the users, and PostgreSQL scans them by date.
-ALTER INDEX users_search_idx ALTER COLUMN 1 SET STATISTICS 1000;
-
-ANALYZE hire_me_card_listings, users;
+ANALYZE hire_me_card_listings;

@@ -10,7 +10,10 @@ import (
 	"highbeam/server/migrations"
 )
 
-const filterIndexesVersion = 17
+const (
+	listingWordsVersion  = 16
+	filterIndexesVersion = 17
+)
 
 func TestFilterIndexMigrations(t *testing.T) {
 	t.Parallel()
