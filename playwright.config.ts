@@ -7,8 +7,8 @@ export default defineConfig({
   globalSetup: './test/e2e/support/globalSetup.ts',
   outputDir: 'output/playwright',
   forbidOnly: Boolean(process.env.CI),
-  // The race, the call and the stream mostly wait, so a third worker keeps two cores busy.
-  workers: 3,
+  // On two cores, a third worker starves the call and the stream, which then last longer.
+  workers: 2,
   timeout: 90_000,
   expect: { timeout: 30_000 },
   reporter: 'list',
