@@ -137,6 +137,8 @@ func (s *Server) startNode(t testing.TB, dependencies app.Dependencies) {
 		transport.CloseIdleConnections()
 		assert.NoError(t, s.Stop())
 		assert.NoError(t, <-serveResult)
+		// Package testing keeps each finished test's cleanup functions, and with them every node.
+		s.App = nil
 	})
 }
 
