@@ -12,8 +12,8 @@ import (
 	"highbeam/server/internal/call"
 )
 
+// It does not run in parallel: the joins take one lock in turn, and all must end within a request's deadline.
 func TestJoin_AdmitsExactly25Of40SimultaneousCallersOnTwoNodes(t *testing.T) {
-	t.Parallel()
 	server := apitest.NewServer(t)
 	callers := append(connectCallers(t, server, 20), connectCallers(t, server.AddNode(t), 20)...)
 
