@@ -82,7 +82,8 @@ func (s search) run() (JobSearchPage, error) {
 	if err != nil {
 		return JobSearchPage{}, err
 	}
-	if s.hasOneWord() {
+	// The newest jobs are adjacent in the table, so outside a city their scan is cheaper than a sort of thousands.
+	if s.hasOneWord() && (s.params.Sort != "newest" || s.params.CityID != 0) {
 		sort.indexedPage = pagination.PreferMatches(s.selectWordRange(), sort.indexedPage)
 	}
 	order := "sort_rank, " + sort.tieOrder
