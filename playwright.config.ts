@@ -10,14 +10,14 @@ export default defineConfig({
   // On two cores, a third worker starves the call and the stream, which then last longer.
   workers: 2,
   timeout: 90_000,
-  expect: { timeout: 30_000 },
+  expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
     launchOptions,
     viewport: getViewport(),
     locale: 'en-GB',
     timezoneId: 'Europe/London',
-    actionTimeout: 30_000,
+    actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },
   projects: [
