@@ -41,7 +41,7 @@ func (s *Console) runAction(c fiber.Ctx, entry model.AuditEntry, change func(tx 
 		if err := change(tx); err != nil {
 			return err
 		}
-		return createAuditEntry(tx, getAdmin(c).ID, entry)
+		return createAuditEntry(tx, s.getAdmin(c).ID, entry)
 	})
 }
 

@@ -27,6 +27,8 @@ const (
 	sessionLifetime = 12 * time.Hour
 	// pendingLifetime is the time between the email code and the authenticator code.
 	pendingLifetime = 10 * time.Minute
+	// adminCondition selects the users who can sign in to the console.
+	adminCondition = "role = 'admin' AND deleted_at IS NULL AND id IN (SELECT user_id FROM admin_credentials)"
 )
 
 //go:embed templates static
@@ -58,13 +60,11 @@ type Console struct {
 	auditLabels     map[string]string
 }
 
-type adminKey struct{}
-
 // NewConsole adds the console's pages to router.
 func NewConsole(router fiber.Router, options Options) *Console {
 	s := &Console{
 		Options:         options,
-		sessions:        options.WebSessions.NewManager("admin", sessionLifetime),
+		sessions:        options.WebSessions.NewManager("admin", sessionLifetime).RequireUser(adminCondition),
 		pendingSessions: options.WebSessions.NewManager("admin_sign_in", pendingLifetime),
 		auditLabels:     maps.Clone(accessAuditLabels),
 	}
@@ -84,29 +84,23 @@ func NewConsole(router fiber.Router, options Options) *Console {
 }
 
 func (s *Console) requireAdmin(c fiber.Ctx) error {
-	session := s.sessions.GetSession(c)
-	admin, isAdmin, err := findAdmin(s.getDB(c).Where("id = ?", session.SubjectID))
-	if err != nil {
-		return err
-	}
-	if !session.IsSignedIn || !isAdmin {
+	if !s.sessions.GetSession(c).IsSignedIn {
 		return c.Redirect().Status(fiber.StatusSeeOther).To(signInPath)
 	}
-	c.Locals(adminKey{}, admin)
 	return c.Next()
 }
 
 // findAdmin returns the user that query selects, if that user can sign in to the console.
 func findAdmin(query *gorm.DB) (admin model.User, isFound bool, err error) {
-	result := query.Where("role = ? AND deleted_at IS NULL AND id IN (SELECT user_id FROM admin_credentials)", model.RoleAdmin).Find(&admin)
+	result := query.Where(adminCondition).Find(&admin)
 	if result.Error != nil {
 		return admin, false, fmt.Errorf("find admin: %w", result.Error)
 	}
 	return admin, result.RowsAffected > 0, nil
 }
 
-func getAdmin(c fiber.Ctx) model.User {
-	return fiber.Locals[model.User](c, adminKey{})
+func (s *Console) getAdmin(c fiber.Ctx) model.User {
+	return s.sessions.GetSession(c).User
 }
 
 func (s *Console) getDB(c fiber.Ctx) *gorm.DB {

@@ -135,7 +135,7 @@ func (s *Console) sendLicencePhoto(c fiber.Ctx) error {
 		return err
 	}
 	entry := model.AuditEntry{Action: "licence.photo_viewed", SubjectID: &licence.UserID}
-	if err := createAuditEntry(s.getDB(c), getAdmin(c).ID, entry); err != nil {
+	if err := createAuditEntry(s.getDB(c), s.getAdmin(c).ID, entry); err != nil {
 		return err
 	}
 	return sendImage(c, content)

@@ -37,7 +37,7 @@ func (s *Console) renderPage(c fiber.Ctx, content page) error {
 	if err != nil {
 		return err
 	}
-	data := pageData{page: content, Session: s.sessions.GetSession(c), Admin: getAdmin(c), Navigation: navigation, Now: s.Clock.Now()}
+	data := pageData{page: content, Session: s.sessions.GetSession(c), Admin: s.getAdmin(c), Navigation: navigation, Now: s.Clock.Now()}
 	return renderTemplate(c, data, "console-layout.css", "console.css")
 }
 

@@ -42,7 +42,11 @@ func (s section) getItemURL(id uuid.UUID) string {
 	return s.GetURL() + "/" + id.String()
 }
 
+const queueStatusSQL = `(SELECT ?::integer AS section_index, count(*) OVER () AS waiting_count, id AS oldest_id, waiting_since AS oldest_at
+	FROM (SELECT * FROM (?) queue ORDER BY waiting_since, id LIMIT ?) oldest ORDER BY waiting_since, id LIMIT 1)`
+
 type queueStatus struct {
+	SectionIndex int
 	WaitingCount int
 	OldestID     uuid.UUID
 	OldestAt     time.Time
@@ -64,20 +68,35 @@ func (s *Console) addSection(added section) fiber.Router {
 
 func (s *Console) buildNavigation(c fiber.Ctx) ([]navigationItem, error) {
 	currentPath, _, _ := strings.Cut(strings.TrimLeft(strings.TrimPrefix(c.Path(), rootPath), "/"), "/")
+	statuses, err := s.listQueueStatuses(c)
+	if err != nil {
+		return nil, err
+	}
 	items := make([]navigationItem, len(s.sections))
 	for index, entry := range s.sections {
 		items[index] = navigationItem{section: entry, IsCurrent: strings.TrimPrefix(entry.Path, "/") == currentPath}
-		if entry.QueueSQL == "" {
-			continue
-		}
-		err := s.getDB(c).Raw(`SELECT count(*) OVER () AS waiting_count, id AS oldest_id, waiting_since AS oldest_at
-			FROM (SELECT * FROM (?) queue ORDER BY waiting_since, id LIMIT ?) oldest ORDER BY waiting_since, id LIMIT 1`,
-			gorm.Expr(entry.QueueSQL), maxCount+1).Scan(&items[index].queueStatus).Error
-		if err != nil {
-			return nil, fmt.Errorf("measure queue %s: %w", entry.Path, err)
-		}
+	}
+	for _, status := range statuses {
+		items[status.SectionIndex].queueStatus = status
 	}
 	return items, nil
+}
+
+// listQueueStatuses returns the status of each queue that is not empty, in one statement.
+func (s *Console) listQueueStatuses(c fiber.Ctx) ([]queueStatus, error) {
+	var selects []string
+	var arguments []any
+	for index, entry := range s.sections {
+		if entry.QueueSQL != "" {
+			selects = append(selects, queueStatusSQL)
+			arguments = append(arguments, index, gorm.Expr(entry.QueueSQL), maxCount+1)
+		}
+	}
+	var statuses []queueStatus
+	if err := s.getDB(c).Raw(strings.Join(selects, " UNION ALL "), arguments...).Scan(&statuses).Error; err != nil {
+		return nil, fmt.Errorf("measure queues: %w", err)
+	}
+	return statuses, nil
 }
 
 // findNextURL returns the page of the queue item after current. It wraps

@@ -107,7 +107,7 @@ func (s *Console) replyToTicket(c fiber.Ctx) error {
 	if len(formErrors) > 0 {
 		return s.renderTicket(c, form, formErrors)
 	}
-	adminID, ticketURL := getAdmin(c).ID, ticketSection.getItemURL(getPathID(c))
+	adminID, ticketURL := s.getAdmin(c).ID, ticketSection.getItemURL(getPathID(c))
 	err = database.RunTransaction(c.Context(), s.DB, func(tx *gorm.DB) error {
 		ticket, err := support.LockTicket(tx, getPathID(c))
 		if err != nil {

@@ -59,11 +59,20 @@ type Manager struct {
 	store    *Store
 	scope    string
 	lifetime time.Duration
+	// userCondition is empty, or the argument of RequireUser.
+	userCondition string
 }
 
 // NewManager returns the Manager of scope, whose sessions end lifetime after sign-in.
 func (s *Store) NewManager(scope string, lifetime time.Duration) *Manager {
 	return &Manager{store: s, scope: scope, lifetime: lifetime}
+}
+
+// RequireUser makes a session valid only while its subject is a user who matches the SQL condition,
+// and makes Load fill Session.User. It returns m.
+func (m *Manager) RequireUser(condition string) *Manager {
+	m.userCondition = condition
+	return m
 }
 
 // SignIn starts a session for subjectID under a new token. Redirect afterwards.

@@ -26,6 +26,8 @@ var expiredFormMessage = webpage.Message{
 type Session struct {
 	IsSignedIn bool
 	SubjectID  uuid.UUID
+	// User is the subject, if the Manager requires a user.
+	User model.User
 	// CSRFToken is the value of every form's csrf field. A signed-out browser has one too.
 	CSRFToken string
 	// Notice is the text of the last Redirect. Only one request receives it.
@@ -50,8 +52,15 @@ func (m *Manager) Load(c fiber.Ctx) error {
 		return webpage.RenderMessage(c, fiber.StatusForbidden, expiredFormMessage)
 	}
 
-	var row model.WebSession
-	result := m.selectSession(c).Where("expires_at > ?", m.store.clock.Now()).Find(&row)
+	var row struct {
+		model.WebSession
+		model.User
+	}
+	query := m.selectSession(c).Select("*").Where("expires_at > ?", m.store.clock.Now())
+	if m.userCondition != "" {
+		query = query.Joins("JOIN users ON users.id = subject_id").Where(m.userCondition)
+	}
+	result := query.Scan(&row)
 	if result.Error != nil {
 		return fmt.Errorf("find %s session: %w", m.scope, result.Error)
 	}
@@ -60,7 +69,7 @@ func (m *Manager) Load(c fiber.Ctx) error {
 			return err
 		}
 	}
-	c.Locals(m, Session{IsSignedIn: result.RowsAffected > 0, SubjectID: row.SubjectID, CSRFToken: csrfToken, Notice: row.Notice})
+	c.Locals(m, Session{IsSignedIn: result.RowsAffected > 0, SubjectID: row.SubjectID, User: row.User, CSRFToken: csrfToken, Notice: row.Notice})
 	return c.Next()
 }
 
