@@ -11,7 +11,7 @@ type IconProps = {
   color?: ColorName;
   /** What a screen reader announces. An icon without a label is decorative. */
   label?: string;
-  /** For an icon inside a text. It scales with that text, whose line height it also sets on Android. */
+  /** Scales the icon with the text size. Inside a text, it also sets the line height on Android. */
   isInline?: boolean;
 };
 

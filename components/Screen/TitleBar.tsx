@@ -23,7 +23,7 @@ export function TitleBar({ title, subtitle, start, end }: TitleBarProps) {
         {start}
       </View>
       {endWidth > startWidth && <View style={spacerStyle} />}
-      <View style={styles.titles}>
+      <View style={[styles.titles, subtitle ? styles.titlesWithSubtitle : null]}>
         <AppText
           role="heading"
           variant={subtitle ? 'heading' : 'header'}
@@ -67,4 +67,5 @@ const createStyles = (colors: ThemeColors) =>
     // Widens the narrower side to centre the title, using only the width that the title leaves.
     spacer: { flexGrow: 1000 },
     titles: { flexGrow: 1, flexShrink: 1, padding: spacing.xs },
+    titlesWithSubtitle: { paddingHorizontal: spacing.sm },
   });

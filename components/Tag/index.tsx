@@ -16,7 +16,7 @@ export function Tag({ label, tone = 'neutral', icon }: TagProps) {
 
   return (
     <View style={[styles.tag, { backgroundColor: colors[background] }]}>
-      {icon && <Icon name={icon} size={14} color={foreground} />}
+      {icon && <Icon name={icon} size={14} color={foreground} isInline />}
       <AppText variant="caption" weight="semibold" color={foreground} style={styles.label}>
         {label}
       </AppText>

@@ -23,7 +23,8 @@ const scans: Scan[] = [
 async function listSeriousViolations(page: Page, { runOnly }: Scan): Promise<string[]> {
   // AxeBuilder evaluates axe's source twice for each scan, also in a document that has it.
   const isAxeLoaded = await page.evaluate(() => 'axe' in window);
-  const { violations } = await new AxeBuilder({ page, axeSource: isAxeLoaded ? ';' : undefined })
+  const axeSource = isAxeLoaded ? '/* axe is already loaded. */' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode() // Runs in the page itself, without a second page for the results.
     .options({ resultTypes: ['violations'], selectors: false, runOnly })
     .analyze();
