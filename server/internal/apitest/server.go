@@ -33,7 +33,9 @@ const (
 
 // loadSchemas returns the JSON schemas of the API. Deriving them is most of the work of building a node.
 var loadSchemas = sync.OnceValue(func() huma.Registry {
-	return app.New(app.Dependencies{Logger: slog.Default()}).API.GetOpenAPI().Components.Schemas
+	registry := app.New(app.Dependencies{Logger: slog.Default()}).API.GetOpenAPI().Components.Schemas
+	// huma.NewAPI writes its configuration into a registry of its own type, which would race between nodes.
+	return struct{ huma.Registry }{registry}
 })
 
 // Server is one running API node. Its task queue is stopped until StartTasks is called.

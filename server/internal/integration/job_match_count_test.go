@@ -37,6 +37,7 @@ func TestSearchJobs_CountsKeywordThatIsCommonOnlyInNewJobs(t *testing.T) {
 	copyJob(t, server, template, 100, "shunter", 2*time.Second)
 
 	assert.Equal(t, 101, countJobs(t, driver, "query=shunter"))
+	assert.Equal(t, 101, countJobs(t, driver, "query=shunter+shun"), "two words are counted by a scan")
 }
 
 func TestSearchJobs_CountsNoHiddenJobForCommonKeyword(t *testing.T) {
@@ -46,6 +47,7 @@ func TestSearchJobs_CountsNoHiddenJobForCommonKeyword(t *testing.T) {
 	server.CreateBlock(t, driver, employer)
 
 	assert.Equal(t, 1, countJobs(t, driver, "query=shunter"))
+	assert.Equal(t, 1, countJobs(t, driver, "query=shunter+shun"), "two words are counted by a scan")
 }
 
 func TestSearchJobs_CountsPrefixOfManyWords(t *testing.T) {
