@@ -21,9 +21,8 @@ for package in "${UNINSTRUMENTED_PACKAGES[@]}"; do
 done
 
 export RAPID_SEED=1
-# Fewer garbage collections make the linker faster. -exec restores the default for the tests, whose memory the race detector multiplies.
-export GOGC=400
 # By default each test binary sleeps for one second before it exits.
 export GORACE=atexit_sleep_ms=0
+# Fewer garbage collections make the compiler and the linker faster.
 # -p and -parallel keep the tests within PostgreSQL's default of 100 connections.
-exec go test -race "${compiler_flags[@]}" -exec 'env GOGC=100' -vet=off -timeout 30m -p 3 -parallel 4 "${@:-./...}"
+exec go test -race "${compiler_flags[@]}" -toolexec 'env GOGC=400' -vet=off -timeout 30m -p 3 -parallel 4 "${@:-./...}"
