@@ -2,12 +2,12 @@ package integration
 
 import (
 	"testing"
-	"time"
 
 	"github.com/pressly/goose/v3"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"highbeam/server/internal/apitest"
 	"highbeam/server/migrations"
 )
 
@@ -33,11 +33,7 @@ func TestFilterIndexMigrations_WaitForARequestWithoutDeadlock(t *testing.T) {
 				_, err := provider.Up(t.Context())
 				migrationResult <- err
 			}()
-			require.Eventually(t, func() bool {
-				const query = "SELECT EXISTS (SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock')"
-				var isBlocked bool
-				return db.QueryRowContext(t.Context(), query).Scan(&isBlocked) == nil && isBlocked
-			}, 15*time.Second, 10*time.Millisecond)
+			apitest.WaitForBlockedStatements(t, db, 1)
 			_, err = tx.ExecContext(t.Context(), request.secondStatement)
 
 			assert.NoError(t, err)
