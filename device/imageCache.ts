@@ -1,8 +1,7 @@
 import { Directory, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
-/** The cache subdirectories that expo-image-picker and expo-image-manipulator write to. */
-const pickedImageDirectoryNames = ['ImagePicker', 'ImageManipulator'];
+import { getPickerDirectory } from './pickerFiles';
 
 export interface ImageCacheService {
   /** Deletes every downloaded or picked image, which includes licence photos and chat images. */
@@ -11,10 +10,13 @@ export interface ImageCacheService {
 
 export const imageCache: ImageCacheService = {
   async clear() {
-    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
-    for (const name of pickedImageDirectoryNames) {
-      const directory = new Directory(Paths.cache, name);
+    // These go first, because the next account would be offered a file that a failure left behind.
+    for (const directory of [
+      getPickerDirectory(),
+      new Directory(Paths.cache, 'ImageManipulator'),
+    ]) {
       if (directory.exists) directory.delete();
     }
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },
 };

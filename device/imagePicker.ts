@@ -1,10 +1,8 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import {
-  launchCameraAsync,
-  launchImageLibraryAsync,
-  type ImagePickerAsset,
-} from 'expo-image-picker';
+import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
+
+import { deletePickerFile, findInterruptedFile } from './pickerFiles';
 
 const maxImageDimension = 1600;
 const jpegQuality = 0.8;
@@ -18,12 +16,22 @@ export interface LocalImage {
   height: number;
 }
 
+/** A full-size image, with its EXIF data. */
+export interface OriginalImage {
+  uri: string;
+  mimeType?: string;
+}
+
 export interface ImagePickerService {
   /**
    * Returns an image of at most 1600 px a side, or null if the user cancels. Request the permission
    * named by `origin` first.
    */
   pickImage: (origin: ImageOrigin) => Promise<LocalImage | null>;
+  /** Returns the photo of a recent pick during which the system ended the app. */
+  findRecoverableImage: () => OriginalImage | undefined;
+  /** Compresses the result of `findRecoverableImage`, which then no longer returns it. */
+  recoverImage: (image: OriginalImage) => Promise<LocalImage>;
 }
 
 /** Re-encoding also removes EXIF data, which can hold the photo's position. */
@@ -46,15 +54,24 @@ export async function compressImage(uri: string, format = SaveFormat.JPEG): Prom
  * Android's JPEG encoder turns transparent pixels black, so an image that can have them becomes a
  * PNG, which the server flattens on white. At 1600 px a side, it is within the 10 MiB upload limit.
  */
-function selectFormat({ mimeType }: ImagePickerAsset): SaveFormat {
+function selectFormat({ mimeType }: OriginalImage): SaveFormat {
   const canHaveAlpha = mimeTypesWithAlpha.includes(mimeType ?? '');
   return Platform.OS === 'android' && canHaveAlpha ? SaveFormat.PNG : SaveFormat.JPEG;
+}
+
+function compressAndDeleteOriginal(image: OriginalImage): Promise<LocalImage> {
+  return compressImage(image.uri, selectFormat(image)).finally(() => deletePickerFile(image.uri));
 }
 
 export const imagePicker: ImagePickerService = {
   async pickImage(origin) {
     const launchPicker = origin === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
     const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
-    return asset ? compressImage(asset.uri, selectFormat(asset)) : null;
+    return asset ? compressAndDeleteOriginal(asset) : null;
   },
+  findRecoverableImage() {
+    const file = findInterruptedFile();
+    return file && { uri: file.uri, mimeType: file.type };
+  },
+  recoverImage: compressAndDeleteOriginal,
 };

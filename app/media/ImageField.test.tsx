@@ -76,6 +76,43 @@ describe('while the photo is being compressed', () => {
   });
 });
 
+describe('with the photo of an interrupted pick', () => {
+  const originalImage = { uri: 'file:///cache/ImagePicker/photo.jpg' };
+
+  async function openSheet() {
+    const imagePicker = { findRecoverableImage: () => originalImage };
+    const context = renderImageForm(uploadedImage, { imagePicker });
+    await pressControl('Add photo');
+    return context;
+  }
+
+  it('saves it when the user chooses it', async () => {
+    const { device, saveMediaId } = await openSheet();
+
+    await pressControl(/Use your last photo/);
+    await pressControl('Save');
+
+    expect(device.imagePicker.recoverImage).toHaveBeenCalledWith(originalImage);
+    expect(saveMediaId).toHaveBeenCalledWith('media-1');
+  });
+
+  it('uploads nothing when the user cancels', async () => {
+    const { api } = await openSheet();
+
+    await pressControl('Cancel');
+
+    expect(api.getRequests('POST /media')).toEqual([]);
+  });
+});
+
+it('offers no last photo when no pick was interrupted', async () => {
+  renderImageForm(uploadedImage);
+
+  await pressControl('Add photo');
+
+  expect(screen.queryByText('Use your last photo')).toBeNull();
+});
+
 it('shows the progress of the upload', async () => {
   renderImageForm((_request, { onUploadProgress }) => {
     onUploadProgress({ progress: 0.4 });

@@ -1,10 +1,12 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { useImagePicker } from '@/app/media/useImagePicker';
 import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
+import { RemoteImage } from '@/components/RemoteImage';
 import { Sheet } from '@/components/Sheet';
+import { radii, spacing } from '@/constants/spacing';
 import { useDevice } from '@/device/DeviceContext';
 
 const originOptions = [
@@ -19,10 +21,13 @@ const deniedMessages = {
 
 type ImageOriginSheetProps = { title: string; picker: ReturnType<typeof useImagePicker> };
 
-/** Offers the camera and the photo library. When one is denied, it offers the other, or skipping. */
+/**
+ * Offers the camera, the photo library and the photo of an interrupted pick. When an origin is
+ * denied, it offers the other, or skipping.
+ */
 export function ImageOriginSheet({ title, picker }: ImageOriginSheetProps) {
   const { permissions } = useDevice();
-  const { status, deniedOrigin, closeSheet, pickImage } = picker;
+  const { status, deniedOrigin, recoverableImage, closeSheet, pickImage, recoverImage } = picker;
 
   function openSettings() {
     closeSheet();
@@ -42,6 +47,22 @@ export function ImageOriginSheet({ title, picker }: ImageOriginSheetProps) {
     <Sheet isOpen={status === 'choosing'} title={title} onClose={closeSheet}>
       {deniedOrigin && <Notice tone="warning" message={deniedMessages[deniedOrigin]} />}
       <View>
+        {recoverableImage && (
+          <ListRow
+            title="Use your last photo"
+            subtitle="Highbeam closed before it was added."
+            leading={
+              // It can be a licence photo, which stays out of the disk cache.
+              <RemoteImage
+                url={recoverableImage.uri}
+                cachePolicy="memory"
+                style={styles.thumbnail}
+              />
+            }
+            onPress={() => void recoverImage(recoverableImage)}
+            style={styles.recoveryRow}
+          />
+        )}
         {originOptions
           .filter(({ origin }) => origin !== deniedOrigin)
           .map(({ origin, icon, label }) => (
@@ -60,3 +81,8 @@ export function ImageOriginSheet({ title, picker }: ImageOriginSheetProps) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  recoveryRow: { marginBottom: spacing.sm },
+  thumbnail: { width: 56, height: 56, borderRadius: radii.input },
+});

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { useDevice } from '@/device/DeviceContext';
-import type { ImageOrigin, LocalImage } from '@/device/imagePicker';
+import type { ImageOrigin, LocalImage, OriginalImage } from '@/device/imagePicker';
 import { notifyError } from '@/utils/toast';
 
 /**
@@ -12,10 +12,12 @@ export function useImagePicker(onPick: (image: LocalImage) => void) {
   const { permissions, imagePicker } = useDevice();
   const [status, setStatus] = useState<'closed' | 'choosing' | 'preparing'>('closed');
   const [deniedOrigin, setDeniedOrigin] = useState<ImageOrigin>();
+  const [recoverableImage, setRecoverableImage] = useState<OriginalImage>();
   const abortControllerRef = useRef<AbortController>(null);
 
   function openSheet() {
     setDeniedOrigin(undefined);
+    setRecoverableImage(imagePicker.findRecoverableImage());
     setStatus('choosing');
   }
 
@@ -25,21 +27,29 @@ export function useImagePicker(onPick: (image: LocalImage) => void) {
     setStatus('closed');
   }
 
-  async function pickImage(origin: ImageOrigin) {
-    if ((await permissions.request(origin)) !== 'granted') {
-      setDeniedOrigin(origin);
-      return;
-    }
+  async function waitForImage(pendingImage: Promise<LocalImage | null>) {
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
     setStatus('preparing');
-    const image = await imagePicker
-      .pickImage(origin)
-      .catch(() => notifyError("We couldn't open that photo. Try another one."));
+    const image = await pendingImage.catch(() =>
+      notifyError("We couldn't open that photo. Try another one."),
+    );
     if (signal.aborted) return;
     if (image) onPick(image);
     setStatus('closed');
   }
 
-  return { status, deniedOrigin, openSheet, closeSheet, pickImage };
+  async function pickImage(origin: ImageOrigin) {
+    if ((await permissions.request(origin)) !== 'granted') {
+      setDeniedOrigin(origin);
+      return;
+    }
+    await waitForImage(imagePicker.pickImage(origin));
+  }
+
+  function recoverImage(image: OriginalImage) {
+    return waitForImage(imagePicker.recoverImage(image));
+  }
+
+  return { status, deniedOrigin, recoverableImage, openSheet, closeSheet, pickImage, recoverImage };
 }

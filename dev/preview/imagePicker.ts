@@ -1,5 +1,7 @@
 import { compressImage, type ImagePickerService } from '@/device/imagePicker';
 
+import { getSetting, removeSetting } from './settings';
+
 function chooseFile(): Promise<File | undefined> {
   return new Promise((resolve) => {
     const input = Object.assign(document.createElement('input'), {
@@ -17,5 +19,13 @@ export const imagePicker: ImagePickerService = {
   async pickImage() {
     const file = await chooseFile();
     return file ? compressImage(URL.createObjectURL(file)) : null;
+  },
+  findRecoverableImage() {
+    const uri = getSetting('recoverableImage');
+    return uri ? { uri } : undefined;
+  },
+  recoverImage({ uri }) {
+    removeSetting('recoverableImage');
+    return compressImage(uri);
   },
 };

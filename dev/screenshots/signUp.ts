@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import {
   chooseCity,
   choosePhoto,
@@ -132,6 +134,17 @@ scene('photo failures', async ({ openApp, capture }) => {
   await getButton(page, 'Change profile photo').click();
   await getButton(page, 'Choose from library').click();
   await capture(page, 'library-denied');
+});
+
+scene('photo of an interrupted pick', async ({ openApp, capture }) => {
+  const page = await openApp({ account: await signUp('driver') });
+  const imageUri = `data:image/png;base64,${readFileSync('assets/icon.png', 'base64')}`;
+  await page.evaluate((uri) => localStorage.setItem('preview.recoverableImage', uri), imageUri);
+  await getButton(page, 'Add profile photo').click();
+  await capture(page, 'photo-recoverable');
+
+  await getButton(page, /^Use your last photo/).click();
+  await expect(getButton(page, 'Change profile photo')).toBeVisible();
 });
 
 scene('employer onboarding', async ({ openApp, capture }) => {

@@ -18,6 +18,7 @@ function DatePicker({ value, onConfirm }: DatePickerProps) {
 
 function createDefaultServices(): DeviceServices {
   const secrets = new Map<string, string>();
+  const image = { uri: 'file:///image.jpg', width: 1600, height: 1200 };
   return {
     appearance: { setTheme: jest.fn() },
     audioRouting: { start: jest.fn(async () => {}), selectRoute: jest.fn(), stop: jest.fn() },
@@ -31,7 +32,9 @@ function createDefaultServices(): DeviceServices {
     fileParts: { createImagePart: jest.fn(async (uri) => new Blob([uri])) },
     imageCache: { clear: jest.fn(async () => {}) },
     imagePicker: {
-      pickImage: jest.fn(async () => ({ uri: 'file:///image.jpg', width: 1600, height: 1200 })),
+      pickImage: jest.fn(async () => image),
+      findRecoverableImage: jest.fn(() => undefined),
+      recoverImage: jest.fn(async () => image),
     },
     keepAwake: { activate: jest.fn(async () => {}), deactivate: jest.fn(async () => {}) },
     links: { subscribe: jest.fn(() => () => {}), openUrl: jest.fn(async () => {}) },
