@@ -6,12 +6,15 @@ import { Track } from './race/Track';
 import { renderBackground, type Background } from './view/background';
 import { Controls } from './view/Controls';
 import { getElement, setText, setVisible } from './view/dom';
+import { applyFontScales, parseFontScales } from './view/fontScale';
 import { updateHud } from './view/hud';
 import { RaceView } from './view/RaceView';
 
 /** From the match's start to the green light: time for every phone to load, and the countdown. */
 const GREEN_LIGHT_DELAY_MS = 8000;
 const SNAPSHOT_INTERVAL_SECONDS = 1 / 12;
+
+const fontScales = parseFontScales(location.hash);
 
 function showFailure(error: MatchError): void {
   const message =
@@ -25,7 +28,7 @@ function showFailure(error: MatchError): void {
 function runRace(match: Match, track: Track, background: Background): void {
   const playerIds = match.players.map(({ id }) => id);
   const race = new Race(track, match.playerId, playerIds);
-  const view = new RaceView(getElement('view'), race, background);
+  const view = new RaceView(getElement('view'), race, background, fontScales.race);
   const controls = new Controls(() => race.startBoost());
   let lastSnapshotTime = 0;
   let lastFrameTime = performance.now();
@@ -60,6 +63,7 @@ function runRace(match: Match, track: Track, background: Background): void {
 }
 
 function startGame(): void {
+  applyFontScales(fontScales);
   const connection = connectToMatch();
   const track = new Track(selectLayout(location.search));
   const background = renderBackground(track);

@@ -9,6 +9,8 @@
   --teal: #5ce0d2;
   --amber: #f5c46b;
   --panel: rgba(11, 18, 19, 0.78);
+  --race-scale: 1;
+  --overlay-scale: 1;
 }
 * {
   box-sizing: border-box;

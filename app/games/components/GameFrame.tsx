@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, PixelRatio, StyleSheet, View } from 'react-native';
 
 import { useLaunchGameMutation, type MatchDetail } from '@/api/generated';
 import { getErrorMessage } from '@/api/problem';
@@ -33,6 +33,8 @@ export function GameFrame({ match, hasLoaded, onRetry }: GameFrameProps) {
   const { isNameShared } = useNameConsent(match.gameId);
   const [launchGame, { data: launch, error }] = useLaunchGameMutation();
   const [hasFailed, setHasFailed] = useState(false);
+  // Read once: a new value would reload the game in the middle of the match.
+  const [fontScale] = useState(() => PixelRatio.getFontScale());
 
   useEffect(() => {
     void launchGame({ matchId: match.id, launchGameRequest: { isNameShared } });
@@ -59,7 +61,7 @@ export function GameFrame({ match, hasLoaded, onRetry }: GameFrameProps) {
     <View style={styles.frame}>
       {launch && (
         <WebPageView
-          html={buildHostPage(launch, match.gameTitle)}
+          html={buildHostPage(launch, match.gameTitle, fontScale)}
           onFailure={() => setHasFailed(true)}
         />
       )}

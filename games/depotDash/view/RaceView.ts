@@ -29,6 +29,7 @@ export class RaceView {
     private readonly canvas: HTMLCanvasElement,
     private readonly race: Race,
     private readonly background: Background,
+    private readonly fontScale: number,
   ) {
     this.context = getContext(canvas);
     this.cameraHeading = race.truck.heading;
@@ -111,6 +112,7 @@ export class RaceView {
     const { context } = this;
     const shortName = name.length <= MAX_TAG_LENGTH ? name : (name.split(' ')[0] as string);
     const label = [...shortName].slice(0, MAX_TAG_LENGTH).join('');
+    context.scale(this.fontScale, this.fontScale);
     context.font = '700 8px system-ui, sans-serif';
     const width = context.measureText(label).width;
     fillBox(context, color, [-width / 2 - 4, -6.5, width + 8, 13], 6.5);

@@ -34,7 +34,7 @@
 #controls #boost {
   border-color: var(--teal);
   color: var(--teal);
-  font-size: 13px;
+  font-size: calc(13px * var(--race-scale));
   font-weight: 800;
   text-transform: uppercase;
 }

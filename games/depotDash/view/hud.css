@@ -5,17 +5,21 @@
   border-radius: 12px;
   background: var(--panel);
 }
+
+/* The row keeps its size, so larger text takes its room from the padding. */
 .meters {
   display: flex;
   height: 52px;
 }
+.meters .panel {
+  padding: 0 calc(24px - 12px * var(--race-scale));
+}
 .meters span {
   color: var(--muted);
-  font-size: 12px;
+  font-size: calc(12px * var(--race-scale));
 }
 .position {
   margin-right: auto;
-  padding: 0 12px;
   line-height: 50px;
   white-space: nowrap;
 }
@@ -29,39 +33,38 @@
   display: grid;
   align-content: center;
   margin-left: 8px;
-  padding: 0 12px;
 }
 .meter b {
-  font-size: 18px;
+  font-size: min(22px, 18px * var(--race-scale));
   line-height: 1.1;
 }
 .meter:last-child {
   width: 112px;
 }
 #standings {
-  width: 116px;
+  width: calc(44px + 72px * var(--race-scale));
   margin-top: 8px;
   padding: 5px 8px;
-  font-size: 12px;
+  font-size: calc(12px * var(--race-scale));
 }
 #standings li {
-  height: 21px;
+  height: calc(21px * var(--race-scale));
 }
 #standings li:nth-child(n + 5):not(.is-own) {
   display: none;
 }
 #standings .rank {
-  width: 16px;
+  width: calc(16px * var(--race-scale));
   margin-right: 6px;
-  font-size: 11px;
-  line-height: 16px;
+  font-size: calc(11px * var(--race-scale));
+  line-height: calc(16px * var(--race-scale));
 }
 #banner {
   position: absolute;
   top: 32%;
   right: 0;
   left: 0;
-  font-size: 28px;
+  font-size: calc(28px * var(--race-scale));
   font-style: italic;
   font-weight: 900;
   text-align: center;
@@ -74,7 +77,7 @@
   bottom: 120px;
   padding: 3px 10px;
   color: var(--teal);
-  font-size: 12px;
+  font-size: calc(12px * var(--race-scale));
   font-weight: 800;
   text-transform: uppercase;
 }
@@ -82,7 +85,8 @@
   position: absolute;
   bottom: 44%;
   left: 50%;
-  width: 228px;
+  width: calc(228px * var(--race-scale));
+  max-width: calc(100% - 24px);
   padding: 12px;
   background: var(--ink);
   text-align: center;
@@ -90,7 +94,7 @@
 }
 #track-name {
   color: var(--teal);
-  font-size: 12px;
+  font-size: calc(12px * var(--race-scale));
   font-weight: 700;
   letter-spacing: 0.08em;
   text-transform: uppercase;
@@ -118,24 +122,27 @@
   box-shadow: 0 0 16px #4be37a;
 }
 #countdown {
-  font-size: 26px;
+  font-size: calc(26px * var(--race-scale));
   font-style: italic;
   font-weight: 900;
 }
 #instructions {
   color: var(--muted);
-  font-size: 13px;
+  font-size: calc(13px * var(--race-scale));
 }
 #reconnecting {
   position: absolute;
-  bottom: 148px;
+  bottom: calc(120px + 28px * var(--race-scale));
   left: 50%;
+  width: max-content;
+  max-width: calc(100% - 28px);
   padding: 6px 14px;
   border-radius: 16px;
   background: var(--amber);
   color: var(--ink);
+  font-size: calc(14px * var(--race-scale));
   font-weight: 700;
-  white-space: nowrap;
+  text-align: center;
   transform: translateX(-50%);
 }
 

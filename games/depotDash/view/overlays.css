@@ -8,27 +8,29 @@
   text-align: center;
 }
 .overlay h1 {
-  font-size: 28px;
+  font-size: min(36px, 28px * var(--overlay-scale));
   font-style: italic;
   font-weight: 900;
   text-transform: uppercase;
 }
 #splash {
   background: linear-gradient(160deg, #00635b, #062b2a);
-  font-size: 16px;
+  font-size: calc(16px * var(--overlay-scale));
 }
 #splash h1 {
   margin-bottom: 8px;
-  font-size: 38px;
+  font-size: min(48px, 38px * var(--overlay-scale));
 }
 #splash em {
   color: var(--amber);
 }
 #results section {
+  display: flex;
+  flex-direction: column;
   width: 100%;
   max-width: 380px;
   padding: 0 16px 16px;
-  overflow: auto;
+  overflow: hidden;
   border-radius: 20px;
   background: #172223;
 }
@@ -36,7 +38,7 @@
 /* A chequered flag. */
 #results section::before {
   content: '';
-  display: block;
+  flex: none;
   height: 24px;
   margin: 0 -16px 18px;
   background: repeating-conic-gradient(var(--text) 0 25%, var(--ink) 0 50%) 0 0 / 24px 24px;
@@ -45,32 +47,44 @@
   margin-bottom: 12px;
   color: var(--amber);
 }
+#results ol {
+  overflow: auto;
+}
+
+/* With large text, the time moves under the name. */
 #results li {
-  height: 44px;
-  padding: 0 10px;
+  flex-wrap: wrap;
+  align-content: center;
+  min-height: 44px;
+  padding: 4px 10px;
   border-radius: 10px;
-  font-size: 16px;
+  font-size: calc(16px * var(--overlay-scale));
   text-align: left;
 }
 #results .is-own {
   background: #123330;
 }
 #results .rank {
-  width: 26px;
+  width: calc(26px * var(--race-scale));
   margin-right: 10px;
-  font-size: 14px;
-  line-height: 26px;
+  font-size: calc(14px * var(--race-scale));
+  line-height: calc(26px * var(--race-scale));
+}
+#results .name {
+  min-width: 4.5em;
 }
 #results .detail {
-  margin-left: 10px;
+  margin-left: auto;
+  padding-left: 10px;
 }
 #exit {
-  width: 100%;
-  height: 52px;
+  flex: none;
+  min-height: 52px;
   margin-top: 16px;
+  padding: 8px;
   border-radius: 12px;
   background: linear-gradient(90deg, #00857a, #00635b);
-  font-size: 16px;
+  font-size: calc(16px * var(--overlay-scale));
   font-weight: 700;
 }
 #exit:active {
