@@ -4,8 +4,9 @@ import { AppText } from '@/components/AppText';
 import { PressableArea } from '@/components/PressableArea';
 import type { ThemeColors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
+
+import { useColumnCount } from './useColumnCount';
 
 const TRACK_PADDING = 3;
 
@@ -15,17 +16,18 @@ type SegmentedControlProps<Value> = {
   onChange: (value: Value) => void;
 };
 
-/** Switches between two to four views of one screen. */
+/** Switches between two to four views of one screen. With large text, it becomes an even grid. */
 export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useThemedStyles(createStyles);
-  const isLargeText = useIsLargeText();
+  const columnCount = useColumnCount(options.map(({ label }) => label));
+  const isGrid = columnCount < options.length;
 
   return (
-    <View role="tablist" style={[styles.track, isLargeText && styles.wrappingTrack]}>
+    <View role="tablist" style={[styles.track, isGrid && styles.wrappingTrack]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -34,7 +36,7 @@ export function SegmentedControl<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.target, isLargeText ? styles.labelWidth : styles.equalWidth]}
+            style={[styles.target, { width: `${100 / columnCount}%` }]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
@@ -58,8 +60,6 @@ const createStyles = (colors: ThemeColors) =>
     track: { flexDirection: 'row', borderRadius: radii.card, backgroundColor: colors.surfaceMuted },
     wrappingTrack: { flexWrap: 'wrap' },
     target: { minHeight: sizes.touchTarget, padding: TRACK_PADDING },
-    equalWidth: { flex: 1 },
-    labelWidth: { flexGrow: 1, maxWidth: '100%' },
     segment: {
       flexGrow: 1,
       justifyContent: 'center',
