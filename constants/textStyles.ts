@@ -37,3 +37,6 @@ export const maxFontScales = {
 
 /** The limit for a header, banner or other bar that does not scroll away. */
 export const MAX_PINNED_FONT_SCALE = 1.4;
+
+/** The limit for an icon beside a label. At 200%, it is about as tall as the label's letters. */
+export const MAX_ICON_FONT_SCALE = 1.6;

@@ -24,12 +24,16 @@ export function CityField<Values extends FieldValues>({
   onChange,
 }: CityFieldProps<Values>) {
   const [isOpen, setIsOpen] = useState(false);
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const city = field.value as City | null;
 
   return (
     <>
       <PickerField
+        ref={ref}
         label={label}
         valueText={city ? formatCity(city) : undefined}
         placeholder="Choose a city"

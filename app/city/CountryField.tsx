@@ -16,11 +16,15 @@ export function CountryField<Values extends FieldValues>({
   onChange,
   ...pickerProps
 }: CountryFieldProps<Values>) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
 
   return (
     <CountryPicker
       {...pickerProps}
+      ref={ref}
       value={field.value}
       errorMessage={fieldState.error?.message}
       onChange={(country) => {

@@ -2,11 +2,13 @@ import { useState } from 'react';
 
 import { useListCountriesQuery } from '@/api/generated';
 import { getErrorMessage } from '@/api/problem';
+import type { FieldRef } from '@/components/FieldContainer';
 import { Notice } from '@/components/Notice';
 import { OptionSheet, type Option } from '@/components/OptionSheet';
 import { PickerField } from '@/components/PickerField';
 
 type CountryPickerProps = {
+  ref?: FieldRef;
   label: string;
   /** An ISO 3166-1 alpha-2 code, or the value of one of `extraOptions`. */
   value: string | null | undefined;
@@ -20,6 +22,7 @@ type CountryPickerProps = {
 
 /** A choice of country that is not bound to a form. */
 export function CountryPicker({
+  ref,
   label,
   value,
   onChange,
@@ -50,6 +53,7 @@ export function CountryPicker({
   return (
     <>
       <PickerField
+        ref={ref}
         label={label}
         valueText={options.find((option) => option.value === value)?.label}
         placeholder={data ? 'Choose a country' : 'Loading…'}

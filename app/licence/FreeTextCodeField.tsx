@@ -19,7 +19,10 @@ export function FreeTextCodeField<Values extends FieldValues>({
   label,
   catalogue: { jurisdiction, maxFreeTextLength },
 }: FreeTextCodeFieldProps<Values>) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const isMultiple = Array.isArray(field.value);
   const codes: string[] = [field.value ?? []].flat();
   const localCodes = codes.map(getLocalCode);
@@ -37,6 +40,7 @@ export function FreeTextCodeField<Values extends FieldValues>({
 
   return (
     <LabelledInput
+      ref={ref}
       label={label}
       hint={`As printed on the licence.${isMultiple ? ' Separate several with commas.' : ''}`}
       errorMessage={lengthError ?? fieldState.error?.message}

@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } f
 
 import { AppText } from '@/components/AppText';
 import { GradientFill } from '@/components/GradientFill';
-import { Icon, type IconName } from '@/components/Icon';
+import { LabelIcon, type IconName } from '@/components/Icon';
 import { PressableArea } from '@/components/PressableArea';
 import type { ColorName, ThemeColors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
@@ -97,7 +97,14 @@ function BaseButton({
     >
       {variant === 'primary' && !isDisabled && <GradientFill />}
       <View style={[styles.content, isLoading && styles.hidden]}>
-        {icon && <Icon name={icon} size={isText ? 18 : 20} color={labelColor} />}
+        {icon && (
+          <LabelIcon
+            name={icon}
+            size={isText ? 18 : 20}
+            color={labelColor}
+            maxFontScale={maxFontSizeMultiplier}
+          />
+        )}
         <AppText
           variant={isText && size === 'small' ? 'secondary' : 'body'}
           weight="semibold"

@@ -1,10 +1,11 @@
 import { useController, type FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { FieldContainer } from '@/components/FieldContainer';
 import { FieldError } from '@/components/FieldError';
 import type { FieldProps } from '@/components/FieldFrame/types';
-import { Icon } from '@/components/Icon';
+import { LabelIcon } from '@/components/Icon';
 import { PressableArea } from '@/components/PressableArea';
 import { sizes, spacing } from '@/constants/spacing';
 
@@ -13,12 +14,15 @@ export function CheckboxField<Values extends FieldValues>({
   name,
   label,
 }: FieldProps<Values, boolean>) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const isChecked: boolean = field.value;
   const uncheckedColor = fieldState.invalid ? 'danger' : 'inputBorder';
 
   return (
-    <View>
+    <FieldContainer ref={ref}>
       <PressableArea
         role="checkbox"
         aria-label={label}
@@ -26,7 +30,7 @@ export function CheckboxField<Values extends FieldValues>({
         onPress={() => field.onChange(!isChecked)}
         style={styles.row}
       >
-        <Icon
+        <LabelIcon
           name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
           size={28}
           color={isChecked ? 'primary' : uncheckedColor}
@@ -34,7 +38,7 @@ export function CheckboxField<Values extends FieldValues>({
         <AppText style={styles.label}>{label}</AppText>
       </PressableArea>
       <FieldError message={fieldState.error?.message} />
-    </View>
+    </FieldContainer>
   );
 }
 

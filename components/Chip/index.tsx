@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Icon, type IconName } from '@/components/Icon';
+import { LabelIcon, type IconName } from '@/components/Icon';
 import { PressableArea } from '@/components/PressableArea';
 import type { ThemeColors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
@@ -42,7 +42,7 @@ export function Chip({
       style={[styles.target, isDisabled && styles.disabled]}
     >
       <View style={[styles.pill, isSelected && styles.selected]}>
-        {icon && <Icon name={icon} size={16} color={color} />}
+        {icon && <LabelIcon name={icon} size={16} color={color} />}
         <AppText
           variant="secondary"
           weight={isSelected ? 'semibold' : 'medium'}
@@ -52,7 +52,7 @@ export function Chip({
         >
           {label}
         </AppText>
-        {hasMenu && <Icon name="chevron-down" size={16} color={color} />}
+        {hasMenu && <LabelIcon name="chevron-down" size={16} color={color} />}
       </View>
     </PressableArea>
   );

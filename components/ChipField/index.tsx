@@ -2,6 +2,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
+import { FieldContainer } from '@/components/FieldContainer';
 import { FieldError } from '@/components/FieldError';
 import { FieldGroup } from '@/components/FieldGroup';
 import type { FieldProps } from '@/components/FieldFrame/types';
@@ -24,7 +25,10 @@ export function ChipField<Values extends FieldValues>({
   hint,
   isLabelHidden = false,
 }: ChipFieldProps<Values>) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const isMultiple = Array.isArray(field.value);
   const selectedValues: (string | null)[] = [field.value].flat();
 
@@ -35,7 +39,7 @@ export function ChipField<Values extends FieldValues>({
   }
 
   const chips = (
-    <View>
+    <>
       <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} style={styles.chips}>
         {options.map((option) => (
           <Chip
@@ -49,10 +53,14 @@ export function ChipField<Values extends FieldValues>({
         ))}
       </View>
       <FieldError message={fieldState.error?.message} hint={hint} />
-    </View>
+    </>
   );
 
-  return isLabelHidden ? chips : <FieldGroup label={label}>{chips}</FieldGroup>;
+  return (
+    <FieldContainer ref={ref}>
+      {isLabelHidden ? chips : <FieldGroup label={label}>{chips}</FieldGroup>}
+    </FieldContainer>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -23,12 +23,16 @@ export function DateField<Values extends FieldValues>({
 }: DateFieldProps<Values>) {
   const { DatePicker } = useDevice();
   const [isOpen, setIsOpen] = useState(false);
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const date: CalendarDate | undefined = field.value || undefined;
 
   return (
     <>
       <PickerField
+        ref={ref}
         label={label}
         valueText={date && formatDate(date)}
         placeholder="Choose a date"

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
+import { LabelIcon } from '@/components/Icon';
 import { spacing } from '@/constants/spacing';
 import { useLineHeight } from '@/hooks/useLineHeight';
 
@@ -26,7 +26,7 @@ export function FieldError({ message, hint }: FieldErrorProps) {
   return (
     <View accessible role="alert" aria-live="polite" style={[styles.line, styles.row]}>
       <View style={[styles.icon, { height: lineHeight }]}>
-        <Icon name="alert-circle-outline" size={18} color="danger" />
+        <LabelIcon name="alert-circle-outline" size={18} color="danger" />
       </View>
       <AppText variant="secondary" color="danger" style={styles.message}>
         {message}

@@ -2,8 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
 
+import { ScrollToFieldContext } from '@/components/FieldContainer/ScrollToFieldContext';
 import { Screen, type ScreenProps } from '@/components/Screen';
 import { spacing } from '@/constants/spacing';
+
+import { useScrollToField } from './useScrollToField';
 
 // Leaves room for the footer's padding, and for the counter and error under the caret.
 const CARET_MARGIN = 80;
@@ -14,6 +17,7 @@ export type FormLayoutProps = Omit<ScreenProps, 'isScrollable'> & { footer: Reac
 export function FormLayout({ footer, children, ...screenProps }: FormLayoutProps) {
   const [footerHeight, setFooterHeight] = useState(0);
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const { viewportRef, scrollViewRef, onScroll, scrollToField } = useScrollToField();
 
   return (
     <Screen
@@ -27,20 +31,25 @@ export function FormLayout({ footer, children, ...screenProps }: FormLayoutProps
         </View>
       }
     >
-      <KeyboardAwareScrollView
-        bottomOffset={footerHeight + CARET_MARGIN}
-        // Screen already shrinks by the keyboard's height, so the scroll view must not add it.
-        extraKeyboardSpace={-keyboardHeight}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        {children}
-      </KeyboardAwareScrollView>
+      <View ref={viewportRef} style={styles.viewport}>
+        <KeyboardAwareScrollView
+          ref={scrollViewRef}
+          onScroll={onScroll}
+          bottomOffset={footerHeight + CARET_MARGIN}
+          // Screen already shrinks by the keyboard's height, so the scroll view must not add it.
+          extraKeyboardSpace={-keyboardHeight}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
+        </KeyboardAwareScrollView>
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  viewport: { flex: 1 },
   content: { gap: spacing.lg, padding: spacing.page },
   footer: { gap: spacing.sm },
 });

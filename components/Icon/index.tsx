@@ -1,6 +1,8 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
+import { MAX_ICON_FONT_SCALE } from '@/constants/textStyles';
 import { useTheme } from '@/hooks/useTheme';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
@@ -11,11 +13,11 @@ type IconProps = {
   color?: ColorName;
   /** What a screen reader announces. An icon without a label is decorative. */
   label?: string;
-  /** Scales the icon with the text size. Inside a text, it also sets the line height on Android. */
-  isInline?: boolean;
+  /** How far the icon grows with the text size. The default, 1, keeps `size` fixed. */
+  maxFontScale?: number;
 };
 
-export function Icon({ name, size = 24, color = 'text', label, isInline = false }: IconProps) {
+export function Icon({ name, size = 24, color = 'text', label, maxFontScale = 1 }: IconProps) {
   const { colors } = useTheme();
 
   return (
@@ -23,10 +25,19 @@ export function Icon({ name, size = 24, color = 'text', label, isInline = false 
       name={name}
       size={size}
       color={colors[color]}
-      allowFontScaling={isInline}
+      allowFontScaling={maxFontScale > 1}
+      maxFontSizeMultiplier={maxFontScale}
       role={label ? 'img' : undefined}
       aria-label={label}
       aria-hidden={!label}
+      style={styles.icon}
     />
   );
 }
+
+/** An icon beside a label, which grows with it. If the label has a limit, pass it as `maxFontScale`. */
+export function LabelIcon({ maxFontScale = MAX_ICON_FONT_SCALE, ...iconProps }: IconProps) {
+  return <Icon {...iconProps} maxFontScale={maxFontScale} />;
+}
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { useRef, useState } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -11,6 +11,7 @@ import {
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/AppText';
+import { FieldContainer, type FieldRef } from '@/components/FieldContainer';
 import { FieldError } from '@/components/FieldError';
 import { FieldFrame } from '@/components/FieldFrame';
 import { SheetAwareInput } from '@/components/SheetAwareInput';
@@ -25,7 +26,7 @@ export type LabelledInputProps = Omit<
   TextInputProps,
   'onFocus' | 'onBlur' | 'maxLength' | 'style'
 > & {
-  ref?: Ref<Pick<TextInput, 'focus'>>;
+  ref?: FieldRef;
   label: string;
   value: string;
   errorMessage?: string;
@@ -60,16 +61,14 @@ export function LabelledInput({
   const styles = useThemedStyles(createStyles);
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
-  const focus = () => inputRef.current?.focus();
-  useImperativeHandle(ref, () => ({ focus }), []);
   const multilineStyle = [styles.multiline, { minHeight: useLineHeight('body') * 4 }];
   // A single-line input would clip a large placeholder, so it shows under the field instead.
   const isPlaceholderBelow = useIsLargeText() && !isWrapping && !inputProps.multiline;
   const shownHint = hint ?? (isPlaceholderBelow && !inputProps.value ? placeholder : undefined);
 
   return (
-    <View style={style}>
-      <Pressable accessible={false} tabIndex={-1} onPress={focus}>
+    <FieldContainer ref={ref} inputRef={inputRef} style={style}>
+      <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()}>
         <FieldFrame label={label} isFocused={isFocused} hasError={errorMessage !== undefined}>
           <View style={styles.row}>
             {prefix && <AppText>{prefix}</AppText>}
@@ -95,7 +94,7 @@ export function LabelledInput({
         </FieldFrame>
       </Pressable>
       <FieldError message={isErrorTextHidden ? undefined : errorMessage} hint={shownHint} />
-    </View>
+    </FieldContainer>
   );
 }
 

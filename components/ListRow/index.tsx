@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Icon, type IconName } from '@/components/Icon';
+import { Icon, LabelIcon, type IconName } from '@/components/Icon';
 import { PressableArea } from '@/components/PressableArea';
 import { VerifiedName } from '@/components/VerifiedName';
 import { sizes, spacing } from '@/constants/spacing';
@@ -85,7 +85,7 @@ export function ListRow({
       </View>
       {!isLargeText && valueText}
       {choice && (
-        <Icon
+        <LabelIcon
           name={choiceIcons[choice.role][choice.isChecked ? 'checked' : 'unchecked']}
           color={choice.isChecked ? 'primary' : 'inputBorder'}
         />

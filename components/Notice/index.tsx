@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Icon, type IconName } from '@/components/Icon';
+import { LabelIcon, type IconName } from '@/components/Icon';
 import { PressableArea } from '@/components/PressableArea';
 import { toneColors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
@@ -63,7 +63,12 @@ export function Notice({
         style,
       ]}
     >
-      <Icon name={icon} size={18} color={foreground} />
+      <LabelIcon
+        name={icon}
+        size={18}
+        color={foreground}
+        maxFontScale={textProps.maxFontSizeMultiplier}
+      />
       <AppText {...textProps} style={[styles.text, isLargeText && styles.wideText]}>
         {title && (
           <AppText {...textProps} weight="semibold">

@@ -1,12 +1,14 @@
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { FieldContainer, type FieldRef } from '@/components/FieldContainer';
 import { FieldError } from '@/components/FieldError';
 import { FieldFrame } from '@/components/FieldFrame';
-import { Icon, type IconName } from '@/components/Icon';
+import { LabelIcon, type IconName } from '@/components/Icon';
 import { PressableArea } from '@/components/PressableArea';
 
 type PickerFieldProps = {
+  ref?: FieldRef;
   label: string;
   /** The chosen value in the user's words; empty or undefined while nothing is chosen. */
   valueText: string | undefined;
@@ -19,6 +21,7 @@ type PickerFieldProps = {
 
 /** The box of a field whose value is chosen in a sheet or a dialog. */
 export function PickerField({
+  ref,
   label,
   valueText,
   placeholder = 'Choose',
@@ -28,7 +31,7 @@ export function PickerField({
   onPress,
 }: PickerFieldProps) {
   return (
-    <View>
+    <FieldContainer ref={ref}>
       <PressableArea
         aria-label={valueText ? `${label}: ${valueText}` : label}
         accessibilityHint={errorMessage ?? hint}
@@ -40,7 +43,7 @@ export function PickerField({
         <FieldFrame
           label={label}
           hasError={errorMessage !== undefined}
-          trailing={<Icon name={icon} color="textSecondary" />}
+          trailing={<LabelIcon name={icon} color="textSecondary" />}
         >
           <AppText color={valueText ? 'text' : 'textSecondary'} numberOfLines={3}>
             {valueText || placeholder}
@@ -48,6 +51,6 @@ export function PickerField({
         </FieldFrame>
       </PressableArea>
       <FieldError message={errorMessage} hint={hint} />
-    </View>
+    </FieldContainer>
   );
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
+import { LabelIcon } from '@/components/Icon';
 import { IconAction } from '@/components/IconAction';
 import { SheetAwareInput } from '@/components/SheetAwareInput';
 import type { ThemeColors } from '@/constants/colors';
@@ -21,7 +21,12 @@ export function SearchBar({ value, onChangeText, placeholder, autoFocus }: Searc
 
   return (
     <View style={styles.bar}>
-      <Icon name="magnify" size={22} color="textSecondary" />
+      <LabelIcon
+        name="magnify"
+        size={22}
+        color="textSecondary"
+        maxFontScale={MAX_PINNED_FONT_SCALE}
+      />
       <SheetAwareInput
         role="searchbox"
         aria-label={placeholder}

@@ -27,13 +27,17 @@ export function SelectField<Values extends FieldValues>({
   isClearable = false,
 }: SelectFieldProps<Values>) {
   const [isOpen, setIsOpen] = useState(false);
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const value = field.value as string | string[] | null;
   const selectedOptions = options.filter((option) => [value].flat().includes(option.value));
 
   return (
     <>
       <PickerField
+        ref={ref}
         label={label}
         valueText={selectedOptions.map((option) => option.label).join(', ')}
         placeholder={placeholder}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Icon, type IconName } from '@/components/Icon';
+import { LabelIcon, type IconName } from '@/components/Icon';
 import { toneColors, type Tone } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
@@ -16,7 +16,7 @@ export function Tag({ label, tone = 'neutral', icon }: TagProps) {
 
   return (
     <View style={[styles.tag, { backgroundColor: colors[background] }]}>
-      {icon && <Icon name={icon} size={14} color={foreground} isInline />}
+      {icon && <LabelIcon name={icon} size={14} color={foreground} />}
       <AppText variant="caption" weight="semibold" color={foreground} style={styles.label}>
         {label}
       </AppText>

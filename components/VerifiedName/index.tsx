@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, type AppTextProps } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
+import { Icon, LabelIcon } from '@/components/Icon';
 import { spacing } from '@/constants/spacing';
+import { maxFontScales } from '@/constants/textStyles';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { isolateName } from '@/utils/names';
 
@@ -30,11 +31,12 @@ export function VerifiedName({
   const markProps = { name: 'check-decagram', size: markSize, color: 'primary' } as const;
 
   if (isVerified && isMarkInline) {
-    // A phone's screen reader ignores the label of nested text.
+    // A phone's screen reader ignores the label of nested text. On Android, the mark also sets the
+    // line height, so it grows exactly as the name does.
     return (
       <AppText {...textProps} aria-label={`${name} ${markLabel}`}>
         {`${isolateName(name)}\u00a0`}
-        <Icon {...markProps} isInline />
+        <Icon {...markProps} maxFontScale={maxFontScales[textProps.variant ?? 'body']} />
       </AppText>
     );
   }
@@ -43,7 +45,7 @@ export function VerifiedName({
       <AppText {...textProps} numberOfLines={numberOfLines} style={styles.name}>
         {name}
       </AppText>
-      {isVerified && <Icon {...markProps} label={markLabel} />}
+      {isVerified && <LabelIcon {...markProps} label={markLabel} />}
     </View>
   );
 }

@@ -10,15 +10,16 @@ import {
   signInAs,
   stallRequests,
 } from './support';
+import { scrollToRow } from './support/scrollToRow';
 
 scene('feed with posts, online and offline', async ({ openApp, capture }) => {
   const page = await openApp({ account: await signInAs(SEEDED_DRIVER_EMAIL), path: '/feed' });
   await expect(page.getByText('Lorry park at junction 25')).toBeVisible();
   await capture(page, 'feed');
 
-  await page
-    .getByText('I did two years here')
-    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  const sharedJobPost = page.getByText('I did two years here');
+  await scrollToRow(sharedJobPost);
+  await sharedJobPost.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await capture(page, 'feed-shared-job');
 
   await setOffline(page);

@@ -178,6 +178,9 @@ scene('My Jobs and the editor', async ({ openApp, capture }) => {
 
   await pressButton(page, 'Post a job');
   await page.getByLabel('Job title').fill('Class 2 day driver');
+  await pressButton(page, 'Publish job');
+  await waitForText(page, 'Check the marked fields above.');
+  await capture(page, 'editor-incomplete');
   await pressButton(page, /^Vehicle/);
   await page.getByRole('radio', { name: 'Rigid lorry' }).click();
   await page.getByLabel('From', { exact: true }).fill('500');

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
+import { LabelIcon } from '@/components/Icon';
 import { PressableArea } from '@/components/PressableArea';
 import type { ThemeColors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
@@ -32,7 +32,12 @@ export function AlertBanner({ alerts, onPress }: AlertBannerProps) {
       onPress={onPress}
       style={styles.banner}
     >
-      <Icon name={alertKinds[alert.kind].icon} size={20} color="warning" />
+      <LabelIcon
+        name={alertKinds[alert.kind].icon}
+        size={20}
+        color="warning"
+        maxFontScale={MAX_PINNED_FONT_SCALE}
+      />
       <AppText {...textProps} numberOfLines={2} style={styles.text}>
         <AppText {...textProps} weight="semibold">
           {alertKinds[alert.kind].label}

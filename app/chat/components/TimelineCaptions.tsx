@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { Icon } from '@/components/Icon';
+import { LabelIcon } from '@/components/Icon';
 import { spacing } from '@/constants/spacing';
 import { useAppDispatch } from '@/store/hooks';
 import { formatTime } from '@/utils/dates';
@@ -51,7 +51,7 @@ export const MessageCaption = memo(function MessageCaption(props: MessageCaption
       <AppText variant="caption" color="textSecondary">
         {mark ? `${formatTime(createdAt)} · ${mark.label}` : formatTime(createdAt)}
       </AppText>
-      {mark && <Icon name={mark.icon} size={16} color={mark.color} />}
+      {mark && <LabelIcon name={mark.icon} size={16} color={mark.color} />}
     </View>
   );
 });
@@ -63,7 +63,7 @@ export function SendFailure({ messageId, errorCode }: SendFailureProps) {
 
   return (
     <View style={[styles.row, styles.own]}>
-      <Icon name="alert-circle-outline" size={16} color="danger" />
+      <LabelIcon name="alert-circle-outline" size={16} color="danger" />
       <AppText role="alert" variant="caption" color="danger" style={styles.failureText}>
         {failureMessages[errorCode] ?? 'Not sent'}
       </AppText>

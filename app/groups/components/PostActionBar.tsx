@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { GroupPost } from '@/api/generated';
 import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
+import { LabelIcon } from '@/components/Icon';
 import { PressableArea } from '@/components/PressableArea';
 import { sizes, spacing } from '@/constants/spacing';
 import { useToggle } from '@/hooks/useToggle';
@@ -25,14 +25,14 @@ export function PostActionBar({ post, onOpenReplies }: PostActionBarProps) {
         onPress={toggleLike}
         style={styles.action}
       >
-        <Icon name={isLiked ? 'thumb-up' : 'thumb-up-outline'} size={20} color={likeColor} />
+        <LabelIcon name={isLiked ? 'thumb-up' : 'thumb-up-outline'} size={20} color={likeColor} />
         <AppText variant="secondary" weight={isLiked ? 'semibold' : 'regular'} color={likeColor}>
           {likeCount === 0 ? 'Like' : likeCount.toLocaleString('en')}
         </AppText>
       </PressableArea>
       {onOpenReplies && (
         <PressableArea onPress={onOpenReplies} style={styles.action}>
-          <Icon name="comment-outline" size={20} color="textSecondary" />
+          <LabelIcon name="comment-outline" size={20} color="textSecondary" />
           <AppText variant="secondary" color="textSecondary">
             {replyCount === 0 ? 'Reply' : formatCount(replyCount, 'reply', 'replies')}
           </AppText>

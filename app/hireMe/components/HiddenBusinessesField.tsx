@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { BusinessReference } from '@/api/generated';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
+import { FieldContainer } from '@/components/FieldContainer';
 import { FieldError } from '@/components/FieldError';
 import type { FieldProps } from '@/components/FieldFrame/types';
 import { FieldGroup } from '@/components/FieldGroup';
@@ -39,7 +40,10 @@ export function HiddenBusinessesField<Values extends FieldValues>({
   suggestions,
 }: HiddenBusinessesFieldProps<Values>) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const pages: BusinessReference[] = field.value;
   const isFull = pages.length >= MAX_PAGE_COUNT;
   const omitPage = (pageId: string) => pages.filter(({ id }) => id !== pageId);
@@ -82,7 +86,7 @@ export function HiddenBusinessesField<Values extends FieldValues>({
             }
           />
         ))}
-        <View>
+        <FieldContainer ref={ref}>
           <Button
             label={isFull ? `You can hide from up to ${MAX_PAGE_COUNT}` : 'Add a business'}
             icon="plus"
@@ -94,7 +98,7 @@ export function HiddenBusinessesField<Values extends FieldValues>({
             message={fieldState.error?.message}
             hint="Hiding can't stop someone who uses another account."
           />
-        </View>
+        </FieldContainer>
       </View>
       <BusinessPickerSheet
         isOpen={isPickerOpen}

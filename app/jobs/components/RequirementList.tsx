@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { RequirementMatch, VehicleType } from '@/api/generated';
 import { describeRequirement, describeResult, type MatchSubject } from '@/app/jobs/requirementText';
 import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
+import { LabelIcon } from '@/components/Icon';
 import { spacing } from '@/constants/spacing';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
@@ -22,9 +22,9 @@ export function RequirementList({ match, vehicleType, subject }: RequirementList
       {match.items.map((item) => (
         <View key={`${item.kind}:${item.label}`} accessible style={styles.row}>
           {item.result === 'met' ? (
-            <Icon name="check-circle" size={20} color="success" label="Met" />
+            <LabelIcon name="check-circle" size={20} color="success" label="Met" />
           ) : (
-            <Icon name="alert-circle-outline" size={20} color="warning" label="Not met" />
+            <LabelIcon name="alert-circle-outline" size={20} color="warning" label="Not met" />
           )}
           <View style={[styles.text, !isLargeText && styles.columns]}>
             <AppText style={!isLargeText && styles.text}>

@@ -31,7 +31,7 @@ export function PayFields({ control, countries }: PayFieldsProps) {
     prefix: getCurrencySymbol(currency),
     keyboardType: 'decimal-pad',
     returnKeyType: 'next',
-    isErrorTextHidden: true,
+    isErrorTextHidden: !isLargeText,
     style: !isLargeText && styles.amount,
   } as const;
 
@@ -43,7 +43,7 @@ export function PayFields({ control, countries }: PayFieldsProps) {
           <TextField {...amountProps} name="payMax" label="To" />
         </View>
         <FieldError
-          message={errors.payMin?.message ?? errors.payMax?.message}
+          message={isLargeText ? undefined : (errors.payMin ?? errors.payMax)?.message}
           hint="For a fixed rate, enter the same amount twice."
         />
       </FieldGroup>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
+import { LabelIcon } from '@/components/Icon';
 import { OptionSheet } from '@/components/OptionSheet';
 import { PressableArea } from '@/components/PressableArea';
 import { createOptions } from '@/constants/labels';
@@ -46,7 +46,7 @@ export function ResultBar({ totalCount, criteria, sort, onSortChange }: ResultBa
         <AppText variant="secondary" color="textSecondary" style={styles.summary}>
           {summary}
         </AppText>
-        <Icon name="chevron-down" size={18} color="textSecondary" />
+        <LabelIcon name="chevron-down" size={18} color="textSecondary" />
       </PressableArea>
       <AlertButton criteria={criteria} />
       <OptionSheet

@@ -26,7 +26,10 @@ export function MonthField<Values extends FieldValues>({
   dependentName,
 }: MonthFieldProps<Values>) {
   const [isOpen, setIsOpen] = useState(false);
-  const { field, fieldState } = useController({ control, name, rules: { deps: dependentName } });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name, rules: { deps: dependentName } });
   const value = field.value as CalendarDate | null;
 
   function selectMonth(month: CalendarDate) {
@@ -37,6 +40,7 @@ export function MonthField<Values extends FieldValues>({
   return (
     <>
       <PickerField
+        ref={ref}
         label={label}
         valueText={value ? formatMonth(value) : undefined}
         placeholder="Month and year"

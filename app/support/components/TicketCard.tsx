@@ -6,7 +6,7 @@ import { TicketStatusTag } from '@/app/support/components/TicketStatusTag';
 import { ticketCategories } from '@/app/support/tickets';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
+import { LabelIcon } from '@/components/Icon';
 import { spacing } from '@/constants/spacing';
 import { formatRelativeTime } from '@/utils/dates';
 
@@ -17,7 +17,7 @@ export function TicketCard({ ticket }: { ticket: TicketSummary }) {
   return (
     <Card onPress={() => navigation.navigate('Ticket', { ticketId: ticket.id })}>
       <View style={styles.row}>
-        <Icon name={icon} size={20} color="primary" />
+        <LabelIcon name={icon} size={20} color="primary" />
         <AppText variant="heading" style={styles.title}>
           {label}
         </AppText>
