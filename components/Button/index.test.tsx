@@ -1,5 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 
+import { MAX_ICON_FONT_SCALE } from '@/constants/textStyles';
 import { renderScreen } from '@/test/renderScreen';
 
 import { Button } from '.';
@@ -10,6 +12,18 @@ async function pressButton(props, options = {}) {
   fireEvent.press(await screen.findByRole('button', { name: 'Apply' }));
   return onPress;
 }
+
+it.each([
+  [undefined, MAX_ICON_FONT_SCALE],
+  [1.2, 1.2],
+])('with maxFontSizeMultiplier %s, lets the icon grow to %d', (limit, expectedLimit) => {
+  render(<Button label="Apply" icon="plus" maxFontSizeMultiplier={limit} onPress={jest.fn()} />);
+
+  expect(screen.UNSAFE_getByType(MaterialCommunityIcons).props).toMatchObject({
+    allowFontScaling: true,
+    maxFontSizeMultiplier: expectedLimit,
+  });
+});
 
 it('calls onPress', async () => {
   expect(await pressButton({ requiresConnection: true })).toHaveBeenCalledTimes(1);

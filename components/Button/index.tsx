@@ -8,6 +8,7 @@ import type { ColorName, ThemeColors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
 import { MAX_PINNED_FONT_SCALE } from '@/constants/textStyles';
 import { useConnectivity } from '@/hooks/useConnectivity';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
@@ -78,6 +79,7 @@ function BaseButton({
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
   const isText = variant === 'text';
+  const isWrapping = useIsLargeText() && !isText;
   const labelColor = isDisabled ? 'textSecondary' : color;
 
   return (
@@ -96,7 +98,9 @@ function BaseButton({
       ]}
     >
       {variant === 'primary' && !isDisabled && <GradientFill />}
-      <View style={[styles.content, isLoading && styles.hidden]}>
+      <View
+        style={[styles.content, isWrapping && styles.wrappingContent, isLoading && styles.hidden]}
+      >
         {icon && (
           <LabelIcon
             name={icon}
@@ -152,7 +156,9 @@ const createStyles = (colors: ThemeColors) =>
     danger: { backgroundColor: colors.dangerFill },
     disabled: { borderColor: colors.border, backgroundColor: colors.border },
     disabledText: { opacity: 0.6 },
-    content: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
+    content: { flexDirection: 'row', alignItems: 'center', columnGap: 6, maxWidth: '100%' },
+    // The icon moves above a label that needs the whole width.
+    wrappingContent: { flexWrap: 'wrap', justifyContent: 'center' },
     label: { flexShrink: 1 },
     hidden: { opacity: 0 },
   });

@@ -17,6 +17,8 @@ type ChipProps = {
   /** Defaults to `button` with a menu and `checkbox` without one. */
   role?: 'button' | 'checkbox' | 'radio';
   isDisabled?: boolean;
+  /** Replaces `label` for screen readers. */
+  accessibilityLabel?: string;
 };
 
 /** A 36 px pill inside a 44 px touch target, so wrapped rows of chips need no row gap. */
@@ -28,6 +30,7 @@ export function Chip({
   icon,
   role = hasMenu ? 'button' : 'checkbox',
   isDisabled = false,
+  accessibilityLabel = label,
 }: ChipProps) {
   const styles = useThemedStyles(createStyles);
   const color = isSelected ? 'primary' : 'text';
@@ -35,7 +38,7 @@ export function Chip({
   return (
     <PressableArea
       role={role}
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       disabled={isDisabled}
       onPress={onPress}

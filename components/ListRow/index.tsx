@@ -52,7 +52,18 @@ export function ListRow({
   style,
 }: ListRowProps) {
   const isLargeText = useIsLargeText();
+  // With large text, only the title is beside `leading`, and the subtitle gets the whole width.
+  const isLeadingInTitle = isLargeText && Boolean(leading);
   const contentStyle = [styles.content, isLargeText && styles.wideContent];
+  const titleText = (
+    <VerifiedName
+      name={title}
+      isVerified={isVerified}
+      weight={leading ? 'semibold' : 'medium'}
+      color={isDestructive ? 'danger' : 'text'}
+      numberOfLines={isLargeText ? 3 : 2}
+    />
+  );
   const valueText = value ? (
     <AppText
       variant="secondary"
@@ -66,16 +77,17 @@ export function ListRow({
 
   const content = (
     <>
-      {leading}
+      {!isLeadingInTitle && leading}
       {icon && !isLargeText && <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} />}
       <View style={styles.text}>
-        <VerifiedName
-          name={title}
-          isVerified={isVerified}
-          weight={leading ? 'semibold' : 'medium'}
-          color={isDestructive ? 'danger' : 'text'}
-          numberOfLines={isLargeText ? 3 : 2}
-        />
+        {isLeadingInTitle ? (
+          <View style={[styles.row, styles.topAligned]}>
+            {leading}
+            <View style={styles.text}>{titleText}</View>
+          </View>
+        ) : (
+          titleText
+        )}
         {subtitle ? (
           <AppText variant="secondary" color="textSecondary">
             {subtitle}
@@ -90,15 +102,19 @@ export function ListRow({
           color={choice.isChecked ? 'primary' : 'inputBorder'}
         />
       )}
-      {hasChevron && !(isLargeText && leading) && (
-        <Icon name="chevron-right" color="textSecondary" />
-      )}
+      {hasChevron && !isLeadingInTitle && <Icon name="chevron-right" color="textSecondary" />}
     </>
   );
 
   return (
     <View
-      style={[styles.row, isLargeText && styles.wrappingRow, isDisabled && styles.disabled, style]}
+      style={[
+        styles.row,
+        isLargeText && styles.wrappingRow,
+        isLeadingInTitle && styles.topAligned,
+        isDisabled && styles.disabled,
+        style,
+      ]}
     >
       {onPress ? (
         <PressableArea
@@ -122,6 +138,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   // With large text, a `trailing` that is wider than a switch moves under the content.
   wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: spacing.xs },
+  topAligned: { alignItems: 'flex-start' },
   wideContent: { minWidth: '70%' },
   content: {
     flex: 1,

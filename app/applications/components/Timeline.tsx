@@ -1,11 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ApplicationStatus, TimelineEvent } from '@/api/generated';
 import { applicationStatusTags } from '@/app/jobs/labels';
 import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
+import { LabelIcon } from '@/components/Icon';
 import type { ThemeColors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
+import { MAX_ICON_FONT_SCALE } from '@/constants/textStyles';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { formatShortDate, formatTime, getCalendarDate } from '@/utils/dates';
 
@@ -23,6 +24,8 @@ const statusExplanations: Record<ApplicationStatus, string> = {
 /** The statuses of an application, oldest first. The last one says what it means. */
 export function Timeline({ events }: { events: TimelineEvent[] }) {
   const styles = useThemedStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
+  const markerSize = MARKER_SIZE * Math.min(fontScale, MAX_ICON_FONT_SCALE);
 
   return (
     <View role="list">
@@ -32,8 +35,14 @@ export function Timeline({ events }: { events: TimelineEvent[] }) {
         return (
           <View key={createdAt + status} accessible role="listitem" style={styles.event}>
             <View style={styles.track}>
-              <View style={[styles.marker, isCurrent && styles.currentMarker]}>
-                <Icon name={icon} size={18} color={isCurrent ? 'primary' : 'textSecondary'} />
+              <View
+                style={[
+                  styles.marker,
+                  { width: markerSize, height: markerSize },
+                  isCurrent && styles.currentMarker,
+                ]}
+              >
+                <LabelIcon name={icon} size={18} color={isCurrent ? 'primary' : 'textSecondary'} />
               </View>
               {!isCurrent && <View style={styles.line} />}
             </View>
@@ -56,8 +65,6 @@ const createStyles = (colors: ThemeColors) =>
     event: { flexDirection: 'row', gap: spacing.md },
     track: { alignItems: 'center' },
     marker: {
-      width: MARKER_SIZE,
-      height: MARKER_SIZE,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: radii.full,

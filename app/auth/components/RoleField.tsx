@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { SignInValues } from '@/app/auth/signInForm';
 import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
+import { LabelIcon } from '@/components/Icon';
 import { PressableArea } from '@/components/PressableArea';
 import type { ThemeColors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
@@ -39,7 +39,7 @@ export function RoleField({ control }: { control: Control<SignInValues, unknown,
             onPress={() => field.onChange(role)}
             style={[styles.option, !isLargeText && styles.column, isSelected && styles.selected]}
           >
-            <Icon name={icon} size={28} color={isSelected ? 'primary' : 'textSecondary'} />
+            <LabelIcon name={icon} size={28} color={isSelected ? 'primary' : 'textSecondary'} />
             <AppText variant="heading">{label}</AppText>
             <AppText variant="secondary" color="textSecondary">
               {hint}

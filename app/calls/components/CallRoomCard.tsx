@@ -29,7 +29,7 @@ export function CallRoomCard({ room, onDelete }: CallRoomCardProps) {
 
   return (
     <Card>
-      <View style={styles.row}>
+      <View style={[styles.row, isLargeText && styles.topAligned]}>
         <View style={styles.iconFrame}>
           <Icon name={room.isTrafficRoom ? 'traffic-light-outline' : 'headset'} color="primary" />
         </View>
@@ -101,6 +101,7 @@ function Occupancy({ room }: { room: CallRoomSummary }) {
 const createStyles = (colors: ThemeColors) =>
   StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    topAligned: { alignItems: 'flex-start' },
     iconFrame: {
       width: sizes.touchTarget,
       height: sizes.touchTarget,

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { CallRoomSummary, MediaLayout, UserSummary } from '@/api/generated';
 import { BlockSheet } from '@/app/connections/components/BlockSheet';
@@ -9,7 +10,9 @@ import { Button } from '@/components/Button';
 import { IconAction } from '@/components/IconAction';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
+import { spacing } from '@/constants/spacing';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { isolateName } from '@/utils/names';
 
 type ParticipantSheetProps = {
@@ -30,6 +33,7 @@ function describeMicrophone(userId: string, layout: MediaLayout): string {
 export function ParticipantSheet(props: ParticipantSheetProps) {
   const { isOpen, onClose, room, participants, layout, pinnedUserId } = props;
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const currentUserId = useCurrentUser().id;
   const [menuUser, setMenuUser] = useState<UserSummary>();
   const [userToBlock, setUserToBlock] = useState<UserSummary>();
@@ -72,6 +76,7 @@ export function ParticipantSheet(props: ParticipantSheetProps) {
             subtitle={describeMicrophone(user.id, layout)}
             isVerified={user.isVerified}
             leading={<Avatar id={user.id} name={user.displayName} imageUrl={user.photoUrl} />}
+            style={isLargeText && styles.tallRow}
             trailing={
               user.id !== currentUserId && (
                 <IconAction
@@ -108,3 +113,5 @@ export function ParticipantSheet(props: ParticipantSheetProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ tallRow: { paddingBottom: spacing.md } });

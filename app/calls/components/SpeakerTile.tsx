@@ -99,7 +99,7 @@ function NameBadge({ icon, text }: { icon: IconName; text: string }) {
   return (
     <View style={styles.nameRow}>
       <View style={styles.badge}>
-        <Icon name={icon} size={14} color="onFill" />
+        <Icon name={icon} size={14} color="onFill" maxFontScale={MAX_FONT_SCALE} />
         <AppText
           variant="caption"
           weight="semibold"

@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 
 import { useGetTrafficRoomQuery } from '@/api/generated';
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
+import { LabelIcon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { useConnectivity } from '@/hooks/useConnectivity';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
@@ -22,7 +22,7 @@ export function TrafficRoomBanner() {
   return (
     <Card variant="tinted">
       <ListRow
-        leading={<Icon name="headset" size={26} color="primary" />}
+        leading={<LabelIcon name="headset" size={26} color="primary" />}
         title={room.name}
         subtitle={`${formatCount(room.participantCount, 'driver')} talking now`}
         trailing={<JoinButton room={room} />}

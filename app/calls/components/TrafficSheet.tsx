@@ -12,7 +12,7 @@ import { textLimits } from '@/api/generatedLimits';
 import { getErrorMessage } from '@/api/problem';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { Icon } from '@/components/Icon';
+import { Icon, LabelIcon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { PressableArea } from '@/components/PressableArea';
@@ -22,6 +22,7 @@ import type { ThemeColors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { isolateName } from '@/utils/names';
@@ -30,6 +31,9 @@ import { createOptionalTextSchema } from '@/utils/validation';
 
 import { alertKinds, formatAlert } from '../alertKinds';
 import type { CurrentAlert } from '../hooks/useCurrentAlerts';
+
+/** Keeps the longest label inside half of a 320 px sheet. */
+const MAX_KIND_FONT_SCALE = 1.7;
 
 const noteLimit = textLimits.PutTrafficAlertRequest.note;
 const kinds = Object.keys(alertKinds) as TrafficAlertKind[];
@@ -46,6 +50,7 @@ type TrafficSheetProps = {
 export function TrafficSheet({ isOpen, onClose, roomId, alerts }: TrafficSheetProps) {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const [putAlert, { originalArgs }] = usePutTrafficAlertMutation();
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { note: '' } });
   const submission = useFormSubmit(form, {
@@ -87,14 +92,16 @@ export function TrafficSheet({ isOpen, onClose, roomId, alerts }: TrafficSheetPr
             aria-label={`Send ${alertKinds[kind].label.toLowerCase()} alert`}
             disabled={submission.isSubmitting}
             onPress={() => postAlert(kind)}
-            style={styles.kind}
+            style={[styles.kind, isLargeText && styles.halfWidth]}
           >
             {submission.isSubmitting && originalArgs?.kind === kind ? (
               <ActivityIndicator color={colors.warning} style={styles.progress} />
             ) : (
               <Icon name={alertKinds[kind].icon} size={32} color="warning" />
             )}
-            <AppText weight="semibold">{alertKinds[kind].label}</AppText>
+            <AppText weight="semibold" maxFontSizeMultiplier={MAX_KIND_FONT_SCALE}>
+              {alertKinds[kind].label}
+            </AppText>
           </PressableArea>
         ))}
       </View>
@@ -120,7 +127,7 @@ function AlertRow({ roomId, alert }: { roomId: string; alert: CurrentAlert }) {
     <ListRow
       title={formatAlert(alert)}
       subtitle={`${isOwn ? 'You' : isolateName(alert.authorName)} · ${alert.ageLabel}`}
-      leading={<Icon name={icon} color="warning" />}
+      leading={<LabelIcon name={icon} color="warning" />}
       trailing={
         isOwn && (
           <Button
@@ -149,5 +156,6 @@ const createStyles = (colors: ThemeColors) =>
       borderRadius: radii.card,
       backgroundColor: colors.surfaceMuted,
     },
+    halfWidth: { flexBasis: '45%' },
     progress: { height: 32 },
   });

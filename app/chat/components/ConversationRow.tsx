@@ -10,7 +10,6 @@ import { appendUnreadCount, CountBadge } from '@/components/CountBadge';
 import { PressableArea } from '@/components/PressableArea';
 import { Skeleton } from '@/components/Skeleton';
 import { radii, spacing } from '@/constants/spacing';
-import { MAX_PINNED_FONT_SCALE } from '@/constants/textStyles';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useAppSelector } from '@/store/hooks';
 import { formatTime, getCalendarDate, getToday } from '@/utils/dates';
@@ -44,7 +43,8 @@ export const ConversationRow = memo(function ConversationRow(props: Conversation
   const hasFailedMessage = useAppSelector((state) =>
     selectOutbox(state).some(({ recipientId, errorCode }) => recipientId === peer.id && errorCode),
   );
-  const lineCount = useIsLargeText() ? 2 : 1;
+  const isLargeText = useIsLargeText();
+  const lineCount = isLargeText ? 2 : 1;
   const isUnread = unreadCount > 0;
   const date = getCalendarDate(lastMessageAt);
   const time = date === getToday() ? formatTime(lastMessageAt) : formatDay(date);
@@ -63,19 +63,15 @@ export const ConversationRow = memo(function ConversationRow(props: Conversation
     <PressableArea
       aria-label={`${appendUnreadCount(peer.displayName, unreadCount)}, ${preview.text}, ${time}`}
       onPress={props.onPress ?? (() => navigation.navigate('Chat', { userId: peer.id }))}
-      style={styles.row}
+      style={[styles.row, isLargeText && styles.topAligned]}
     >
       <Avatar id={peer.id} name={peer.displayName} imageUrl={peer.photoUrl} size={AVATAR_SIZE} />
       <View style={styles.lines}>
-        <View style={styles.line}>
-          <AppText weight="semibold" numberOfLines={lineCount} style={styles.text}>
+        <View style={!isLargeText && styles.line}>
+          <AppText weight="semibold" numberOfLines={lineCount} style={!isLargeText && styles.text}>
             {peer.displayName}
           </AppText>
-          <AppText
-            variant="caption"
-            color={isUnread ? 'primary' : 'textSecondary'}
-            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-          >
+          <AppText variant="caption" color={isUnread ? 'primary' : 'textSecondary'}>
             {time}
           </AppText>
         </View>
@@ -115,6 +111,7 @@ export function ConversationSkeleton() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xs },
+  topAligned: { alignItems: 'flex-start' },
   lines: { flex: 1, gap: 2 },
   skeletonLines: { gap: spacing.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

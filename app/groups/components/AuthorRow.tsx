@@ -24,11 +24,11 @@ export function AuthorRow({ author, groupName, caption, menu }: AuthorRowProps) 
   const isLargeText = useIsLargeText();
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.topAligned]}>
       <PressableArea
         accessibilityHint="Opens the profile"
         onPress={() => navigation.navigate('DriverProfile', { userId: author.id })}
-        style={styles.author}
+        style={[styles.author, isLargeText && styles.topAligned]}
       >
         <Avatar id={author.id} name={author.displayName} imageUrl={author.photoUrl} size={40} />
         <View style={styles.text}>
@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: sizes.touchTarget,
   },
+  topAligned: { alignItems: 'flex-start' },
   text: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   caption: { flexShrink: 0 },

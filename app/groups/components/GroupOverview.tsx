@@ -8,18 +8,20 @@ import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { spacing } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatCount } from '@/utils/text';
 
 const roleLabels = { owner: "You're the owner", member: "You're a member" };
 
 export function GroupOverview({ group }: { group: GroupDetail }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
 
   return (
     <>
-      <View style={styles.row}>
+      <View style={isLargeText ? styles.column : styles.row}>
         <Avatar id={group.id} name={group.name} shape="square" size={56} />
-        <View style={styles.text}>
+        <View style={!isLargeText && styles.text}>
           <AppText role="heading" variant="sheetTitle">
             {group.name}
           </AppText>
@@ -43,6 +45,7 @@ export function GroupOverview({ group }: { group: GroupDetail }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  column: { gap: spacing.sm },
   text: { flex: 1 },
   members: { paddingVertical: 0 },
 });

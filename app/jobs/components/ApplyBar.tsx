@@ -92,6 +92,6 @@ function getBlockedLabel({ status, applicationStatus }: JobSummary, hasJustAppli
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   apply: { flex: 1 },
 });

@@ -17,6 +17,7 @@ import {
   vehicleTypeLabels,
 } from '@/constants/labels';
 import { spacing } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatShortDate } from '@/utils/dates';
 import { formatCount } from '@/utils/text';
 
@@ -27,6 +28,7 @@ type JobOverviewProps = { job: JobSummary; pageOpenJobCount: number | undefined 
 /** The top of the job screen: business, title, pay and key facts. */
 export function JobOverview({ job, pageOpenJobCount }: JobOverviewProps) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { business } = job;
   const businessFacts = [
     businessCategoryLabels[business.category],
@@ -46,7 +48,7 @@ export function JobOverview({ job, pageOpenJobCount }: JobOverviewProps) {
     <View style={styles.overview}>
       <PressableArea
         role="link"
-        style={styles.business}
+        style={[styles.business, isLargeText && styles.topAligned]}
         onPress={() => navigation.navigate('BusinessPage', { pageId: business.id })}
       >
         <Avatar
@@ -90,5 +92,6 @@ export function JobOverview({ job, pageOpenJobCount }: JobOverviewProps) {
 const styles = StyleSheet.create({
   overview: { gap: spacing.md },
   business: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  topAligned: { alignItems: 'flex-start' },
   businessText: { flex: 1 },
 });

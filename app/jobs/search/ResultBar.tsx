@@ -7,6 +7,7 @@ import { OptionSheet } from '@/components/OptionSheet';
 import { PressableArea } from '@/components/PressableArea';
 import { createOptions } from '@/constants/labels';
 import { sizes, spacing } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatCount } from '@/utils/text';
 
 import { AlertButton } from './AlertButton';
@@ -31,13 +32,14 @@ type ResultBarProps = {
 /** "38 jobs · newest first", which opens the sort choices, beside "Alert me". */
 export function ResultBar({ totalCount, criteria, sort, onSortChange }: ResultBarProps) {
   const [isSortOpen, setIsSortOpen] = useState(false);
+  const isLargeText = useIsLargeText();
   const summary =
     totalCount === undefined
       ? sortLabels[sort]
       : `${formatTotal(totalCount)} · ${sortLabels[sort].toLowerCase()}`;
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, isLargeText && styles.tallBar]}>
       <PressableArea
         aria-label={`${summary}. Change order`}
         style={styles.sort}
@@ -73,6 +75,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginVertical: -spacing.md,
   },
+  // Large text fills the touch targets, so they have less spare height to offset.
+  tallBar: { marginVertical: -spacing.xs },
   sort: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget },
   summary: { flexShrink: 1 },
 });

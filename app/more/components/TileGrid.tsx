@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { Icon, type IconName } from '@/components/Icon';
+import { LabelIcon, type IconName } from '@/components/Icon';
 import { spacing } from '@/constants/spacing';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
@@ -16,7 +16,7 @@ export function TileGrid({ tiles }: { tiles: Tile[] }) {
       {tiles.map(({ label, icon, onPress }) => (
         <View key={label} style={[styles.cell, { width }]}>
           <Card label={label} onPress={onPress} style={styles.tile}>
-            <Icon name={icon} size={28} color="primary" />
+            <LabelIcon name={icon} size={28} color="primary" />
             <AppText weight="semibold" align="center">
               {label}
             </AppText>

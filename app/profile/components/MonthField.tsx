@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
@@ -61,6 +61,8 @@ type MonthPickerProps = { value: CalendarDate | null; onSelect: (month: Calendar
 function MonthPicker({ value, onSelect }: MonthPickerProps) {
   const today = getToday();
   const [year, setYear] = useState<number>();
+  // At a larger size, whole names would make the columns uneven.
+  const monthPattern = useWindowDimensions().fontScale > 1 ? 'MMM' : 'MMMM';
 
   if (year === undefined) {
     const years = Array.from({ length: YEAR_COUNT }, (_, age) => new Date().getFullYear() - age);
@@ -94,7 +96,8 @@ function MonthPicker({ value, onSelect }: MonthPickerProps) {
         {months.map((month) => (
           <View key={month.getMonth()} style={styles.month}>
             <Chip
-              label={format(month, 'MMMM')}
+              label={format(month, monthPattern)}
+              accessibilityLabel={format(month, 'MMMM')}
               role="radio"
               isSelected={getCalendarDate(month) === value}
               isDisabled={getCalendarDate(month) > today}
