@@ -6,7 +6,7 @@ import { useConnectivity } from '@/hooks/useConnectivity';
 
 type LoadFailureProps = { error: unknown; onRetry: () => void; isRetrying?: boolean };
 
-/** Takes the place of content that failed to load and has no cached copy. */
+/** Takes the place of content that failed to load and has no usable cached copy. */
 export function LoadFailure({ error, onRetry, isRetrying }: LoadFailureProps) {
   const { status } = useConnectivity();
 
@@ -15,7 +15,7 @@ export function LoadFailure({ error, onRetry, isRetrying }: LoadFailureProps) {
       <EmptyState
         icon="cloud-off-outline"
         tone="warning"
-        title="Nothing saved to show"
+        title="No connection"
         message="Connect to the internet to load this."
         action={{ label: 'Retry', icon: 'refresh', onPress: onRetry, isLoading: isRetrying }}
       />
