@@ -29,3 +29,14 @@ it('deletes picked photos', async () => {
     ['file:///cache/ImageManipulator'],
   ]);
 });
+
+it('clears the rest if a directory cannot be deleted', async () => {
+  mockDelete.mockImplementationOnce(() => {
+    throw new Error('I/O error');
+  });
+
+  await expect(imageCache.clear()).rejects.toThrow('I/O error');
+
+  expect(mockDelete).toHaveBeenCalledWith('file:///cache/ImageManipulator');
+  expect(Image.clearDiskCache).toHaveBeenCalled();
+});

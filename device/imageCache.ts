@@ -8,15 +8,18 @@ export interface ImageCacheService {
   clear: () => Promise<void>;
 }
 
+/** Rejects instead of throwing, so that a failure does not skip the other deletions. */
+async function deleteDirectory(directory: Directory): Promise<void> {
+  if (directory.exists) directory.delete();
+}
+
 export const imageCache: ImageCacheService = {
   async clear() {
-    // These go first, because the next account would be offered a file that a failure left behind.
-    for (const directory of [
-      getPickerDirectory(),
-      new Directory(Paths.cache, 'ImageManipulator'),
-    ]) {
-      if (directory.exists) directory.delete();
-    }
-    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+    await Promise.all([
+      deleteDirectory(getPickerDirectory()),
+      deleteDirectory(new Directory(Paths.cache, 'ImageManipulator')),
+      Image.clearMemoryCache(),
+      Image.clearDiskCache(),
+    ]);
   },
 };

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
@@ -93,6 +93,10 @@ describe('recovery of an interrupted pick', () => {
     return file;
   }
 
+  function throwFileError() {
+    throw new Error('I/O error');
+  }
+
   beforeEach(() => {
     jest.useFakeTimers();
     mockPhoto(4000, 3000);
@@ -147,6 +151,20 @@ describe('recovery of an interrupted pick', () => {
     await expect(imagePicker.recoverImage(imagePicker.findRecoverableImage())).rejects.toThrow();
 
     expect(imagePicker.findRecoverableImage()).toBeUndefined();
+  });
+
+  it('finds nothing if the directory cannot be read', () => {
+    writePickerFile('photo.jpg');
+    jest.spyOn(Directory.prototype, 'list').mockImplementationOnce(throwFileError);
+
+    expect(imagePicker.findRecoverableImage()).toBeUndefined();
+  });
+
+  it('completes a pick whose original cannot be deleted', async () => {
+    launchCameraAsync.mockResolvedValue({ assets: [{ uri: writePickerFile('photo.jpg').uri }] });
+    jest.spyOn(File.prototype, 'delete').mockImplementationOnce(throwFileError);
+
+    expect(await imagePicker.pickImage('camera')).toEqual({ uri: 'file:///output.jpeg' });
   });
 
   it("finds nothing after sign-out's cleanup, even if part of it fails", async () => {

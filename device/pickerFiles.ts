@@ -9,8 +9,12 @@ export function getPickerDirectory(): Directory {
 
 /** Deletes the picker's copy of an image. A file outside the picker's directory is never deleted. */
 export function deletePickerFile(uri: string): void {
-  const file = new File(getPickerDirectory(), Paths.basename(uri));
-  if (file.exists) file.delete();
+  try {
+    const file = new File(getPickerDirectory(), Paths.basename(uri));
+    if (file.exists) file.delete();
+  } catch {
+    // The pick must not fail because of this. Sign-out deletes the directory.
+  }
 }
 
 /**
@@ -21,13 +25,15 @@ export function deletePickerFile(uri: string): void {
  * which Android does not call when it kills the process for memory.
  */
 export function findInterruptedFile(): File | undefined {
-  const directory = getPickerDirectory();
-  if (!directory.exists) return undefined;
-
   const getAgeMs = (file: File) => Date.now() - (file.lastModified ?? 0);
-  return directory
-    .list()
-    .filter((entry) => entry instanceof File)
-    .filter((file) => file.size > 0 && getAgeMs(file) <= maxRecoveryAgeMs)
-    .sort((first, second) => getAgeMs(first) - getAgeMs(second))[0];
+  try {
+    return getPickerDirectory()
+      .list()
+      .filter((entry) => entry instanceof File)
+      .filter((file) => file.size > 0 && getAgeMs(file) <= maxRecoveryAgeMs)
+      .sort((first, second) => getAgeMs(first) - getAgeMs(second))[0];
+  } catch {
+    // The directory does not exist before the first pick, and the system can purge it at any time.
+    return undefined;
+  }
 }
