@@ -174,6 +174,17 @@ it("removes the account's data at sign-out", async () => {
   expect(device.imageCache.clear).toHaveBeenCalled();
 });
 
+it('deletes the shared files at sign-out, even if clearing the images fails', async () => {
+  await readStorage();
+  device.sharing.deleteTemporaryFiles.mockClear();
+  device.imageCache.clear.mockRejectedValueOnce(new Error('I/O error'));
+
+  app.dispatch(signedOut());
+  await readStorage();
+
+  expect(device.sharing.deleteTemporaryFiles).toHaveBeenCalled();
+});
+
 it('keeps the theme after sign-out', async () => {
   app.dispatch(themeChanged('dark'));
   app.dispatch(signedOut());

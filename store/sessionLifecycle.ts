@@ -34,8 +34,7 @@ export function addSessionListeners(startListening: StartListening): void {
       await Promise.all([
         extra.secureStorage.removeItem(tokenStorageKey),
         extra.imageCache.clear(),
-      ]);
-      extra.sharing.deleteTemporaryFiles();
+      ]).finally(extra.sharing.deleteTemporaryFiles);
     },
   });
 }
