@@ -1,6 +1,6 @@
 import { Appearance } from 'react-native';
 
-import type { ThemePreference } from '@/hooks/useTheme';
+export type ThemePreference = 'system' | 'light' | 'dark';
 
 export interface AppearanceService {
   /** Applies `preference` to what the system draws for the app: dialogs, pickers and share sheets. */

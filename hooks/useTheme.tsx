@@ -2,8 +2,7 @@ import { createContext, useContext, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { darkColors, lightColors, type ThemeColors } from '@/constants/colors';
-
-export type ThemePreference = 'system' | 'light' | 'dark';
+import type { ThemePreference } from '@/device/appearance';
 
 type Theme = { colors: ThemeColors; isDark: boolean };
 

@@ -1,7 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { ThemePreference } from '@/device/appearance';
+
 export interface PreferencesState {
-  theme: 'system' | 'light' | 'dark';
+  theme: ThemePreference;
 }
 
 const initialState: PreferencesState = { theme: 'system' };
@@ -11,7 +13,7 @@ export const preferencesSlice = createSlice({
   name: 'preferences',
   initialState,
   reducers: {
-    themeChanged(state, { payload }: PayloadAction<PreferencesState['theme']>) {
+    themeChanged(state, { payload }: PayloadAction<ThemePreference>) {
       state.theme = payload;
     },
   },

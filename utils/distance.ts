@@ -1,9 +1,9 @@
-export type DistanceUnit = 'mi' | 'km';
+type DistanceUnit = 'mi' | 'km';
 
 const KILOMETRES_PER_UNIT: Record<DistanceUnit, number> = { mi: 1.609344, km: 1 };
 
 /** Returns the unit of road distances in `country` (ISO 3166-1 alpha-2). */
-export function getDistanceUnit(country: string | undefined): DistanceUnit {
+function getDistanceUnit(country: string | undefined): DistanceUnit {
   return country === 'US' || country === 'GB' ? 'mi' : 'km';
 }
 

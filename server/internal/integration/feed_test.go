@@ -35,7 +35,7 @@ func createNews(t *testing.T, employer *apitest.Client, body string) {
 
 func followPage(t *testing.T, driver, employer *apitest.Client) {
 	t.Helper()
-	require.NoError(t, driver.Server.DB.Create(&model.PageFollow{UserID: driver.ID, PageID: employer.Page.ID}).Error)
+	driver.Put(t, buildPagePath(employer.Page.ID)+"/follow", nil).RequireOK(t)
 }
 
 func TestListFeed_MergesJoinedGroupsAndFollowedPages(t *testing.T) {

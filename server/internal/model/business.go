@@ -27,13 +27,6 @@ type BusinessPage struct {
 	SearchTerms pq.StringArray `gorm:"type:text[]"`
 }
 
-// PageFollow adds a page's news to a driver's Feed.
-type PageFollow struct {
-	UserID    uuid.UUID `gorm:"primaryKey"`
-	PageID    uuid.UUID `gorm:"primaryKey"`
-	CreatedAt time.Time
-}
-
 // NewsPost is an update on a business page.
 type NewsPost struct {
 	ID        uuid.UUID
