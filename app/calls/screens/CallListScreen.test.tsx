@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildCallRoom } from '@/test/builders/call';
 import { buildDriver } from '@/test/builders/user';
-import { buildProblem } from '@/test/mockApi';
+import { buildProblem, networkFailure } from '@/test/mockApi';
 import { startRealtimeServer } from '@/test/realtimeServer';
 import { renderScreen } from '@/test/renderScreen';
 import { enterText, pressControl } from '@/test/userActions';
@@ -84,6 +84,16 @@ describe('creating a call', () => {
     await pressControl('Create and join');
     return context;
   }
+
+  it('uses a new id for a name that is edited after a lost response', async () => {
+    const { api } = await submitCall(networkFailure);
+
+    await enterText('Call name', 'Day shift');
+    await pressControl('Create and join');
+
+    const [first, second] = api.getRequests('POST /call-rooms');
+    expect(second.body.id).not.toBe(first.body.id);
+  });
 
   it('opens the new room', async () => {
     const { api, navigation } = await submitCall(ownRoom);

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -11,7 +10,7 @@ import { FormScreen } from '@/components/FormScreen';
 import { Notice } from '@/components/Notice';
 import { TextField } from '@/components/TextField';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
-import { createId } from '@/utils/ids';
+import { useRequestIds } from '@/hooks/useRequestIds';
 import { createSelectionSchema, createTextSchema } from '@/utils/validation';
 
 const nameLimit = textLimits.CreateCallRoomRequest.name;
@@ -23,14 +22,14 @@ const schema = z.object({
 
 export function CreateCallScreen({ navigation, route }: ScreenProps<'CreateCall'>) {
   const [createCallRoom] = useCreateCallRoomMutation();
-  const [id] = useState(createId);
+  const { addRequestId } = useRequestIds();
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: { name: '', city: route.params.city },
   });
   const submission = useFormSubmit(form, {
     onSubmit: ({ name, city }) =>
-      createCallRoom({ createCallRoomRequest: { id, name, cityId: city.id } }).unwrap(),
+      createCallRoom({ createCallRoomRequest: addRequestId({ name, cityId: city.id }) }).unwrap(),
     onSuccess: (room) => navigation.replace('CallRoom', { roomId: room.id }),
     messagesByCode: {
       call_room_limit: 'You already have three calls. Delete one from the list to create another.',

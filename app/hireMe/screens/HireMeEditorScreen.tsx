@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import {
@@ -25,7 +24,7 @@ import { jobTypeOptions } from '@/constants/labels';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { freshQueryOptions, useFreshResult } from '@/hooks/useFreshResult';
 import { getToday } from '@/utils/dates';
-import { createId } from '@/utils/ids';
+import { useRequestIds } from '@/hooks/useRequestIds';
 import { isolateName } from '@/utils/names';
 
 import { cardMessages } from '../cardMessages';
@@ -59,8 +58,7 @@ type CardFormProps = { profile: OwnProfile; hidden: HiddenBusinesses; sourceCard
 function CardForm({ profile, hidden, sourceCard }: CardFormProps) {
   const navigation = useNavigation();
   const [createCard] = useCreateHireMeCardMutation();
-  // A retry of the same values keeps its id. Edited values are a new card.
-  const [idsByValues] = useState(() => new Map<string, string>());
+  const { addRequestId } = useRequestIds();
   const today = getToday();
   const form = useForm({
     resolver: zodResolver(cardSchema),
@@ -78,16 +76,13 @@ function CardForm({ profile, hidden, sourceCard }: CardFormProps) {
 
   const submission = useFormSubmit(form, {
     onSubmit: (values) => {
-      const key = JSON.stringify(values);
-      idsByValues.set(key, idsByValues.get(key) ?? createId());
-      const createHireMeCardRequest = {
-        id: idsByValues.get(key),
+      const createHireMeCardRequest = addRequestId({
         headline: values.headline,
         cityId: values.city.id,
         jobType: values.jobType,
         availableFrom: values.availableFrom,
         hiddenPageIds: values.hiddenPages.map(({ id }) => id),
-      };
+      });
       return createCard({ createHireMeCardRequest }).unwrap();
     },
     onSuccess: () => navigation.goBack(),

@@ -15,7 +15,7 @@ import { TextField } from '@/components/TextField';
 import { spacing } from '@/constants/spacing';
 import { MAX_PINNED_FONT_SCALE } from '@/constants/textStyles';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
-import { createId } from '@/utils/ids';
+import { useRequestIds } from '@/hooks/useRequestIds';
 import { isolateName } from '@/utils/names';
 import { createOptionalTextSchema } from '@/utils/validation';
 
@@ -32,7 +32,7 @@ const messagesByCode = {
 /** The driver's footer on a job, with the Apply sheet. The note stays when the sheet closes. */
 export function ApplyBar({ job }: { job: JobSummary }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [applicationId] = useState(createId);
+  const { addRequestId } = useRequestIds();
   const [createApplication, { isSuccess }] = useCreateApplicationMutation();
   const promptForNotifications = useNotificationPrompt();
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { note: '' } });
@@ -41,7 +41,7 @@ export function ApplyBar({ job }: { job: JobSummary }) {
     onSubmit: ({ note }) =>
       createApplication({
         jobId: job.id,
-        createApplicationRequest: { id: applicationId, note },
+        createApplicationRequest: addRequestId({ note }),
       }).unwrap(),
     onSuccess: () => {
       setIsSheetOpen(false);

@@ -87,6 +87,17 @@ it('keeps the note and the id for a retry', async () => {
   expect(await screen.findByDisplayValue('Free from Monday')).toBeVisible();
 });
 
+it('uses a new id for a note that is edited after a lost response', async () => {
+  const { api } = renderJobDetail(buildJob(), { [applyRoute]: networkFailure });
+  await sendApplication('Free from Monday');
+
+  await enterText('Note (optional)', 'Free from Tuesday');
+  await pressControl('Send application');
+
+  const [first, second] = api.getRequests(applyRoute);
+  expect(second.body.id).not.toBe(first.body.id);
+});
+
 it('says when the job is gone, without an Apply button', async () => {
   renderJobDetail(buildProblem(404, 'not_found'));
 

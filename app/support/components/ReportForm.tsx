@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useCreateReportMutation } from '@/api/generated';
@@ -22,7 +21,7 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { TextField } from '@/components/TextField';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
-import { createId } from '@/utils/ids';
+import { useRequestIds } from '@/hooks/useRequestIds';
 
 export type ReportTarget = { targetType: ContentType; targetId: string };
 
@@ -30,7 +29,7 @@ export type ReportTarget = { targetType: ContentType; targetId: string };
 export function ReportForm({ target }: { target?: ReportTarget }) {
   const navigation = useNavigation();
   const [createReport, { isSuccess }] = useCreateReportMutation();
-  const [reportId] = useState(createId);
+  const { addRequestId } = useRequestIds();
   const title = target ? 'Report' : 'Report content';
 
   const form = useForm({
@@ -40,14 +39,13 @@ export function ReportForm({ target }: { target?: ReportTarget }) {
   const submission = useFormSubmit(form, {
     onSubmit: async ({ reason, details, screenshot }) =>
       createReport({
-        createReportRequest: {
-          id: reportId,
+        createReportRequest: addRequestId({
           targetType: target?.targetType ?? 'other',
           targetId: target?.targetId,
           reason,
           details,
           screenshotId: await resolveMediaId(screenshot),
-        },
+        }),
       }).unwrap(),
     messagesByCode: reportMessages,
     fieldNames: { screenshotId: 'screenshot' },

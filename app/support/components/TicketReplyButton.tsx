@@ -12,7 +12,7 @@ import { Sheet } from '@/components/Sheet';
 import { SubmitButton } from '@/components/SubmitButton';
 import { TextField } from '@/components/TextField';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
-import { createId } from '@/utils/ids';
+import { useRequestIds } from '@/hooks/useRequestIds';
 import { createTextSchema } from '@/utils/validation';
 
 const bodyLimit = textLimits.CreateTicketReplyRequest.body;
@@ -22,15 +22,15 @@ const replySchema = z.object({ body: createTextSchema(bodyLimit, 'Write your rep
 export function TicketReplyButton({ ticketId }: { ticketId: string }) {
   const [createReply] = useCreateTicketReplyMutation();
   const [isOpen, setIsOpen] = useState(false);
-  const [replyId, setReplyId] = useState(createId);
+  const { addRequestId, clearRequestIds } = useRequestIds();
 
   const form = useForm({ resolver: zodResolver(replySchema), defaultValues: { body: '' } });
   const submission = useFormSubmit(form, {
     onSubmit: ({ body }) =>
-      createReply({ ticketId, createTicketReplyRequest: { id: replyId, body } }).unwrap(),
+      createReply({ ticketId, createTicketReplyRequest: addRequestId({ body }) }).unwrap(),
     onSuccess: () => {
       setIsOpen(false);
-      setReplyId(createId());
+      clearRequestIds();
       form.reset();
     },
     successMessage: 'Reply sent',

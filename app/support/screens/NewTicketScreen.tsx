@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -13,7 +12,7 @@ import { FormScreen } from '@/components/FormScreen';
 import { Notice } from '@/components/Notice';
 import { TextField } from '@/components/TextField';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
-import { createId } from '@/utils/ids';
+import { useRequestIds } from '@/hooks/useRequestIds';
 import { createSelectionSchema, createTextSchema } from '@/utils/validation';
 
 const messageLimit = textLimits.CreateTicketRequest.message;
@@ -31,7 +30,7 @@ const categoryOptions = Object.entries(ticketCategories).map(([value, { label, i
 
 export function NewTicketScreen({ navigation }: ScreenProps<'NewTicket'>) {
   const [createTicket] = useCreateTicketMutation();
-  const [ticketId] = useState(createId);
+  const { addRequestId } = useRequestIds();
 
   const form = useForm({
     resolver: zodResolver(ticketSchema),
@@ -41,7 +40,7 @@ export function NewTicketScreen({ navigation }: ScreenProps<'NewTicket'>) {
   const deviceInfo = category === 'bug' ? getDeviceInfo() : undefined;
   const submission = useFormSubmit(form, {
     onSubmit: (values) =>
-      createTicket({ createTicketRequest: { id: ticketId, deviceInfo, ...values } }).unwrap(),
+      createTicket({ createTicketRequest: addRequestId({ deviceInfo, ...values }) }).unwrap(),
     onSuccess: (ticket) => navigation.replace('Ticket', { ticketId: ticket.id }),
     successMessage: 'Message sent',
     messagesByCode: ticketMessages,

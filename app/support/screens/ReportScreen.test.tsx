@@ -67,6 +67,16 @@ it('retries with the same id and details', async () => {
   expect(second.body).toEqual(first.body);
 });
 
+it('uses a new id for a report that is edited after a lost response', async () => {
+  const { api } = renderReport(networkFailure);
+  await sendReport(/Spam/);
+
+  await sendReport(/Scam or fake job/);
+
+  const [first, second] = api.getRequests('POST /reports');
+  expect(second.body.id).not.toBe(first.body.id);
+});
+
 it('says how much of a chat the team will see', async () => {
   renderReport({}, { params: { targetType: 'message', targetId: 'message-1' } });
 

@@ -4,7 +4,7 @@ import { NewTicketScreen } from '@/app/support/screens/NewTicketScreen';
 import { SupportScreen } from '@/app/support/screens/SupportScreen';
 import { TicketScreen } from '@/app/support/screens/TicketScreen';
 import { buildTicket } from '@/test/builders/support';
-import { buildProblem } from '@/test/mockApi';
+import { buildProblem, networkFailure } from '@/test/mockApi';
 import { renderScreen } from '@/test/renderScreen';
 import { enterText, pressControl } from '@/test/userActions';
 
@@ -68,6 +68,16 @@ describe('a new ticket', () => {
     expect(await screen.findByText(/Try again in an hour/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('The app froze');
   });
+
+  it('gets a new id if it is edited after a lost response', async () => {
+    const { api } = await sendTicket('Bug', networkFailure);
+
+    await enterText('Message', 'The app froze in a call');
+    await pressControl('Send message');
+
+    const [first, second] = api.getRequests('POST /support/tickets');
+    expect(second.body.id).not.toBe(first.body.id);
+  });
 });
 
 describe('a ticket', () => {
@@ -90,6 +100,34 @@ describe('a ticket', () => {
 
     const [first, second] = api.getRequests('POST /support/tickets/:id/replies');
     expect(second.body.body).toBe('And again');
+    expect(second.body.id).not.toBe(first.body.id);
+  });
+
+  it('sends a repeated reply as a new one', async () => {
+    const { api } = renderTicket();
+
+    for (const body of ['Any news?', 'Any news?']) {
+      await pressControl('Reply');
+      await enterText('Your reply', body);
+      await pressControl('Send reply');
+      await waitFor(() => expect(screen.queryByText('Reply to support')).toBeNull());
+    }
+
+    const [first, second] = api.getRequests('POST /support/tickets/:id/replies');
+    expect(second.body.id).not.toBe(first.body.id);
+  });
+
+  it('gives a reply a new id if it is edited after a lost response', async () => {
+    const { api } = renderTicket();
+    api.setHandlers({ 'POST /support/tickets/:id/replies': networkFailure });
+    await pressControl('Reply');
+
+    for (const body of ['It froze', 'It froze twice']) {
+      await enterText('Your reply', body);
+      await pressControl('Send reply');
+    }
+
+    const [first, second] = api.getRequests('POST /support/tickets/:id/replies');
     expect(second.body.id).not.toBe(first.body.id);
   });
 
