@@ -7,6 +7,7 @@ import { ImageOriginSheet } from '@/app/media/ImageOriginSheet';
 import { useImagePicker } from '@/app/media/useImagePicker';
 import { useImageUpload } from '@/app/media/useImageUpload';
 import { AppText } from '@/components/AppText';
+import { FieldContainer } from '@/components/FieldContainer';
 import { FieldError } from '@/components/FieldError';
 import type { FieldProps } from '@/components/FieldFrame/types';
 import { Icon } from '@/components/Icon';
@@ -37,7 +38,10 @@ export function ImageField<Values extends FieldValues>({
 }: ImageFieldProps<Values>) {
   const styles = useThemedStyles(createStyles);
   const isLargeText = useIsLargeText();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const { uploadState, startUpload, removeImage } = useImageUpload(purpose, field.onChange);
   const picker = useImagePicker(startUpload);
 
@@ -47,7 +51,7 @@ export function ImageField<Values extends FieldValues>({
   const previewStyle = [styles.preview, purpose === 'avatar' && styles.round];
 
   return (
-    <View>
+    <FieldContainer ref={ref}>
       <View style={styles.row}>
         <PressableArea
           aria-label={actionLabel}
@@ -103,7 +107,7 @@ export function ImageField<Values extends FieldValues>({
       )}
       <FieldError message={fieldState.error?.message} hint={isLargeText ? caption : undefined} />
       <ImageOriginSheet title={label} picker={picker} />
-    </View>
+    </FieldContainer>
   );
 }
 
