@@ -33,6 +33,7 @@
     <li>Send at most 20 messages a second, each at most 1,024 bytes as JSON.</li>
     <li>Each player reports their own score, once: points, or a time in milliseconds.</li>
     <li>Design for a phone held upright, and for a weak signal.</li>
+    <li>The app doesn't zoom your text. Read the phone's text size from <code>fontScale</code> in the URL fragment, where <code>1.00</code> is the default, and follow it as far as your layout allows.</li>
     <li>Your page runs in a sandboxed frame, so its host must allow framing. It can't leave its own origin, open windows, ask for files, or use the camera, microphone or location. Don't rely on cookies or storage.</li>
   </ul>
 
