@@ -21,7 +21,7 @@ export const vehicleTypeLabels = {
   other: 'Other vehicle',
 } as const;
 
-export const payPeriodLabels = {
+const payPeriodLabels = {
   hour: 'Hour',
   day: 'Day',
   week: 'Week',
@@ -75,7 +75,7 @@ export const vehicleTypeIcons = {
   other: 'steering',
 } as const satisfies Record<VehicleType, string>;
 
-export const businessCategoryIcons = {
+const businessCategoryIcons = {
   fleet: 'truck-outline',
   logistics: 'package-variant-closed',
   ride_hailing: 'taxi',

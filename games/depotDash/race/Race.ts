@@ -5,7 +5,7 @@ import type { Track, TrackPosition } from './Track';
 import { Truck } from './Truck';
 
 export const LAP_COUNT = 3;
-export const MAX_BOOST_CHARGE = 3;
+const MAX_BOOST_CHARGE = 3;
 
 const MAX_STEP_SECONDS = 1 / 60;
 /** After a longer stall the truck resumes where it was, and loses the time. */
