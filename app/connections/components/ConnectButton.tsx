@@ -4,17 +4,20 @@ import { useGetContactQuery } from '@/api/generated';
 import { getErrorCode } from '@/api/problem';
 import { Button } from '@/components/Button';
 
-import { ContactButton, type ContactButtonStyle } from './ContactButton';
+import { ContactButton, type ContactButtonOptions } from './ContactButton';
 
-type ConnectButtonProps = ContactButtonStyle & { userId: string };
+type ConnectButtonProps = ContactButtonOptions & { userId: string };
 
 /** Loads the relation to `userId` and shows its next step. It is empty if the pair cannot connect. */
-export function ConnectButton({ userId, ...styleProps }: ConnectButtonProps) {
+export function ConnectButton({ userId, shouldAcceptInChat, ...styleProps }: ConnectButtonProps) {
   const navigation = useNavigation();
   const { currentData: contact, error, isFetching } = useGetContactQuery({ userId });
 
   if (getErrorCode(error) === 'not_found') return null;
-  if (contact) return <ContactButton contact={contact} {...styleProps} />;
+  if (contact)
+    return (
+      <ContactButton contact={contact} shouldAcceptInChat={shouldAcceptInChat} {...styleProps} />
+    );
   // After a failed load, the chat screen shows the cause and Retry.
   return (
     <Button

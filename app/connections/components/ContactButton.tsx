@@ -7,12 +7,19 @@ import { Button, type ButtonProps } from '@/components/Button';
 import { ActionButton } from './ActionButton';
 import { ConfirmActionSheet } from './ConfirmActionSheet';
 
-export type ContactButtonStyle = Pick<ButtonProps, 'size' | 'style' | 'variant'>;
+export type ContactButtonOptions = Pick<ButtonProps, 'size' | 'style' | 'variant'> & {
+  /** Shows Message, which accepts an incoming request, in place of Accept. */
+  shouldAcceptInChat?: boolean;
+};
 
-type ContactButtonProps = ContactButtonStyle & { contact: Contact };
+type ContactButtonProps = ContactButtonOptions & { contact: Contact };
 
 /** The next step with a user: Connect, Pending, Accept, Message or Unblock. */
-export function ContactButton({ contact: { user, state }, ...styleProps }: ContactButtonProps) {
+export function ContactButton({
+  contact: { user, state },
+  shouldAcceptInChat = false,
+  ...styleProps
+}: ContactButtonProps) {
   const navigation = useNavigation();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -23,11 +30,14 @@ export function ContactButton({ contact: { user, state }, ...styleProps }: Conta
     accessibilityLabel: styleProps.size === 'small' ? `${label}: ${user.displayName}` : label,
   });
   const openChat = () => navigation.navigate('Chat', { userId: user.id });
+  const acceptInChat = () =>
+    navigation.navigate('Chat', { userId: user.id, shouldAcceptRequest: true });
 
   switch (state) {
     case 'none':
       return <ActionButton action="requestConnection" userId={user.id} {...getProps('Connect')} />;
     case 'incoming':
+      if (shouldAcceptInChat) return <Button {...getProps('Message')} onPress={acceptInChat} />;
       return <ActionButton action="acceptConnection" userId={user.id} {...getProps('Accept')} />;
     case 'connected':
       return <Button {...getProps('Message')} onPress={openChat} />;

@@ -8,11 +8,13 @@ import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { IconAction } from '@/components/IconAction';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
 
 type ProfileFooterProps = { driver: UserSummary; canInvite: boolean | undefined };
 
 export function ProfileFooter({ driver, canInvite }: ProfileFooterProps) {
   const navigation = useNavigation();
+  const { role } = useCurrentUser();
   const { id: driverId, displayName: driverName } = driver;
 
   return (
@@ -26,7 +28,8 @@ export function ProfileFooter({ driver, canInvite }: ProfileFooterProps) {
           onPress={() => navigation.navigate('InviteDriver', { driverId, driverName })}
         />
       )}
-      <ConnectButton userId={driverId} />
+      {/* On an applicant's profile, an employer would read Accept as accepting the application. */}
+      <ConnectButton userId={driverId} shouldAcceptInChat={role === 'employer'} />
     </ButtonRow>
   );
 }

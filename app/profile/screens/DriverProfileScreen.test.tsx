@@ -34,6 +34,24 @@ it('lets an employer invite the driver', async () => {
   });
 });
 
+it("accepts an applicant's request through the employer's Message button", async () => {
+  const { api, navigation } = renderProfile(DriverProfileScreen, buildDriverProfile());
+  api.setHandlers({ 'GET /connections/:id': { user: driver, state: 'incoming' } });
+
+  await pressControl('Message');
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'Chat',
+    params: { userId: driver.id, shouldAcceptRequest: true },
+  });
+});
+
+it('says that a profile has no work history', async () => {
+  renderProfile(DriverProfileScreen, buildDriverProfile({ workHistory: [] }));
+
+  expect(await screen.findByText('No work history added yet.')).toBeOnTheScreen();
+});
+
 it('reports the hire-me card', async () => {
   const { navigation } = renderProfile(DriverProfileScreen, buildDriverProfile({ card }));
 

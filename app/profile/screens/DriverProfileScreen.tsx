@@ -10,6 +10,7 @@ import {
 import { HireMeBanner } from '@/app/hireMe/components/HireMeBanner';
 import { ShortlistStar } from '@/app/hireMe/components/ShortlistStar';
 import type { ScreenProps } from '@/app/navigation/types';
+import { AppText } from '@/components/AppText';
 import { Notice } from '@/components/Notice';
 import { getAccessibleData, QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
@@ -97,11 +98,13 @@ function ProfileView({ query, notFoundMessage }: ProfileViewProps) {
             {!otherProfile && <Notice tone="neutral" message="This is how others see you." />}
             <ProfileSummary profile={data} />
             {data.card && <HireMeBanner card={data.card} />}
-            {data.workHistory.length > 0 && (
-              <Section title="Work history">
+            <Section title="Work history">
+              {data.workHistory.length > 0 ? (
                 <WorkTimeline entries={data.workHistory} />
-              </Section>
-            )}
+              ) : (
+                <AppText color="textSecondary">No work history added yet.</AppText>
+              )}
+            </Section>
             <SkillSections profile={data} />
           </>
         )}
