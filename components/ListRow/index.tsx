@@ -127,7 +127,7 @@ export function ListRow({
           {content}
         </PressableArea>
       ) : (
-        <View style={contentStyle}>{content}</View>
+        <View style={[contentStyle, icon && styles.menuContent]}>{content}</View>
       )}
       {trailing}
     </View>

@@ -30,7 +30,7 @@ export function MyApplicationsScreen({ navigation }: ScreenProps<'MyApplications
   }
 
   return (
-    <Screen title="My Applications" dataLabel="applications" dataUpdatedAt={result.updatedAt}>
+    <Screen title="My applications" dataLabel="applications" dataUpdatedAt={result.updatedAt}>
       <PagedList
         result={result}
         renderItem={renderApplication}

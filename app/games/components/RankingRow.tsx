@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   name: { flexShrink: 1 },
-  result: { fontVariant: ['tabular-nums'] },
+  result: { flexShrink: 0, fontVariant: ['tabular-nums'] },
 });

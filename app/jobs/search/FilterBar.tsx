@@ -5,10 +5,12 @@ import { CityRadiusSheet, formatCityRadius } from '@/app/city/CityRadiusSheet';
 import { Chip } from '@/components/Chip';
 import { ChipBar } from '@/components/ChipBar';
 import { OptionSheet, type Option } from '@/components/OptionSheet';
+import type { ThemeColors } from '@/constants/colors';
 import { jobTypeOptions, vehicleTypeOptions } from '@/constants/labels';
 import { spacing } from '@/constants/spacing';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useThemedStyles } from '@/hooks/useThemedStyles';
 
 import { emptyCriteria, formatMinimumPay, type JobCriteria } from './criteria';
 import { MinimumPaySheet } from './MinimumPaySheet';
@@ -17,6 +19,7 @@ type FilterBarProps = { criteria: JobCriteria; onChange: (change: Partial<JobCri
 
 export function FilterBar({ criteria, onChange }: FilterBarProps) {
   const { country } = useCurrentUser();
+  const styles = useThemedStyles(createStyles);
   const isLargeText = useIsLargeText();
   const [openSheet, setOpenSheet] = useState<'location' | 'pay'>();
   const { location, pay, fitsLicence, jobTypes, vehicleTypes } = criteria;
@@ -129,10 +132,17 @@ function MultipleChoiceChip<Value extends string>({
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  filters: { flex: 1 },
-  // ChipBar extends past its parent by the page padding.
-  clear: { marginLeft: spacing.page + spacing.sm, marginVertical: -spacing.xs },
-  clearBelow: { alignSelf: 'flex-start', marginTop: spacing.xs },
-});
+const createStyles = (colors: ThemeColors) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center' },
+    filters: { flex: 1 },
+    // ChipBar extends past its parent by the page padding.
+    clear: {
+      marginLeft: spacing.page,
+      marginVertical: -spacing.xs,
+      paddingLeft: spacing.sm,
+      borderLeftWidth: 1,
+      borderLeftColor: colors.border,
+    },
+    clearBelow: { alignSelf: 'flex-start', marginTop: spacing.xs },
+  });
