@@ -1029,6 +1029,12 @@ components:
           $ref: "#/components/schemas/LicenceInput"
         photoId:
           type: string
+        yearsExperience:
+          description: 0 if absent
+          format: int64
+          maximum: 70
+          minimum: 0
+          type: integer
       required:
         - licence
         - displayName

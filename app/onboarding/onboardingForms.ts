@@ -6,8 +6,13 @@ import { formImageSchema } from '@/app/media/formImage';
 import type { BusinessCategory } from '@/constants/labels';
 import { getToday, type CalendarDate } from '@/utils/dates';
 import { getDeviceCountry } from '@/utils/locale';
-import { createSelectionSchema, createTextSchema } from '@/utils/validation';
+import {
+  createOptionalIntegerSchema,
+  createSelectionSchema,
+  createTextSchema,
+} from '@/utils/validation';
 
+const MAX_YEARS_EXPERIENCE = 70;
 const EXPIRED_MESSAGE = 'Your licence must still be valid. Choose a date after today.';
 
 const sharedFields = {
@@ -20,6 +25,7 @@ const sharedFields = {
 export const driverSchema = z.object({
   ...sharedFields,
   photo: formImageSchema,
+  yearsExperience: createOptionalIntegerSchema(0, MAX_YEARS_EXPERIENCE),
   licence: z.object({
     classes: z.array(z.string()).min(1, 'Add at least one licence class.'),
     number: createTextSchema(textLimits.LicenceInput.number, 'Enter your licence number.'),
@@ -51,7 +57,7 @@ function createSharedValues() {
 
 export function createDriverValues(): DriverValues {
   const licence = { classes: [], number: '', expiry: null, photo: null };
-  return { ...createSharedValues(), photo: null, licence };
+  return { ...createSharedValues(), photo: null, yearsExperience: '', licence };
 }
 
 export function createEmployerValues(): EmployerValues {

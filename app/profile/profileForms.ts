@@ -6,17 +6,11 @@ import { createFormImage } from '@/app/media/formImage';
 import { driverSchema } from '@/app/onboarding/onboardingForms';
 import { getToday } from '@/utils/dates';
 import { getGraphemeCount } from '@/utils/text';
-import {
-  createOptionalIntegerSchema,
-  createSelectionSchema,
-  createTextSchema,
-  type TextLimit,
-} from '@/utils/validation';
+import { createSelectionSchema, createTextSchema, type TextLimit } from '@/utils/validation';
 
 export const profileLimits = textLimits.UpdateProfileRequest;
 export const workEntryLimits = textLimits.WorkEntryRequest;
 
-const MAX_YEARS_EXPERIENCE = 70;
 const MAX_SKILL_COUNT = 20;
 const MAX_LANGUAGE_COUNT = 10;
 
@@ -40,10 +34,9 @@ function createTextListSchema(maxCount: number, { max }: TextLimit) {
 }
 
 export const profileSchema = driverSchema
-  .pick({ displayName: true, photo: true, city: true })
+  .pick({ displayName: true, photo: true, city: true, yearsExperience: true })
   .extend({
     headline: createTextSchema(profileLimits.headline),
-    yearsExperience: createOptionalIntegerSchema(0, MAX_YEARS_EXPERIENCE),
     availability: z.custom<Availability | null>(),
     vehicleTypes: z.array(z.custom<VehicleType>()),
     credentials: z.array(z.string()),

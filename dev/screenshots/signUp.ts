@@ -4,8 +4,8 @@ import {
   chooseCity,
   choosePhoto,
   enterBusiness,
+  enterDriverDetails,
   enterLicenceDetails,
-  enterName,
   getButton,
   requestCode,
 } from '@/test/e2e/signUpSteps';
@@ -75,7 +75,12 @@ scene('driver onboarding', async ({ openApp, capture }) => {
   await expect(page.getByLabel('Your name')).toBeVisible();
   await capture(page, 'driver-name');
 
-  await enterName(page, 'Amara Okafor');
+  await page.getByLabel('Years of experience').fill('2014');
+  await getButton(page, 'Continue').click();
+  await expect(page.getByText(/^Enter a whole number/)).toBeVisible();
+  await capture(page, 'driver-name-errors');
+
+  await enterDriverDetails(page, 'Amara Okafor');
   await getButton(page, 'City').click();
   await expect(getButton(page, /^London/).first()).toBeVisible();
   await capture(page, 'city-picker');
@@ -105,7 +110,7 @@ scene('driver onboarding', async ({ openApp, capture }) => {
 
 scene('licence from another country', async ({ openApp, capture }) => {
   const page = await openApp({ account: await signUp('driver') });
-  await enterName(page, 'Piotr Zieliński');
+  await enterDriverDetails(page, 'Piotr Zieliński');
   await chooseCity(page, 'leeds', /^Leeds/);
   await getButton(page, 'Continue').click();
   await getButton(page, /^Issued in/).click();

@@ -5,8 +5,8 @@ import {
   chooseCity,
   choosePhoto,
   enterBusiness,
+  enterDriverDetails,
   enterLicenceDetails,
-  enterName,
   finishOnboarding,
   getButton,
   requestCode,
@@ -30,7 +30,7 @@ test('acceptance 1: a new driver signs up and sees an empty Feed', async ({ open
   await requestCode(page, ` ${email.toUpperCase()} `);
   await enterSentCode(page, email);
   await choosePhoto(page, 'Add profile photo');
-  await enterName(page, 'Amara Okafor');
+  await enterDriverDetails(page, 'Amara Okafor');
   await chooseCity(page, 'leeds', /^Leeds/);
   await getButton(page, 'Continue').click();
   await getButton(page, 'Licence classes').click();
@@ -41,12 +41,12 @@ test('acceptance 1: a new driver signs up and sees an empty Feed', async ({ open
   await finishOnboarding(page);
 
   await expect(page.getByText('Join a group to see posts')).toBeVisible();
-  const storedLicence = runSql(
-    `SELECT verification, licence_classes, licence_photo_id IS NOT NULL
+  const storedProfile = runSql(
+    `SELECT verification, licence_classes, licence_photo_id IS NOT NULL, years_experience
      FROM driver_profiles JOIN users ON users.id = user_id WHERE email = :'email'`,
     { email },
   );
-  expect(storedLicence).toBe('pending|{GB:CE}|t');
+  expect(storedProfile).toBe('pending|{GB:CE}|t|12');
 });
 
 test('an employer signs up with a national phone number', async ({ openApp }) => {
@@ -69,7 +69,7 @@ test('a driver outside the licence catalogue types the classes', async ({ openAp
   const account = await signUp('driver');
   const page = await openApp({ account, contextOptions: { locale: 'pt-BR' } });
 
-  await enterName(page, 'João Silva');
+  await enterDriverDetails(page, 'João Silva');
   await chooseCity(page, 'sao paulo', /^São Paulo/);
   await getButton(page, 'Continue').click();
   await page.getByRole('textbox', { name: 'Licence classes' }).fill('D, E');
@@ -81,7 +81,7 @@ test('a driver outside the licence catalogue types the classes', async ({ openAp
 
 test('onboarding resumes after a restart', async ({ openApp }) => {
   const page = await openApp({ account: await signUp('driver') });
-  await enterName(page, 'Amara Okafor');
+  await enterDriverDetails(page, 'Amara Okafor');
   await chooseCity(page, 'leeds', /^Leeds/);
   await expect(page.getByRole('dialog')).toBeHidden();
 

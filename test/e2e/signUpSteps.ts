@@ -9,8 +9,9 @@ export async function requestCode(page: Page, contact: string) {
   await getButton(page, 'Send me a code').click();
 }
 
-export async function enterName(page: Page, name: string) {
+export async function enterDriverDetails(page: Page, name: string) {
   await page.getByLabel('Your name').fill(name);
+  await page.getByLabel('Years of experience').fill('12');
   await getButton(page, 'Continue').click();
 }
 

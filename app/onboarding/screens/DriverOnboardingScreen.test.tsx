@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { selectDraft } from '@/app/onboarding/draftSlice';
+import { draftChanged, selectDraft } from '@/app/onboarding/draftSlice';
 import { DriverOnboardingScreen } from '@/app/onboarding/screens/DriverOnboardingScreen';
+import { useAppSelector } from '@/store/hooks';
 import { catalogueHandlers, leeds } from '@/test/builders/catalogue';
 import { buildDriver } from '@/test/builders/user';
 import { buildProblem } from '@/test/mockApi';
@@ -10,8 +11,8 @@ import { enterText, pressControl } from '@/test/userActions';
 
 const ROUTE = 'POST /onboarding/driver';
 
-function renderOnboarding(response = buildDriver()) {
-  return renderScreen(DriverOnboardingScreen, {
+function renderOnboarding(response = buildDriver(), component = DriverOnboardingScreen) {
+  return renderScreen(component, {
     user: buildDriver({ displayName: '', city: undefined, isOnboarded: false }),
     handlers: { ...catalogueHandlers, [ROUTE]: response },
   });
@@ -19,6 +20,7 @@ function renderOnboarding(response = buildDriver()) {
 
 async function completeNameStep() {
   await enterText('Your name', ' Amara Okafor ');
+  await enterText('Years of experience', '12');
   await pressControl('Continue');
 }
 
@@ -57,6 +59,7 @@ it('sends the three steps as one request', async () => {
   await waitFor(() => expect(store.getState().session.user.isOnboarded).toBe(true));
   expect(api.getRequests(ROUTE)[0].body).toEqual({
     displayName: 'Amara Okafor',
+    yearsExperience: 12,
     cityId: leeds.id,
     licence: { classes: ['GB:CE'], number: 'OKAFO123', expiry: '2099-01-31' },
     hasAcceptedTerms: true,
@@ -82,6 +85,17 @@ it('refuses an expired licence', async () => {
   await completeOnboarding('2020-01-31');
 
   expect(screen.getByText(/must still be valid/)).toBeOnTheScreen();
+});
+
+it('stays on the first step when the years of experience are out of range', async () => {
+  renderOnboarding();
+  await enterText('Your name', 'Amara');
+  await enterText('Years of experience', '2014');
+
+  await pressControl('Continue');
+
+  expect(screen.getByText('Enter a whole number from 0 to 70.')).toBeOnTheScreen();
+  expect(screen.getByText('Step 1 of 3')).toBeOnTheScreen();
 });
 
 it('removes the error of a step once its field is corrected', async () => {
@@ -149,4 +163,27 @@ it('stores a draft without the licence number', async () => {
     stepIndex: 2,
     driver: { city: leeds, licence: { number: '' } },
   });
+});
+
+it('finishes a stored draft that has no yearsExperience', async () => {
+  function ScreenAfterRehydration() {
+    return (
+      useAppSelector((state) => selectDraft(state).stepIndex > 0) && <DriverOnboardingScreen />
+    );
+  }
+  const { api, store } = renderOnboarding(buildDriver(), ScreenAfterRehydration);
+  const driver = {
+    displayName: 'Amara Okafor',
+    photo: null,
+    country: 'GB',
+    city: leeds,
+    licence: { classes: ['GB:CE'], number: '', expiry: null, photo: null },
+    hasAcceptedTerms: false,
+  };
+  act(() => void store.dispatch(draftChanged({ stepIndex: 2, driver })));
+
+  await finishWithLicence();
+
+  await waitFor(() => expect(store.getState().session.user.isOnboarded).toBe(true));
+  expect(api.getRequests(ROUTE)[0].body).not.toHaveProperty('yearsExperience');
 });

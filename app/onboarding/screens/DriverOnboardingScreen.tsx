@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { useCompleteDriverOnboardingMutation } from '@/api/generated';
+import { ExperienceField } from '@/app/licence/ExperienceField';
 import { resolveMediaId } from '@/app/media/formImage';
 import { ImageField } from '@/app/media/ImageField';
 import { LicenceFields } from '@/app/onboarding/components/LicenceFields';
@@ -25,16 +26,18 @@ export function DriverOnboardingScreen() {
 
   const form = useForm({
     resolver: zodResolver(driverSchema),
-    defaultValues: initialDraft.driver ?? createDriverValues(),
+    // A draft that an earlier release stored can lack a field.
+    defaultValues: { ...createDriverValues(), ...initialDraft.driver },
   });
   useDraftStorage(form, createDriverDraft);
 
   const submission = useFormSubmit(form, {
-    onSubmit: async ({ displayName, photo, city, licence, hasAcceptedTerms }) => {
+    onSubmit: async ({ displayName, photo, yearsExperience, city, licence, hasAcceptedTerms }) => {
       const { photo: licencePhoto, ...licenceEntry } = licence;
       const driverOnboardingRequest = {
         displayName,
         photoId: await resolveMediaId(photo),
+        yearsExperience,
         cityId: city.id,
         licence: { ...licenceEntry, photoId: await resolveMediaId(licencePhoto) },
         hasAcceptedTerms,
@@ -54,8 +57,8 @@ export function DriverOnboardingScreen() {
       steps={[
         {
           title: 'Tell us who you are',
-          message: 'Employers and other drivers will see your name and photo.',
-          fieldNames: ['displayName', 'photo'],
+          message: 'Employers and other drivers will see your name, photo and experience.',
+          fieldNames: ['displayName', 'photo', 'yearsExperience'],
           content: (
             <>
               <ImageField
@@ -65,7 +68,8 @@ export function DriverOnboardingScreen() {
                 purpose="avatar"
                 hint="Optional. A clear photo of your face works best."
               />
-              <NameField returnKeyType="done" />
+              <NameField returnKeyType="next" />
+              <ExperienceField control={form.control} name="yearsExperience" />
             </>
           ),
         },

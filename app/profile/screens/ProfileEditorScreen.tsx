@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useGetOwnProfileQuery, useUpdateProfileMutation, type OwnProfile } from '@/api/generated';
 import { CityField } from '@/app/city/CityField';
 import { CredentialField } from '@/app/licence/CredentialField';
+import { ExperienceField } from '@/app/licence/ExperienceField';
 import { getJurisdiction } from '@/app/licence/licenceCodes';
 import { resolveMediaId } from '@/app/media/formImage';
 import { ImageField } from '@/app/media/ImageField';
@@ -92,14 +93,7 @@ function ProfileForm({ profile }: { profile: OwnProfile }) {
         autoComplete="off"
         returnKeyType="next"
       />
-      <TextField
-        control={control}
-        name="yearsExperience"
-        label="Years of experience"
-        keyboardType="number-pad"
-        autoComplete="off"
-        returnKeyType="done"
-      />
+      <ExperienceField control={control} name="yearsExperience" />
       <CityField control={control} name="city" label="City" />
       <SelectField
         control={control}

@@ -33,6 +33,18 @@ func TestCompleteDriver_StartsWithAPendingLicence(t *testing.T) {
 	assert.Equal(t, 1, server.CountRows(t, "driver_profiles", "verification = 'pending'"))
 }
 
+func TestCompleteDriver_StoresYearsExperience(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	account := server.CreateAccount(t, model.RoleDriver)
+	request := buildDriverOnboardingRequest(server)
+	request.YearsExperience = 12
+
+	account.Post(t, "/onboarding/driver", request).RequireOK(t)
+
+	assert.Equal(t, 12, getOwnProfile(t, account).YearsExperience)
+}
+
 func TestCompleteDriver_RejectsInvalidFields(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
@@ -43,6 +55,7 @@ func TestCompleteDriver_RejectsInvalidFields(t *testing.T) {
 		"cityId":           func(r *request) { r.CityID = 1 },
 		"photoId":          func(r *request) { r.PhotoID = new(model.NewID()) },
 		"hasAcceptedTerms": func(r *request) { r.HasAcceptedTerms = false },
+		"yearsExperience":  func(r *request) { r.YearsExperience = 71 },
 		"licence.classes":  func(r *request) { r.Licence.Classes = nil },
 		"licence.number":   func(r *request) { r.Licence.Number = " " },
 		"licence.expiry":   func(r *request) { r.Licence.Expiry = server.Clock.GetDate(-1) },

@@ -36,7 +36,7 @@ func NewService(db *gorm.DB, timeSource clock.Clock) *Service {
 func (s *Service) CompleteDriver(ctx context.Context, userID uuid.UUID, request DriverOnboardingRequest) (auth.CurrentUser, error) {
 	return s.completeAccount(ctx, userID, model.RoleDriver, request.AccountInput, func(tx *gorm.DB) error {
 		today := city.Get(request.CityID).GetDate(s.clock.Now())
-		return profile.CreateProfile(tx, userID, request.Licence, today)
+		return profile.CreateProfile(tx, userID, request.YearsExperience, request.Licence, today)
 	})
 }
 

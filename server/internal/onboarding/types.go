@@ -18,7 +18,8 @@ type AccountInput struct {
 // DriverOnboardingRequest completes a driver's account.
 type DriverOnboardingRequest struct {
 	AccountInput
-	Licence profile.LicenceInput `json:"licence"`
+	YearsExperience int                  `json:"yearsExperience,omitempty" minimum:"0" maximum:"70" doc:"0 if absent"`
+	Licence         profile.LicenceInput `json:"licence"`
 }
 
 // EmployerOnboardingRequest completes an employer's account and creates its first business page.

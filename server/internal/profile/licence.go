@@ -53,8 +53,8 @@ type OwnLicence struct {
 
 // CreateProfile creates the profile of driverID with a licence that awaits review.
 // Field errors are named licence.<field>. today is the date in the driver's city.
-func CreateProfile(tx *gorm.DB, driverID uuid.UUID, input LicenceInput, today model.Date) error {
-	profile := model.DriverProfile{UserID: driverID}
+func CreateProfile(tx *gorm.DB, driverID uuid.UUID, yearsExperience int, input LicenceInput, today model.Date) error {
+	profile := model.DriverProfile{UserID: driverID, YearsExperience: yearsExperience}
 	if err := applyLicence(tx, &profile, input, today); err != nil {
 		return err
 	}
