@@ -1,5 +1,22 @@
 components:
   schemas:
+    AccountDetails:
+      additionalProperties: false
+      properties:
+        cityId:
+          description: The account's country is this city's
+          format: int32
+          type: integer
+        displayName:
+          type: string
+          x-max-graphemes: 60
+          x-min-graphemes: 1
+        photoId:
+          type: string
+      required:
+        - displayName
+        - cityId
+      type: object
     AddContactRequest:
       additionalProperties: false
       properties:
@@ -1037,9 +1054,9 @@ components:
           type: integer
       required:
         - licence
+        - hasAcceptedTerms
         - displayName
         - cityId
-        - hasAcceptedTerms
       type: object
     DriverProfile:
       additionalProperties: false
@@ -1129,9 +1146,9 @@ components:
       required:
         - companyName
         - category
+        - hasAcceptedTerms
         - displayName
         - cityId
-        - hasAcceptedTerms
       type: object
     Empty:
       additionalProperties: false
@@ -4196,6 +4213,7 @@ components:
         availability:
           $ref: "#/components/schemas/Availability"
         cityId:
+          description: The account's country is this city's
           format: int32
           type: integer
         credentials:
@@ -4239,14 +4257,14 @@ components:
           minimum: 0
           type: integer
       required:
-        - displayName
-        - cityId
         - headline
         - yearsExperience
         - vehicleTypes
         - credentials
         - skills
         - languages
+        - displayName
+        - cityId
       type: object
     UpdatePushSettingRequest:
       additionalProperties: false
@@ -7296,6 +7314,37 @@ paths:
       tags:
         - CurrentUser
       x-audience: signed_in
+    put:
+      operationId: updateAccount
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AccountDetails"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CurrentUser"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Replace the employer's name, photo and city
+      tags:
+        - CurrentUser
+      x-audience: employers
+      x-max-body-bytes: 131072
+      x-rate-limit:
+        count: 120
+        seconds: 60
   /me/applications:
     get:
       operationId: listOwnApplications

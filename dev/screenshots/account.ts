@@ -1,8 +1,9 @@
 import { buildDeviceSession } from '@/test/builders/account';
-import { getButton } from '@/test/e2e/signUpSteps';
+import { choosePhoto, getButton } from '@/test/e2e/signUpSteps';
 
 import {
   createDriver,
+  createEmployer,
   expect,
   failRequests,
   getStack,
@@ -58,6 +59,35 @@ for (const [state, intercept, role, name] of [
     await capture(page, `devices-${state}`);
   });
 }
+
+scene("editing an employer's details", async ({ openApp, capture }) => {
+  const page = await openApp({ account: await createEmployer(), path: '/more' });
+  await page.getByText(/^Employer · /).click();
+  await expect(page.getByLabel('Your name')).toBeVisible();
+  await capture(page, 'details');
+
+  await page.getByLabel('Your name').fill('');
+  await getButton(page, 'Save details').click();
+  await expect(page.getByText('Enter your name.')).toBeVisible();
+  await capture(page, 'details-errors');
+
+  await page.getByLabel('Your name').fill('Ruth Calder-Hughes');
+  await choosePhoto(page, 'Add profile photo');
+  await expect(getButton(page, 'Change profile photo')).toBeVisible();
+  await getButton(page, 'Save details').click();
+  await expect(page.getByText('Ruth Calder-Hughes')).toBeVisible();
+  await expect(page.getByText('Details saved')).toBeHidden({ timeout: 10_000 });
+  await capture(page, 'details-saved');
+
+  await getButton(page, 'Settings').click();
+  await expect(getButton(page, /^Your details/)).toBeVisible();
+  await capture(page, 'details-settings-row');
+
+  await setOffline(page);
+  await getButton(page, /^Your details/).click();
+  await expect(page.getByRole('heading', { name: 'Your details' })).toBeVisible();
+  await capture(page, 'details-offline');
+});
 
 scene('adding a mobile number', async ({ openApp, capture }) => {
   const page = await openApp({ account: await createDriver(), path: '/settings' });

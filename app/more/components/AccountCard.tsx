@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ListRow';
 import { ProgressBar } from '@/components/ProgressBar';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
-/** The signed-in user. A driver's card shows the profile's completeness and opens the profile. */
+/** The signed-in user. It opens a driver's profile, or an employer's account editor. */
 export function AccountCard() {
   const navigation = useNavigation();
   const user = useCurrentUser();
@@ -17,13 +17,13 @@ export function AccountCard() {
   const roleAndCity = [isDriver ? 'Driver' : 'Employer', user.city?.name].filter(Boolean);
 
   return (
-    <Card onPress={isDriver ? () => navigation.navigate('MyProfile') : undefined}>
+    <Card onPress={() => navigation.navigate(isDriver ? 'MyProfile' : 'AccountEditor')}>
       <ListRow
         leading={<Avatar id={user.id} name={user.displayName} imageUrl={user.photoUrl} size={52} />}
         title={user.displayName}
         subtitle={completeness ? formatCompleteness(completeness) : roleAndCity.join(' · ')}
         isVerified={user.isVerified}
-        hasChevron={isDriver}
+        hasChevron
       />
       {completeness?.nextStep && (
         <ProgressBar progress={completeness.percent / 100} label="Profile completeness" />

@@ -44,6 +44,14 @@ it("opens a driver's profile from the completeness meter", async () => {
   expect(navigation.getCurrentRoute().name).toBe('MyProfile');
 });
 
+it("opens the account editor from an employer's card", async () => {
+  const { navigation } = renderScreen(MoreScreen, { user: buildEmployer() });
+
+  fireEvent.press(await screen.findByText('Employer · Leeds'));
+
+  expect(navigation.getCurrentRoute().name).toBe('AccountEditor');
+});
+
 const sharedLabels = [
   'Connections',
   'Settings',

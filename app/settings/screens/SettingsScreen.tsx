@@ -27,6 +27,14 @@ export function SettingsScreen() {
   return (
     <Screen title="Settings" isScrollable>
       <RowGroup title="Account">
+        {role === 'employer' && (
+          <ListRow
+            title="Your details"
+            subtitle="Name, photo and city"
+            icon="account-edit-outline"
+            onPress={() => navigation.navigate('AccountEditor')}
+          />
+        )}
         <ContactRows />
         <ListRow
           title="Signed-in devices"

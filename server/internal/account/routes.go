@@ -6,11 +6,17 @@ import (
 	"time"
 
 	"highbeam/server/internal/access"
+	"highbeam/server/internal/auth"
 	"highbeam/server/internal/httpapi"
+	"highbeam/server/internal/profile"
 )
 
-// RegisterRoutes adds the export and deletion operations to api.
+// RegisterRoutes adds the update, export and deletion operations to api.
 func RegisterRoutes(api *httpapi.API, s *Service) {
+	httpapi.Register(api, httpapi.Operation{
+		ID: "updateAccount", Method: http.MethodPut, Path: "/me",
+		Summary: "Replace the employer's name, photo and city", Tags: []string{"CurrentUser"}, Audience: access.Employers,
+	}, s.handleUpdateAccount)
 	// A POST, so that no HTTP cache stores the response.
 	httpapi.Register(api, httpapi.Operation{
 		ID: "exportAccountData", Method: http.MethodPost, Path: "/me/export",
@@ -21,6 +27,10 @@ func RegisterRoutes(api *httpapi.API, s *Service) {
 		ID: "deleteAccount", Method: http.MethodDelete, Path: "/me",
 		Summary: "Delete the account", Audience: access.SignedIn,
 	}, s.handleDeleteAccount)
+}
+
+func (s *Service) handleUpdateAccount(ctx context.Context, input *httpapi.Request[profile.AccountDetails]) (*httpapi.Response[auth.CurrentUser], error) {
+	return httpapi.Respond(s.UpdateAccount(ctx, access.GetViewer(ctx).UserID, input.Body))
 }
 
 func (s *Service) handleExportData(ctx context.Context, _ *httpapi.NoInput) (*httpapi.Response[DataExport], error) {

@@ -1,4 +1,4 @@
-// Package account exports and deletes everything that the other features hold about one user.
+// Package account updates an account, and exports and deletes everything that the other features hold about its user.
 package account
 
 import (
@@ -9,7 +9,7 @@ import (
 	"highbeam/server/internal/media"
 )
 
-// Service implements the data export and account deletion.
+// Service implements the account update, the data export and account deletion.
 type Service struct {
 	db        *gorm.DB
 	clock     clock.Clock

@@ -89,7 +89,7 @@ func (s *Server) completeOnboarding(t testing.TB, role model.Role, request any) 
 }
 
 func (o UserOptions) buildAccountInput() onboarding.AccountInput {
-	return onboarding.AccountInput{DisplayName: o.Name, CityID: o.CityID, HasAcceptedTerms: true}
+	return onboarding.AccountInput{AccountDetails: profile.AccountDetails{DisplayName: o.Name, CityID: o.CityID}, HasAcceptedTerms: true}
 }
 
 func mergeOptions(options UserOptions, overrides []UserOptions) UserOptions {

@@ -25,6 +25,7 @@ var accountCases = caseTable{
 	}},
 	"signOut":        {expected: anyAccount},
 	"getCurrentUser": {expected: anyAccount},
+	"updateAccount":  {anyEmployer, sendBody(object{"displayName": "Helen Marsh", "cityId": apitest.Leeds})},
 	"completeDriverOnboarding": {anyAccount.override(http.StatusForbidden, employer, otherEmployer), func(f *fixture) request {
 		return request{caller: f.server.CreateAccount(f.t, model.RoleDriver), body: object{
 			"displayName": "Amara Okafor", "cityId": apitest.Leeds, "hasAcceptedTerms": true, "licence": f.buildLicence(),

@@ -16,8 +16,11 @@ import (
 
 func buildDriverOnboardingRequest(server *apitest.Server) onboarding.DriverOnboardingRequest {
 	return onboarding.DriverOnboardingRequest{
-		AccountInput: onboarding.AccountInput{DisplayName: " Amara  Okafor ", CityID: apitest.Leeds, HasAcceptedTerms: true},
-		Licence:      profile.LicenceInput{Classes: []string{"GB:CE"}, Number: "OKAFO855120", Expiry: server.Clock.GetDate(400)},
+		AccountInput: onboarding.AccountInput{
+			AccountDetails:   profile.AccountDetails{DisplayName: " Amara  Okafor ", CityID: apitest.Leeds},
+			HasAcceptedTerms: true,
+		},
+		Licence: profile.LicenceInput{Classes: []string{"GB:CE"}, Number: "OKAFO855120", Expiry: server.Clock.GetDate(400)},
 	}
 }
 

@@ -15,7 +15,6 @@ import (
 	"highbeam/server/internal/city"
 	"highbeam/server/internal/clock"
 	"highbeam/server/internal/database"
-	"highbeam/server/internal/media"
 	"highbeam/server/internal/model"
 	"highbeam/server/internal/profile"
 	"highbeam/server/internal/text"
@@ -81,16 +80,10 @@ func (s *Service) saveAccount(tx *gorm.DB, user *model.User, input AccountInput)
 	if !input.HasAcceptedTerms {
 		return apperror.NewField("hasAcceptedTerms", "required", "hasAcceptedTerms must be true")
 	}
-	homeCity, err := city.Validate("cityId", input.CityID)
-	if err != nil {
-		return err
-	}
-	if err := media.CheckOwnership(tx, "photoId", input.PhotoID, user.ID, model.MediaAvatar); err != nil {
+	if err := profile.ApplyAccountDetails(tx, user, input.AccountDetails); err != nil {
 		return err
 	}
 	now := s.clock.Now()
-	user.DisplayName, user.PhotoID = text.CollapseSpaces(input.DisplayName), input.PhotoID
-	user.Country, user.CityID = homeCity.Country, &homeCity.ID
 	user.TermsAcceptedAt, user.OnboardedAt = &now, &now
 	if err := tx.Save(user).Error; err != nil {
 		return fmt.Errorf("save user %s: %w", user.ID, err)

@@ -9,10 +9,8 @@ import (
 
 // AccountInput is the part of onboarding that both roles share.
 type AccountInput struct {
-	DisplayName      string     `json:"displayName" minGraphemes:"1" maxGraphemes:"60"`
-	PhotoID          *uuid.UUID `json:"photoId,omitempty"`
-	CityID           int32      `json:"cityId" doc:"The account's country is this city's"`
-	HasAcceptedTerms bool       `json:"hasAcceptedTerms"`
+	profile.AccountDetails
+	HasAcceptedTerms bool `json:"hasAcceptedTerms"`
 }
 
 // DriverOnboardingRequest completes a driver's account.

@@ -36,16 +36,13 @@ func NewService(db *gorm.DB, timeSource clock.Clock, images *media.Service, noti
 
 // UpdateProfile replaces the driver's name, photo, city and profile fields.
 func (s *Service) UpdateProfile(ctx context.Context, driverID uuid.UUID, request UpdateProfileRequest) error {
-	homeCity, err := city.Validate("cityId", request.CityID)
-	if err != nil {
-		return err
-	}
 	credentials, err := licence.NormalizeCredentials("credentials", request.Credentials)
 	if err != nil {
 		return err
 	}
 	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
-		if err := media.CheckOwnership(tx, "photoId", request.PhotoID, driverID, model.MediaAvatar); err != nil {
+		user := model.User{ID: driverID}
+		if err := ApplyAccountDetails(tx, &user, request.AccountDetails); err != nil {
 			return err
 		}
 		err := updateProfileColumns(tx, driverID, map[string]any{
@@ -60,12 +57,7 @@ func (s *Service) UpdateProfile(ctx context.Context, driverID uuid.UUID, request
 		if err != nil {
 			return err
 		}
-		return updateUserColumns(tx, driverID, map[string]any{
-			"display_name": text.CollapseSpaces(request.DisplayName),
-			"photo_id":     request.PhotoID,
-			"city_id":      homeCity.ID,
-			"country":      homeCity.Country,
-		})
+		return SaveAccountDetails(tx, &user)
 	})
 }
 

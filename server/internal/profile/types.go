@@ -60,9 +60,7 @@ type WorkEntryRequest struct {
 
 // UpdateProfileRequest replaces everything but the licence and the work history.
 type UpdateProfileRequest struct {
-	DisplayName     string              `json:"displayName" minGraphemes:"1" maxGraphemes:"60"`
-	PhotoID         *uuid.UUID          `json:"photoId,omitempty"`
-	CityID          int32               `json:"cityId"`
+	AccountDetails
 	Headline        string              `json:"headline" maxGraphemes:"80"`
 	YearsExperience int                 `json:"yearsExperience" minimum:"0" maximum:"70"`
 	Availability    model.Availability  `json:"availability,omitempty"`
