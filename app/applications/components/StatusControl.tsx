@@ -6,12 +6,14 @@ import {
   type ApplicationStatusRequest,
 } from '@/api/generated';
 import { getErrorMessage } from '@/api/problem';
+import { useApplicantList } from '@/app/applications/applicantList';
 import { getApplicantStatusLabel } from '@/app/applications/labels';
 import { applicationStatusTags } from '@/app/jobs/labels';
 import { Chip } from '@/components/Chip';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { OptionSheet } from '@/components/OptionSheet';
 import { Tag } from '@/components/Tag';
+import { useAppDispatch } from '@/store/hooks';
 import { isolateName } from '@/utils/names';
 import { notifyError, notifySuccess } from '@/utils/toast';
 
@@ -34,6 +36,7 @@ const messagesByCode = { application_withdrawn: 'This driver has withdrawn.' };
 
 /** Shows an applicant's status and changes it. Hiring and rejecting ask first. */
 export function StatusControl({ applicant }: { applicant: Applicant }) {
+  const dispatch = useAppDispatch();
   const [openSheet, setOpenSheet] = useState<'options' | keyof typeof confirmations>();
   const [setApplicationStatus, { isLoading }] = useSetApplicationStatusMutation();
   const { id: applicationId, status, driver } = applicant;
@@ -45,11 +48,18 @@ export function StatusControl({ applicant }: { applicant: Applicant }) {
       applicationStatusRequest: { status: decision },
     });
     closeSheet();
-    if (error) notifyError(getErrorMessage(error, messagesByCode));
-    else
-      notifySuccess(
-        `${isolateName(driver.displayName)}: ${getApplicantStatusLabel(decision).toLowerCase()}`,
-      );
+    if (error) return notifyError(getErrorMessage(error, messagesByCode));
+
+    // The refetch that follows the save can fail.
+    dispatch(
+      useApplicantList.patchItem(
+        ({ id }) => id === applicationId,
+        (item) => void (item.status = decision),
+      ),
+    );
+    notifySuccess(
+      `${isolateName(driver.displayName)}: ${getApplicantStatusLabel(decision).toLowerCase()}`,
+    );
   }
 
   function chooseDecision(decision: Decision) {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildApplicant, buildOwnJob } from '@/test/builders/job';
 import { buildEmployer } from '@/test/builders/user';
+import { buildProblem } from '@/test/mockApi';
 import { renderScreen } from '@/test/renderScreen';
 import { pressControl } from '@/test/userActions';
 
@@ -33,6 +34,16 @@ it('marks a new applicant as viewed when the profile opens', async () => {
     name: 'DriverProfile',
     params: { userId: 'driver-1' },
   });
+});
+
+it('shows a saved status although the list fails to reload', async () => {
+  const { api } = renderApplicants();
+  await pressControl('New');
+  api.setHandlers({ 'GET /jobs/job-1/applications': buildProblem(503, 'unavailable') });
+
+  await pressControl('Shortlisted', 'radio');
+
+  expect(await screen.findByRole('button', { name: 'Shortlisted' })).toBeVisible();
 });
 
 it('explains the requirement match', async () => {

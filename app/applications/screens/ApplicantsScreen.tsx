@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { api, useGetOwnJobQuery, type ApplicationStatus, type OwnJob } from '@/api/generated';
-import { createPagedQuery } from '@/api/pagedQuery';
+import { useGetOwnJobQuery, type ApplicationStatus, type OwnJob } from '@/api/generated';
+import { useApplicantList } from '@/app/applications/applicantList';
 import { ApplicantCard } from '@/app/applications/components/ApplicantCard';
 import { HiringSummary } from '@/app/applications/components/HiringSummary';
 import { getApplicantStatusLabel } from '@/app/applications/labels';
@@ -14,8 +14,6 @@ import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
-
-const useApplicantList = createPagedQuery(api.endpoints.listApplicants);
 
 const statuses = ['submitted', 'viewed', 'shortlisted', 'hired', 'rejected', 'withdrawn'] as const;
 

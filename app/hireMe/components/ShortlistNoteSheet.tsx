@@ -5,11 +5,13 @@ import { z } from 'zod';
 
 import { useUpdateShortlistNoteMutation, type ShortlistedDriver } from '@/api/generated';
 import { textLimits } from '@/api/generatedLimits';
+import { useShortlist } from '@/app/hireMe/hooks/pagedLists';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { SubmitButton } from '@/components/SubmitButton';
 import { TextField } from '@/components/TextField';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useAppDispatch } from '@/store/hooks';
 import { isolateName } from '@/utils/names';
 import { createTextSchema } from '@/utils/validation';
 
@@ -20,14 +22,23 @@ type ShortlistNoteSheetProps = { entry: ShortlistedDriver; onClose: () => void }
 
 /** Edits the employer's private note. Mount it to open it. */
 export function ShortlistNoteSheet({ entry: { driver, note }, onClose }: ShortlistNoteSheetProps) {
+  const dispatch = useAppDispatch();
   const [updateNote] = useUpdateShortlistNoteMutation();
   const [isDiscardOffered, setIsDiscardOffered] = useState(false);
   const form = useForm({ resolver: zodResolver(noteSchema), defaultValues: { note } });
   const { isDirty } = form.formState;
 
   const submission = useFormSubmit(form, {
-    onSubmit: (shortlistNoteRequest) =>
-      updateNote({ driverId: driver.id, shortlistNoteRequest }).unwrap(),
+    onSubmit: async (shortlistNoteRequest) => {
+      await updateNote({ driverId: driver.id, shortlistNoteRequest }).unwrap();
+      // If the refetch fails, the next edit would start from the old note and overwrite this one.
+      dispatch(
+        useShortlist.patchItem(
+          (item) => item.driver.id === driver.id,
+          (item) => void (item.note = shortlistNoteRequest.note),
+        ),
+      );
+    },
     onSuccess: onClose,
     successMessage: 'Note saved',
   });

@@ -4,6 +4,7 @@ import * as qualificationText from '@/app/licence/qualificationText';
 import { catalogueHandlers, saoPaulo } from '@/test/builders/catalogue';
 import { buildListing } from '@/test/builders/profile';
 import { buildEmployer } from '@/test/builders/user';
+import { buildProblem } from '@/test/mockApi';
 import { renderScreen } from '@/test/renderScreen';
 import { enterText, pressControl } from '@/test/userActions';
 
@@ -109,6 +110,19 @@ it('marks a shortlisted driver without a card', async () => {
   await pressControl('Shortlist (1)', 'tab');
 
   expect(await screen.findByText('No longer looking')).toBeOnTheScreen();
+});
+
+it('shows a saved note although the list fails to reload', async () => {
+  const { api } = renderDrivers({ 'PUT /shortlist/:id/note': null });
+  await pressControl('Shortlist (1)', 'tab');
+  await pressControl('Add note on Amara Okafor');
+  await enterText('Note', 'Call after 2 pm');
+  api.setHandlers({ 'GET /shortlist': buildProblem(503, 'unavailable') });
+
+  await pressControl('Save note');
+
+  expect(await screen.findByRole('button', { name: 'Edit note on Amara Okafor' })).toBeVisible();
+  expect(screen.getByText('Call after 2 pm')).toBeVisible();
 });
 
 it('saves a private note', async () => {
