@@ -52,7 +52,10 @@ function LicenceForm({ savedLicence }: { savedLicence: OwnLicence }) {
     },
     onSuccess: () => navigation.goBack(),
     successMessage: 'Licence saved',
-    messagesByCode: onboardingMessages,
+    messagesByCode: {
+      ...onboardingMessages,
+      licence_photo_required: 'Add a photo, so that we can check your licence again.',
+    },
     fieldNames: { 'licence.photoId': 'licence.photo' },
   });
 

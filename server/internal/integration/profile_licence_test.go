@@ -90,9 +90,7 @@ func TestUpdateLicence_SameValuesKeepBadge(t *testing.T) {
 
 func TestUpdateLicence_ResubmitsRejectedLicence(t *testing.T) {
 	t.Parallel()
-	driver := apitest.NewServer(t).CreateDriver(t)
-	driver.AddLicencePhoto(t)
-	driver.Server.RejectDriver(t, driver, "The photo is blurred.")
+	driver := createRejectedDriver(t)
 	rejected := getLicence(t, driver)
 	require.Equal(t, "The photo is blurred.", rejected.RejectionReason)
 
@@ -102,6 +100,51 @@ func TestUpdateLicence_ResubmitsRejectedLicence(t *testing.T) {
 	assert.EqualValues(t, "pending", resubmitted.Status)
 	assert.Empty(t, resubmitted.RejectionReason)
 	assert.True(t, resubmitted.SubmittedAt.After(rejected.SubmittedAt))
+}
+
+func createRejectedDriver(t *testing.T) *apitest.Client {
+	t.Helper()
+	driver := apitest.NewServer(t).CreateDriver(t)
+	driver.AddLicencePhoto(t)
+	driver.Server.RejectDriver(t, driver, "The photo is blurred.")
+	return driver
+}
+
+func TestUpdateLicence_RefusesResubmissionWithoutPhoto(t *testing.T) {
+	t.Parallel()
+	driver := createRejectedDriver(t)
+
+	response := putLicenceWithoutPhoto(t, driver)
+
+	assert.Equal(t, map[string]string{"licence.photoId": "licence_photo_required"}, response.FieldErrors())
+	assert.EqualValues(t, "rejected", getLicence(t, driver).Status)
+}
+
+func TestUpdateLicence_KeepsThePhotoOfAResubmissionInReview(t *testing.T) {
+	t.Parallel()
+	driver := createRejectedDriver(t)
+	driver.PutLicence(t).RequireOK(t)
+
+	response := putLicenceWithoutPhoto(t, driver)
+
+	assert.Equal(t, map[string]string{"licence.photoId": "licence_photo_required"}, response.FieldErrors())
+}
+
+func TestUpdateLicence_RemovesThePhotoAfterAResubmissionIsApproved(t *testing.T) {
+	t.Parallel()
+	driver := createRejectedDriver(t)
+	driver.Server.VerifyDriver(t, driver)
+
+	putLicenceWithoutPhoto(t, driver).RequireOK(t)
+
+	assert.EqualValues(t, "photo_required", getLicence(t, driver).Status)
+}
+
+func putLicenceWithoutPhoto(t *testing.T, driver *apitest.Client) *apitest.Response {
+	t.Helper()
+	profile := driver.LoadProfile(t)
+	licence := object{"classes": []string(profile.LicenceClasses), "number": profile.LicenceNumber, "expiry": profile.LicenceExpiry}
+	return driver.Put(t, "/me/licence", object{"licence": licence})
 }
 
 func TestExpiredLicence_HasNoBadge(t *testing.T) {

@@ -56,7 +56,7 @@ type DriverProfile struct {
 	// LicenceReminderDays is the threshold of the last reminder that was sent for LicenceExpiry.
 	LicenceReminderDays *int
 	Verification        Verification
-	RejectionReason     string
+	RejectionReason     string // Stays through a resubmission, until the licence is approved.
 	PublicSlug          *string
 	UpdatedAt           time.Time
 }

@@ -70,21 +70,28 @@ func (s *Service) GetLicence(ctx context.Context, driverID uuid.UUID) (OwnLicenc
 	if err := s.db.WithContext(ctx).Take(&profile, "user_id = ?", driverID).Error; err != nil {
 		return OwnLicence{}, fmt.Errorf("get profile of driver %s: %w", driverID, err)
 	}
-	return OwnLicence{
-		Classes:         licence.DescribeClasses(profile.LicenceClasses),
-		Number:          profile.LicenceNumber,
-		Expiry:          profile.LicenceExpiry,
-		PhotoURL:        summary.BuildImageURL(profile.LicencePhotoID),
-		Status:          getLicenceStatus(profile, s.clock.Now()),
-		RejectionReason: profile.RejectionReason,
-		SubmittedAt:     profile.LicenceSubmittedAt,
-	}, nil
+	ownLicence := OwnLicence{
+		Classes:     licence.DescribeClasses(profile.LicenceClasses),
+		Number:      profile.LicenceNumber,
+		Expiry:      profile.LicenceExpiry,
+		PhotoURL:    summary.BuildImageURL(profile.LicencePhotoID),
+		Status:      getLicenceStatus(profile, s.clock.Now()),
+		SubmittedAt: profile.LicenceSubmittedAt,
+	}
+	if profile.Verification == model.VerificationRejected {
+		ownLicence.RejectionReason = profile.RejectionReason
+	}
+	return ownLicence, nil
 }
 
 // UpdateLicence submits the licence for review and removes the badge.
 // An unchanged licence keeps its state, unless it was rejected.
+// From a rejection until the next approval, it needs a photo, because only a licence with a photo is reviewed.
 func (s *Service) UpdateLicence(ctx context.Context, driver access.Viewer, input LicenceInput) error {
 	return s.runLocked(ctx, driver.UserID, func(tx *gorm.DB, previous model.DriverProfile) error {
+		if previous.RejectionReason != "" && input.PhotoID == nil {
+			return apperror.NewField("licence.photoId", "licence_photo_required", "photoId is required after a rejection")
+		}
 		profile := previous
 		if err := applyLicence(tx, &profile, input, s.getLocalDate(driver.CityID)); err != nil {
 			return err
@@ -118,7 +125,7 @@ func applyLicence(tx *gorm.DB, profile *model.DriverProfile, input LicenceInput,
 	profile.LicenceClasses, profile.ExpandedClasses = classes, licence.ExpandClasses(classes)
 	profile.LicenceNumber = text.CollapseSpaces(text.ConvertDigitsToASCII(input.Number))
 	profile.LicenceExpiry, profile.LicencePhotoID = input.Expiry, input.PhotoID
-	profile.Verification, profile.RejectionReason = model.VerificationPending, ""
+	profile.Verification = model.VerificationPending
 	return nil
 }
 

@@ -31,7 +31,8 @@ func (s *Service) ApproveLicence(tx *gorm.DB, driverID uuid.UUID, licenceVersion
 	if profile.LicencePhotoID == nil {
 		return ErrLicencePhotoRequired
 	}
-	if err := updateProfileColumns(tx, driverID, map[string]any{"verification": model.VerificationVerified}); err != nil {
+	err = updateProfileColumns(tx, driverID, map[string]any{"verification": model.VerificationVerified, "rejection_reason": ""})
+	if err != nil {
 		return err
 	}
 	if err := updateUserColumns(tx, driverID, map[string]any{"verified_until": profile.LicenceExpiry}); err != nil {

@@ -36,7 +36,7 @@
         <dt>Classes</dt><dd>{{formatClasses $licence.LicenceClasses}}</dd>
         <dt>Expires</dt><dd>{{formatDate $licence.LicenceExpiry}} {{if $content.IsExpired}}<span class="tag tone-danger">Expired</span>{{end}}</dd>
         <dt>City</dt><dd>{{formatCity $content.Driver.CityID}}</dd>
-        {{with $licence.RejectionReason}}<dt>Rejected</dt><dd>{{.}}</dd>{{end}}
+        {{with $licence.RejectionReason}}<dt>Last rejection</dt><dd>{{.}}</dd>{{end}}
       </dl>
     </section>
 
