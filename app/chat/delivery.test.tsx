@@ -91,6 +91,18 @@ it('keeps the order of stopped messages when a later one is retried', async () =
   await settleRequests();
 });
 
+it('sends a stopped message before a new one', async () => {
+  const { server, messages, storeMessage } = await renderChat();
+  server.setHandlers({ 'message:send': () => buildErrorReply('unavailable') });
+  await sendText('First');
+
+  server.setHandlers({ 'message:send': storeMessage });
+  await sendText('Second');
+
+  await waitFor(() => expect(messages.map(({ body }) => body)).toEqual(['First', 'Second']));
+  await settleRequests();
+});
+
 it('shows an unsent message when the history has failed to load', async () => {
   const { server } = await renderChat({
     handlers: { [historyRoute]: buildProblem(500, 'internal') },

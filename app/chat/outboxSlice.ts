@@ -31,11 +31,17 @@ function clearTransientErrors(messages: OutgoingMessage[]): void {
   }
 }
 
+/** Queues the stopped messages of one chat again, so that no later message is sent before them. */
+function resumeChat(messages: OutgoingMessage[], recipientId: string): void {
+  clearTransientErrors(messages.filter((message) => message.recipientId === recipientId));
+}
+
 const outboxSlice = createSlice({
   name: 'chatOutbox',
   initialState: { messages: [] as OutgoingMessage[] },
   reducers: {
     messageQueued(state, { payload }: PayloadAction<OutgoingMessage>) {
+      resumeChat(state.messages, payload.recipientId);
       state.messages.push(payload);
     },
     imageUploaded(state, { payload }: PayloadAction<{ id: string; imageId: string }>) {
@@ -52,16 +58,13 @@ const outboxSlice = createSlice({
         if (message.recipientId === failed.recipientId) message.errorCode ??= payload.errorCode;
       }
     },
-    /** The chat's other transient failures are queued again too, so that they keep their order. */
     sendRetried(state, { payload: messageId }: PayloadAction<string>) {
       const message = state.messages.find(({ id }) => id === messageId);
       if (!message) return;
       // The server deletes an unused upload after a day.
       if (message.errorCode === 'validation_failed') delete message.imageId;
       delete message.errorCode;
-      clearTransientErrors(
-        state.messages.filter(({ recipientId }) => recipientId === message.recipientId),
-      );
+      resumeChat(state.messages, message.recipientId);
     },
     socketConnected(state) {
       clearTransientErrors(state.messages);
