@@ -40,11 +40,22 @@ export function getErrorCode(error: unknown): string | undefined {
   return isProblem(error) ? error.code : undefined;
 }
 
-/** Returns the text to show for `error`. `messagesByCode` overrides the generic texts. */
+/** Whether the app aborted the request, as at sign-out. RTK Query reports that as an AbortError. */
+export function isCancellation(error: unknown): boolean {
+  const isAbortError =
+    typeof error === 'object' && error !== null && 'name' in error && error.name === 'AbortError';
+  return isAbortError || getErrorCode(error) === 'cancelled';
+}
+
+/**
+ * Returns the text to show for `error`, which is empty for a cancellation. `messagesByCode`
+ * overrides the generic texts.
+ */
 export function getErrorMessage(
   error: unknown,
   messagesByCode: Partial<Record<string, string>> = {},
 ): string {
+  if (isCancellation(error)) return '';
   const code = getErrorCode(error) ?? 'internal';
   return messagesByCode[code] ?? genericMessagesByCode[code] ?? fallbackMessage;
 }

@@ -1,3 +1,5 @@
+import { Toast } from 'toastify-react-native';
+
 import { api } from '@/api/generated';
 
 import { selectUser, signedIn, signedOut, tokenRestored, userUpdated } from './sessionSlice';
@@ -30,6 +32,7 @@ export function addSessionListeners(startListening: StartListening): void {
   startListening({
     actionCreator: signedOut,
     effect: async (_action, { dispatch, extra }) => {
+      Toast.hide();
       dispatch(api.util.resetApiState());
       await Promise.all([
         extra.secureStorage.removeItem(tokenStorageKey),

@@ -11,7 +11,9 @@ export function notifySuccess(message: string): void {
   void notificationAsync(NotificationFeedbackType.Success);
 }
 
+/** Shows nothing for an empty `message`, which `getErrorMessage` returns for a cancelled request. */
 export function notifyError(message: string): void {
+  if (message === '') return;
   Toast.show({ type: 'error', text1: message, visibilityTime: ERROR_DURATION_MS });
   AccessibilityInfo.announceForAccessibility(message);
   void notificationAsync(NotificationFeedbackType.Error);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { api } from '@/api/generated';
-import { getErrorMessage, isProblem } from '@/api/problem';
+import { getErrorMessage, isCancellation, isProblem } from '@/api/problem';
 import { useDevice } from '@/device/DeviceContext';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useAppDispatch } from '@/store/hooks';
@@ -31,10 +31,12 @@ export function useSaveCv() {
       const uri = await printing.createPdf({ ...document, fileName: buildCvFileName(displayName) });
       await sharing.shareFile({ uri, mimeType: 'application/pdf' });
     } catch (error) {
+      if (isCancellation(error)) return;
       if (!isProblem(error)) crashReports.captureError(error);
       notifyError(`Couldn't save your CV. ${getErrorMessage(error)}`);
+    } finally {
+      setIsSaving(false);
     }
-    setIsSaving(false);
   }
 
   return { saveCv, isSaving };
