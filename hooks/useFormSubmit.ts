@@ -1,8 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { get, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
-import { getErrorMessage, getFieldErrors, isProblem } from '@/api/problem';
+import { getErrorMessage, getFieldErrors, isCancellation, isProblem } from '@/api/problem';
 import { useDevice } from '@/device/DeviceContext';
+import { getFormLifecycle, useIsSaving } from '@/hooks/formLifecycle';
 import { notifySuccess } from '@/utils/toast';
 
 const genericMessagesByFieldCode: Partial<Record<string, string>> = {
@@ -11,7 +12,7 @@ const genericMessagesByFieldCode: Partial<Record<string, string>> = {
   too_long: 'This is too long.',
 };
 
-type FormSubmitOptions<Values extends FieldValues, Output, Result> = {
+export type FormSubmitOptions<Values extends FieldValues, Output, Result> = {
   /** Sends the validated values. A rejection shows on the form, and the input stays. */
   onSubmit: (values: Output) => Promise<Result>;
   /**
@@ -45,26 +46,32 @@ function isRefusal(error: unknown): boolean {
   return status !== undefined && status < 500 && status !== 429;
 }
 
-/** Connects `form` to a request. Pass the result to FormScreen or SubmitButton. */
+/**
+ * Connects `form` to a request, during which its fields are read-only. Pass the result to
+ * FormScreen or SubmitButton.
+ */
 export function useFormSubmit<Values extends FieldValues, Output, Result>(
   form: UseFormReturn<Values, unknown, Output>,
   options: FormSubmitOptions<Values, Output, Result>,
 ): FormSubmission {
   const { onSubmit, onSuccess, successMessage, messagesByCode = {}, fieldNames = {} } = options;
   const { crashReports } = useDevice();
-  const [isSubmitting, setIsSubmitting] = useState(false);
+  const lifecycle = getFormLifecycle(form.control);
+  const isSubmitting = useIsSaving(form.control);
+  const [refusedFieldName, setRefusedFieldName] = useState<FieldPath<Values>>();
   const [failure, setFailure] = useState<FormSubmission['failure']>();
   // Refs, because a second tap and a navigation can both happen before the next render.
   const isRunningRef = useRef(false);
   const isSavedRef = useRef(false);
-  const isMountedRef = useRef(false);
 
+  useEffect(() => lifecycle.mount(), [lifecycle]);
+
+  // A read-only input cannot take the focus, and the native view is editable only a frame later.
   useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
+    if (isSubmitting || refusedFieldName === undefined) return undefined;
+    const frameId = requestAnimationFrame(() => form.setFocus(refusedFieldName));
+    return () => cancelAnimationFrame(frameId);
+  }, [form, isSubmitting, refusedFieldName]);
 
   useEffect(() => {
     const callback = () => {
@@ -80,11 +87,13 @@ export function useFormSubmit<Values extends FieldValues, Output, Result>(
     if (get(form.getValues(), name) === undefined) return false;
 
     const message = messagesByCode[code] ?? genericMessagesByFieldCode[code] ?? 'Check this entry.';
-    form.setError(name, { type: code, message }, { shouldFocus: true });
+    form.setError(name, { type: code, message });
+    setRefusedFieldName((firstName) => firstName ?? name);
     return true;
   }
 
   function showError(error: unknown) {
+    if (isCancellation(error)) return;
     if (isProblem(error)) {
       const fieldErrors = getFieldErrors(error);
       const entries = fieldErrors.length > 0 ? fieldErrors : [{ ...error, field: error.code }];
@@ -99,21 +108,22 @@ export function useFormSubmit<Values extends FieldValues, Output, Result>(
   }
 
   async function saveValues(values: Output) {
-    setIsSubmitting(true);
+    lifecycle.setIsSaving(true);
     const result = await onSubmit(values);
     isSavedRef.current = true;
     if (successMessage) notifySuccess(successMessage);
     // A late `goBack` or `replace` would remove the screen that the user has opened since.
-    if (isMountedRef.current) onSuccess?.(result, values);
+    if (!lifecycle.unmountSignal?.aborted) onSuccess?.(result, values);
   }
 
   async function submit() {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setFailure(undefined);
+    setRefusedFieldName(undefined);
     await form.handleSubmit(saveValues)().catch(showError);
     isRunningRef.current = false;
-    setIsSubmitting(false);
+    lifecycle.setIsSaving(false);
   }
 
   return { submit: () => void submit(), isSubmitting, failure, isSaved: () => isSavedRef.current };

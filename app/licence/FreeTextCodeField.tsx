@@ -5,6 +5,7 @@ import type { LicenceCatalogue } from '@/api/generated';
 import { getLocalCode, parseFreeTextCodes } from '@/app/licence/licenceCodes';
 import type { FieldProps } from '@/components/FieldFrame/types';
 import { LabelledInput } from '@/components/LabelledInput';
+import { useIsSaving } from '@/hooks/formLifecycle';
 import { getGraphemeCount } from '@/utils/text';
 
 type FreeTextCodeFieldProps<Values extends FieldValues> = FieldProps<
@@ -23,6 +24,7 @@ export function FreeTextCodeField<Values extends FieldValues>({
     field: { ref, ...field },
     fieldState,
   } = useController({ control, name });
+  const isSaving = useIsSaving(control);
   const isMultiple = Array.isArray(field.value);
   const codes: string[] = [field.value ?? []].flat();
   const localCodes = codes.map(getLocalCode);
@@ -49,6 +51,7 @@ export function FreeTextCodeField<Values extends FieldValues>({
       autoCorrect={false}
       returnKeyType="next"
       value={text}
+      readOnly={isSaving}
       onChangeText={changeText}
     />
   );

@@ -47,6 +47,35 @@ it('waits for a running upload before it saves', async () => {
   expect(saveMediaId.mock.calls).toEqual([['media-1']]);
 });
 
+describe('when the form is left while its save waits for the upload', () => {
+  async function leaveDuringUpload() {
+    let finishUpload;
+    const captureError = jest.fn();
+    const { navigation, saveMediaId } = renderImageForm(
+      () => new Promise((resolve) => (finishUpload = resolve)),
+      { crashReports: { captureError } },
+    );
+    await choosePhoto();
+    await pressControl('Save');
+    act(() => navigation.goBack());
+    await pressControl('Leave');
+    await act(async () => finishUpload(uploadedImage));
+    return { captureError, saveMediaId };
+  }
+
+  it('saves nothing', async () => {
+    const { saveMediaId } = await leaveDuringUpload();
+
+    expect(saveMediaId).not.toHaveBeenCalled();
+  });
+
+  it('reports no crash', async () => {
+    const { captureError } = await leaveDuringUpload();
+
+    expect(captureError).not.toHaveBeenCalled();
+  });
+});
+
 describe('while the photo is being compressed', () => {
   async function startCompression() {
     let resolveImage;

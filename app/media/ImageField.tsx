@@ -42,7 +42,11 @@ export function ImageField<Values extends FieldValues>({
     field: { ref, ...field },
     fieldState,
   } = useController({ control, name });
-  const { uploadState, startUpload, removeImage } = useImageUpload(purpose, field.onChange);
+  const { uploadState, startUpload, removeImage } = useImageUpload(
+    control,
+    purpose,
+    field.onChange,
+  );
   const picker = useImagePicker(startUpload);
 
   const image = field.value as FormImage | null;

@@ -13,7 +13,10 @@ export function createFormImage(url: string | undefined): FormImage | null {
   return url && id ? { url, id } : null;
 }
 
-/** Returns the media id of `image`. It waits for a running upload, and repeats a failed one. */
+/**
+ * Returns the media id of `image`. It waits for a running upload, repeats a failed one, and rejects
+ * if the user leaves the form meanwhile.
+ */
 export async function resolveMediaId(image: FormImage | null): Promise<string | undefined> {
   if (!image) return undefined;
   return image.id === undefined ? image.waitForUpload() : image.id;

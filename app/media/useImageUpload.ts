@@ -1,9 +1,11 @@
 import { useRef, useState } from 'react';
+import type { Control, FieldValues } from 'react-hook-form';
 
 import { getErrorMessage, getFieldErrors } from '@/api/problem';
 import { uploadImage, type ImagePurpose } from '@/api/uploadImage';
 import type { FormImage } from '@/app/media/formImage';
 import type { LocalImage } from '@/device/imagePicker';
+import { getFormLifecycle } from '@/hooks/formLifecycle';
 import { useAppDispatch } from '@/store/hooks';
 
 const messagesByCode = {
@@ -17,16 +19,26 @@ export type UploadState =
   | { status: 'uploading'; progress: number }
   | { status: 'failed'; message: string; retry: () => void };
 
-/** Uploads one image at a time. `onChange` receives it at once, then again with its media id. */
-export function useImageUpload(purpose: ImagePurpose, onChange: (image: FormImage | null) => void) {
+/**
+ * Uploads one image at a time. `onChange` receives it at once, then again with its media id. The
+ * upload aborts when the form of `control` unmounts, which also stops a save that waits for it.
+ */
+export function useImageUpload<Values extends FieldValues>(
+  control: Control<Values, unknown, FieldValues>,
+  purpose: ImagePurpose,
+  onChange: (image: FormImage | null) => void,
+) {
   const dispatch = useAppDispatch();
   const [uploadState, setUploadState] = useState<UploadState>({ status: 'idle' });
   const abortControllerRef = useRef<AbortController>(null);
 
   function startUpload(image: LocalImage) {
     abortControllerRef.current?.abort();
-    abortControllerRef.current = new AbortController();
-    const { signal } = abortControllerRef.current;
+    const abortController = new AbortController();
+    abortControllerRef.current = abortController;
+    const { unmountSignal } = getFormLifecycle(control);
+    unmountSignal?.addEventListener('abort', () => abortController.abort());
+    const { signal } = abortController;
     let pendingId: Promise<string> | undefined;
 
     function reportState(state: UploadState) {

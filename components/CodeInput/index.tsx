@@ -7,6 +7,7 @@ import { FieldError } from '@/components/FieldError';
 import type { FieldProps } from '@/components/FieldFrame/types';
 import type { ThemeColors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/spacing';
+import { useIsSaving } from '@/hooks/formLifecycle';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { extractDigits } from '@/utils/digits';
 
@@ -34,10 +35,13 @@ export function CodeInput<Values extends FieldValues>({
   const styles = useThemedStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
   const { field, fieldState } = useController({ control, name });
+  const isSaving = useIsSaving(control);
   const code: string = field.value;
   const activeIndex = isFocused ? Math.min(code.length, CODE_DIGIT_COUNT - 1) : undefined;
 
   function changeCode(text: string) {
+    // `readOnly` would close the keyboard, which the user needs again after a wrong code.
+    if (isSaving) return;
     const nextCode = getNextCode(text, code);
     field.onChange(nextCode);
     if (nextCode.length === CODE_DIGIT_COUNT && nextCode !== code) onComplete();

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ScrollToFieldContext } from '@/components/FieldContainer/ScrollToFieldContext';
+import { FieldLock } from '@/components/FieldLock';
 import { Screen, type ScreenProps } from '@/components/Screen';
 import { spacing } from '@/constants/spacing';
 
@@ -11,10 +12,19 @@ import { useScrollToField } from './useScrollToField';
 // Leaves room for the footer's padding, and for the counter and error under the caret.
 const CARET_MARGIN = 80;
 
-export type FormLayoutProps = Omit<ScreenProps, 'isScrollable'> & { footer: ReactNode };
+export type FormLayoutProps = Omit<ScreenProps, 'isScrollable'> & {
+  footer: ReactNode;
+  /** Locks the fields, which still scroll. */
+  isLocked?: boolean;
+};
 
 /** A Screen of scrolling fields that keeps the focused one above the footer and the keyboard. */
-export function FormLayout({ footer, children, ...screenProps }: FormLayoutProps) {
+export function FormLayout({
+  footer,
+  isLocked = false,
+  children,
+  ...screenProps
+}: FormLayoutProps) {
   const [footerHeight, setFooterHeight] = useState(0);
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const { viewportRef, scrollViewRef, onScroll, scrollToField } = useScrollToField();
@@ -39,9 +49,10 @@ export function FormLayout({ footer, children, ...screenProps }: FormLayoutProps
           // Screen already shrinks by the keyboard's height, so the scroll view must not add it.
           extraKeyboardSpace={-keyboardHeight}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
         >
-          <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
+          <FieldLock isLocked={isLocked} style={styles.content}>
+            <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
+          </FieldLock>
         </KeyboardAwareScrollView>
       </View>
     </Screen>

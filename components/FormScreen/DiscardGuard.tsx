@@ -3,6 +3,22 @@ import { useState } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { useIsSaving } from '@/hooks/formLifecycle';
+
+const unsavedTexts = {
+  title: 'Discard your changes?',
+  message: "What you entered here won't be saved.",
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+};
+
+// The server may already have received the request.
+const savingTexts = {
+  title: 'Leave while this is sending?',
+  message: 'What you entered may still be saved. Check before you send it again.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Keep waiting',
+};
 
 type DiscardGuardProps<Values extends FieldValues> = {
   control: Control<Values, unknown, FieldValues>;
@@ -16,11 +32,15 @@ export function DiscardGuard<Values extends FieldValues>({
 }: DiscardGuardProps<Values>) {
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control });
+  const isSaving = useIsSaving(control);
   const [pendingAction, setPendingAction] = useState<NavigationAction>();
 
   usePreventRemove(isDirty, ({ data: { action } }) =>
     isSaved() ? navigation.dispatch(action) : setPendingAction(action),
   );
+
+  // A save that ends while the sheet is open leaves nothing to discard.
+  if (pendingAction && (!isDirty || isSaved())) setPendingAction(undefined);
 
   function discardChanges() {
     setPendingAction(undefined);
@@ -30,10 +50,7 @@ export function DiscardGuard<Values extends FieldValues>({
   return (
     <ConfirmSheet
       isOpen={pendingAction !== undefined}
-      title="Discard your changes?"
-      message="What you entered here won't be saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
+      {...(isSaving ? savingTexts : unsavedTexts)}
       isDestructive
       onConfirm={discardChanges}
       onClose={() => setPendingAction(undefined)}

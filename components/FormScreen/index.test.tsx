@@ -1,9 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { useForm } from 'react-hook-form';
+import { TextInput } from 'react-native';
 import { z } from 'zod';
 
+import { CheckboxField } from '@/components/CheckboxField';
 import { FormScreen } from '@/components/FormScreen';
 import { TextField } from '@/components/TextField';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
@@ -20,7 +22,10 @@ function renderForm({ onSubmit = jest.fn(async () => {}), isOffline = false } = 
   const onNoteRender = jest.fn();
 
   function EditorScreen({ navigation }) {
-    const form = useForm({ resolver: zodResolver(schema), defaultValues: { title: '', note: '' } });
+    const form = useForm({
+      resolver: zodResolver(schema),
+      defaultValues: { title: '', note: '', isUrgent: false },
+    });
     const submission = useFormSubmit(form, {
       onSubmit,
       onSuccess: () => navigation.goBack(),
@@ -33,6 +38,7 @@ function renderForm({ onSubmit = jest.fn(async () => {}), isOffline = false } = 
         <Profiler id="note" onRender={onNoteRender}>
           <TextField control={form.control} name="note" label="Note" multiline maxGraphemes={5} />
         </Profiler>
+        <CheckboxField control={form.control} name="isUrgent" label="Urgent" />
       </FormScreen>
     );
   }
@@ -72,6 +78,51 @@ it('ignores a second tap while it saves', async () => {
   expect(onSubmit).toHaveBeenCalledTimes(1);
 });
 
+describe('while it saves', () => {
+  async function startSave() {
+    const context = renderForm({ onSubmit: jest.fn(() => new Promise(() => {})) });
+    await saveTitle();
+    return context;
+  }
+
+  it('makes a text field read-only', async () => {
+    await startSave();
+
+    expect(screen.getByLabelText('Title')).toHaveProp('readOnly', true);
+  });
+
+  it('ignores a tap on a field', async () => {
+    await startSave();
+
+    await pressControl('Urgent', 'checkbox');
+
+    expect(screen.getByRole('checkbox', { name: 'Urgent' })).not.toBeChecked();
+  });
+
+  it('warns on leaving that the input may still be saved', async () => {
+    const { navigation } = await startSave();
+
+    act(() => navigation.goBack());
+
+    expect(await screen.findByText(/may still be saved/)).toBeOnTheScreen();
+  });
+});
+
+it('focuses the first refused field once it is editable again', async () => {
+  const focusedInputs = [];
+  jest.spyOn(TextInput.prototype, 'focus').mockImplementation(function () {
+    focusedInputs.push({ label: this.props['aria-label'], readOnly: this.props.readOnly });
+  });
+  const errors = ['title', 'note'].map((field) => ({ field, code: 'too_long' }));
+  let rejectSave;
+  renderForm({ onSubmit: jest.fn(() => new Promise((_resolve, reject) => (rejectSave = reject))) });
+  await saveTitle();
+
+  await act(async () => rejectSave({ status: 422, code: 'validation_failed', errors }));
+
+  await waitFor(() => expect(focusedInputs).toEqual([{ label: 'Title', readOnly: false }]));
+});
+
 it('leaves the next screen open when a slow save ends after the form was closed', async () => {
   let resolveSave;
   const { navigation } = renderForm({
@@ -79,7 +130,7 @@ it('leaves the next screen open when a slow save ends after the form was closed'
   });
   await saveTitle();
   act(() => navigation.goBack());
-  await pressControl('Discard');
+  await pressControl('Leave');
   act(() => navigation.navigate('Settings'));
 
   await act(async () => resolveSave());

@@ -6,7 +6,7 @@ import { ErrorSummary } from '@/components/FormScreen/ErrorSummary';
 import { SubmitButton } from '@/components/SubmitButton';
 import type { FormSubmission } from '@/hooks/useFormSubmit';
 
-type FormScreenProps<Values extends FieldValues> = Omit<FormLayoutProps, 'footer'> & {
+type FormScreenProps<Values extends FieldValues> = Omit<FormLayoutProps, 'footer' | 'isLocked'> & {
   control: Control<Values, unknown, FieldValues>;
   submission: FormSubmission;
   submitLabel: string;
@@ -24,6 +24,7 @@ export function FormScreen<Values extends FieldValues>({
       <FormLayout
         backIcon="close"
         {...layoutProps}
+        isLocked={submission.isSubmitting}
         footer={
           <>
             <ErrorSummary control={control} />

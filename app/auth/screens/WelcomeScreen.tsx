@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useGetSignInOptionsQuery, useRequestCodeMutation } from '@/api/generated';
 import { LegalLinks } from '@/app/auth/components/LegalLinks';
@@ -15,8 +15,10 @@ import {
   requestCodeMessages,
 } from '@/app/auth/signInForm';
 import { AppText } from '@/components/AppText';
+import { FieldLock } from '@/components/FieldLock';
 import { SubmitButton } from '@/components/SubmitButton';
 import { TextField } from '@/components/TextField';
+import { spacing } from '@/constants/spacing';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 
 export function WelcomeScreen() {
@@ -42,19 +44,21 @@ export function WelcomeScreen() {
   return (
     <WelcomeLayout>
       <AppText variant="heading">I am…</AppText>
-      <RoleField control={form.control} />
-      <TextField
-        control={form.control}
-        name="contact"
-        label={isPhoneEnabled ? 'Email or mobile number' : 'Email address'}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
-        returnKeyType="send"
-        onSubmitEditing={submission.submit}
-      />
-      {isPhoneEnabled && <PhoneCountryField control={form.control} />}
+      <FieldLock isLocked={submission.isSubmitting} style={styles.fields}>
+        <RoleField control={form.control} />
+        <TextField
+          control={form.control}
+          name="contact"
+          label={isPhoneEnabled ? 'Email or mobile number' : 'Email address'}
+          inputMode="email"
+          autoCapitalize="none"
+          autoComplete="email"
+          autoCorrect={false}
+          returnKeyType="send"
+          onSubmitEditing={submission.submit}
+        />
+        {isPhoneEnabled && <PhoneCountryField control={form.control} />}
+      </FieldLock>
       <SubmitButton label="Send me a code" submission={submission} />
       <View>
         <AppText variant="caption" color="textSecondary" align="center">
@@ -65,3 +69,5 @@ export function WelcomeScreen() {
     </WelcomeLayout>
   );
 }
+
+const styles = StyleSheet.create({ fields: { gap: spacing.lg } });

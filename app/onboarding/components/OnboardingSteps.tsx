@@ -34,6 +34,7 @@ export function OnboardingSteps<Values extends FieldValues>({
   return (
     <FormLayout
       title={`Step ${stepIndex + 1} of ${steps.length}`}
+      isLocked={submission.isSubmitting}
       onBack={stepIndex > 0 ? showPreviousStep : undefined}
       actions={<HeaderButton label="Sign out" onPress={() => setIsSignOutOpen(true)} />}
       footer={

@@ -9,6 +9,7 @@ import { useCreateStreamMutation, type HostedStream } from '@/api/generated';
 import { textLimits } from '@/api/generatedLimits';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { FieldLock } from '@/components/FieldLock';
 import { DiscardGuard } from '@/components/FormScreen/DiscardGuard';
 import { IconAction } from '@/components/IconAction';
 import { Notice } from '@/components/Notice';
@@ -91,31 +92,33 @@ export function StreamSetup({ facing, onFlip, onCreate }: StreamSetupProps) {
       }
     >
       <ScrollView keyboardShouldPersistTaps="handled">
-        <Card style={styles.fields}>
-          {failedFacing === facing && (
-            <Notice
-              tone="warning"
-              message="We couldn't start this camera. Close any other app that uses it."
+        <FieldLock isLocked={submission.isSubmitting}>
+          <Card style={styles.fields}>
+            {failedFacing === facing && (
+              <Notice
+                tone="warning"
+                message="We couldn't start this camera. Close any other app that uses it."
+              />
+            )}
+            <TextField
+              control={form.control}
+              name="title"
+              label="Title"
+              placeholder="M62 at dawn"
+              maxGraphemes={titleLimit.max}
+              autoComplete="off"
+              returnKeyType="done"
             />
-          )}
-          <TextField
-            control={form.control}
-            name="title"
-            label="Title"
-            placeholder="M62 at dawn"
-            maxGraphemes={titleLimit.max}
-            autoComplete="off"
-            returnKeyType="done"
-          />
-          <SegmentedControl
-            options={audienceOptions}
-            value={audience.value}
-            onChange={audience.onChange}
-          />
-          <AppText variant="secondary" color="onFill">
-            {audienceHints[audience.value]}
-          </AppText>
-        </Card>
+            <SegmentedControl
+              options={audienceOptions}
+              value={audience.value}
+              onChange={audience.onChange}
+            />
+            <AppText variant="secondary" color="onFill">
+              {audienceHints[audience.value]}
+            </AppText>
+          </Card>
+        </FieldLock>
       </ScrollView>
       <SubmitButton
         label="Go live"
