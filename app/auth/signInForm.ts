@@ -83,8 +83,3 @@ export function acceptRecentCode(error: unknown) {
 export const codeSchema = z.object({
   code: z.string().length(CODE_DIGIT_COUNT, 'Enter all six digits.'),
 });
-
-export const verifyCodeMessages = {
-  invalid_code: 'Wrong or expired code',
-  rate_limited: 'Too many wrong codes. Try again in an hour.',
-};

@@ -65,6 +65,31 @@ it('keeps the code and offers Retry when the server is unreachable', async () =>
   expect(screen.getByLabelText(CODE_LABEL)).toHaveDisplayValue('042917');
 });
 
+describe('after a lost response', () => {
+  async function loseResponse() {
+    const { api } = renderVerifyCode({ response: networkFailure });
+    await enterText(CODE_LABEL, '042917');
+    await screen.findByRole('button', { name: 'Retry' });
+    api.setHandlers({ 'POST /auth/verify': buildProblem(422, 'invalid_code') });
+  }
+
+  it('says that the same code may have been used', async () => {
+    await loseResponse();
+
+    await pressControl('Retry');
+
+    expect(await screen.findByText(/may have been used.*Get a new code/)).toBeOnTheScreen();
+  });
+
+  it('says that another code is wrong', async () => {
+    await loseResponse();
+
+    await enterText(CODE_LABEL, '111111');
+
+    expect(await screen.findByText('Wrong or expired code')).toBeOnTheScreen();
+  });
+});
+
 it('says that the account has the other role before it signs in', async () => {
   const { store } = renderVerifyCode({ role: 'employer' });
 

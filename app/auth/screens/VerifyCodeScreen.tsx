@@ -12,17 +12,16 @@ import { isProblem } from '@/api/problem';
 import { CodeEntry } from '@/app/auth/components/CodeEntry';
 import { ExistingAccountView } from '@/app/auth/components/ExistingAccountView';
 import { SuspendedAccountView } from '@/app/auth/components/SuspendedAccountView';
-import { codeSchema, verifyCodeMessages } from '@/app/auth/signInForm';
+import { useCodeSubmit } from '@/app/auth/hooks/useCodeSubmit';
+import { codeSchema } from '@/app/auth/signInForm';
 import type { ScreenProps } from '@/app/navigation/types';
 import { FormLayout } from '@/components/FormLayout';
 import { SubmitButton } from '@/components/SubmitButton';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useWrappableEmail } from '@/hooks/useWrappableEmail';
 import { useAppDispatch } from '@/store/hooks';
 import { signedIn } from '@/store/sessionSlice';
 
 const messagesByCode = {
-  ...verifyCodeMessages,
   admin_account: 'This is an admin account. Sign in to the web console instead.',
 };
 
@@ -35,7 +34,7 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>) {
   const [otherRoleSession, setOtherRoleSession] = useState<SignInResponse>();
 
   const form = useForm({ resolver: zodResolver(codeSchema), defaultValues: { code: '' } });
-  const submission = useFormSubmit(form, {
+  const submission = useCodeSubmit(form, {
     onSubmit: ({ code }) =>
       verifyCode({
         verifyCodeRequest: { ...destination, code, role, deviceName: modelName ?? undefined },
@@ -43,7 +42,6 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>) {
     onSuccess: (session) =>
       session.user.role === role ? dispatch(signedIn(session)) : setOtherRoleSession(session),
     messagesByCode,
-    fieldNames: { invalid_code: 'code' },
   });
 
   if (isProblem(error) && error.code === 'account_suspended') {

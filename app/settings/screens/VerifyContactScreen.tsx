@@ -3,11 +3,11 @@ import { useForm } from 'react-hook-form';
 
 import { useAddContactMutation, useRequestContactCodeMutation } from '@/api/generated';
 import { CodeEntry } from '@/app/auth/components/CodeEntry';
-import { codeSchema, verifyCodeMessages } from '@/app/auth/signInForm';
+import { useCodeSubmit } from '@/app/auth/hooks/useCodeSubmit';
+import { codeSchema } from '@/app/auth/signInForm';
 import type { ScreenProps } from '@/app/navigation/types';
 import { FormLayout } from '@/components/FormLayout';
 import { SubmitButton } from '@/components/SubmitButton';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useAppDispatch } from '@/store/hooks';
 import { userUpdated } from '@/store/sessionSlice';
 
@@ -21,15 +21,14 @@ export function VerifyContactScreen({ navigation, route }: ScreenProps<'VerifyCo
   const [addContact] = useAddContactMutation();
 
   const form = useForm({ resolver: zodResolver(codeSchema), defaultValues: { code: '' } });
-  const submission = useFormSubmit(form, {
+  const submission = useCodeSubmit(form, {
     onSubmit: ({ code }) => addContact({ addContactRequest: { ...destination, code } }).unwrap(),
     onSuccess: (user) => {
       dispatch(userUpdated(user));
       navigation.popTo('Settings');
     },
     successMessage: `${label} added`,
-    messagesByCode: { ...verifyCodeMessages, ...contactMessages },
-    fieldNames: { invalid_code: 'code' },
+    messagesByCode: contactMessages,
   });
 
   return (
