@@ -95,6 +95,15 @@ describe('while the photo is being compressed', () => {
     expect(screen.getByRole('button', { name: 'Change photo' })).toBeOnTheScreen();
   });
 
+  it('uploads nothing after the form was left', async () => {
+    const { api, navigation, finishCompression } = await startCompression();
+    act(() => navigation.reset({ routes: [{ name: 'Home' }] }));
+
+    await finishCompression();
+
+    expect(api.getRequests('POST /media')).toEqual([]);
+  });
+
   it('discards the photo on Cancel', async () => {
     const { api, finishCompression } = await startCompression();
 

@@ -33,10 +33,13 @@ export function useImageUpload<Values extends FieldValues>(
   const abortControllerRef = useRef<AbortController>(null);
 
   function startUpload(image: LocalImage) {
+    const { unmountSignal } = getFormLifecycle(control);
+    // Compression can end after the form has unmounted.
+    if (unmountSignal?.aborted) return;
+
     abortControllerRef.current?.abort();
     const abortController = new AbortController();
     abortControllerRef.current = abortController;
-    const { unmountSignal } = getFormLifecycle(control);
     unmountSignal?.addEventListener('abort', () => abortController.abort());
     const { signal } = abortController;
     let pendingId: Promise<string> | undefined;
