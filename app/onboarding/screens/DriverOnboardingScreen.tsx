@@ -75,7 +75,7 @@ export function DriverOnboardingScreen() {
         },
         {
           title: 'Where are you based?',
-          message: "We'll show you jobs, groups and traffic rooms nearby.",
+          message: "We'll show you how far away jobs are, and groups and traffic rooms nearby.",
           fieldNames: ['country', 'city'],
           content: <LocationFields />,
         },
