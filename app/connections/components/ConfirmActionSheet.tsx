@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { isolateName } from '@/utils/names';
 
@@ -34,18 +36,20 @@ export type ConfirmActionSheetProps = {
   user: { id: string; displayName: string };
   isOpen: boolean;
   onClose: () => void;
+  /** Runs after `onClose`, unless the user has left the screen meanwhile. */
   onSuccess?: () => void;
 };
 
 /** Names the consequence of a connection or block write, then runs it. */
 export function ConfirmActionSheet(props: ConfirmActionSheetProps) {
   const { action, user, isOpen, onClose, onSuccess } = props;
+  const navigation = useNavigation();
   const { runAction, isLoading } = useConnectionAction(action, user.id);
   const { getTitle, message, confirmLabel } = confirmations[action];
 
   function handleSuccess() {
     onClose();
-    onSuccess?.();
+    if (navigation.isFocused()) onSuccess?.();
   }
 
   return (
@@ -56,7 +60,7 @@ export function ConfirmActionSheet(props: ConfirmActionSheetProps) {
       message={message}
       confirmLabel={confirmLabel}
       cancelLabel="Not now"
-      onConfirm={() => runAction(handleSuccess)}
+      onConfirm={() => void runAction(handleSuccess)}
       isDestructive={action !== 'unblockUser'}
       isLoading={isLoading}
       requiresConnection

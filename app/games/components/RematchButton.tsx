@@ -14,8 +14,11 @@ export function RematchButton({ match }: { match: MatchDetail }) {
 
   async function openRematch() {
     const { data, error } = await createRematch({ matchId: match.id });
-    if (data) navigation.dispatch(StackActions.replace('Match', { ...data, isParked: true }));
-    else notifyError(getErrorMessage(error));
+    if (!data) return notifyError(getErrorMessage(error));
+    // A late `replace` would remove the screen that the user has opened since.
+    if (navigation.isFocused()) {
+      navigation.dispatch(StackActions.replace('Match', { ...data, isParked: true }));
+    }
   }
 
   return (

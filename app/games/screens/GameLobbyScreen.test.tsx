@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildGame, buildLobby, rival } from '@/test/builders/games';
 import { buildProblem } from '@/test/mockApi';
@@ -49,6 +49,20 @@ it('creates a match only after the driver confirms that they are parked', async 
   await waitFor(() =>
     expect(navigation.getCurrentRoute()?.params).toEqual({ matchId: 'match-2', isParked: true }),
   );
+});
+
+it('does not open a match that is created after the driver has left the lobby', async () => {
+  let resolveRequest;
+  const { navigation } = renderLobby(buildLobby(), {
+    'POST /games/:id/matches': () => new Promise((resolve) => (resolveRequest = resolve)),
+  });
+  await pressControl('Create a match');
+  await pressControl("I'm parked");
+
+  act(() => navigation.goBack());
+  await act(async () => resolveRequest({ matchId: 'match-2' }));
+
+  expect(navigation.getCurrentRoute()?.name).toBe('Home');
 });
 
 it('shows a match that opens while the lobby is on screen', async () => {

@@ -33,8 +33,8 @@ export function GameLobbyScreen({ navigation, route }: ScreenProps<'GameLobby'>)
   async function openMatch(matchId?: string) {
     if (matchId) return navigation.navigate('Match', { matchId, isParked: true });
     const { data, error } = await createMatch({ gameId, createMatchRequest: {} });
-    if (data) navigation.navigate('Match', { ...data, isParked: true });
-    else notifyError(getErrorMessage(error));
+    if (!data) return notifyError(getErrorMessage(error));
+    if (navigation.isFocused()) navigation.navigate('Match', { ...data, isParked: true });
   }
 
   return (
