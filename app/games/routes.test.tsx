@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { buildMatch } from '@/test/builders/games';
+import { startRealtimeServer } from '@/test/realtimeServer';
 import { renderApp } from '@/test/renderApp';
+import { pressControl } from '@/test/userActions';
 import { notifyError } from '@/utils/toast';
 
 import { gameRoutes } from './routes';
@@ -35,4 +37,18 @@ it('refuses an invitation while a match is open', async () => {
 
   expect(notifyError).toHaveBeenCalledWith('Close the match first, then try again.');
   expect(api.getRequests('GET /matches/:id')).toHaveLength(1);
+});
+
+it('leaves a waiting match when its screen closes', async () => {
+  const match = buildMatch();
+  const server = startRealtimeServer({ 'match:join': () => match, 'match:leave': () => ({}) });
+  const { openLink } = renderApp({ features, handlers: { 'GET /matches/:id': match } });
+  await screen.findByText('feed screen');
+  openLink('highbeam://matches/match-1');
+  await pressControl('Join match');
+  await pressControl("I'm parked");
+
+  await pressControl('Back');
+
+  await waitFor(() => expect(server.getRequests('match:leave')).toEqual([{ matchId: match.id }]));
 });

@@ -1,5 +1,6 @@
 import type { FeatureRoutes } from '@/app/navigation/types';
 
+import { MatchLeaveSender } from './components/MatchLeaveSender';
 import { withIosRequirement } from './components/withIosRequirement';
 import { GameLobbyScreen } from './screens/GameLobbyScreen';
 import { GamesScreen } from './screens/GamesScreen';
@@ -36,4 +37,5 @@ export const gameRoutes: FeatureRoutes<GameParamList> = {
       options: { gestureEnabled: false },
     },
   },
+  SignedInComponent: MatchLeaveSender,
 };

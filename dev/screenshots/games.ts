@@ -107,6 +107,17 @@ scene('hub, lobby and waiting room', async ({ openApp, capture }) => {
   await capture(page, 'invite-sent');
 });
 
+scene('match without a socket', async ({ openApp, capture }) => {
+  const page = await openApp({
+    account: await signInAs(SEEDED_DRIVER_EMAIL),
+    path: `/matches/${insertMatch(['Priya Sandhu'])}`,
+    beforeLoad: (app) => app.routeWebSocket('**/ws', (socket) => socket.close()),
+  });
+  await pressAndConfirmParked(page, 'Join match');
+  await expect(page.getByText('Reconnecting…')).toBeVisible();
+  await capture(page, 'reconnecting');
+});
+
 scene('full match and removed game', async ({ openApp, capture }) => {
   const matchId = insertMatch(['Priya Sandhu', 'Sam Moyo'], 60);
   runSql(`UPDATE matches SET max_players = 2 WHERE id = :'matchId'`, { matchId });

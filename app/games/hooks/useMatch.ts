@@ -1,8 +1,9 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import { useGetMatchQuery, type MatchDetail } from '@/api/generated';
-import { useConnectedEffect, useRealtime, useRealtimeEvent } from '@/api/realtime';
+import { useConnectedEffect, useRealtimeEvent } from '@/api/realtime';
 
+import { useMatchMembership } from './useMatchMembership';
 import { useSecondsUntilStart } from './useSecondsUntilStart';
 
 type Snapshot = { match: MatchDetail; receiveTime: number };
@@ -11,13 +12,12 @@ function selectNewest(first?: Snapshot, second?: Snapshot): Snapshot | undefined
   return second && (!first || second.match.version >= first.match.version) ? second : first;
 }
 
-/** Follows a match. While `shouldJoin`, the driver is in it: ending that, or unmounting, leaves it. */
+/** Follows a match, as one of its players while `shouldJoin`. */
 export function useMatch(matchId: string, shouldJoin: boolean) {
-  const { sendRequest, sendWithoutAck } = useRealtime();
   const query = useGetMatchQuery({ matchId }, { refetchOnMountOrArgChange: true });
   const { currentData, fulfilledTimeStamp = 0, refetch } = query;
   const [socketSnapshot, setSocketSnapshot] = useState<Snapshot>();
-  const [joinError, setJoinError] = useState<unknown>();
+  const [wasPlaying, setWasPlaying] = useState(false);
 
   const receiveMatch = useCallback(
     (match: MatchDetail) => {
@@ -27,22 +27,15 @@ export function useMatch(matchId: string, shouldJoin: boolean) {
     },
     [matchId],
   );
-  const joinMatch = useCallback(() => {
-    setJoinError(undefined);
-    sendRequest('match:join', { matchId }).then(receiveMatch, setJoinError);
-  }, [matchId, receiveMatch, sendRequest]);
+  const { hasJoined, ...membership } = useMatchMembership(matchId, shouldJoin, receiveMatch);
+  const { joinError } = membership;
 
   useRealtimeEvent('match:update', receiveMatch);
   useRealtimeEvent('match:start', receiveMatch);
   useConnectedEffect(
-    useCallback(
-      () => void (shouldJoin ? joinMatch() : refetch()),
-      [joinMatch, refetch, shouldJoin],
-    ),
-  );
-  useEffect(
-    () => (shouldJoin ? () => sendWithoutAck('match:leave', { matchId }) : undefined),
-    [matchId, sendWithoutAck, shouldJoin],
+    useCallback(() => {
+      if (!shouldJoin) void refetch();
+    }, [refetch, shouldJoin]),
   );
   // Only players receive events, so a driver whose slot was freed holds a stale snapshot.
   useEffect(() => {
@@ -55,5 +48,10 @@ export function useMatch(matchId: string, shouldJoin: boolean) {
     snapshot?.match.startsAt,
     snapshot && { serverTime: snapshot.match.serverTime, receiveTime: snapshot.receiveTime },
   );
-  return { query, match: snapshot?.match, secondsUntilStart, joinError, joinMatch };
+
+  // A lost socket can cancel the start, so a game needs `hasJoined` to begin, but not to continue.
+  const isPlaying = shouldJoin && secondsUntilStart === 0 && (hasJoined || wasPlaying);
+  if (isPlaying !== wasPlaying) setWasPlaying(isPlaying);
+
+  return { ...membership, query, match: snapshot?.match, secondsUntilStart, isPlaying };
 }

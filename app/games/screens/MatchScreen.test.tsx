@@ -6,6 +6,7 @@ import { renderScreen } from '@/test/renderScreen';
 import { pressControl } from '@/test/userActions';
 import { notifyError } from '@/utils/toast';
 
+import { MatchLeaveSender } from '../components/MatchLeaveSender';
 import { MatchScreen } from './MatchScreen';
 
 const launch = { launchUrl: 'https://game.test/#token=match-token', origin: 'https://game.test' };
@@ -13,13 +14,27 @@ const players = [buildMember(), buildMember({ user: rival })];
 const countdown = buildMatch({ version: 2, players, startsAt: '2027-01-10T12:00:15Z' });
 const running = buildMatch({ version: 3, players, status: 'playing', startsAt: SERVER_TIME });
 
+function MatchScreenWithSender(props) {
+  return (
+    <>
+      <MatchScreen {...props} />
+      <MatchLeaveSender />
+    </>
+  );
+}
+
 function renderMatch(match, { isParked = true, joinReply = match, handlers = {} } = {}) {
   const server = startRealtimeServer({ 'match:join': () => joinReply, 'match:leave': () => ({}) });
-  const context = renderScreen(MatchScreen, {
+  const context = renderScreen(MatchScreenWithSender, {
     params: { matchId: match.id, isParked },
     handlers: { 'GET /matches/:id': match, 'POST /matches/:id/launch': launch, ...handlers },
   });
   return { ...context, server };
+}
+
+function disconnectSocket(server) {
+  server.setReachable(false);
+  server.drop();
 }
 
 const advanceTime = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
@@ -107,6 +122,67 @@ it('does not open the game for a driver who lost their slot while disconnected',
   expect(api.getRequests('POST /matches/:id/launch')).toHaveLength(0);
 });
 
+describe('without a socket', () => {
+  it('replaces the countdown, and does not start the game', async () => {
+    const { server, api } = renderMatch(countdown);
+    await screen.findByRole('button', { name: 'Invite a driver' });
+    await server.waitForConnection();
+
+    disconnectSocket(server);
+    await advanceTime(16_000);
+
+    expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
+    expect(api.getRequests('POST /matches/:id/launch')).toHaveLength(0);
+  });
+
+  it('says why the driver has not joined', async () => {
+    const { server } = renderMatch(buildMatch({ players: [players[1]] }), { isParked: false });
+    await server.waitForConnection();
+    disconnectSocket(server);
+
+    await pressControl('Join match');
+    await pressControl("I'm parked");
+
+    expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
+  });
+
+  it('shows the new countdown after a reconnect', async () => {
+    const { server, api } = renderMatch(countdown);
+    await screen.findByText('Players · 2 of 8');
+    await server.waitForConnection();
+    disconnectSocket(server);
+    await advanceTime(16_000);
+
+    server.setHandlers({ 'match:join': () => ({ ...countdown, version: 4 }) });
+    server.setReachable(true);
+
+    expect(await screen.findByText(/^Starts in/, {}, { timeout: 21_000 })).toBeOnTheScreen();
+    expect(api.getRequests('POST /matches/:id/launch')).toHaveLength(0);
+  });
+
+  it('keeps a running game mounted', async () => {
+    const { server } = renderMatch(countdown);
+    await screen.findByText('Players · 2 of 8');
+    await advanceTime(16_000);
+    const page = await screen.findByTestId('web-page');
+
+    disconnectSocket(server);
+    await advanceTime(5000);
+
+    expect(screen.getByTestId('web-page')).toBe(page);
+  });
+});
+
+it('offers another attempt when the join of a player fails', async () => {
+  const { server } = renderMatch(running, { joinReply: buildErrorReply('internal') });
+  await screen.findByText('Something went wrong. Please try again.');
+
+  server.setHandlers({ 'match:join': () => running });
+  await pressControl('Back to the game');
+
+  expect(await screen.findByTestId('web-page')).toBeOnTheScreen();
+});
+
 it('invites a connected driver', async () => {
   const employer = { ...rival, id: 'employer', role: 'employer', displayName: 'Helen Marsh' };
   const handlers = {
@@ -153,6 +229,39 @@ it('asks before the driver forfeits', async () => {
   expect(screen.queryByTestId('web-page')).toBeNull();
 });
 
+describe('leaving without a socket', () => {
+  async function leaveWhileDisconnected() {
+    const { server } = renderMatch(running);
+    await screen.findByTestId('web-page');
+    disconnectSocket(server);
+    await pressControl('Close');
+    await pressControl('Leave');
+    return server;
+  }
+
+  it('sends the leave after a reconnect', async () => {
+    const server = await leaveWhileDisconnected();
+    await advanceTime(30_000);
+
+    server.setReachable(true);
+    await advanceTime(20_000);
+
+    expect(server.getRequests('match:leave')).toEqual([{ matchId: running.id }]);
+  });
+
+  it('cancels the leave when the driver goes back to the game', async () => {
+    const server = await leaveWhileDisconnected();
+    await pressControl('Back to the game');
+    await pressControl("I'm parked");
+
+    server.setReachable(true);
+    await advanceTime(20_000);
+
+    expect(await screen.findByTestId('web-page')).toBeOnTheScreen();
+    expect(server.getRequests('match:leave')).toHaveLength(0);
+  });
+});
+
 it('closes the game with a message when the phone stays offline', async () => {
   const { setOffline } = renderMatch(running);
   await screen.findByTestId('web-page');
@@ -183,6 +292,27 @@ it('shows the results when the game exits, and offers a rematch', async () => {
   await waitFor(() =>
     expect(navigation.getCurrentRoute()?.params).toEqual({ matchId: 'match-2', isParked: true }),
   );
+  await advanceTime(100);
+});
+
+it('does not open a rematch that is created after the driver has gone back', async () => {
+  let resolveRequest;
+  const { navigation } = renderMatch(
+    { ...running, status: 'finished' },
+    {
+      isParked: false,
+      handlers: {
+        'POST /matches/:id/rematch': () => new Promise((resolve) => (resolveRequest = resolve)),
+      },
+    },
+  );
+  await pressControl('Rematch');
+  await pressControl("I'm parked");
+
+  act(() => navigation.goBack());
+  await act(async () => resolveRequest({ matchId: 'match-2' }));
+
+  expect(navigation.getCurrentRoute()?.name).toBe('Home');
   await advanceTime(100);
 });
 

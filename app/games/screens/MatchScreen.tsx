@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { getErrorMessage } from '@/api/problem';
 import type { ScreenProps } from '@/app/navigation/types';
 import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
 import { ParkedSheet } from '@/components/ParkedSheet';
 import { getAccessibleData, QueryView } from '@/components/QueryView';
@@ -30,8 +31,11 @@ export function MatchScreen({ navigation, route }: ScreenProps<'Match'>) {
     query,
     match: latestMatch,
     secondsUntilStart,
+    isPlaying,
+    isReconnecting,
     joinError,
     joinMatch,
+    leaveMatch,
   } = useMatch(matchId, shouldJoin);
   const matchQuery = { ...query, currentData: latestMatch };
   const match = getAccessibleData(matchQuery);
@@ -45,14 +49,37 @@ export function MatchScreen({ navigation, route }: ScreenProps<'Match'>) {
     setShouldJoin(false);
   });
 
-  if (match && player && shouldJoin && secondsUntilStart === 0 && !match.isCancelled) {
-    return <GamePlayer match={match} player={player} onExit={() => setShouldJoin(false)} />;
+  function exitGame() {
+    leaveMatch();
+    setShouldJoin(false);
+  }
+
+  if (match && player && isPlaying && !match.isCancelled) {
+    return <GamePlayer match={match} player={player} onExit={exitGame} />;
+  }
+
+  if (match && isReconnecting && match.status !== 'finished') {
+    return (
+      <Screen title={match.gameTitle} isScrollable>
+        <EmptyState
+          icon="access-point-network-off"
+          tone="warning"
+          title="Reconnecting…"
+          message="We can't reach the match. Stay on this screen and we'll try to get you in as soon as the connection is back."
+          action={{ label: 'Leave match', onPress: () => navigation.goBack() }}
+        />
+      </Screen>
+    );
   }
 
   function renderFooter() {
     if (!match || match.isCancelled) return null;
-    const askIfParked = () => setOpenSheet('parked');
-    if (isWaiting && player && shouldJoin) {
+    const joinButtonProps = {
+      requiresConnection: true,
+      isLoading: shouldJoin && !joinError,
+      onPress: shouldJoin ? joinMatch : () => setOpenSheet('parked'),
+    };
+    if (isWaiting && player && shouldJoin && !joinError) {
       return (
         <Button
           label="Invite a driver"
@@ -63,14 +90,7 @@ export function MatchScreen({ navigation, route }: ScreenProps<'Match'>) {
       );
     }
     if (isWaiting && (player || match.players.length < match.maxPlayers)) {
-      return (
-        <Button
-          label="Join match"
-          requiresConnection
-          isLoading={shouldJoin && !joinError}
-          onPress={shouldJoin ? joinMatch : askIfParked}
-        />
-      );
+      return <Button label="Join match" {...joinButtonProps} />;
     }
     if (!player) {
       return (
@@ -81,7 +101,7 @@ export function MatchScreen({ navigation, route }: ScreenProps<'Match'>) {
       );
     }
     if (match.status !== 'finished' && player.score === undefined && !player.hasLeft) {
-      return <Button label="Back to the game" requiresConnection onPress={askIfParked} />;
+      return <Button label="Back to the game" {...joinButtonProps} />;
     }
     return <RematchButton match={match} />;
   }
@@ -94,7 +114,7 @@ export function MatchScreen({ navigation, route }: ScreenProps<'Match'>) {
       >
         {(data) => (
           <>
-            {joinError && !player ? (
+            {joinError && shouldJoin ? (
               <Notice tone="warning" message={getErrorMessage(joinError, matchMessagesByCode)} />
             ) : null}
             {isWaiting ? (
