@@ -108,6 +108,35 @@ it('releases both tracks even if the request to end fails', async () => {
   expect(device.webRtc.releaseStream).toHaveBeenCalledTimes(2);
 });
 
+it('retries the request to end after a network error, also after Done', async () => {
+  const end = jest.fn().mockReturnValueOnce(networkFailure).mockReturnValue(endedState);
+  await goLive({ 'POST /streams/:id/end': end });
+
+  await endStream();
+  await pressControl('Done');
+  await advanceTime(4000);
+
+  expect(end).toHaveBeenCalledTimes(2);
+});
+
+it('does not retry a request to end that the server refuses', async () => {
+  const { api } = await goLive({ 'POST /streams/:id/end': buildProblem(404, 'not_found') });
+
+  await endStream();
+  await advanceTime(4000);
+
+  expect(api.getRequests('POST /streams/:id/end')).toHaveLength(1);
+});
+
+it('does not call a stream cut off after the host has ended it', async () => {
+  const { server } = await goLive({ 'POST /streams/:id/end': networkFailure });
+  await endStream();
+
+  server.emit('stream:state', { ...endedState, endReason: 'interrupted' });
+
+  expect(screen.getByText('Your stream has ended')).toBeOnTheScreen();
+});
+
 it('asks before the back button ends the stream', async () => {
   const { navigation } = await goLive();
 

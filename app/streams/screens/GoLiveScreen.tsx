@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useEndStreamMutation, type HostedStream } from '@/api/generated';
+import type { HostedStream } from '@/api/generated';
 import { DarkTheme } from '@/components/DarkTheme';
 import { PermissionPrompt } from '@/components/PermissionPrompt';
 import { Screen } from '@/components/Screen';
@@ -11,6 +11,7 @@ import { useOfflineExit } from '@/hooks/useOfflineExit';
 import { HostView } from '../components/HostView';
 import { StreamSetup } from '../components/StreamSetup';
 import { StreamSummary } from '../components/StreamSummary';
+import { useEndStreamWithRetryMutation } from '../endStreamApi';
 import { useCloseWithMessage } from '../hooks/useCloseWithMessage';
 import type { PublishFailure } from '../hooks/usePublisher';
 import { useStreamRoom } from '../hooks/useStreamRoom';
@@ -47,9 +48,10 @@ function Broadcast(props: BroadcastProps) {
   const { stream } = props.hosted;
   const room = useStreamRoom(stream);
   const { isClosing, closeWithMessage } = useCloseWithMessage();
-  const [endStream, ending] = useEndStreamMutation();
-  // The camera stops at once. If the request fails, the server ends the silent stream by itself.
-  const hasEnded = !ending.isUninitialized || room.state.status === 'ended';
+  const [endStream, ending] = useEndStreamWithRetryMutation();
+  const isEndRequested = !ending.isUninitialized;
+  // The camera stops at once. If every attempt fails, the server ends the silent stream by itself.
+  const hasEnded = isEndRequested || room.state.status === 'ended';
   const requestEnd = () => void endStream({ streamId: stream.id });
 
   function handleFailure(failure: keyof typeof messagesByFailure) {
@@ -61,6 +63,10 @@ function Broadcast(props: BroadcastProps) {
   useOfflineExit(() => handleFailure('offline'));
 
   if (isClosing) return <Screen title={stream.title}>{null}</Screen>;
-  if (hasEnded) return <StreamSummary title={stream.title} state={ending.data ?? room.state} />;
+  if (hasEnded) {
+    const state = ending.data ?? room.state;
+    const endReason = isEndRequested ? 'host' : state.endReason;
+    return <StreamSummary title={stream.title} state={{ ...state, endReason }} />;
+  }
   return <HostView {...props} room={room} onEnd={requestEnd} onFailure={handleFailure} />;
 }
