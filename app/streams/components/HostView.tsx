@@ -60,7 +60,7 @@ export function HostView({ hosted, room, facing, onFlip, onEnd, onFailure }: Hos
           <Tag label="Viewers can't hear you" tone="warning" icon="microphone-off" />
         </TagGroup>
       )}
-      <StreamComposer streamId={stream.id} actions={null} />
+      <StreamComposer streamId={stream.id} messages={room.messages} actions={null} />
       <View style={styles.controls}>
         <IconAction
           icon={isMuted ? 'microphone-off' : 'microphone'}

@@ -1,9 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { StreamMessage } from '@/api/generated';
 import { textLimits } from '@/api/generatedLimits';
 import { getErrorMessage } from '@/api/problem';
-import { useRealtime } from '@/api/realtime';
 import { AppText } from '@/components/AppText';
 import { IconAction } from '@/components/IconAction';
 import { SheetAwareInput } from '@/components/SheetAwareInput';
@@ -13,8 +13,9 @@ import { MAX_PINNED_FONT_SCALE, textStyles } from '@/constants/textStyles';
 import { useConnectivity } from '@/hooks/useConnectivity';
 import { useTheme } from '@/hooks/useTheme';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
-import { createId } from '@/utils/ids';
-import { formatCount, getGraphemeCount, normalizeText } from '@/utils/text';
+import { formatCount, getGraphemeCount } from '@/utils/text';
+
+import { useChatDraft } from '../hooks/useChatDraft';
 
 const maxGraphemes = textLimits.SendStreamMessageRequest.body.max;
 
@@ -22,47 +23,31 @@ const messagesByCode = { rate_limited: "You're sending too fast. Wait a few seco
 
 type StreamComposerProps = {
   streamId: string;
+  messages: StreamMessage[];
   isBanned?: boolean;
   /** IconActions, which give way to Send while there is text. */
   actions: ReactNode;
 };
 
-export function StreamComposer({ streamId, isBanned = false, actions }: StreamComposerProps) {
+export function StreamComposer({
+  streamId,
+  messages,
+  isBanned = false,
+  actions,
+}: StreamComposerProps) {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
   const { isOffline } = useConnectivity();
-  const { sendRequest } = useRealtime();
-  // A retry of the same text keeps its id, so that it cannot appear twice.
-  const [draft, setDraft] = useState(() => ({ id: createId(), text: '' }));
-  const [isSending, setIsSending] = useState(false);
-  const [failure, setFailure] = useState<string>();
+  const draft = useChatDraft(streamId, messages);
 
-  const body = normalizeText(draft.text);
-  const excessCount = getGraphemeCount(body) - maxGraphemes;
-  const canSend = body !== '' && excessCount <= 0 && !isSending && !isOffline;
+  const excessCount = getGraphemeCount(draft.body) - maxGraphemes;
+  const canSend = draft.body !== '' && excessCount <= 0 && !draft.isSending && !isOffline;
   const limitText = excessCount > 0 && `${formatCount(excessCount, 'character')} too long.`;
-  const errorText = isOffline ? "You're offline" : limitText || failure;
+  const failureText = draft.error ? getErrorMessage(draft.error, messagesByCode) : undefined;
+  const errorText = isOffline ? "You're offline" : limitText || failureText;
 
-  function changeText(text: string) {
-    setDraft({ id: createId(), text });
-    setFailure(undefined);
-  }
-
-  async function sendMessage() {
-    if (!canSend) return;
-    setIsSending(true);
-    setFailure(undefined);
-    try {
-      await sendRequest('stream:chat', { id: draft.id, streamId, body });
-      // Whatever was typed after the sent text stays.
-      setDraft(({ text }) => ({
-        id: createId(),
-        text: text.startsWith(draft.text) ? text.slice(draft.text.length) : text,
-      }));
-    } catch (error) {
-      setFailure(getErrorMessage(error, messagesByCode));
-    }
-    setIsSending(false);
+  function sendMessage() {
+    if (canSend) draft.sendDraft();
   }
 
   if (isBanned) {
@@ -101,8 +86,8 @@ export function StreamComposer({ streamId, isBanned = false, actions }: StreamCo
           placeholder="Say something"
           placeholderTextColor={colors.onFill}
           value={draft.text}
-          onChangeText={changeText}
-          onSubmitEditing={() => void sendMessage()}
+          onChangeText={draft.changeText}
+          onSubmitEditing={sendMessage}
           submitBehavior="submit"
           returnKeyType="send"
           autoComplete="off"
@@ -117,7 +102,7 @@ export function StreamComposer({ streamId, isBanned = false, actions }: StreamCo
             label="Send"
             variant="primary"
             isDisabled={!canSend}
-            onPress={() => void sendMessage()}
+            onPress={sendMessage}
           />
         )}
       </View>

@@ -65,6 +65,7 @@ export function ViewerView({ stream, room, onPlaybackRetry }: ViewerViewProps) {
       <StreamChat stream={stream} messages={room.messages} />
       <StreamComposer
         streamId={stream.id}
+        messages={room.messages}
         isBanned={room.isChatBanned}
         actions={
           <>

@@ -5,7 +5,7 @@ import { buildCaller } from '@/test/builders/call';
 import { buildStream, buildStreamMessage, buildStreamState } from '@/test/builders/stream';
 import { buildDriver } from '@/test/builders/user';
 import { buildProblem } from '@/test/mockApi';
-import { buildErrorReply, startRealtimeServer } from '@/test/realtimeServer';
+import { buildErrorReply, noReply, startRealtimeServer } from '@/test/realtimeServer';
 import { renderScreen } from '@/test/renderScreen';
 import { enterText, pressControl } from '@/test/userActions';
 import * as names from '@/utils/names';
@@ -99,6 +99,47 @@ it('keeps a refused message, with the reason', async () => {
 
   expect(await screen.findByText(/sending too fast/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Chat message')).toHaveDisplayValue('Hello');
+});
+
+describe('a message whose ack is lost', () => {
+  async function sendMessageWithoutAck() {
+    const { server } = await watchStream({ chat: () => noReply });
+    await enterText('Chat message', 'Hello');
+    await pressControl('Send');
+    const [{ id }] = server.getRequests('stream:chat');
+    return { server, message: { ...buildStreamMessage('Hello'), id } };
+  }
+
+  it('clears the draft and the error when a rejoin returns the message', async () => {
+    const { server, message } = await sendMessageWithoutAck();
+    const ack = { state: buildStreamState(), messages: [message], isChatBanned: false };
+    server.setHandlers({ 'stream:join': () => ack });
+
+    server.drop();
+    await advanceTime(1000);
+
+    await screen.findByLabelText(/Hello$/);
+    expect(screen.getByLabelText('Chat message')).toHaveDisplayValue('');
+    expect(screen.queryByText(/can't reach/)).toBeNull();
+  });
+
+  it('shows no timeout after the message has arrived', async () => {
+    const { server, message } = await sendMessageWithoutAck();
+
+    server.emit('stream:chat', message);
+    await advanceTime(13_000);
+
+    expect(screen.queryByText(/took too long/)).toBeNull();
+  });
+
+  it('keeps the text that was typed after it', async () => {
+    const { server, message } = await sendMessageWithoutAck();
+    await enterText('Chat message', 'HelloAny ice?');
+
+    server.emit('stream:chat', message);
+
+    expect(screen.getByLabelText('Chat message')).toHaveDisplayValue('Any ice?');
+  });
 });
 
 it('says by how much a message is too long', async () => {
