@@ -60,13 +60,18 @@ export function MatchScreen({ navigation, route }: ScreenProps<'Match'>) {
 
   if (match && isReconnecting && match.status !== 'finished') {
     return (
-      <Screen title={match.gameTitle} isScrollable>
+      <Screen
+        title={match.gameTitle}
+        isScrollable
+        footer={
+          <Button label="Leave match" variant="outline" onPress={() => navigation.goBack()} />
+        }
+      >
         <EmptyState
           icon="access-point-network-off"
           tone="warning"
           title="Reconnecting…"
           message="We can't reach the match. Stay on this screen and we'll try to get you in as soon as the connection is back."
-          action={{ label: 'Leave match', onPress: () => navigation.goBack() }}
         />
       </Screen>
     );
