@@ -3,9 +3,8 @@ import { useState } from 'react';
 import { createId } from '@/utils/ids';
 
 /**
- * Supplies the ids of a create for which the server keeps the first body of each id. A retry of the
- * same body keeps its id, so it is stored once. An edited body gets a new id, because the server
- * would otherwise report success and drop the edit.
+ * Supplies the ids of a create. A retry of the same body keeps its id, so it is stored once. Another
+ * body gets a new id, because the server keeps only one body for each id.
  */
 export function useRequestIds() {
   const [idsByBody] = useState(() => new Map<string, string>());

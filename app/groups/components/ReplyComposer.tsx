@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
@@ -13,8 +12,8 @@ import { IconAction } from '@/components/IconAction';
 import { sizes, spacing } from '@/constants/spacing';
 import { useConnectivity } from '@/hooks/useConnectivity';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useRequestIds } from '@/hooks/useRequestIds';
 import { useTheme } from '@/hooks/useTheme';
-import { createId } from '@/utils/ids';
 import { createTextSchema } from '@/utils/validation';
 
 import { groupMessagesByCode } from '../groupText';
@@ -27,15 +26,15 @@ export function ReplyComposer({ postId }: { postId: string }) {
   const { colors } = useTheme();
   const { isOffline } = useConnectivity();
   const [createReply] = useCreateGroupReplyMutation();
-  const [replyId, setReplyId] = useState(createId);
+  const { addRequestId, clearRequestIds } = useRequestIds();
   const form = useForm({ resolver: zodResolver(replySchema), defaultValues: { body: '' } });
   const { field, fieldState } = useController({ control: form.control, name: 'body' });
   const submission = useFormSubmit(form, {
     onSubmit: ({ body }) =>
-      createReply({ postId, createGroupReplyRequest: { id: replyId, body } }).unwrap(),
+      createReply({ postId, createGroupReplyRequest: addRequestId({ body }) }).unwrap(),
     onSuccess() {
       form.reset();
-      setReplyId(createId());
+      clearRequestIds();
     },
     successMessage: 'Reply posted',
     messagesByCode: groupMessagesByCode,

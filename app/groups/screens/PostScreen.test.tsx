@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildGroupPost, buildGroupReply } from '@/test/builders/group';
 import { buildDriver } from '@/test/builders/user';
-import { buildProblem, type Handlers } from '@/test/mockApi';
+import { buildProblem, networkFailure, type Handlers } from '@/test/mockApi';
 import { renderScreen } from '@/test/renderScreen';
 import { enterText, pressControl } from '@/test/userActions';
 import * as dates from '@/utils/dates';
@@ -46,6 +46,18 @@ it('keeps a failed reply, and retries it with the same id', async () => {
   const [firstRequest, secondRequest] = api.getRequests(createReplyRoute);
   expect(secondRequest?.body).toEqual(firstRequest?.body);
   expect(screen.getByLabelText('Write a reply')).toHaveDisplayValue('Try the next exit.');
+});
+
+it('sends another reply under a new id after a lost response', async () => {
+  const { api } = renderPost({ [createReplyRoute]: networkFailure });
+
+  for (const body of ['Try the next exit.', 'The showers work.']) {
+    await enterText('Write a reply', body);
+    await pressControl('Send reply');
+  }
+
+  const [firstRequest, secondRequest] = api.getRequests(createReplyRoute);
+  expect(secondRequest.body.id).not.toBe(firstRequest.body.id);
 });
 
 it('renders neither the post nor a reply for a keystroke', async () => {
