@@ -1,5 +1,4 @@
 import { api, useGetBusinessPageQuery } from '@/api/generated';
-import { createPagedQuery } from '@/api/pagedQuery';
 import type { ScreenProps } from '@/app/navigation/types';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -15,8 +14,7 @@ import { NewsPostCard } from '../components/NewsPostCard';
 import { OpenJobsSection } from '../components/OpenJobsSection';
 import { PageActions } from '../components/PageActions';
 import { PageOverview } from '../components/PageOverview';
-
-const useNewsList = createPagedQuery(api.endpoints.listNewsPosts);
+import { useNewsList } from '../hooks/useNewsList';
 
 export function BusinessPageScreen({ route, navigation }: ScreenProps<'BusinessPage'>) {
   const { pageId } = route.params;

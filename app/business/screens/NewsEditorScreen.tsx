@@ -7,16 +7,21 @@ import {
   useCreateNewsPostMutation,
   useGetBusinessPageQuery,
   useUpdateNewsPostMutation,
+  type NewsPostInput,
 } from '@/api/generated';
 import { textLimits } from '@/api/generatedLimits';
 import { createFormImage, formImageSchema, resolveMediaId } from '@/app/media/formImage';
 import { ImageField } from '@/app/media/ImageField';
+import { getImageUrl } from '@/app/media/imageUrl';
 import type { ScreenProps } from '@/app/navigation/types';
 import { FormScreen } from '@/components/FormScreen';
 import { TextField } from '@/components/TextField';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useAppDispatch } from '@/store/hooks';
 import { createId } from '@/utils/ids';
 import { createTextSchema } from '@/utils/validation';
+
+import { useNewsList } from '../hooks/useNewsList';
 
 const bodyLimit = textLimits.NewsPostInput.body;
 
@@ -28,6 +33,7 @@ const newsSchema = z.object({
 export function NewsEditorScreen({ route, navigation }: ScreenProps<'NewsEditor'>) {
   const { pageId, post } = route.params;
   const page = useGetBusinessPageQuery({ pageId }).currentData;
+  const dispatch = useAppDispatch();
   const [newPostId] = useState(createId);
   const [createPost] = useCreateNewsPostMutation();
   const [updatePost] = useUpdateNewsPostMutation();
@@ -37,11 +43,24 @@ export function NewsEditorScreen({ route, navigation }: ScreenProps<'NewsEditor'
     defaultValues: { body: post?.body ?? '', image: createFormImage(post?.imageUrl) },
   });
 
+  async function saveEdit(postId: string, newsPostInput: NewsPostInput) {
+    await updatePost({ postId, newsPostInput }).unwrap();
+    // If the refetch fails, the next edit would start from the old post and overwrite this one.
+    const { body, imageId } = newsPostInput;
+    const saved = { body, imageUrl: imageId && getImageUrl(imageId), isEdited: true };
+    dispatch(
+      useNewsList.patchItem(
+        ({ id }) => id === postId,
+        (item) => void Object.assign(item, saved),
+      ),
+    );
+  }
+
   const submission = useFormSubmit(form, {
     onSubmit: async ({ body, image }) => {
       const input = { body, imageId: await resolveMediaId(image) };
       await (post
-        ? updatePost({ postId: post.id, newsPostInput: input }).unwrap()
+        ? saveEdit(post.id, input)
         : createPost({ pageId, createNewsPostRequest: { id: newPostId, ...input } }).unwrap());
     },
     onSuccess: () => navigation.popTo('BusinessPage', { pageId }),

@@ -1,11 +1,12 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildBusinessPage } from '@/test/builders/business';
+import { buildBusinessPage, buildNewsPost } from '@/test/builders/business';
 import { buildEmployer } from '@/test/builders/user';
 import { buildProblem } from '@/test/mockApi';
 import { renderScreen } from '@/test/renderScreen';
 import { enterText, pressControl } from '@/test/userActions';
 
+import { useNewsList } from '../hooks/useNewsList';
 import { NewsEditorScreen } from './NewsEditorScreen';
 import { OwnPageListScreen } from './OwnPageListScreen';
 import { PageEditorScreen } from './PageEditorScreen';
@@ -64,4 +65,25 @@ it('keeps the text of a failed post, and retries it with the same id', async () 
   const [first, second] = api.getRequests(route);
   expect(first.body).toEqual({ id: expect.any(String), body: 'Open day on Saturday' });
   expect(second.body).toEqual(first.body);
+});
+
+it('lists an edited post although the news fails to reload', async () => {
+  const listRoute = 'GET /business-pages/:id/news-posts';
+  const post = buildNewsPost({ body: 'Open day on Saturday' });
+  const { api, store } = renderScreen(NewsEditorScreen, {
+    user,
+    params: { ...params, post },
+    handlers: { ...pageHandlers, [listRoute]: { items: [post] }, 'PUT /news-posts/:id': null },
+  });
+  await act(() => store.dispatch(useNewsList.subscribe(params)));
+  api.setHandlers({ [listRoute]: buildProblem(503, 'unavailable') });
+
+  await enterText('Your news', 'Open day on Sunday');
+  await pressControl('Save post');
+
+  await waitFor(() =>
+    expect(useNewsList.selectItem(store.getState(), ({ id }) => id === post.id).body).toBe(
+      'Open day on Sunday',
+    ),
+  );
 });
