@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { injectSlice } from '@/store/rootReducer';
+import { signedIn } from '@/store/sessionSlice';
 
 /** The matches whose `match:leave` the server has not acked. */
 const pendingLeaveSlice = createSlice({
@@ -15,6 +16,8 @@ const pendingLeaveSlice = createSlice({
       if (index >= 0) state.matchIds.splice(index, 1);
     },
   },
+  // A match screen that sign-out unmounts queues its leave after the slice has been reset.
+  extraReducers: (builder) => builder.addCase(signedIn, () => ({ matchIds: [] })),
 });
 
 export const { leaveQueued, leaveDequeued } = pendingLeaveSlice.actions;
