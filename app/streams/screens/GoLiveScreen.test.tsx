@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { signedOut } from '@/store/sessionSlice';
 import { buildStream, buildStreamState } from '@/test/builders/stream';
 import { buildProblem, networkFailure } from '@/test/mockApi';
 import { startRealtimeServer } from '@/test/realtimeServer';
@@ -117,6 +118,17 @@ it('retries the request to end after a network error, also after Done', async ()
   await advanceTime(4000);
 
   expect(end).toHaveBeenCalledTimes(2);
+});
+
+it('stops retrying the request to end at sign-out', async () => {
+  const { api, store } = await goLive({ 'POST /streams/:id/end': networkFailure });
+  await endStream();
+  await pressControl('Done');
+
+  await act(async () => store.dispatch(signedOut()));
+  await advanceTime(4000);
+
+  expect(api.getRequests('POST /streams/:id/end')).toHaveLength(1);
 });
 
 it('does not retry a request to end that the server refuses', async () => {
