@@ -40,6 +40,11 @@ export function getErrorCode(error: unknown): string | undefined {
   return isProblem(error) ? error.code : undefined;
 }
 
+/** Whether the server may have accepted the request that failed with `error`. */
+export function isOutcomeUnknown(error: unknown): boolean {
+  return isProblem(error) && (error.status === undefined || error.status >= 500);
+}
+
 /** Whether the app aborted the request, as at sign-out. RTK Query reports that as an AbortError. */
 export function isCancellation(error: unknown): boolean {
   const isAbortError =

@@ -1,7 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { get, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
-import { getErrorMessage, getFieldErrors, isCancellation, isProblem } from '@/api/problem';
+import {
+  getErrorMessage,
+  getFieldErrors,
+  isCancellation,
+  isOutcomeUnknown,
+  isProblem,
+} from '@/api/problem';
 import { useDevice } from '@/device/DeviceContext';
 import { getFormLifecycle, useIsSaving } from '@/hooks/formLifecycle';
 import { notifySuccess } from '@/utils/toast';
@@ -16,8 +23,9 @@ export type FormSubmitOptions<Values extends FieldValues, Output, Result> = {
   /** Sends the validated values. A rejection shows on the form, and the input stays. */
   onSubmit: (values: Output) => Promise<Result>;
   /**
-   * Runs after the save, unless the user has left the form meanwhile. Leaving the screen from here
-   * does not ask about discarding changes.
+   * Runs after the save, unless the user has left the form meanwhile. If another screen covers
+   * the form, it runs when the user returns. Leaving the screen from here does not ask about
+   * discarding changes.
    */
   onSuccess?: (result: Result, values: Output) => void;
   successMessage?: string;
@@ -34,6 +42,8 @@ export type FormSubmission = {
   /** Validates and saves. It does nothing while a save is running. */
   submit: () => void;
   isSubmitting: boolean;
+  /** Whether the server may have stored a save that failed, as after a timeout. */
+  isUnconfirmed: boolean;
   /** Why the last save failed, unless that shows under the fields. */
   failure?: { message: string; isRetryable: boolean };
   /** Whether the form's current values are the ones that were last saved. */
@@ -56,10 +66,12 @@ export function useFormSubmit<Values extends FieldValues, Output, Result>(
 ): FormSubmission {
   const { onSubmit, onSuccess, successMessage, messagesByCode = {}, fieldNames = {} } = options;
   const { crashReports } = useDevice();
+  const navigation = useNavigation();
   const lifecycle = getFormLifecycle(form.control);
   const isSubmitting = useIsSaving(form.control);
   const [refusedFieldName, setRefusedFieldName] = useState<FieldPath<Values>>();
   const [failure, setFailure] = useState<FormSubmission['failure']>();
+  const [isUnconfirmed, setIsUnconfirmed] = useState(false);
   // Refs, because a second tap and a navigation can both happen before the next render.
   const isRunningRef = useRef(false);
   const isSavedRef = useRef(false);
@@ -94,6 +106,7 @@ export function useFormSubmit<Values extends FieldValues, Output, Result>(
 
   function showError(error: unknown) {
     if (isCancellation(error)) return;
+    if (isOutcomeUnknown(error)) setIsUnconfirmed(true);
     if (isProblem(error)) {
       const fieldErrors = getFieldErrors(error);
       const entries = fieldErrors.length > 0 ? fieldErrors : [{ ...error, field: error.code }];
@@ -107,13 +120,24 @@ export function useFormSubmit<Values extends FieldValues, Output, Result>(
     });
   }
 
+  function runWhenFocused(callback: () => void) {
+    if (navigation.isFocused()) return callback();
+    const removeListener = navigation.addListener('focus', () => {
+      removeListener();
+      callback();
+    });
+  }
+
   async function saveValues(values: Output) {
     lifecycle.setIsSaving(true);
     const result = await onSubmit(values);
     isSavedRef.current = true;
+    setIsUnconfirmed(false);
     if (successMessage) notifySuccess(successMessage);
     // A late `goBack` or `replace` would remove the screen that the user has opened since.
-    if (!lifecycle.unmountSignal?.aborted) onSuccess?.(result, values);
+    runWhenFocused(() => {
+      if (!lifecycle.unmountSignal?.aborted) onSuccess?.(result, values);
+    });
   }
 
   async function submit() {
@@ -126,5 +150,11 @@ export function useFormSubmit<Values extends FieldValues, Output, Result>(
     lifecycle.setIsSaving(false);
   }
 
-  return { submit: () => void submit(), isSubmitting, failure, isSaved: () => isSavedRef.current };
+  return {
+    submit: () => void submit(),
+    isSubmitting,
+    isUnconfirmed,
+    failure,
+    isSaved: () => isSavedRef.current,
+  };
 }

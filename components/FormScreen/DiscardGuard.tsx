@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { useIsSaving } from '@/hooks/formLifecycle';
+import type { FormSubmission } from '@/hooks/useFormSubmit';
 
 const unsavedTexts = {
   title: 'Discard your changes?',
@@ -20,19 +20,30 @@ const savingTexts = {
   cancelLabel: 'Keep waiting',
 };
 
+const unconfirmedTexts = {
+  ...savingTexts,
+  title: 'Leave without trying again?',
+  cancelLabel: 'Keep editing',
+};
+
+function getTexts({ isSubmitting, isUnconfirmed }: FormSubmission) {
+  if (isSubmitting) return savingTexts;
+  return isUnconfirmed ? unconfirmedTexts : unsavedTexts;
+}
+
 type DiscardGuardProps<Values extends FieldValues> = {
   control: Control<Values, unknown, FieldValues>;
-  isSaved: () => boolean;
+  submission: FormSubmission;
 };
 
 /** Asks before a button, a gesture or Android's back key removes a screen with unsaved changes. */
 export function DiscardGuard<Values extends FieldValues>({
   control,
-  isSaved,
+  submission,
 }: DiscardGuardProps<Values>) {
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control });
-  const isSaving = useIsSaving(control);
+  const { isSaved } = submission;
   const [pendingAction, setPendingAction] = useState<NavigationAction>();
 
   usePreventRemove(isDirty, ({ data: { action } }) =>
@@ -50,7 +61,7 @@ export function DiscardGuard<Values extends FieldValues>({
   return (
     <ConfirmSheet
       isOpen={pendingAction !== undefined}
-      {...(isSaving ? savingTexts : unsavedTexts)}
+      {...getTexts(submission)}
       isDestructive
       onConfirm={discardChanges}
       onClose={() => setPendingAction(undefined)}

@@ -85,6 +85,12 @@ describe('while it saves', () => {
     return context;
   }
 
+  it('disables a field for a screen reader', async () => {
+    await startSave();
+
+    expect(screen.getByRole('checkbox', { name: 'Urgent' })).toBeDisabled();
+  });
+
   it('makes a text field read-only', async () => {
     await startSave();
 
@@ -136,6 +142,46 @@ it('leaves the next screen open when a slow save ends after the form was closed'
   await act(async () => resolveSave());
 
   expect(navigation.getCurrentRoute().name).toBe('Settings');
+});
+
+describe('when a save ends under another screen', () => {
+  async function finishSaveUnderSettings() {
+    let resolveSave;
+    const { navigation } = renderForm({
+      onSubmit: jest.fn(() => new Promise((resolve) => (resolveSave = resolve))),
+    });
+    await saveTitle();
+    act(() => navigation.navigate('Settings'));
+    await act(async () => resolveSave());
+    return navigation;
+  }
+
+  it('leaves that screen open', async () => {
+    const navigation = await finishSaveUnderSettings();
+
+    expect(navigation.getCurrentRoute().name).toBe('Settings');
+  });
+
+  it('closes the form when the user returns to it', async () => {
+    const navigation = await finishSaveUnderSettings();
+
+    await act(async () => navigation.goBack());
+
+    expect(navigation.getCurrentRoute().name).toBe('Home');
+  });
+});
+
+it.each([
+  [{ code: 'timeout' }, /may still be saved/],
+  [{ status: 504, code: 'unavailable' }, /may still be saved/],
+  [{ status: 403, code: 'forbidden' }, /won't be saved/],
+])('after the failure %j, says on leaving that the input %s', async (problem, expectedText) => {
+  const { navigation } = renderForm({ onSubmit: jest.fn().mockRejectedValue(problem) });
+  await saveTitle();
+
+  act(() => navigation.goBack());
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 it('keeps the input after a failed save and sends it again on Retry', async () => {

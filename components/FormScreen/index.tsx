@@ -32,7 +32,7 @@ export function FormScreen<Values extends FieldValues>({
           </>
         }
       />
-      <DiscardGuard control={control} isSaved={submission.isSaved} />
+      <DiscardGuard control={control} submission={submission} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { use } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -6,14 +7,19 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { FieldLockContext } from '@/components/FieldLock/FieldLockContext';
+
 type PressableAreaProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
 /** The base of every control: a Pressable with the button role that dims while pressed. */
-export function PressableArea({ style, ...pressableProps }: PressableAreaProps) {
+export function PressableArea({ style, disabled = false, ...pressableProps }: PressableAreaProps) {
+  const isLocked = use(FieldLockContext);
+
   return (
     <Pressable
       role="button"
       {...pressableProps}
+      disabled={isLocked || disabled}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />
   );

@@ -1,6 +1,8 @@
+import { use } from 'react';
 import { StyleSheet, Switch } from 'react-native';
 
 import type { IconName } from '@/components/Icon';
+import { FieldLockContext } from '@/components/FieldLock/FieldLockContext';
 import { ListRow } from '@/components/ListRow';
 import { spacing } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
@@ -16,6 +18,7 @@ type SwitchRowProps = {
 
 export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps) {
   const { colors } = useTheme();
+  const isLocked = use(FieldLockContext);
 
   return (
     <ListRow
@@ -26,7 +29,7 @@ export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps)
           aria-label={rowProps.title}
           value={value}
           onValueChange={onValueChange}
-          disabled={rowProps.isDisabled}
+          disabled={isLocked || rowProps.isDisabled}
           hitSlop={spacing.md}
           trackColor={{ false: colors.inputBorder, true: colors.primaryFill }}
           thumbColor={colors.onFill}

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
-import { getErrorCode, isProblem, type Problem } from '@/api/problem';
+import { getErrorCode, isOutcomeUnknown, type Problem } from '@/api/problem';
 import { useFormSubmit, type FormSubmission, type FormSubmitOptions } from '@/hooks/useFormSubmit';
 
 type CodeValues = { code: string };
@@ -11,11 +11,6 @@ const codeMessages = {
   code_possibly_used: 'This code may have been used when the connection dropped. Get a new code.',
   rate_limited: 'Too many wrong codes. Try again in an hour.',
 };
-
-/** Whether the server may have accepted the request that failed with `error`. */
-function isOutcomeUnknown(error: unknown): boolean {
-  return isProblem(error) && (error.status === undefined || error.status >= 500);
-}
 
 /** `useFormSubmit` for a single-use code, which an attempt without a response may have consumed. */
 export function useCodeSubmit<Result>(

@@ -65,7 +65,7 @@ export function ReplyComposer({ postId }: { postId: string }) {
         message={fieldState.error?.message ?? submission.failure?.message}
         hint={isOffline ? "You're offline" : undefined}
       />
-      <DiscardGuard control={form.control} isSaved={submission.isSaved} />
+      <DiscardGuard control={form.control} submission={submission} />
     </View>
   );
 }

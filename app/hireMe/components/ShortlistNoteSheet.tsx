@@ -23,7 +23,7 @@ type ShortlistNoteSheetProps = { entry: ShortlistedDriver; onClose: () => void }
 /** Edits the employer's private note. Mount it to open it. */
 export function ShortlistNoteSheet({ entry: { driver, note }, onClose }: ShortlistNoteSheetProps) {
   const dispatch = useAppDispatch();
-  const [updateNote] = useUpdateShortlistNoteMutation();
+  const [updateNote, { isSuccess }] = useUpdateShortlistNoteMutation();
   const [isDiscardOffered, setIsDiscardOffered] = useState(false);
   const form = useForm({ resolver: zodResolver(noteSchema), defaultValues: { note } });
   const { isDirty } = form.formState;
@@ -43,9 +43,12 @@ export function ShortlistNoteSheet({ entry: { driver, note }, onClose }: Shortli
     successMessage: 'Note saved',
   });
 
+  const mayBeSaved = submission.isSubmitting || submission.isUnconfirmed;
+
   return (
     <Sheet
-      isOpen
+      // The sheet stays above a screen that opens during the save, which delays `onSuccess`.
+      isOpen={!isSuccess}
       title={`Note on ${isolateName(driver.displayName)}`}
       message="Only you can see it."
       canSwipeToClose={!isDirty}
@@ -61,7 +64,12 @@ export function ShortlistNoteSheet({ entry: { driver, note }, onClose }: Shortli
       />
       <SubmitButton label="Save note" submission={submission} />
       {isDiscardOffered && (
-        <Button label="Discard changes" variant="text" color="danger" onPress={onClose} />
+        <Button
+          label={mayBeSaved ? 'Close (it may still be saved)' : 'Discard changes'}
+          variant="text"
+          color="danger"
+          onPress={onClose}
+        />
       )}
     </Sheet>
   );

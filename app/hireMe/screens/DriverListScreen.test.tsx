@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import * as qualificationText from '@/app/licence/qualificationText';
 import { catalogueHandlers, saoPaulo } from '@/test/builders/catalogue';
@@ -123,6 +124,39 @@ it('shows a saved note although the list fails to reload', async () => {
 
   expect(await screen.findByRole('button', { name: 'Edit note on Amara Okafor' })).toBeVisible();
   expect(screen.getByText('Call after 2 pm')).toBeVisible();
+});
+
+describe('while a note is saving', () => {
+  async function startNoteSave() {
+    let resolveRequest;
+    const { navigation } = renderDrivers({
+      'PUT /shortlist/:id/note': () => new Promise((resolve) => (resolveRequest = resolve)),
+    });
+    await pressControl('Shortlist (1)', 'tab');
+    await pressControl('Add note on Amara Okafor');
+    await enterText('Note', 'Call after 2 pm');
+    await pressControl('Save note');
+    return { navigation, finishSave: () => act(async () => resolveRequest(null)) };
+  }
+
+  it('does not offer to discard it', async () => {
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await startNoteSave();
+    const [, pressBack] = addEventListener.mock.lastCall;
+
+    act(() => void pressBack());
+
+    expect(screen.getByRole('button', { name: 'Close (it may still be saved)' })).toBeOnTheScreen();
+  });
+
+  it('closes the sheet after the save, also over another screen', async () => {
+    const { navigation, finishSave } = await startNoteSave();
+    act(() => navigation.navigate('Settings'));
+
+    await finishSave();
+
+    await waitFor(() => expect(screen.queryByText('Only you can see it.')).toBeNull());
+  });
 });
 
 it('saves a private note', async () => {

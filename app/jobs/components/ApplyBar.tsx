@@ -81,7 +81,7 @@ export function ApplyBar({ job }: { job: JobSummary }) {
         />
         <SubmitButton label="Send application" submission={submission} />
       </Sheet>
-      <DiscardGuard control={form.control} isSaved={submission.isSaved} />
+      <DiscardGuard control={form.control} submission={submission} />
     </View>
   );
 }

@@ -131,7 +131,7 @@ export function StreamSetup({ facing, onFlip, onCreate }: StreamSetupProps) {
         onConfirm={submission.submit}
         onClose={() => setIsParkedSheetOpen(false)}
       />
-      <DiscardGuard control={form.control} isSaved={submission.isSaved} />
+      <DiscardGuard control={form.control} submission={submission} />
     </VideoLayout>
   );
 }

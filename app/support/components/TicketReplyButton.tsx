@@ -50,7 +50,7 @@ export function TicketReplyButton({ ticketId }: { ticketId: string }) {
         />
         <SubmitButton label="Send reply" submission={submission} />
       </Sheet>
-      <DiscardGuard control={form.control} isSaved={submission.isSaved} />
+      <DiscardGuard control={form.control} submission={submission} />
     </>
   );
 }
