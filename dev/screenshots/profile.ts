@@ -67,6 +67,19 @@ scene('share sheet and public page', async ({ openApp, capture }) => {
   await capture(page, '09-public-page-desktop');
 });
 
+scene('share sheet after the link is turned off elsewhere', async ({ openApp, capture }) => {
+  const account = await createDriver();
+  await account.api.put('/me/public-link');
+  const page = await openApp({ account, path: '/profile' });
+  await pressButton(page, 'Share');
+  await expect(page.getByRole('button', { name: 'Copy link' })).toBeVisible();
+  await setOffline(page);
+  await account.api.delete('/me/public-link');
+  await setOffline(page, false);
+  await expect(page.getByRole('button', { name: 'Turn on' })).toBeVisible();
+  await capture(page, '04-share-off');
+});
+
 scene('new driver with a long name', async ({ openApp, capture }) => {
   const page = await openApp({
     account: await createDriver({ displayName: LONG_NAME }),

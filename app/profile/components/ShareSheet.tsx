@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
@@ -10,6 +10,7 @@ import {
 } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
 import { IconAction } from '@/components/IconAction';
 import { LoadFailure } from '@/components/LoadFailure';
 import { RequestSheet } from '@/components/RequestSheet';
@@ -29,7 +30,7 @@ const QR_CODE_MARGIN = 20;
 
 type ShareSheetProps = { profile: OwnProfile; onClose: () => void };
 
-/** Updates the cached profile before its refetch, so that a link that is off never shows. */
+/** Updates the cached profile before its refetch, which can be slow or fail. */
 function setPublicUrl(publicUrl: string | undefined) {
   return api.util.updateQueryData('getOwnProfile', undefined, (profile) => {
     profile.publicUrl = publicUrl;
@@ -44,18 +45,32 @@ export function ShareSheet({ profile, onClose }: ShareSheetProps) {
   const [enableLink, enabling] = useEnablePublicLinkMutation();
   const [disableLink] = useDisablePublicLinkMutation();
   const url = profile.publicUrl ?? enabling.data?.url;
+  const isEnabling = enabling.isLoading || (isInitiallyOff && enabling.isUninitialized);
+
+  const createLink = useCallback(async () => {
+    const { data: link } = await enableLink();
+    if (link) dispatch(setPublicUrl(link.url));
+  }, [dispatch, enableLink]);
 
   useEffect(() => {
-    if (isInitiallyOff) void enableLink();
-  }, [enableLink, isInitiallyOff]);
+    if (isInitiallyOff) void createLink();
+  }, [createLink, isInitiallyOff]);
 
   function renderContent() {
     if (url) {
       const name = profile.driver.displayName;
       return <LinkDetails url={url} name={name} onTurnOff={() => setIsConfirming(true)} />;
     }
-    if (enabling.error) return <LoadFailure error={enabling.error} onRetry={() => enableLink()} />;
-    return <LinkSkeleton />;
+    if (isEnabling) return <LinkSkeleton />;
+    if (enabling.error) return <LoadFailure error={enabling.error} onRetry={createLink} />;
+    return (
+      <EmptyState
+        icon="link-variant-off"
+        title="Your link is off"
+        message="Turn it on to get a new link and QR code."
+        action={{ label: 'Turn on', requiresConnection: true, onPress: createLink }}
+      />
+    );
   }
 
   return (

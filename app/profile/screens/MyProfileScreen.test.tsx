@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { api as generatedApi } from '@/api/generated';
 import { buildOwnCard, buildOwnProfile } from '@/test/builders/profile';
 import { networkFailure } from '@/test/mockApi';
 import { renderScreen } from '@/test/renderScreen';
@@ -61,6 +62,30 @@ it('turns the link off without turning it on again', async () => {
 
   await waitFor(() => expect(screen.queryByText('Turn this link off?')).toBeNull());
   expect(api.getRequests('PUT /me/public-link')).toHaveLength(0);
+});
+
+it('offers Turn on when a refetch finds the link off', async () => {
+  const { api, store } = renderProfile({ publicUrl: url }, { 'PUT /me/public-link': { url } });
+  await pressControl('Share');
+  api.setHandlers({ 'GET /me/profile': buildOwnProfile() });
+  await act(async () => store.dispatch(generatedApi.util.invalidateTags(['OwnProfile'])));
+  await screen.findByText('Your link is off');
+
+  await pressControl('Turn on');
+
+  expect(await screen.findByLabelText('QR code of your link')).toBeOnTheScreen();
+});
+
+it('caches a new link when the refetch fails', async () => {
+  const { api, store } = renderProfile({}, { 'PUT /me/public-link': { url } });
+  await screen.findByText('Amara Okafor');
+  api.setHandlers({ 'GET /me/profile': networkFailure });
+
+  await pressControl('Share');
+  await screen.findByLabelText('QR code of your link');
+
+  const { data: profile } = generatedApi.endpoints.getOwnProfile.select()(store.getState());
+  expect(profile?.publicUrl).toBe(url);
 });
 
 it('prints the CV and shares the file', async () => {
