@@ -1,9 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { sendRequest } from '@/api/baseQuery';
 import { getErrorMessage } from '@/api/problem';
 import { useAppDispatch } from '@/store/hooks';
-import { signedOut } from '@/store/sessionSlice';
+import { selectToken, signedOut } from '@/store/sessionSlice';
 import type { AppThunk } from '@/store/types';
 import { notifyError, notifySuccess } from '@/utils/toast';
 
@@ -14,20 +14,39 @@ const sendDeletionRequest: AppThunk<ReturnType<typeof sendRequest>> = (dispatch,
   return sendRequest({ url: '/me', method: 'DELETE' }, { dispatch, getState: () => state });
 };
 
+const noResponseMessage =
+  "We couldn't confirm that your account was deleted. Check your connection and try again.";
+
+// A deleted account and a revoked session both get a 401, so a sign-out does not prove the deletion.
+const signedOutMessage =
+  "You're signed out, but we couldn't confirm the deletion. Sign in to check: if it worked, you'll start a new account.";
+
+const checkIsSignedOut: AppThunk<boolean> = (_dispatch, getState) => !selectToken(getState());
+
 export function useDeleteAccount() {
   const dispatch = useAppDispatch();
   const [status, setStatus] = useState<{ isLoading?: boolean; errorMessage?: string }>({});
+  const hasFailedRef = useRef(false);
+
+  // The socket can sign the app out after the request has failed, which unmounts the screen.
+  useEffect(() => {
+    return () => {
+      if (hasFailedRef.current && dispatch(checkIsSignedOut)) notifyError(signedOutMessage);
+    };
+  }, [dispatch]);
 
   async function deleteAccount() {
+    hasFailedRef.current = false;
     setStatus({ isLoading: true });
     const { error } = await dispatch(sendDeletionRequest);
     if (!error) {
       dispatch(signedOut());
       notifySuccess('Your account is deleted');
-    } else if (error.code === 'unauthenticated') {
-      notifyError(getErrorMessage(error));
+    } else if (dispatch(checkIsSignedOut)) {
+      notifyError(signedOutMessage);
     } else {
-      setStatus({ errorMessage: getErrorMessage(error) });
+      hasFailedRef.current = true;
+      setStatus({ errorMessage: error.status ? getErrorMessage(error) : noResponseMessage });
     }
   }
 

@@ -1,10 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { signedOut } from '@/store/sessionSlice';
-import { buildProblem } from '@/test/mockApi';
+import { buildProblem, networkFailure } from '@/test/mockApi';
 import { renderScreen } from '@/test/renderScreen';
 import { pressControl } from '@/test/userActions';
-import { notifySuccess } from '@/utils/toast';
+import { notifyError, notifySuccess } from '@/utils/toast';
 
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 
@@ -28,6 +28,57 @@ it('confirms the deletion when the closed socket signs the app out first', async
   await confirmDeletion();
 
   await waitFor(() => expect(notifySuccess).toHaveBeenCalledWith('Your account is deleted'));
+});
+
+describe('without a response', () => {
+  const signedOutMessage = expect.stringMatching(/signed out, but we couldn't confirm/);
+
+  async function loseDeletionResponse() {
+    const view = renderScreen(DeleteAccountScreen, { handlers: { 'DELETE /me': networkFailure } });
+    await confirmDeletion();
+    await screen.findByText(/We couldn't confirm that your account was deleted/);
+    return view;
+  }
+
+  it('reports the unknown outcome when the socket has already signed the app out', async () => {
+    const { api, store } = renderScreen(DeleteAccountScreen);
+    api.setHandlers({
+      'DELETE /me': () => {
+        store.dispatch(signedOut());
+        return networkFailure;
+      },
+    });
+
+    await confirmDeletion();
+
+    await waitFor(() => expect(notifyError).toHaveBeenCalledWith(signedOutMessage));
+  });
+
+  it('reports the unknown outcome when the socket signs the app out later', async () => {
+    const { store, unmount } = await loseDeletionResponse();
+
+    await act(async () => store.dispatch(signedOut()));
+    unmount();
+
+    expect(notifyError).toHaveBeenCalledWith(signedOutMessage);
+  });
+
+  it('reports the unknown outcome once when the retry gets a 401', async () => {
+    const { api } = await loseDeletionResponse();
+    api.setHandlers({ 'DELETE /me': buildProblem(401, 'unauthenticated') });
+
+    await pressControl('Yes, delete it');
+
+    await waitFor(() => expect(jest.mocked(notifyError).mock.calls).toEqual([[signedOutMessage]]));
+  });
+
+  it('shows no toast when the user leaves the screen signed in', async () => {
+    const { unmount } = await loseDeletionResponse();
+
+    unmount();
+
+    expect(notifyError).not.toHaveBeenCalled();
+  });
 });
 
 it('sends nothing when the user keeps the account', async () => {

@@ -91,7 +91,10 @@ func (h *handler) cancelDeletion(c fiber.Ctx) error {
 func (h *handler) deleteAccount(c fiber.Ctx) error {
 	session := h.sessions.GetSession(c)
 	if !session.IsSignedIn {
-		return h.renderStep(c, "contact", view{Error: "That page had expired, so nothing was changed. Ask for a new code."})
+		// Deletion also ends the session, so a repeated confirmation looks like an expired one.
+		return h.renderStep(c, "contact", view{
+			Error: "That page had expired. If you already confirmed, your account may be deleted. Ask for a new code to check.",
+		})
 	}
 	if err := h.Accounts.DeleteAccount(c.Context(), session.SubjectID); err != nil {
 		return err

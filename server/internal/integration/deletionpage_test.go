@@ -46,6 +46,17 @@ func TestPage_DeletesTheAccountOnlyAfterConfirmation(t *testing.T) {
 	assert.Equal(t, http.StatusUnauthorized, driver.Get(t, "/me").Status)
 }
 
+func TestPage_ReportsAPossibleDeletionOnARepeatedConfirmation(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	browser, _ := verifyDeletionContact(t, server, *server.CreateDriver(t).Email)
+	browser.Submit(t, "/delete-account/confirm", nil).RequireOK(t)
+
+	response := browser.Submit(t, "/delete-account/confirm", nil)
+
+	assert.Contains(t, response.GetText(), "your account may be deleted")
+}
+
 func TestPage_DeletesASuspendedAccountByPhoneNumber(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
