@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildNotification } from '@/test/builders/notification';
 import { buildEmployer } from '@/test/builders/user';
-import { buildProblem } from '@/test/mockApi';
+import { buildProblem, networkFailure } from '@/test/mockApi';
 import { renderScreen } from '@/test/renderScreen';
 import { pressControl } from '@/test/userActions';
 
@@ -59,28 +59,67 @@ describe('settings', () => {
     expect(screen.queryByLabelText('Job alerts')).toBeNull();
   });
 
-  it('switches a category off at once, and back on if the save fails', async () => {
-    let resolveSave = (_result: unknown) => {};
+  function getSwitchValue(label: string): boolean {
+    // Android's native switch names the prop `on`.
+    const { value, on } = screen.getByLabelText(label).props;
+    return value ?? on;
+  }
+
+  async function setSwitchValue(label: string, value: boolean) {
+    const control = await screen.findByLabelText(label);
+    await act(async () => fireEvent(control, 'valueChange', value));
+  }
+
+  /** Holds each save until `resolveSave` answers it, oldest first. */
+  function renderWithPendingSaves() {
+    const resolvers: ((result: unknown) => void)[] = [];
     const { api } = renderScreen(NotificationSettingsScreen, {
       handlers: {
-        'POST /me/push-settings': () => new Promise((resolve) => (resolveSave = resolve)),
+        'POST /me/push-settings': () => new Promise((resolve) => resolvers.push(resolve)),
       },
     });
-    const getValue = () => {
-      // Android's native switch names the prop `on`.
-      const { value, on } = screen.getByLabelText('Job alerts').props;
-      return value ?? on;
-    };
-    const control = await screen.findByLabelText('Job alerts');
+    return { api, resolveSave: (result: unknown) => act(async () => resolvers.shift()?.(result)) };
+  }
 
-    await act(async () => fireEvent(control, 'valueChange', false));
-    expect(getValue()).toBe(false);
-    await act(async () => resolveSave(buildProblem(500, 'internal')));
+  it('switches a category off at once, and back on if the save fails', async () => {
+    const { api, resolveSave } = renderWithPendingSaves();
 
-    await waitFor(() => expect(getValue()).toBe(true));
+    await setSwitchValue('Job alerts', false);
+    expect(getSwitchValue('Job alerts')).toBe(false);
+    await resolveSave(buildProblem(500, 'internal'));
+
+    await waitFor(() => expect(getSwitchValue('Job alerts')).toBe(true));
     expect(api.getRequests('POST /me/push-settings')[0].body).toEqual({
       category: 'job_alert',
       isEnabled: false,
     });
+  });
+
+  it("sends a category's second change only after the first is saved", async () => {
+    const { api, resolveSave } = renderWithPendingSaves();
+    await setSwitchValue('Job alerts', false);
+    await setSwitchValue('Job alerts', true);
+    expect(api.getRequests('POST /me/push-settings')).toHaveLength(1);
+
+    await resolveSave(null);
+
+    await waitFor(() =>
+      expect(api.getRequests('POST /me/push-settings')).toMatchObject([
+        { body: { isEnabled: false } },
+        { body: { isEnabled: true } },
+      ]),
+    );
+  });
+
+  it('restores both categories when two saves fail', async () => {
+    const { api, resolveSave } = renderWithPendingSaves();
+    const labels = ['Job alerts', 'Application updates'];
+    for (const label of labels) await setSwitchValue(label, false);
+    api.setHandlers({ 'GET /me/push-settings': networkFailure });
+
+    await resolveSave(networkFailure);
+    await resolveSave(networkFailure);
+
+    await waitFor(() => expect(labels.map(getSwitchValue)).toEqual([true, true]));
   });
 });

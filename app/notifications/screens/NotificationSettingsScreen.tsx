@@ -1,12 +1,6 @@
 import { View } from 'react-native';
 
-import {
-  api,
-  type NotificationCategory,
-  useGetPushSettingsQuery,
-  useUpdatePushSettingMutation,
-} from '@/api/generated';
-import { getErrorMessage } from '@/api/problem';
+import { type NotificationCategory, useGetPushSettingsQuery } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
@@ -16,31 +10,15 @@ import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useConnectivity } from '@/hooks/useConnectivity';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useAppDispatch } from '@/store/hooks';
-import { notifyError } from '@/utils/toast';
+import { useToggle } from '@/hooks/useToggle';
 
 import { categories, categorySections, listCategories } from '../categories';
 import { PermissionNotice } from '../components/PermissionNotice';
+import { pushSettingToggle } from '../pushSettingToggle';
 
 export function NotificationSettingsScreen() {
-  const dispatch = useAppDispatch();
   const { role } = useCurrentUser();
-  const { isOffline } = useConnectivity();
   const query = useGetPushSettingsQuery();
-  const [updateSetting] = useUpdatePushSettingMutation();
-
-  async function setCategoryEnabled(category: NotificationCategory, isEnabled: boolean) {
-    const patch = dispatch(
-      api.util.updateQueryData('getPushSettings', undefined, (settings) => {
-        const others = settings.disabledCategories.filter((other) => other !== category);
-        settings.disabledCategories = isEnabled ? others : [...others, category];
-      }),
-    );
-    const { error } = await updateSetting({ updatePushSettingRequest: { category, isEnabled } });
-    if (!error) return;
-    patch.undo();
-    notifyError(getErrorMessage(error));
-  }
 
   return (
     <Screen title="Notification settings">
@@ -59,14 +37,10 @@ export function NotificationSettingsScreen() {
                 <Card>
                   <View>
                     {listCategories(section, role).map((category) => (
-                      <SwitchRow
+                      <CategoryRow
                         key={category}
-                        title={categories[category].title}
-                        subtitle={categories[category].subtitle}
-                        icon={categories[category].icon}
-                        value={!disabledCategories.includes(category)}
-                        onValueChange={(isEnabled) => void setCategoryEnabled(category, isEnabled)}
-                        isDisabled={isOffline}
+                        category={category}
+                        isEnabled={!disabledCategories.includes(category)}
                       />
                     ))}
                   </View>
@@ -81,5 +55,24 @@ export function NotificationSettingsScreen() {
         )}
       </QueryView>
     </Screen>
+  );
+}
+
+type CategoryRowProps = { category: NotificationCategory; isEnabled: boolean };
+
+function CategoryRow({ category, isEnabled }: CategoryRowProps) {
+  const { isOffline } = useConnectivity();
+  const [isOn, invertValue] = useToggle(pushSettingToggle, category, isEnabled);
+  const { title, subtitle, icon } = categories[category];
+
+  return (
+    <SwitchRow
+      title={title}
+      subtitle={subtitle}
+      icon={icon}
+      value={isOn}
+      onValueChange={invertValue}
+      isDisabled={isOffline}
+    />
   );
 }
