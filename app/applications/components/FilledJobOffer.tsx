@@ -10,10 +10,14 @@ import { RequestSheet } from '@/components/RequestSheet';
 
 /** Once every opening is filled, offers to close the job and to reject the undecided applicants. */
 export function FilledJobOffer({ job }: { job: OwnJob }) {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const label = getOfferLabel(job);
+  // The key closes the sheet when a refetch changes the status, which selects another sheet.
+  return label ? <OfferCard key={job.status} job={job} label={label} /> : null;
+}
+
+function OfferCard({ job, label }: { job: OwnJob; label: string }) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const OfferSheet = job.status === 'open' ? CloseJobSheet : RejectRestSheet;
-  if (!label) return null;
 
   return (
     <>

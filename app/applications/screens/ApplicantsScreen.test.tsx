@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildApplicant, buildOwnJob } from '@/test/builders/job';
 import { buildEmployer } from '@/test/builders/user';
-import { buildProblem } from '@/test/mockApi';
+import { buildProblem, networkFailure } from '@/test/mockApi';
 import { renderScreen } from '@/test/renderScreen';
 import { pressControl } from '@/test/userActions';
 
@@ -79,6 +79,20 @@ it('offers to close a filled job and tell the rest', async () => {
   await pressControl('Close job');
 
   expect(api.getRequests('POST /jobs/:id/close')[0]?.body).toEqual({ shouldRejectRest: true });
+});
+
+it('opens no other sheet when a job closes with a lost response', async () => {
+  const { api } = renderApplicants({ hired: 1 });
+  await pressControl('Close and tell the rest');
+  api.setHandlers({
+    'POST /jobs/job-1/close': networkFailure,
+    'GET /me/jobs/job-1': buildOwnJob({ status: 'closed' }, { submitted: 1, hired: 1 }),
+  });
+
+  await pressControl('Close job');
+
+  await screen.findByText('Closed');
+  expect(screen.queryByText('Tell the rest?')).toBeNull();
 });
 
 it('offers to tell the rest of a job that was filled after it closed', async () => {

@@ -5,7 +5,7 @@ import type { Contact } from '@/api/generated';
 import { Button, type ButtonProps } from '@/components/Button';
 
 import { ActionButton } from './ActionButton';
-import { ConfirmActionSheet } from './ConfirmActionSheet';
+import { ConfirmActionSheet, type ConfirmActionSheetProps } from './ConfirmActionSheet';
 
 export type ContactButtonOptions = Pick<ButtonProps, 'size' | 'style' | 'variant'> & {
   /** Shows Message, which accepts an incoming request, in place of Accept. */
@@ -21,7 +21,6 @@ export function ContactButton({
   ...styleProps
 }: ContactButtonProps) {
   const navigation = useNavigation();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   // In a list, the name tells the rows' buttons apart for a screen reader.
   const getProps = (label: string) => ({
@@ -46,21 +45,42 @@ export function ContactButton({
     case 'unavailable':
       return null;
     case 'outgoing':
+      return (
+        <ConfirmedActionButton
+          key={state}
+          action="cancelConnectionRequest"
+          user={user}
+          {...getProps('Pending')}
+        />
+      );
     case 'blocked':
       return (
-        <>
-          <Button
-            {...getProps(state === 'blocked' ? 'Unblock' : 'Pending')}
-            variant="outline"
-            onPress={() => setIsConfirming(true)}
-          />
-          <ConfirmActionSheet
-            action={state === 'blocked' ? 'unblockUser' : 'cancelConnectionRequest'}
-            user={user}
-            isOpen={isConfirming}
-            onClose={() => setIsConfirming(false)}
-          />
-        </>
+        <ConfirmedActionButton
+          key={state}
+          action="unblockUser"
+          user={user}
+          {...getProps('Unblock')}
+        />
       );
   }
+}
+
+type ConfirmedActionButtonProps = Omit<ButtonProps, 'onPress'> &
+  Pick<ConfirmActionSheetProps, 'action' | 'user'>;
+
+/** Holds `isConfirming`, so that a change of the contact's state discards it with the sheet. */
+function ConfirmedActionButton({ action, user, ...buttonProps }: ConfirmedActionButtonProps) {
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <>
+      <Button {...buttonProps} variant="outline" onPress={() => setIsConfirming(true)} />
+      <ConfirmActionSheet
+        action={action}
+        user={user}
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
 }

@@ -29,6 +29,9 @@ export function OptionsMenu({
 }: OptionsMenuProps) {
   const [openSheet, setOpenSheet] = useState<'menu' | 'removal'>();
   const closeSheet = () => setOpenSheet(undefined);
+  // A refetch can withdraw `removal` while its sheet is open, which skips `onClose`.
+  if (!removal && openSheet === 'removal') closeSheet();
+
   const removalAction = removal && {
     label: removal.confirmLabel,
     icon: removal.icon,

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import type { GroupDetail } from '@/api/generated';
 import { buildGroup, buildGroupPost } from '@/test/builders/group';
 import { buildDriver } from '@/test/builders/user';
-import { buildProblem, type Handlers } from '@/test/mockApi';
+import { buildProblem, networkFailure, type Handlers } from '@/test/mockApi';
 import { renderScreen } from '@/test/renderScreen';
 import { pressControl } from '@/test/userActions';
 
@@ -45,6 +45,24 @@ it.each([
   await pressControl('Leave group');
 
   expect(screen.getByText(message)).toBeVisible();
+});
+
+it('keeps the Leave sheet closed on joining after a lost Leave response', async () => {
+  const { api } = renderGroup(
+    {},
+    { 'DELETE /groups/:id/membership': networkFailure, 'PUT /groups/:id/membership': null },
+  );
+  await pressControl('Group options');
+  await pressControl('Leave group');
+  api.setHandlers({ 'GET /groups/:id': buildGroup({ viewerRole: undefined }) });
+  await pressControl('Leave group');
+  await screen.findByRole('button', { name: 'Join group' });
+  api.setHandlers({ 'GET /groups/:id': buildGroup() });
+
+  await pressControl('Join group');
+
+  await screen.findByRole('button', { name: 'Write a post' });
+  expect(screen.queryByText('Leave group')).toBeNull();
 });
 
 it("lets the owner remove another driver's post", async () => {
